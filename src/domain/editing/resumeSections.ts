@@ -1,0 +1,53 @@
+import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
+import type { DetailSection, ResumeContent, Section, SkillSection } from '@/types/resume.types';
+
+type SectionList = Pick<ResumeContent, 'sections' | 'sectionOrder'>;
+
+export function isSkillSection(section: Section): section is SkillSection {
+  return section.type === 'skills' || section.type === 'languages';
+}
+
+export function isDetailSection(section: Section): section is DetailSection {
+  return !isSkillSection(section);
+}
+
+export function getSectionTitle(section: Pick<Section, 'type' | 'title'>): string {
+  return section.title?.trim() || DEFAULT_SECTION_TITLES[section.type];
+}
+
+/** Sorts by `sectionOrder`, which may name a section by id or type. Unlisted sections come last. */
+export function getOrderedSections({ sections, sectionOrder }: SectionList): Section[] {
+  const getOrderIndex = (section: Section): number =>
+    [sectionOrder.indexOf(section.id), sectionOrder.indexOf(section.type)].find(
+      (index) => index >= 0,
+    ) ?? sectionOrder.length;
+  return [...sections].sort((left, right) => getOrderIndex(left) - getOrderIndex(right));
+}
+
+function removeInvisibleEntries(section: Section): Section {
+  if (isSkillSection(section)) {
+    return {
+      ...section,
+      entries: section.entries.filter((entry) => !entry.hidden && entry.name.trim()),
+    };
+  }
+  const entries = section.entries
+    .filter((entry) => !entry.hidden)
+    .map((entry) => ({ ...entry, bullets: entry.bullets.filter((bullet) => bullet.text.trim()) }))
+    .filter(
+      (entry) =>
+        entry.bullets.length > 0 ||
+        [entry.title, entry.org, entry.location, ...Object.values(entry.extra)].some((text) =>
+          text.trim(),
+        ),
+    );
+  return { ...section, entries };
+}
+
+/** The sections that are exported, scored and matched: in order, without hidden or blank content. */
+export function getVisibleSections(resume: SectionList): Section[] {
+  return getOrderedSections(resume)
+    .filter((section) => !section.hidden)
+    .map(removeInvisibleEntries)
+    .filter((section) => section.entries.length > 0);
+}
