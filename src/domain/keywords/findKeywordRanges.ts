@@ -1,0 +1,14 @@
+import type { JobKeyword } from '@/types/keyword.types';
+
+import { getKeywordIndex, searchKeywords, type KeywordRange } from './keywordSearch';
+
+export type { KeywordRange };
+
+/** The character ranges of `text` that say one of `keywords`, in order and without overlaps. */
+export function findKeywordRanges(text: string, keywords: readonly JobKeyword[]): KeywordRange[] {
+  const ranges: KeywordRange[] = [];
+  for (const range of searchKeywords(text, getKeywordIndex(keywords))) {
+    if (range.start >= (ranges[ranges.length - 1]?.end ?? 0)) ranges.push(range);
+  }
+  return ranges;
+}

@@ -1,0 +1,72 @@
+import { ROLE_LISTS } from '@/data/roles';
+import { getVisibleSections, isDetailSection } from '@/domain/editing/resumeSections';
+import type { JobKeyword } from '@/types/keyword.types';
+import type { Entry, Resume } from '@/types/resume.types';
+
+import { formatKeywordTerm } from './formatKeyword';
+import { addPhrase, findPhrasesAt, type PhraseIndex } from './phraseIndex';
+import { findSkillSpelling } from './skillDictionary';
+import { tokenizeText } from './tokenizeText';
+
+export interface RoleKeywords {
+  /** The name of the role, such as "Data Analyst". */
+  role: string;
+  keywords: JobKeyword[];
+}
+
+interface Role {
+  name: string;
+  skillList: string;
+  /** Resolved against the dictionary on first use. */
+  keywords?: JobKeyword[];
+}
+
+let roleIndex: PhraseIndex<Role> | undefined;
+
+function buildRoleIndex(): PhraseIndex<Role> {
+  const index: PhraseIndex<Role> = new Map();
+  for (const line of ROLE_LISTS.flatMap((list) => list.trim().split('\n'))) {
+    const [titleList = '', skillList = ''] = line.trim().split(': ');
+    const titles = titleList.split('|');
+    const role = { name: titles[0] ?? '', skillList };
+    for (const title of titles) addPhrase(index, title, role);
+  }
+  return index;
+}
+
+/** The role whose title is the longest phrase in `text`; of equally long ones, the first. */
+function findRole(text: string): Role | undefined {
+  const index = (roleIndex ??= buildRoleIndex());
+  const tokens = tokenizeText(text);
+  return tokens
+    .flatMap((_, startIndex) => findPhrasesAt(index, tokens, startIndex)[0]?.phrases ?? [])
+    .sort((left, right) => right.tokenCount - left.tokenCount)[0]?.value;
+}
+
+function findLatestPosition(resume: Resume): Entry | undefined {
+  // "present" sorts after every date.
+  const getEndDate = (entry: Entry): string => entry.endDate ?? entry.startDate ?? '';
+  return getVisibleSections(resume)
+    .filter(isDetailSection)
+    .flatMap((section) => (section.type === 'experience' ? section.entries : []))
+    .reduce<Entry | undefined>(
+      (latest, entry) => (latest && getEndDate(latest) >= getEndDate(entry) ? latest : entry),
+      undefined,
+    );
+}
+
+function createRoleKeyword(spelling: string): JobKeyword {
+  const kind = findSkillSpelling(spelling)?.value.skill.kind ?? 'method';
+  return { term: formatKeywordTerm(spelling, kind), importance: 'required', sentence: '', kind };
+}
+
+/** The usual skills of the role in the title, else in the headline, else in the latest position. */
+export function findRoleKeywords(resume: Resume): RoleKeywords | null {
+  const role =
+    findRole(resume.title) ??
+    findRole(resume.headline ?? '') ??
+    findRole(findLatestPosition(resume)?.title ?? '');
+  if (!role) return null;
+  role.keywords ??= role.skillList.split(', ').map(createRoleKeyword);
+  return { role: role.name, keywords: role.keywords };
+}

@@ -1,0 +1,56 @@
+const IRREGULAR_WORDS = new Map([
+  ['&', 'and'],
+  ['ageing', 'aging'],
+  ['analyse', 'analyze'],
+  ['analyses', 'analysis'],
+  ['analysing', 'analyzing'],
+  ['catalogue', 'catalog'],
+  ['cataloguing', 'cataloging'],
+  ['centre', 'center'],
+  ['cheque', 'check'],
+  ['counselling', 'counseling'],
+  ['defence', 'defense'],
+  ['diagnoses', 'diagnosis'],
+  ['enquiry', 'inquiry'],
+  ['enrolment', 'enrollment'],
+  ['fibre', 'fiber'],
+  ['fulfilment', 'fulfillment'],
+  ['jewellery', 'jewelry'],
+  ['labelling', 'labeling'],
+  ['licence', 'license'],
+  ['modelling', 'modeling'],
+  ['moulding', 'molding'],
+  ['programme', 'program'],
+  ['signalling', 'signaling'],
+  ['theatre', 'theater'],
+  ['tyre', 'tire'],
+]);
+
+const MIN_PLURAL_LENGTH = 4;
+const MIN_BRITISH_SPELLING_LENGTH = 6;
+const BRITISH_SPELLING = /is(?=ation|e$|ed$|ing$)|our(?=$|al$|ing$)|ae|oe(?=[ds])/;
+const AMERICAN_SPELLINGS: Record<string, string> = { is: 'iz', our: 'or', ae: 'e', oe: 'e' };
+
+function singularizeWord(word: string): string {
+  if (word.length < MIN_PLURAL_LENGTH || word[word.length - 1] !== 's') return word;
+  const ending = word.slice(-3);
+  if (ending === 'ies') return `${word.slice(0, -3)}y`;
+  if (ending === 'xes' || (ending[1] === 'e' && /(?:ss|ch|sh)es$/.test(word))) {
+    return word.slice(0, -2);
+  }
+  return ending[1] === 's' || ending === 'sis' ? word : word.slice(0, -1);
+}
+
+/**
+ * The comparison key of `lowerCaseWord`: singular, with American spelling. The key need not be a
+ * real word, since both sides of a comparison are normalized alike.
+ */
+export function normalizeWord(lowerCaseWord: string): string {
+  const singular = singularizeWord(lowerCaseWord);
+  const irregular = IRREGULAR_WORDS.get(singular) ?? IRREGULAR_WORDS.get(lowerCaseWord);
+  if (irregular) return irregular;
+  if (singular.length < MIN_BRITISH_SPELLING_LENGTH || !BRITISH_SPELLING.test(singular)) {
+    return singular;
+  }
+  return singular.replace(BRITISH_SPELLING, (letters) => AMERICAN_SPELLINGS[letters] ?? letters);
+}

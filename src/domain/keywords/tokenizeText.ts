@@ -1,0 +1,72 @@
+import { normalizeWord } from './normalizeWord';
+
+/** The strongest punctuation between a token and the one before it. `stop` starts a sentence. */
+export type Separator =
+  'space' | 'hyphen' | 'slash' | 'comma' | 'open' | 'close' | 'colon' | 'stop';
+
+export interface Token {
+  /** The characters as written. */
+  text: string;
+  /** `text` in lower case, without accents, apostrophes and inner full stops. */
+  word: string;
+  /** `word` in the singular and with American spelling. Equal keys are the same word. */
+  key: string;
+  start: number;
+  end: number;
+  separator: Separator;
+}
+
+/**
+ * Letters and digits, joined by an apostrophe, an ampersand or a full stop ("Node.js", "P&L"), with
+ * the signs of "C++", "C#" and ".NET". A full stop before a capitalized word ends a sentence.
+ */
+const TOKEN =
+  /(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
+const SPECIAL_CHARACTER = /[^\da-z]/;
+const ABBREVIATIONS = new Set(['eg', 'ie', 'vs', 'incl', 'approx', 'min', 'sr', 'jr', 'st', 'us']);
+
+function simplifyWord(lowerCaseText: string): string {
+  if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F'’.]/g, '')
+    .replace('&', 'and');
+}
+
+function classifySeparator(gap: string, previousWord: string): Separator {
+  if (gap === ' ' || gap === '') return 'space';
+  if (gap === ', ') return 'comma';
+  if (/^[-‐‑]$/.test(gap)) return 'hyphen';
+  if (gap.includes('\n')) return 'stop';
+  if (/[.!?•●▪■◦·]/.test(gap) && !ABBREVIATIONS.has(previousWord)) return 'stop';
+  if (/[([]/.test(gap)) return 'open';
+  if (gap.includes(':')) return 'colon';
+  if (/[,;|]/.test(gap)) return 'comma';
+  if (/[)\]]/.test(gap)) return 'close';
+  if (gap.includes('/')) return 'slash';
+  return /[-–—+]/.test(gap) ? 'comma' : 'space';
+}
+
+/** Splits `text` into words. "C++", "C#", ".NET", "Node.js" and "R&D" are one token each. */
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  let previousEnd = 0;
+  let previousWord = '';
+  for (const tokenText of text.match(TOKEN) ?? []) {
+    const start = text.indexOf(tokenText, previousEnd);
+    const word = simplifyWord(tokenText.toLowerCase());
+    const separator =
+      previousEnd === 0 ? 'stop' : classifySeparator(text.slice(previousEnd, start), previousWord);
+    previousEnd = start + tokenText.length;
+    previousWord = word;
+    tokens.push({
+      text: tokenText,
+      word,
+      key: normalizeWord(word),
+      start,
+      end: previousEnd,
+      separator,
+    });
+  }
+  return tokens;
+}
