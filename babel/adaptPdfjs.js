@@ -1,0 +1,34 @@
+const PDFJS_FILE_PATTERN = /[\\/]node_modules[\\/]pdfjs-dist[\\/]/;
+
+/**
+ * Babel plugin that makes pdfjs-dist load under Metro, Hermes and Jest.
+ * - `import(url)` and `import.meta` do not compile there. pdfjs uses them to load its worker, which
+ *   the app imports itself, and Node's canvas, which text extraction does not need.
+ * - Expo's `structuredClone` throws on the `null` options that pdfjs passes.
+ */
+module.exports = function adaptPdfjs({ template, types }) {
+  const pdfjsVisitor = {
+    CallExpression(path) {
+      const { callee, arguments: callArguments } = path.node;
+      if (types.isImport(callee)) {
+        path.replaceWith(
+          template.expression.ast`Promise.reject(new Error('import() is disabled in pdfjs-dist'))`,
+        );
+      } else if (types.isIdentifier(callee, { name: 'structuredClone' }) && callArguments[1]) {
+        callArguments[1] = template.expression.ast`${callArguments[1]} || undefined`;
+      }
+    },
+    MetaProperty(path) {
+      if (path.node.meta.name !== 'import') return;
+      path.replaceWith(template.expression.ast`({ url: 'file:///' })`);
+    },
+  };
+  return {
+    name: 'adapt-pdfjs',
+    visitor: {
+      Program(path, { filename }) {
+        if (PDFJS_FILE_PATTERN.test(filename ?? '')) path.traverse(pdfjsVisitor);
+      },
+    },
+  };
+};
