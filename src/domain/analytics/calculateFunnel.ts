@@ -1,0 +1,40 @@
+import type { JobHistories } from '@/domain/tracking/jobHistory';
+import type { Job, JobStage } from '@/types/job.types';
+
+export const FUNNEL_STAGES = ['wishlist', 'applied', 'interview', 'offer'] as const;
+export type FunnelStage = (typeof FUNNEL_STAGES)[number];
+
+/** The number of jobs that reached each stage or a later one. */
+export type Funnel = Record<FunnelStage, number>;
+
+/** A rejection implies an application, and nothing further. */
+const STAGE_RANKS: Record<JobStage, number> = {
+  wishlist: 0,
+  applied: 1,
+  rejected: 1,
+  interview: 2,
+  offer: 3,
+};
+
+export function hasReachedStage(job: Job, histories: JobHistories, stage: FunnelStage): boolean {
+  const history = histories.get(job.id) ?? [];
+  return [job.stage, ...history.flatMap((event) => [event.from, event.to])].some(
+    (visitedStage) => visitedStage && STAGE_RANKS[visitedStage] >= STAGE_RANKS[stage],
+  );
+}
+
+export function calculateFunnel(jobs: readonly Job[], histories: JobHistories): Funnel {
+  const countJobs = (stage: FunnelStage): number =>
+    jobs.filter((job) => hasReachedStage(job, histories, stage)).length;
+  return {
+    wishlist: jobs.length,
+    applied: countJobs('applied'),
+    interview: countJobs('interview'),
+    offer: countJobs('offer'),
+  };
+}
+
+/** Formats a rate as "42%", or as a dash when `total` is 0. */
+export function formatRate(count: number, total: number): string {
+  return total === 0 ? '—' : `${Math.round((count / total) * 100)}%`;
+}
