@@ -1,0 +1,31 @@
+import { splitWordList } from './splitWordList';
+
+export const DETERMINERS: ReadonlySet<string> = new Set(
+  splitWordList(`
+    a all an any both each every her his its many multiple my new numerous our several some that the
+    their them these this those various`),
+);
+
+export const PREPOSITIONS: ReadonlySet<string> = new Set(
+  splitWordList(`
+    about across after against alongside among around as at before between by during for from in
+    including into of on onto over per through throughout to under using via while with within
+    without`),
+);
+
+export const CLAUSE_OPENERS: ReadonlySet<string> = new Set(
+  splitWordList('because but how if so that when where which while who whose'),
+);
+
+/** Gerunds that usually name a field or modify a noun, as in "marketing campaigns". */
+export const NOUN_GERUNDS: ReadonlySet<string> = new Set(
+  splitWordList(`
+    accounting advertising banking billing branding catering engineering financing funding
+    fundraising housekeeping incoming landscaping learning manufacturing marketing networking
+    nursing onboarding ongoing outgoing existing plumbing pricing purchasing reporting shipping
+    staffing trading training upcoming wedding`),
+);
+
+export const NUMBER_WORDS: readonly string[] = splitWordList(
+  'zero one two three four five six seven eight nine ten eleven twelve',
+);

@@ -1,0 +1,126 @@
+import { splitWordList } from './splitWordList';
+
+export interface NounCategory {
+  /** Singular forms. */
+  nouns: string[];
+  /** Verbs that take these nouns as an object. The first claims no more than "responsible for". */
+  verbs: string[];
+}
+
+function defineCategory(verbs: string[], nouns: string): NounCategory {
+  return { verbs, nouns: splitWordList(nouns) };
+}
+
+export const NOUN_CATEGORIES = {
+  colleagues: defineCategory(
+    ['manage', 'supervise', 'lead', 'coach'],
+    `accountant agent analyst apprentice assistant associate cashier chef clerk colleague consultant
+    contractor cook crew department designer developer driver electrician employee engineer hire
+    intern member nurse operator people personnel recruit rep representative researcher scientist
+    server specialist squad staff starter subcontractor teacher team technician trainee volunteer
+    worker workforce`,
+  ),
+  partners: defineCategory(
+    ['manage', 'coordinate', 'liaise with', 'advise'],
+    `agency architect attorney auditor carrier director doctor executive lawyer leader leadership
+    manager owner partner pharmacist physician solicitor stakeholder supervisor supplier surgeon
+    therapist vendor`,
+  ),
+  customers: defineCategory(
+    ['serve', 'advise', 'support', 'manage'],
+    `buyer caller candidate client customer diner donor family guest parent passenger shopper tenant
+    user visitor`,
+  ),
+  patients: defineCategory(
+    ['care for', 'support', 'monitor', 'supervise'],
+    'adult animal baby child dog infant kid patient resident toddler',
+  ),
+  learners: defineCategory(
+    ['supervise', 'teach', 'mentor', 'coach'],
+    'athlete camper learner pupil student teenager undergraduate',
+  ),
+  documents: defineCategory(
+    ['produce', 'prepare', 'deliver', 'write'],
+    `analysis article brief brochure content copy documentation drawing estimate forecast guide
+    manual minute newsletter paper post presentation proposal quote report specification statement
+    summary video`,
+  ),
+  records: defineCategory(
+    ['maintain', 'manage', 'organize', 'update'],
+    'archive calendar chart data diary file ledger log paperwork record rota schedule spreadsheet',
+  ),
+  systems: defineCategory(
+    ['manage', 'build', 'own', 'deliver'],
+    `api app application backend dashboard database feature frontend infrastructure integration
+    model module network page pipeline platform portal product script service software system tool
+    website`,
+  ),
+  equipment: defineCategory(
+    ['maintain', 'operate', 'service', 'inspect'],
+    `aircraft boiler car computer device engine equipment fleet forklift hardware instrument laptop
+    machine machinery panel printer pump truck vehicle`,
+  ),
+  money: defineCategory(
+    ['manage', 'control', 'oversee', 'track'],
+    `account asset budget cash contract expense finance fund inventory payable payroll portfolio
+    receivable spend stock`,
+  ),
+  transactions: defineCategory(
+    ['process', 'handle', 'manage', 'coordinate'],
+    `appointment booking claim delivery invoice order payment prescription refund reservation return
+    shipment transaction`,
+  ),
+  requests: defineCategory(
+    ['handle', 'resolve', 'manage', 'respond to'],
+    `bug call case complaint defect dispute email emergency enquiry escalation fault incident
+    inquiry issue problem query question request ticket`,
+  ),
+  events: defineCategory(
+    ['run', 'organize', 'coordinate', 'deliver'],
+    `activity class conference course event exhibition festival fundraiser lesson meeting seminar
+    session tour training trip webinar workshop`,
+  ),
+  checks: defineCategory(
+    ['conduct', 'complete', 'carry out', 'coordinate'],
+    `assessment audit check count evaluation experiment inspection interview investigation
+    reconciliation repair research review study survey test trial`,
+  ),
+  projects: defineCategory(
+    ['manage', 'lead', 'deliver', 'coordinate'],
+    `campaign care close design effort initiative launch maintenance migration operation plan
+    process program programme project redesign release rollout setup strategy upgrade`,
+  ),
+  results: defineCategory(
+    ['deliver', 'achieve', 'drive', 'secure'],
+    'decrease drop gain growth improvement increase reduction rise saving uplift',
+  ),
+} satisfies Record<string, NounCategory>;
+
+export type NounCategoryName = keyof typeof NOUN_CATEGORIES;
+
+/** For an object that belongs to no category. */
+export const GENERAL_VERBS = ['manage', 'handle', 'oversee', 'coordinate'];
+
+export const IRREGULAR_PLURALS: ReadonlyMap<string, string> = new Map([
+  ['analyses', 'analysis'],
+  ['children', 'child'],
+  ['people', 'people'],
+  ['staff', 'staff'],
+]);
+
+/** "The management of X" becomes "managed X". */
+export const VERBS_BY_NOMINALIZATION: ReadonlyMap<string, string> = new Map(
+  splitWordList(`
+    administration:administer assembly:assemble assessment:assess collection:collect
+    completion:complete configuration:configure construction:construct coordination:coordinate
+    creation:create delivery:deliver deployment:deploy design:design development:develop
+    distribution:distribute evaluation:evaluate execution:execute implementation:implement
+    inspection:inspect installation:install maintenance:maintain management:manage
+    migration:migrate negotiation:negotiate operation:operate oversight:oversee
+    preparation:prepare procurement:procure production:produce reconciliation:reconcile
+    recruitment:recruit repair:repair resolution:resolve review:review
+    supervision:supervise`).map((pair) => {
+    const [noun = '', verb = ''] = pair.split(':');
+    return [noun, verb];
+  }),
+);

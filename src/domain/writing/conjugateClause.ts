@@ -1,0 +1,96 @@
+import {
+  CLAUSE_OPENERS,
+  DETERMINERS,
+  NOUN_GERUNDS,
+  NUMBER_WORDS,
+  PREPOSITIONS,
+} from '@/data/writing/functionWords';
+
+import { findObject, isConjunction, isPeopleCategory } from './findObject';
+import { isPunctuation, splitWords, type Word } from './splitWords';
+import { findVerb, type VerbForm } from './verbForms';
+
+const MAX_LOOKAHEAD_WORD_COUNT = 8;
+
+function hasForm(word: Word | undefined, form: VerbForm): boolean {
+  return word !== undefined && findVerb(word.text)?.conjugation[form] === word.text;
+}
+
+function isSeparator(word: Word | undefined): boolean {
+  return word !== undefined && (word.text === ',' || isConjunction(word.text));
+}
+
+/** Tells the verb in "training new staff" from the nouns in "training plans" and "training of". */
+export function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
+  const word = words[index];
+  const following = words.slice(index + 1, index + 1 + MAX_LOOKAHEAD_WORD_COUNT);
+  const [nextWord] = following;
+  if (!word || !nextWord || !hasForm(word, form)) return false;
+  if (isSeparator(nextWord)) {
+    const nextVerbIndex = following.findIndex((other) => !isSeparator(other));
+    return nextVerbIndex >= 0 && isUsedAsVerb(following, nextVerbIndex, form);
+  }
+  if (isPunctuation(nextWord.text) || nextWord.text === 'of') return false;
+  const hasClearObject =
+    DETERMINERS.has(nextWord.text) ||
+    NUMBER_WORDS.includes(nextWord.text) ||
+    /^[$£€]?\d/.test(nextWord.text);
+  if (hasClearObject || !NOUN_GERUNDS.has(word.text)) return true;
+  if (word.text === 'reporting') return PREPOSITIONS.has(nextWord.text);
+  return (
+    /^(?:training|onboarding)$/.test(word.text) && isPeopleCategory(findObject(following)?.category)
+  );
+}
+
+/** A present form after "and" is often a noun ("sales and support"), so it needs an object. */
+function isCoordinatedVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
+  if (!isSeparator(words[index - 1]) || !isUsedAsVerb(words, index, form)) return false;
+  if (form === 'gerund' || form === 'past') return true;
+  const nextWord = words[index + 1]?.text ?? '';
+  return hasForm(words[index - 2], form) && index <= 2 ? true : !PREPOSITIONS.has(nextWord);
+}
+
+/** After "by automating" or "which", verbs belong to another clause and keep their form. */
+function opensSubclause(words: readonly Word[], index: number, form: VerbForm): boolean {
+  const word = words[index]?.text ?? '';
+  if (CLAUSE_OPENERS.has(word) || word === 'including' || word === '.') return true;
+  return PREPOSITIONS.has(word) && isUsedAsVerb(words, index + 1, form);
+}
+
+function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] {
+  const verbs: Word[] = [];
+  // A verb after a comma is part of the list only when "and" and another verb follow it.
+  // Otherwise it states a result: "managing stock, reducing waste by 8%".
+  let pendingVerbs: Word[] = [];
+  for (const [index, word] of words.entries()) {
+    if (opensSubclause(words, index, form)) break;
+    if (!isCoordinatedVerb(words, index, form)) continue;
+    pendingVerbs.push(word);
+    if (words[index - 1]?.text !== ',') {
+      verbs.push(...pendingVerbs);
+      pendingVerbs = [];
+    }
+  }
+  return verbs;
+}
+
+/**
+ * Changes the verb that opens `clause`, and the verbs coordinated with it, from `sourceForm` to
+ * `targetForm`. Returns `undefined` when `clause` does not open with a verb in `sourceForm`.
+ */
+export function conjugateClause(
+  clause: string,
+  sourceForm: VerbForm,
+  targetForm: VerbForm,
+): string | undefined {
+  const words = splitWords(clause);
+  const [firstWord] = words;
+  if (!firstWord || !isUsedAsVerb(words, 0, sourceForm)) return undefined;
+  return [firstWord, ...findCoordinatedVerbs(words, sourceForm)].reduceRight(
+    (text, verb) =>
+      text.slice(0, verb.start) +
+      (findVerb(verb.text)?.conjugation[targetForm] ?? verb.text) +
+      text.slice(verb.end),
+    clause,
+  );
+}

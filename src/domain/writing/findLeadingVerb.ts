@@ -1,0 +1,30 @@
+import { findVerb, type VerbMatch } from './verbForms';
+
+export interface LeadingVerb extends VerbMatch {
+  start: number;
+  end: number;
+}
+
+/** Groups: list markers, an optional adverb, the first word, the following word. */
+const OPENING_WORDS = /^([\s•·▪●*–—"“'‘-]*)((?:[a-z-]+ly|also) +)?([a-z][a-z-]*)(?: +([a-z]+))?/i;
+
+/** After these words a present form is a noun: "Design of…", "Project manager for…". */
+const NOUN_FOLLOWER =
+  /^(?:of|is|are|was|were|has|had|include[ds]?|manager|assistant|officer|member|lead|leader|coordinator|analyst|engineer|specialist|representative|experience|skills|nurse)$/i;
+
+/** Finds the verb that opens `text`, after any list marker and adverb. */
+export function findLeadingVerb(text: string): LeadingVerb | undefined {
+  const [, marker = '', adverb = '', word = '', nextWord = ''] = OPENING_WORDS.exec(text) ?? [];
+  const adverbAsVerb = adverb ? findVerb(adverb.trim().toLowerCase()) : undefined;
+  // "Apply" and "Supply" end like adverbs.
+  if (adverbAsVerb) {
+    return { ...adverbAsVerb, start: marker.length, end: marker.length + adverb.trim().length };
+  }
+  const verb = findVerb(word.toLowerCase());
+  if (!verb) return undefined;
+  // "Monthly reports" is a noun phrase; "Regularly report" is a verb phrase.
+  const followsAdjective = /^(?:dai|week|month|quarter|year|night|fami|ear|assemb)ly/i.test(adverb);
+  if (verb.form !== 'past' && (followsAdjective || NOUN_FOLLOWER.test(nextWord))) return undefined;
+  const start = marker.length + adverb.length;
+  return { ...verb, start, end: start + word.length };
+}
