@@ -1,0 +1,133 @@
+import { defineFamily } from '../defineFamily';
+
+/** Skills first, with visible project links. */
+export const TECH_TEMPLATES = defineFamily(
+  {
+    family: 'Tech',
+    sectionTypes: ['skills', 'experience', 'projects', 'education'],
+    style: { sizePt: 9.5, spacing: 'normal' },
+    traits: {},
+  },
+  [
+    {
+      name: 'Kernel',
+      style: { accent: '#0F7B4F', font: 'IBM Plex Sans' },
+      traits: {
+        header: 'darkBand',
+        headerAlign: 'split',
+        heading: 'marker',
+        headingColor: 'ink',
+        entry: 'oneLine',
+        entrySubtitle: 'accent',
+      },
+    },
+    {
+      name: 'Syntax',
+      style: { accent: '#4F46E5', font: 'Inter' },
+      traits: {
+        name: 'twoTone',
+        nameSize: 'large',
+        headline: 'muted',
+        contact: 'tintBar',
+        heading: 'ruleBeside',
+        headingText: 'title',
+        skills: 'chips',
+        separator: '·',
+        entry: 'oneLine',
+      },
+    },
+    {
+      name: 'Vector',
+      style: { accent: '#0369A1', font: 'Roboto', sizePt: 10 },
+      traits: {
+        header: 'diagonalBand',
+        nameSize: 'large',
+        heading: 'accentBar',
+        headingText: 'large',
+        headingColor: 'ink',
+        skills: 'separated',
+        entrySubtitle: 'accent',
+      },
+    },
+    {
+      name: 'Commit',
+      style: { accent: '#C2410C', font: 'IBM Plex Sans' },
+      traits: {
+        header: 'topRule',
+        headerAlign: 'split',
+        nameSize: 'large',
+        heading: 'plain',
+        sectionBody: 'timeline',
+        dates: 'inline',
+        entrySubtitle: 'accent',
+        separator: '·',
+      },
+    },
+    {
+      name: 'Lambda',
+      style: { accent: '#1F2937', font: 'Source Sans 3', sizePt: 10.5 },
+      traits: {
+        headerAlign: 'center',
+        nameSize: 'large',
+        headline: 'muted',
+        heading: 'ruleBelow',
+        headingText: 'large',
+        sectionBody: 'indented',
+        entrySubtitle: 'italic',
+        boldNumbers: true,
+        margins: 'narrow',
+      },
+    },
+    {
+      name: 'Circuit',
+      style: { accent: '#0D7377', font: 'Roboto', sizePt: 10 },
+      traits: {
+        pageEdge: 'left',
+        headline: 'label',
+        nameSize: 'large',
+        heading: 'tab',
+        entry: 'organizationFirst',
+        sectionBody: 'divided',
+      },
+    },
+    {
+      name: 'Stack',
+      style: { accent: '#2563EB', font: 'Inter' },
+      traits: {
+        sidebar: {
+          side: 'left',
+          width: 256,
+          fill: 'dark',
+          nameColumn: 'main',
+          sectionTypes: ['skills', 'languages', 'education', 'certifications'],
+        },
+        nameSize: 'large',
+        contactIcons: true,
+        skills: 'chips',
+        heading: 'ruleBeside',
+        entrySubtitle: 'accent',
+      },
+    },
+    {
+      name: 'Matrix',
+      style: { accent: '#6D28D9', font: 'IBM Plex Sans' },
+      traits: {
+        sidebar: {
+          side: 'right',
+          width: 256,
+          fill: 'gray',
+          nameColumn: 'top',
+          sectionTypes: ['skills', 'languages', 'education', 'certifications'],
+        },
+        header: 'band',
+        contactIcons: true,
+        contactTable: true,
+        nameSize: 'large',
+        heading: 'marker',
+        headingColor: 'ink',
+        skills: 'levelBars',
+        sectionBody: 'timeline',
+      },
+    },
+  ],
+);
