@@ -1,0 +1,42 @@
+import { getVisibleSections } from '@/domain/editing/resumeSections';
+import type { Entry, ResumeContent } from '@/types/resume.types';
+
+const MONTHS_PER_YEAR = 12;
+
+/** Months since year 0. `end` is exclusive. */
+interface MonthRange {
+  start: number;
+  end: number;
+}
+
+/** A date without a month is read as January, so "2014 – 2018" is four years. */
+function getMonthIndex(date: string): number {
+  const [year, month = '1'] = date.split('-');
+  return Number(year) * MONTHS_PER_YEAR + Number(month) - 1;
+}
+
+function getMonthRange({ startDate, endDate }: Entry, currentMonthEnd: number): MonthRange[] {
+  if (!startDate || !endDate) return [];
+  const start = getMonthIndex(startDate);
+  if (endDate === 'present') return [{ start, end: currentMonthEnd }];
+  const end = getMonthIndex(endDate) + (endDate.includes('-') ? 1 : 0);
+  return [{ start, end: Math.min(end, currentMonthEnd) }];
+}
+
+/** Whole years covered by the visible jobs up to `today`. Overlapping jobs count once. */
+export function calculateExperienceYears(resume: ResumeContent, today: Date): number {
+  const currentMonthEnd = today.getFullYear() * MONTHS_PER_YEAR + today.getMonth() + 1;
+  const ranges = getVisibleSections(resume)
+    .flatMap((section) => (section.type === 'experience' ? section.entries : []))
+    .flatMap((entry) => getMonthRange(entry, currentMonthEnd))
+    .filter(({ start, end }) => start < end)
+    .sort((left, right) => left.start - right.start);
+
+  let monthCount = 0;
+  let coveredEnd = 0;
+  for (const { start, end } of ranges) {
+    monthCount += Math.max(0, end - Math.max(start, coveredEnd));
+    coveredEnd = Math.max(coveredEnd, end);
+  }
+  return Math.floor(monthCount / MONTHS_PER_YEAR);
+}
