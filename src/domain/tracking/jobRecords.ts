@@ -44,19 +44,3 @@ export function linkJobResume(job: Job, resume: Resume | undefined): Job {
     ...(needsSentCopy && resume && { sentResume: resume }),
   };
 }
-
-/** The record that replaces a deleted job. It holds none of the user's text. */
-export function createJobTombstone({ id, stage, createdAt, updatedAt, rev }: Job): Job {
-  return {
-    id,
-    company: '',
-    role: '',
-    description: '',
-    notes: '',
-    stage,
-    createdAt,
-    updatedAt,
-    rev,
-    deleted: true,
-  };
-}

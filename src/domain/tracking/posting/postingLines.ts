@@ -6,6 +6,8 @@ const PAGE_CONTROL =
   /^(?:share|save|saved|save job|apply|apply now|easy apply|show more options|skip to (?:main )?content|back to (?:all )?(?:jobs|search|results)|sign in|log in|menu|home|careers|jobs|new|promoted|follow|view all jobs|\d(?:\.\d)?(?: out of 5 stars)?|\d+ reviews|we(?:'|’)?re hiring!?|now hiring!?)$/i;
 
 const HEADER_LINE_COUNT = 8;
+const LIST_HEADING =
+  /^(?:(?:key |main |minimum )?(?:requirements|responsibilities|qualifications|duties|skills)|what you\b.{0,25}):?$/i;
 const NAME_CONNECTORS = new Set(['&', 'and', 'of', 'for', 'de', 'la', 'van', 'von', '+']);
 
 /** The lines of a posting, without Markdown marks, emoji and page controls. */
@@ -25,7 +27,9 @@ export function splitPostingLines(description: string): string[] {
 
 /** The first lines, where a posting states its role, company and location. */
 export function getHeaderLines(lines: readonly string[]): string[] {
-  return lines.slice(0, HEADER_LINE_COUNT);
+  const headerLines = lines.slice(0, HEADER_LINE_COUNT);
+  const listIndex = headerLines.findIndex((line) => LIST_HEADING.test(line));
+  return listIndex < 0 ? headerLines : headerLines.slice(0, listIndex);
 }
 
 /** Splits "Analyst | Larkspur Health · Remote" at its separators. */

@@ -1,3 +1,5 @@
+import { createWordSet } from '@/utils/createWordSet';
+
 import {
   findFirstValue,
   findLabeledValue,
@@ -13,12 +15,12 @@ import { isRoleTitle } from './proposeRole';
 const COMPANY_LABEL = /^(?:company(?: name)?|employer|(?:hiring )?organi[sz]ation|agency)$/i;
 
 /** A name that consists only of these words is a heading or a pronoun. */
-const GENERIC_WORDS = new Set(
+const GENERIC_WORDS = createWordSet(
   `a about and at benefits casual company contract department description details duties employer
   full he here hours ideal internship it job key me of opportunity organisation organization our
   overview part pay permanent position posting qualifications requirements responsibilities role
   salary she skills summary team temporary that the there they this time type us we what who work
-  you your candidate location mission purpose`.split(/\s+/),
+  you your candidate location mission purpose`,
 );
 
 const NAME_AFTER_PHRASE = /^(?:about|at|here at|why join|why work at|life at|welcome to|join) /i;

@@ -1,3 +1,5 @@
+import { createWordSet } from '@/utils/createWordSet';
+
 import {
   findFirstValue,
   findLabeledValue,
@@ -10,7 +12,7 @@ import {
 
 const ROLE_LABEL = /^(?:(?:job|position|role|post) title|title|position|role|vacancy|post)$/i;
 
-const ROLE_NOUNS = new Set(
+const ROLE_NOUNS = createWordSet(
   `accountant actuary administrator adviser advisor advocate agent aide ambassador analyst
   apprentice architect artist assistant associate attendant attorney auditor baker banker barista
   bartender bookkeeper buyer caregiver carer carpenter cashier ceo cfo chef chemist cleaner clerk
@@ -24,7 +26,7 @@ const ROLE_NOUNS = new Set(
   producer professor programmer recruiter rep representative researcher rn scheduler secretary
   server solicitor sre strategist stylist superintendent supervisor surgeon surveyor teacher teller
   tester trainee trainer translator tutor underwriter veterinarian vp waiter waitress welder worker
-  writer`.split(/\s+/),
+  writer`,
 );
 /** Covers trades that `ROLE_NOUNS` lacks, such as electrician, therapist and radiographer. */
 const ROLE_SUFFIX = /^[a-z]{3,}(?:ician|[gnprlt]ist|grapher|keeper)$/;
@@ -53,7 +55,7 @@ function cleanTitle(text: string): string {
   const [title = ''] = text.replace(/^job application for /i, '').split(/ (?:at|@) /);
   return title
     .replace(/ ?\((?:remote|hybrid|on-?site|(?:full|part)[ -]time|[mfw]\/)[^()]*\)/gi, '')
-    .replace(/ (?:wanted|needed|required)!?$/i, '');
+    .replace(/(?: (?:wanted|needed|required)!?|!)$/i, '');
 }
 
 function findTitleInHeader(line: string): string | undefined {

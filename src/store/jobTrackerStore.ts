@@ -1,0 +1,152 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MAX_JOB_COUNT } from '@/constants/limits';
+import { replaceCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates';
+import { getActiveRecord, listActiveRecords } from '@/domain/records/recordSets';
+import { createJobFormValues, type JobFormValues } from '@/domain/tracking/jobFormSchema';
+import { getJobTitle } from '@/domain/tracking/jobLabels';
+import {
+  changeJobStage,
+  createJob,
+  createJobEvent,
+  linkJobResume,
+} from '@/domain/tracking/jobRecords';
+import { STAGE_LABELS } from '@/domain/tracking/jobStages';
+import type { Job, JobEvent, JobStage } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
+
+import { createFollowUpSchedule } from './followUpSchedule';
+import { selectJob, selectJobs, selectResume } from './recordSelectors';
+import type { RecordLists } from './recordStore';
+import type { BaseDependencies } from './stores.types';
+
+export interface JobTrackerState {
+  /** The local calendar date. It advances at midnight and on return to the foreground. */
+  today: string;
+  /** Keeps `today` and the reminders current. Returns the function that stops it. */
+  startFollowUpSchedule: () => () => void;
+  /** Returns the new job's id, or null when the tracker already holds `MAX_JOB_COUNT` jobs. */
+  addJob: (values: Partial<JobFormValues>) => string | null;
+  updateJob: (jobId: string, changes: Partial<Omit<JobFormValues, 'stage' | 'resumeId'>>) => void;
+  linkResume: (jobId: string, resumeId: string | null) => void;
+  /** Replaces the sent copy with the linked resume as it is now. */
+  replaceSentResume: (jobId: string) => void;
+  moveJob: (jobId: string, stage: JobStage, note?: string) => void;
+  /** Deletes the job with its events, reports and documents. */
+  deleteJob: (jobId: string) => void;
+  /** Sets, snoozes or, with null, removes the follow-up. */
+  setFollowUpDate: (jobId: string, date: string | null) => Promise<void>;
+  completeFollowUp: (jobId: string) => void;
+  addNote: (jobId: string, note: string) => void;
+  correctEvent: (eventId: string, correction: { date: string; note: string }) => void;
+  /** Deletes notes or saved documents, and shows `message` with an Undo action. */
+  deleteWithUndo: (lists: RecordLists, message: string) => void;
+}
+
+export type JobTrackerStore = StoreApi<JobTrackerState>;
+
+export function createJobTrackerStore(dependencies: BaseDependencies): JobTrackerStore {
+  const { services, recordStore, snackbarStore } = dependencies;
+  const { saveRecords, deleteRecords } = recordStore.getState();
+  const { showSnackbar } = snackbarStore.getState();
+  const getJob = (jobId: string): Job | undefined => selectJob(recordStore.getState(), jobId);
+  const getResume = (resumeId: Job['resumeId']): Resume | undefined =>
+    selectResume(recordStore.getState(), resumeId);
+
+  function editJob(jobId: string, applyEdit: (job: Job) => Job): void {
+    const job = getJob(jobId);
+    if (job) saveRecords({ jobs: [applyEdit(job)] });
+  }
+
+  /** Undo restores only the tracking fields, so that it keeps an edit made in the meantime. */
+  function saveWithUndo(job: Job, changedJob: Job, event: JobEvent, message: string): void {
+    const { stage, followUpDate, sentResume } = job;
+    saveRecords({ jobs: [changedJob], jobEvents: [event] });
+    showSnackbar(message, {
+      label: 'Undo',
+      onPress() {
+        editJob(job.id, (currentJob) => ({ ...currentJob, stage, followUpDate, sentResume }));
+        deleteRecords({ jobEvents: [event] });
+      },
+    });
+  }
+
+  function deleteWithUndo(lists: RecordLists, message: string): void {
+    deleteRecords(lists);
+    showSnackbar(message, { label: 'Undo', onPress: () => saveRecords(lists) });
+  }
+
+  return createStore<JobTrackerState>((set, get) => {
+    const schedule = createFollowUpSchedule(dependencies, (today) => {
+      if (today !== get().today) set({ today });
+    });
+
+    return {
+      today: toCalendarDate(services.getNow()),
+      startFollowUpSchedule: schedule.start,
+      deleteWithUndo,
+      addJob(values) {
+        if (selectJobs(recordStore.getState()).length >= MAX_JOB_COUNT) return null;
+        const job = createJob(createJobFormValues(values), services);
+        saveRecords({
+          jobs: [linkJobResume(job, getResume(job.resumeId))],
+          jobEvents: [createJobEvent({ jobId: job.id, type: 'created', to: job.stage }, services)],
+        });
+        return job.id;
+      },
+      updateJob: (jobId, changes) => editJob(jobId, (job) => ({ ...job, ...changes })),
+      linkResume: (jobId, resumeId) =>
+        editJob(jobId, (job) => linkJobResume(job, getResume(resumeId))),
+      replaceSentResume: (jobId) =>
+        editJob(jobId, (job) => ({
+          ...job,
+          sentResume: getResume(job.resumeId) ?? job.sentResume,
+        })),
+      moveJob(jobId, stage, note) {
+        const job = getJob(jobId);
+        if (!job || job.stage === stage) return;
+        const event = createJobEvent(
+          { jobId, type: 'stageChange', from: job.stage, to: stage, ...(note && { note }) },
+          services,
+        );
+        const movedJob = changeJobStage(job, stage, getResume(job.resumeId));
+        saveWithUndo(job, movedJob, event, `Moved to ${STAGE_LABELS[stage]}`);
+        services.device.playHaptic('drop');
+      },
+      deleteJob(jobId) {
+        const job = getJob(jobId);
+        if (!job) return;
+        const { jobEvents, reports, documents } = recordStore.getState().records;
+        const belongsToJob = (record: { jobId?: string | null }): boolean => record.jobId === jobId;
+        const lists = {
+          jobs: [job],
+          jobEvents: listActiveRecords(jobEvents).filter(belongsToJob),
+          reports: listActiveRecords(reports).filter(belongsToJob),
+          documents: listActiveRecords(documents).filter(belongsToJob),
+        };
+        deleteWithUndo(lists, `Deleted “${getJobTitle(job)}”`);
+      },
+      async setFollowUpDate(jobId, followUpDate) {
+        editJob(jobId, (job) => ({ ...job, followUpDate }));
+        if (followUpDate === null) return;
+        const isPermitted = await services.notifications.requestPermission().catch(() => false);
+        if (isPermitted) schedule.reconcileReminders();
+        else showSnackbar('Follow-up set. Notifications are off, so look for it in Jobs.');
+      },
+      completeFollowUp(jobId) {
+        const job = getJob(jobId);
+        if (!job?.followUpDate) return;
+        const event = createJobEvent({ jobId, type: 'followUpDone' }, services);
+        saveWithUndo(job, { ...job, followUpDate: null }, event, 'Follow-up done');
+      },
+      addNote(jobId, note) {
+        saveRecords({ jobEvents: [createJobEvent({ jobId, type: 'note', note }, services)] });
+      },
+      correctEvent(eventId, { date, note }) {
+        const event = getActiveRecord(recordStore.getState().records.jobEvents, eventId);
+        if (!event) return;
+        saveRecords({ jobEvents: [{ ...event, note, at: replaceCalendarDate(event.at, date) }] });
+      },
+    };
+  });
+}
