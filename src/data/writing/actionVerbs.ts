@@ -1,4 +1,4 @@
-import { splitWordList } from './splitWordList';
+import { createWordSet } from '@/utils/createWordSet';
 
 /** Base forms in American spelling. `verbForms.ts` derives the tenses and British spellings. */
 const ACTION_VERBS_BY_FIELD = {
@@ -80,12 +80,10 @@ const ACTION_VERBS_BY_FIELD = {
     shoot sketch stage storyboard style typeset`,
 };
 
-export const ACTION_VERBS: readonly string[] = [
-  ...new Set(Object.values(ACTION_VERBS_BY_FIELD).flatMap(splitWordList)),
-];
+export const ACTION_VERBS = createWordSet(Object.values(ACTION_VERBS_BY_FIELD).join(' '));
 
 /** Verbs that a rewrite must conjugate but that earn no credit at the start of a bullet. */
-export const ORDINARY_VERBS: readonly string[] = splitWordList(`
+export const ORDINARY_VERBS = createWordSet(`
   act allow ask attempt attend become begin bring call change comply cover deal do email empty fill
   find fold follow get give go help hold input join keep learn leverage listen look make mop
   participate play put read see seek send shadow show spend sweep take talk tidy travel try type

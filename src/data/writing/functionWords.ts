@@ -1,31 +1,24 @@
-import { splitWordList } from './splitWordList';
+import { createWordSet } from '@/utils/createWordSet';
 
-export const DETERMINERS: ReadonlySet<string> = new Set(
-  splitWordList(`
+export const DETERMINERS = createWordSet(`
     a all an any both each every her his its many multiple my new numerous our several some that the
-    their them these this those various`),
-);
+    their them these this those various`);
 
-export const PREPOSITIONS: ReadonlySet<string> = new Set(
-  splitWordList(`
+export const PREPOSITIONS = createWordSet(`
     about across after against alongside among around as at before between by during for from in
     including into of on onto over per through throughout to under using via while with within
-    without`),
-);
+    without`);
 
-export const CLAUSE_OPENERS: ReadonlySet<string> = new Set(
-  splitWordList('because but how if so that when where which while who whose'),
+export const CLAUSE_OPENERS = createWordSet(
+  'because but how if so that when where which while who whose',
 );
 
 /** Gerunds that usually name a field or modify a noun, as in "marketing campaigns". */
-export const NOUN_GERUNDS: ReadonlySet<string> = new Set(
-  splitWordList(`
+export const NOUN_GERUNDS = createWordSet(`
     accounting advertising banking billing branding catering engineering financing funding
     fundraising housekeeping incoming landscaping learning manufacturing marketing networking
     nursing onboarding ongoing outgoing existing plumbing pricing purchasing reporting shipping
-    staffing trading training upcoming wedding`),
-);
+    staffing trading training upcoming wedding`);
 
-export const NUMBER_WORDS: readonly string[] = splitWordList(
-  'zero one two three four five six seven eight nine ten eleven twelve',
-);
+export const NUMBER_WORDS: readonly string[] =
+  'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');

@@ -1,14 +1,14 @@
-import { splitWordList } from './splitWordList';
+import { createWordSet } from '@/utils/createWordSet';
 
 export interface NounCategory {
   /** Singular forms. */
-  nouns: string[];
+  nouns: ReadonlySet<string>;
   /** Verbs that take these nouns as an object. The first claims no more than "responsible for". */
   verbs: string[];
 }
 
 function defineCategory(verbs: string[], nouns: string): NounCategory {
-  return { verbs, nouns: splitWordList(nouns) };
+  return { verbs, nouns: createWordSet(nouns) };
 }
 
 export const NOUN_CATEGORIES = {
@@ -110,17 +110,40 @@ export const IRREGULAR_PLURALS: ReadonlyMap<string, string> = new Map([
 
 /** "The management of X" becomes "managed X". */
 export const VERBS_BY_NOMINALIZATION: ReadonlyMap<string, string> = new Map(
-  splitWordList(`
-    administration:administer assembly:assemble assessment:assess collection:collect
-    completion:complete configuration:configure construction:construct coordination:coordinate
-    creation:create delivery:deliver deployment:deploy design:design development:develop
-    distribution:distribute evaluation:evaluate execution:execute implementation:implement
-    inspection:inspect installation:install maintenance:maintain management:manage
-    migration:migrate negotiation:negotiate operation:operate oversight:oversee
-    preparation:prepare procurement:procure production:produce reconciliation:reconcile
-    recruitment:recruit repair:repair resolution:resolve review:review
-    supervision:supervise`).map((pair) => {
-    const [noun = '', verb = ''] = pair.split(':');
-    return [noun, verb];
+  Object.entries({
+    administration: 'administer',
+    assembly: 'assemble',
+    assessment: 'assess',
+    collection: 'collect',
+    completion: 'complete',
+    configuration: 'configure',
+    construction: 'construct',
+    coordination: 'coordinate',
+    creation: 'create',
+    delivery: 'deliver',
+    deployment: 'deploy',
+    design: 'design',
+    development: 'develop',
+    distribution: 'distribute',
+    evaluation: 'evaluate',
+    execution: 'execute',
+    implementation: 'implement',
+    inspection: 'inspect',
+    installation: 'install',
+    maintenance: 'maintain',
+    management: 'manage',
+    migration: 'migrate',
+    negotiation: 'negotiate',
+    operation: 'operate',
+    oversight: 'oversee',
+    preparation: 'prepare',
+    procurement: 'procure',
+    production: 'produce',
+    reconciliation: 'reconcile',
+    recruitment: 'recruit',
+    repair: 'repair',
+    resolution: 'resolve',
+    review: 'review',
+    supervision: 'supervise',
   }),
 );

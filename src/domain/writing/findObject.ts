@@ -28,7 +28,7 @@ let categoryIndex: Map<string, NounCategoryName> | undefined;
 export function findNounCategory(noun: string): NounCategoryName | undefined {
   categoryIndex ??= new Map(
     (Object.keys(NOUN_CATEGORIES) as NounCategoryName[]).flatMap((name) =>
-      NOUN_CATEGORIES[name].nouns.map((singular) => [singular, name] as const),
+      [...NOUN_CATEGORIES[name].nouns].map((singular) => [singular, name] as const),
     ),
   );
   return (

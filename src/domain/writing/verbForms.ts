@@ -57,8 +57,8 @@ function listSpellings(base: string): Conjugation[] {
 
 function buildVerbIndex(): Map<string, VerbMatch> {
   const index = new Map<string, VerbMatch>();
-  const addVerbs = (verbs: readonly string[], isActionVerb: boolean): void => {
-    for (const conjugation of verbs.flatMap(listSpellings)) {
+  const addVerbs = (verbs: ReadonlySet<string>, isActionVerb: boolean): void => {
+    for (const conjugation of [...verbs].flatMap(listSpellings)) {
       for (const form of VERB_FORMS) {
         const word = conjugation[form];
         if (!index.has(word)) index.set(word, { conjugation, form, isActionVerb });
