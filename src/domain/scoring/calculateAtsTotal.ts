@@ -1,0 +1,15 @@
+import type { JobPosting } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
+import type { Template } from '@/types/template.types';
+
+import { evaluateResume } from './evaluateResume';
+
+/** The `total` of `calculateAtsReport`, without the cost of its fixes. */
+export function calculateAtsTotal(
+  resume: Resume,
+  template: Template,
+  job?: JobPosting | null,
+  today = new Date(),
+): number {
+  return evaluateResume(resume, template, job, today).total;
+}

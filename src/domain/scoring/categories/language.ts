@@ -1,0 +1,128 @@
+import { setBulletText } from '@/domain/editing/bulletEdits';
+import { findWeakPhrases } from '@/domain/writing/findWeakPhrases';
+import { rewriteWeakPhrases } from '@/domain/writing/rewriteWeakPhrases';
+import { usesPresentTense } from '@/domain/writing/usesPresentTense';
+import { formatCount } from '@/utils/formatCount';
+
+import { formatShortList, quoteText } from '../adviceText';
+import type { ResumeFacts } from '../collectResumeFacts';
+import { countWords } from '../countWords';
+import { findStuffedTerms, getMaxTermCount, type StuffedTerm } from '../findStuffedTerms';
+import { createProseLocation, createSectionTypeLocation } from '../fixLocations';
+import type { ProseField } from '../listProseFields';
+import type { Advice, Deduction, ScoringInput } from '../scoring.types';
+import { createNoBulletsIssue, createTooShortIssue, MIN_WORD_COUNT } from '../sharedIssues';
+
+export const WEAK_PHRASE_PENALTY = 15;
+export const STUFFED_TERM_PENALTY = 10;
+export const MAX_STUFFING_PENALTY = 30;
+/** With fewer words in the summary and bullets, the score is capped in proportion. */
+export const MIN_PROSE_WORD_COUNT = 50;
+
+interface WeakField extends ProseField {
+  phrases: string[];
+  /** Set when a safe rewrite removes every weak phrase of the field. */
+  replacement?: string;
+}
+
+function findWeakField(field: ProseField): WeakField[] {
+  const phrases = findWeakPhrases(field.text).map(({ phrase }) => phrase);
+  if (phrases.length === 0) return [];
+  // A summary has no subject for a verb to agree with, so the user rewrites it.
+  if (!field.parent) return [{ ...field, phrases }];
+  const isCurrentRole = usesPresentTense(field.parent.entry);
+  const replacement = rewriteWeakPhrases(field.text, { isCurrentRole });
+  const isRewritten = findWeakPhrases(replacement).length === 0;
+  return [{ ...field, phrases, replacement: isRewritten ? replacement : undefined }];
+}
+
+function createWeakPhraseAdvice(fields: WeakField[], verb: string): Advice {
+  const phrases = fields.flatMap((field) => field.phrases);
+  return {
+    category: 'language',
+    message: `${verb} ${formatCount(phrases.length, 'weak phrase')}`,
+    detail: formatShortList(phrases.map(quoteText)),
+    locations: fields.map((field) => ({
+      ...createProseLocation(field),
+      replacement: field.replacement,
+    })),
+  };
+}
+
+function createRewriteAdvice(fields: WeakField[]): Advice {
+  return {
+    ...createWeakPhraseAdvice(fields, 'Replace'),
+    automaticEdit: {
+      confirmation: `Reworded ${formatCount(fields.length, 'bullet')}`,
+      apply: (draft) => {
+        for (const { target, replacement } of fields) {
+          if (target.kind === 'bullet' && replacement) setBulletText(draft, target, replacement);
+        }
+      },
+    },
+  };
+}
+
+function findWeakPhraseDeductions({ proseFields }: ResumeFacts): Deduction[] {
+  const fields = proseFields.flatMap(findWeakField);
+  const rewritable = fields.filter(({ replacement }) => replacement);
+  const remaining = fields.filter(({ replacement }) => !replacement);
+  const getPenalty = (weakFields: WeakField[]): number =>
+    weakFields.flatMap(({ phrases }) => phrases).length * WEAK_PHRASE_PENALTY;
+  return [
+    {
+      issue: { id: 'rewritableWeakPhrases', createAdvice: () => createRewriteAdvice(rewritable) },
+      points: getPenalty(rewritable),
+    },
+    {
+      issue: { id: 'weakPhrases', createAdvice: () => createWeakPhraseAdvice(remaining, 'Reword') },
+      points: getPenalty(remaining),
+    },
+  ].filter(({ points }) => points > 0);
+}
+
+function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice {
+  const fieldIndexes = new Set(terms.flatMap(({ textIndexes }) => textIndexes));
+  const fields = facts.proseFields.filter((_, index) => fieldIndexes.has(index));
+  const counts = terms.map(({ term, count }) => `${quoteText(term)} ${count} times`);
+  return {
+    category: 'language',
+    message: `Repeat ${formatCount(terms.length, 'word')} less often`,
+    detail: `${formatShortList(counts)}. More than ${getMaxTermCount(facts.wordCount)} can look like keyword stuffing.`,
+    locations:
+      fields.length > 0 ? fields.map(createProseLocation) : [createSectionTypeLocation('skills')],
+  };
+}
+
+/** Job titles, employers and places are facts that the user cannot reword, so they do not count. */
+function findStuffingDeductions(facts: ResumeFacts): Deduction[] {
+  const texts = facts.proseFields.map(({ text }) => text);
+  const terms = findStuffedTerms(texts, facts.skillNames, facts.wordCount);
+  if (terms.length === 0) return [];
+  return [
+    {
+      issue: { id: 'stuffing', createAdvice: () => createStuffingAdvice(terms, facts) },
+      points: Math.min(MAX_STUFFING_PENALTY, terms.length * STUFFED_TERM_PENALTY),
+    },
+  ];
+}
+
+function findLittleProseDeductions(facts: ResumeFacts): Deduction[] {
+  const { proseFields, wordCount } = facts;
+  const proseWordCount = proseFields.reduce(
+    (count, { text }) => (count < MIN_PROSE_WORD_COUNT ? count + countWords(text) : count),
+    0,
+  );
+  if (proseWordCount >= MIN_PROSE_WORD_COUNT) return [];
+  const isTooShort = proseWordCount > 0 && wordCount < MIN_WORD_COUNT;
+  const issue = isTooShort ? createTooShortIssue(facts) : createNoBulletsIssue(facts);
+  return [{ issue, cap: (100 * proseWordCount) / MIN_PROSE_WORD_COUNT }];
+}
+
+export function findLanguageDeductions({ facts }: ScoringInput): Deduction[] {
+  return [
+    ...findLittleProseDeductions(facts),
+    ...findWeakPhraseDeductions(facts),
+    ...findStuffingDeductions(facts),
+  ];
+}

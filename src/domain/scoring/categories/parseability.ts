@@ -1,0 +1,79 @@
+import { formatCount } from '@/utils/formatCount';
+
+import { hasDate, type ResumeFacts } from '../collectResumeFacts';
+import { createEntryLocation, createProseLocation } from '../fixLocations';
+import type { Deduction, Issue, ScoringInput } from '../scoring.types';
+import { createUndatedIssue, MULTI_COLUMN_ISSUE, NO_EXPERIENCE_ISSUE } from '../sharedIssues';
+
+export const MULTI_COLUMN_PARSEABILITY_CAP = 70;
+export const CONTACT_LAYOUT_PENALTY = 10;
+export const UNNAMED_JOB_PENALTY = 10;
+export const UNDATED_JOB_PENALTY = 10;
+export const SYMBOL_PENALTY = 10;
+
+/** Dingbats, private-use glyphs of icon fonts, the replacement character and emoji. */
+const SYMBOL_PATTERN = /[\u2600-\u27BF\u2B50\uE000-\uF8FF\uFFFD]|[\uD83C-\uD83E][\uDC00-\uDFFF]/;
+
+const CONTACT_LAYOUT_ISSUE: Issue = {
+  id: MULTI_COLUMN_ISSUE.id,
+  createAdvice: () => ({
+    ...MULTI_COLUMN_ISSUE.createAdvice(),
+    detail: 'Icons or a table can hide your contact details from a parser',
+  }),
+};
+
+function findUnnamedJobDeductions({ jobs }: ResumeFacts): Deduction[] {
+  const unnamedJobs = jobs.filter(({ entry }) => !entry.title.trim() || !entry.org.trim());
+  if (unnamedJobs.length === 0) return [];
+  const issue: Issue = {
+    id: 'unnamedJobs',
+    createAdvice: () => ({
+      category: 'parseability',
+      message: `Give ${formatCount(unnamedJobs.length, 'job')} a title and an employer`,
+      detail: 'A parser needs both. “Self-employed” counts as an employer.',
+      locations: unnamedJobs.map((job) =>
+        createEntryLocation(job, job.entry.title.trim() ? 'org' : 'title'),
+      ),
+    }),
+  };
+  return [{ issue, points: unnamedJobs.length * UNNAMED_JOB_PENALTY }];
+}
+
+function findUndatedJobDeductions({ jobs }: ResumeFacts): Deduction[] {
+  const undatedJobs = jobs.filter(({ entry }) => !hasDate(entry));
+  if (undatedJobs.length === 0) return [];
+  return [
+    { issue: createUndatedIssue(undatedJobs), points: undatedJobs.length * UNDATED_JOB_PENALTY },
+  ];
+}
+
+function findSymbolDeductions({ proseFields }: ResumeFacts): Deduction[] {
+  const fields = proseFields.filter(({ text }) => SYMBOL_PATTERN.test(text));
+  if (fields.length === 0) return [];
+  const issue: Issue = {
+    id: 'symbols',
+    createAdvice: () => ({
+      category: 'parseability',
+      message: 'Replace emoji and symbols with words',
+      detail: 'A parser may drop them or read them as stray characters',
+      locations: fields.map(createProseLocation),
+    }),
+  };
+  return [{ issue, points: SYMBOL_PENALTY }];
+}
+
+export function findParseabilityDeductions({ facts, template }: ScoringInput): Deduction[] {
+  const deductions = [
+    ...findUnnamedJobDeductions(facts),
+    ...findUndatedJobDeductions(facts),
+    ...findSymbolDeductions(facts),
+  ];
+  if (!template.singleColumn) {
+    deductions.push({ issue: MULTI_COLUMN_ISSUE, cap: MULTI_COLUMN_PARSEABILITY_CAP });
+  }
+  if (template.traits.contactIcons || template.traits.contactTable) {
+    deductions.push({ issue: CONTACT_LAYOUT_ISSUE, points: CONTACT_LAYOUT_PENALTY });
+  }
+  if (!facts.hasBody) deductions.push({ issue: NO_EXPERIENCE_ISSUE, cap: 0 });
+  return deductions;
+}

@@ -1,0 +1,68 @@
+import { getVisibleSections, isDetailSection } from '@/domain/editing/resumeSections';
+import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
+import { renderResumeText } from '@/domain/rendering/renderResumeText';
+import type { DetailSection, Entry, Resume, Section, SectionType } from '@/types/resume.types';
+
+import { countWords } from './countWords';
+import { listProseFields, type ProseField } from './listProseFields';
+
+export interface SectionEntry {
+  section: DetailSection;
+  entry: Entry;
+}
+
+/** The visible content of a resume, in the forms that the categories read. */
+export interface ResumeFacts {
+  sections: Section[];
+  entries: SectionEntry[];
+  /** The entries of the experience sections. */
+  jobs: SectionEntry[];
+  /** The summary and every bullet. */
+  proseFields: ProseField[];
+  skillNames: string[];
+  /** False when the resume has neither a summary nor a section. */
+  hasBody: boolean;
+  /** The words of the plain-text export. */
+  wordCount: number;
+}
+
+/** Section types that describe work done. Their bullets are expected to state results. */
+export const WORK_SECTION_TYPES: readonly SectionType[] = [
+  'experience',
+  'projects',
+  'volunteering',
+];
+
+export function listEntries(sections: Section[]): SectionEntry[] {
+  return sections
+    .filter(isDetailSection)
+    .flatMap((section) => section.entries.map((entry) => ({ section, entry })));
+}
+
+export function listSkillNames(sections: Section[]): string[] {
+  return sections.flatMap((section) =>
+    section.type === 'skills' ? section.entries.map((skill) => skill.name.trim()) : [],
+  );
+}
+
+export function countDistinctSkills(skillNames: string[]): number {
+  return new Set(skillNames.map((name) => name.toLowerCase())).size;
+}
+
+export function hasDate(entry: Entry): boolean {
+  return entry.startDate !== null || entry.endDate !== null;
+}
+
+export function collectResumeFacts(resume: Resume): ResumeFacts {
+  const sections = getVisibleSections(resume);
+  const entries = listEntries(sections);
+  return {
+    sections,
+    entries,
+    jobs: entries.filter(({ section }) => section.type === 'experience'),
+    proseFields: listProseFields(resume.summary, entries),
+    skillNames: listSkillNames(sections),
+    hasBody: sections.length > 0 || resume.summary.trim() !== '',
+    wordCount: countWords(renderResumeText(buildResumeLayout(resume))),
+  };
+}
