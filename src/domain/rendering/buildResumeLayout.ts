@@ -29,6 +29,7 @@ import { normalizeLine, splitIntoLines } from './normalizeText';
 const DETAIL_LABELS: Partial<Record<ExtraFieldKey, string>> = {
   grade: 'Grade',
   credentialId: 'Credential ID',
+  authors: 'Authors',
 };
 /** Matches a value that carries its own label, such as "GPA 3.8". */
 const LABELED_DETAIL_PATTERN = /\b(?:c?gpa|grade|id|licen[cs]e)\b/i;

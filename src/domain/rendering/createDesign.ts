@@ -1,0 +1,58 @@
+import type { ResumeStyle, Spacing } from '@/types/resume.types';
+import type { Template, TemplateTraits } from '@/types/template.types';
+import { getResumeFont, type ResumeFont } from '@/data/resumeFonts';
+
+import { createPalette, type Palette } from './createPalette';
+import { getPageGeometry, type PageGeometry } from './pageGeometry';
+
+const PIXELS_PER_POINT = 4 / 3;
+
+const SPACING_SCALES: Record<Spacing, { lineHeight: number; gap: number }> = {
+  compact: { lineHeight: 1.28, gap: 0.72 },
+  normal: { lineHeight: 1.4, gap: 1 },
+  relaxed: { lineHeight: 1.52, gap: 1.25 },
+};
+
+/** Fonts with a low x-height look loose at the line height of the others. */
+const LINE_HEIGHT_SCALES: Record<string, number> = { 'EB Garamond': 0.88, 'Source Sans 3': 0.94 };
+
+export interface DesignOptions {
+  /** False for a print engine that cannot draw in the page margins, as on iOS. Default: true. */
+  canPaintMargins?: boolean;
+}
+
+/**
+ * A template resolved against a style. Vertical lengths are whole CSS pixels, so that the preview
+ * and the PDF round them alike and break pages at the same line.
+ */
+export interface Design {
+  traits: TemplateTraits;
+  page: PageGeometry;
+  palette: Palette;
+  font: ResumeFont;
+  fontSize: number;
+  lineHeight: number;
+  canPaintMargins: boolean;
+  /** Scales a vertical gap, given in pixels at normal spacing, to the style's spacing. */
+  scaleGap: (pixels: number) => number;
+}
+
+export function createDesign(
+  template: Template,
+  style: ResumeStyle,
+  { canPaintMargins = true }: DesignOptions,
+): Design {
+  const font = getResumeFont(style.font);
+  const fontSize = style.sizePt * PIXELS_PER_POINT;
+  const scales = SPACING_SCALES[style.spacing];
+  return {
+    traits: template.traits,
+    page: getPageGeometry(template, style),
+    palette: createPalette(style.accent),
+    font,
+    fontSize,
+    lineHeight: Math.round(fontSize * scales.lineHeight * (LINE_HEIGHT_SCALES[font.family] ?? 1)),
+    canPaintMargins,
+    scaleGap: (pixels) => Math.round(pixels * scales.gap),
+  };
+}

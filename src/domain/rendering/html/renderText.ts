@@ -1,0 +1,49 @@
+import type { LayoutText } from '@/types/layout.types';
+
+import { escapeHtml } from '../escapeHtml';
+
+const HYPHEN_PATTERN = /(-+ ?\S\p{M}*)/u;
+/** An amount, percentage or count as a whole word. A bare year is not one. */
+const NUMBER_PATTERN =
+  /((?<![^\s(])(?!(?:19|20)\d\d\b)[$€£+]?\d+(?:[,.]\d+)*(?:[%kKMBx]|bn)?\+?(?![^\s),.;:]))/;
+
+/** Renders the parts of `text` that the capture group of `pattern` matches, and the rest, apart. */
+function renderMatches(
+  text: string,
+  pattern: RegExp,
+  renderMatch: (match: string) => string,
+  renderRest: (rest: string) => string,
+): string {
+  return text
+    .split(pattern)
+    .map((part, index) => (index % 2 === 1 ? renderMatch(part) : renderRest(part)))
+    .join('');
+}
+
+/** Escapes `text` and prevents a line break after a hyphen, which extractors would delete. */
+export function renderText(text: string): string {
+  return renderMatches(
+    text,
+    HYPHEN_PATTERN,
+    (match) => `<span class="no-break">${escapeHtml(match)}</span>`,
+    escapeHtml,
+  );
+}
+
+export function renderTextWithBoldNumbers(text: string): string {
+  return renderMatches(text, NUMBER_PATTERN, (match) => `<b>${match}</b>`, renderText);
+}
+
+export function renderLink({ text, href }: LayoutText): string {
+  return href ? `<a href="${escapeHtml(href)}">${renderText(text)}</a>` : renderText(text);
+}
+
+/** Returns an empty string when `html` is empty. */
+export function renderElement(tagName: string, className: string, html: string): string {
+  return html && `<${tagName} class="${className}">${html}</${tagName}>`;
+}
+
+/** Joins the non-empty items with a visible character, so that a parser can tell them apart. */
+export function joinWithSeparator(htmlItems: string[], separator: string): string {
+  return htmlItems.filter(Boolean).join(`<span class="separator"> ${separator}</span> `);
+}
