@@ -1,3 +1,5 @@
+import { findLeadingVerb } from '@/domain/writing/findLeadingVerb';
+
 const NUMBER_WORD_PATTERN =
   /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|(?:doubl|tripl|quadrupl|halv)(?:ed|ing)|(?:two|three|four|five|ten)fold|twice|(?:by|in) (?:half|a third|a quarter))\b(?![ -](?:sigma|factor|trust|way|dimensional|based)\b|\.js)/i;
 
@@ -24,6 +26,7 @@ const QUANTITY_WORD_PATTERN =
   /^(?:top|over|about|nearly|all|for|with|in|within|from|gpa|nps|csat|i|we|\w+(?:ed|ing))$/i;
 /** Joins two versions or years: "Java 8 to 17", "2019–21". */
 const RANGE_CONNECTOR_PATTERN = /^(?: (?:to|and|or) | ?[-–→] ?|, )$/;
+const PLURAL_NOUN_PATTERN = /^ [a-z]+s\b/;
 
 interface Numeral {
   digits: string;
@@ -48,7 +51,7 @@ function isYear({ digits, before, after }: Numeral): boolean {
 }
 
 /** True after a product name or a label: "Windows 11", "iOS 17", "tier 2". */
-function followsName({ before }: Numeral): boolean {
+function followsName({ before, after }: Numeral): boolean {
   if (!before.endsWith(' ')) return false;
   const words = before.trim().split(' ');
   const word = words.pop() ?? '';
@@ -57,7 +60,8 @@ function followsName({ before }: Numeral): boolean {
     return false;
   // The first word of a sentence has a capital letter whether or not it is a name.
   const isFirstWord = /^$|[.:;•-]$/.test(words.pop() ?? '');
-  return !isFirstWord || /.[A-Z]/.test(word);
+  if (!isFirstWord || /.[A-Z]/.test(word)) return true;
+  return !findLeadingVerb(`${word} the`) && !PLURAL_NOUN_PATTERN.test(after);
 }
 
 function isQuantity(numeral: Numeral, continuesName: boolean): boolean {
@@ -80,8 +84,8 @@ export function containsResultNumber(text: string): boolean {
     const before = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
     const after = text.slice(end, end + CONTEXT_LENGTH);
     const connector = previousEnd === null ? '' : text.slice(previousEnd, match.index);
-    const precedesPlural = /^ [a-z]+s\b/.test(after);
-    const continuesName = RANGE_CONNECTOR_PATTERN.test(connector) && !precedesPlural;
+    const continuesName =
+      RANGE_CONNECTOR_PATTERN.test(connector) && !PLURAL_NOUN_PATTERN.test(after);
     if (isQuantity({ digits, suffix, before, after }, continuesName)) return true;
     previousEnd = end;
   }

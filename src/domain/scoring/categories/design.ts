@@ -13,6 +13,12 @@ function createSmallTextIssue(sizePt: number): Issue {
       message: 'Use a larger text size',
       detail: `${sizePt} pt is hard to read in print. Use ${MIN_TEXT_SIZE_PT} pt or more.`,
       locations: [{ target: { kind: 'style' }, label: 'Text size' }],
+      automaticEdit: {
+        confirmation: `The text size is now ${MIN_TEXT_SIZE_PT} pt`,
+        apply: (draft) => {
+          draft.style.sizePt = MIN_TEXT_SIZE_PT;
+        },
+      },
     }),
   };
 }
@@ -20,8 +26,7 @@ function createSmallTextIssue(sizePt: number): Issue {
 export function findDesignDeductions({ resume, facts, template }: ScoringInput): Deduction[] {
   const deductions: Deduction[] = [];
   const { sizePt } = resume.style;
-  // A template that is designed for a smaller size is not penalised at that size.
-  if (sizePt < Math.min(MIN_TEXT_SIZE_PT, template.defaultStyle.sizePt)) {
+  if (sizePt < MIN_TEXT_SIZE_PT) {
     deductions.push({ issue: createSmallTextIssue(sizePt), points: SMALL_TEXT_PENALTY });
   }
   if (!template.singleColumn) {
