@@ -19,3 +19,11 @@ export function splitIntoLines(text: string): string[] {
     .map(normalizeLine)
     .filter(Boolean);
 }
+
+/** Splits `text` at blank lines and returns the normalized lines of each paragraph. */
+export function splitIntoParagraphs(text: string): string[][] {
+  return text
+    .split(/\n[^\S\n]*\n/)
+    .map(splitIntoLines)
+    .filter((lines) => lines.length > 0);
+}

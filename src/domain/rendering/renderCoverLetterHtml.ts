@@ -6,7 +6,7 @@ import { createDesign } from './createDesign';
 import { renderDocumentCss } from './css/renderDocumentCss';
 import { renderPage } from './html/renderPage';
 import { renderText } from './html/renderText';
-import { splitIntoLines } from './normalizeText';
+import { splitIntoParagraphs } from './normalizeText';
 import { renderHtmlDocument, type RenderOptions } from './renderHtmlDocument';
 
 export interface CoverLetterOptions extends RenderOptions {
@@ -15,11 +15,9 @@ export interface CoverLetterOptions extends RenderOptions {
 }
 
 function renderLetter(text: string): string {
-  const paragraphs = text
-    .split(/\n[^\S\n]*\n/)
-    .map(splitIntoLines)
-    .filter((lines) => lines.length > 0)
-    .map((lines) => `<p>${lines.map(renderText).join('<br>')}</p>`);
+  const paragraphs = splitIntoParagraphs(text).map(
+    (lines) => `<p>${lines.map(renderText).join('<br>')}</p>`,
+  );
   return `<div class="letter">${paragraphs.join('')}</div>`;
 }
 
