@@ -22,3 +22,10 @@ export const NOUN_GERUNDS = createWordSet(`
 
 export const NUMBER_WORDS: readonly string[] =
   'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** After one of these a verb is phrasal ("took over", "made up"), and a synonym would not fit. */
+export const VERB_PARTICLES = createWordSet('away back down off out together up sure it');
+
+export const FREQUENCY_ADJECTIVES = createWordSet(
+  'annual daily general monthly quarterly regular weekly',
+);

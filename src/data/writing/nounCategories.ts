@@ -52,7 +52,7 @@ export const NOUN_CATEGORIES = {
   systems: defineCategory(
     ['manage', 'build', 'own', 'deliver'],
     `api app application backend dashboard database feature frontend infrastructure integration
-    model module network page pipeline platform portal product script service software system tool
+    model module network page pipeline platform portal product script software system tool
     website`,
   ),
   equipment: defineCategory(

@@ -43,7 +43,7 @@ export function createChoices(verbs: string[], object: string, form: VerbForm): 
   return verbs.map((verb) => ({ verb: conjugateVerbPhrase(verb, form), complement: ` ${object}` }));
 }
 
-function splitClause(clause: string): VerbChoice {
+export function splitClause(clause: string): VerbChoice {
   const verbEnd = splitWords(clause)[0]?.end ?? 0;
   return { verb: clause.slice(0, verbEnd), complement: clause.slice(verbEnd) };
 }
@@ -101,7 +101,7 @@ function selectVerbs(claim: OpenerClaim, object: NounPhrase): [string[], boolean
       // An unknown object may be a tool or a team, and only the user knows which.
       return isPeopleCategory(category)
         ? [['support', 'guide'], true]
-        : [['collaborate with', category === 'equipment' ? 'operate' : 'use'], false];
+        : [[category === 'equipment' ? 'operate' : 'use', 'collaborate with'], false];
     default:
       return selectSharedWorkVerbs(claim, object);
   }

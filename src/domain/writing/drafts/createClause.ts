@@ -1,0 +1,62 @@
+import type { Entry } from '@/types/resume.types';
+
+import { conjugateClause } from '../conjugateClause';
+import { findLeadingVerb } from '../findLeadingVerb';
+import { findWeakPhrases } from '../findWeakPhrases';
+import { lowercaseFirstLetter } from '../formatText';
+import { rewriteWeakPhrases } from '../rewriteWeakPhrases';
+
+/** A bullet as the predicate of "I". An `infinitive` is a present form in a role that has ended. */
+export interface Clause {
+  text: string;
+  tense: 'past' | 'present' | 'infinitive';
+}
+
+const MIN_WORD_COUNT = 3;
+/** A bullet that opens with a passive participle needs "was": "I was promoted to…". */
+const PASSIVE_OPENING =
+  /^(?:awarded|named|nominated|elected|voted|chosen|commended|invited|seconded|trusted|appointed|shortlisted|promoted (?:to|from|twice|within|after)|(?:selected|hired|recruited|recogni[sz]ed) (?:for|as|to|from|with)|assigned to|(?:trained|certified) (?:in|on|as|to)|(?:selected|recogni[sz]ed|promoted) by)\b/i;
+/** The subject of these is the work, not the writer: "Used by 500 students", "Built with React". */
+const DESCRIPTIVE_OPENING =
+  /^(?:\S+ by|(?:built|made|created|developed|designed|implemented|hosted|deployed|published|coded) (?:with|on|in|using|to|for|as|at))\b/i;
+/** A full stop ends a sentence only after a whole word, so "St. Mary" and "U.S. sites" stay intact. */
+const SENTENCE_END = /[a-z]{4}\. [A-Z]|[\d%)]\. [A-Z]|; /;
+
+function getFirstSentence(text: string): string {
+  const match = SENTENCE_END.exec(text);
+  const sentence = match ? text.slice(0, match.index + match[0].search(/[.;]/)) : text;
+  return sentence.replace(/[.;,!]$/, '');
+}
+
+function isWrittenInPastTense({ bullets }: Entry): boolean {
+  return (
+    bullets.filter(({ text }) => findLeadingVerb(text)?.form === 'past').length * 3 >=
+    bullets.length * 2
+  );
+}
+
+/** Turns `bulletText` into a clause. Returns `undefined` for a bullet that would not read as one. */
+export function createClause(bulletText: string, entry: Entry): Clause | undefined {
+  const isCurrentRole = entry.endDate === 'present';
+  const plainText = bulletText
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^(?:[•*–-] )?(?:I )?/, '');
+  const sentence = getFirstSentence(rewriteWeakPhrases(plainText, { isCurrentRole }));
+  const text = lowercaseFirstLetter(sentence);
+  if (text.split(' ').length < MIN_WORD_COUNT || /^\S+:|^[A-Z]{2}/.test(sentence)) return undefined;
+  if (PASSIVE_OPENING.test(text)) return { text: `was ${text}`, tense: 'past' };
+  const hasCliche = findWeakPhrases(text).some(({ rule }) => rule.kind === 'vague');
+  if (hasCliche || DESCRIPTIVE_OPENING.test(text)) return undefined;
+
+  const form = findLeadingVerb(text)?.form;
+  if (form === undefined) return undefined;
+  if (form === 'past') return { text, tense: 'past' };
+  // Among past-tense bullets, a present form is usually a noun: "Design system for…".
+  const isNoun =
+    sentence === getFirstSentence(plainText) && form !== 'gerund' && isWrittenInPastTense(entry);
+  if (isNoun) return undefined;
+  if (form === 'base') return { text, tense: isCurrentRole ? 'present' : 'infinitive' };
+  const conjugated = conjugateClause(text, form, isCurrentRole ? 'base' : 'past');
+  return conjugated ? { text: conjugated, tense: isCurrentRole ? 'present' : 'past' } : undefined;
+}
