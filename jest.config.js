@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   '@firebase',
   'standard-navigation',
   'pdfjs-dist',
+  '@exodus/bytes',
   '@shopify/flash-list',
 ];
 

@@ -36,6 +36,8 @@ export const entrySchema = z.object({
   startDate: resumeDateSchema.nullable(),
   /** An entry with a single date, such as an award, stores it here. */
   endDate: z.union([resumeDateSchema, z.literal('present')]).nullable(),
+  /** Text typed into a date field that is not a date yet. The editor keeps it; it is never printed. */
+  dateDrafts: z.object({ startDate: z.string(), endDate: z.string() }).partial().optional(),
   bullets: z.array(bulletSchema),
   /** Fields particular to a section type. `EXTRA_FIELD_KEYS` lists those that the app edits. */
   extra: z.record(z.string(), z.string()),

@@ -65,19 +65,3 @@ export function createResumeCopy(source: Resume, title: string, context: DomainC
     parentId: source.id,
   };
 }
-
-/** The record that replaces a deleted resume. It holds none of the user's text. */
-export function createResumeTombstone(resume: Resume): Resume {
-  const { id, templateId, style, createdAt, updatedAt, rev } = resume;
-  return {
-    ...createBlankContent([], () => id),
-    id,
-    title: '',
-    templateId,
-    style,
-    createdAt,
-    updatedAt,
-    rev,
-    deleted: true,
-  };
-}

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../test/e2e/playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  outputDir: '../../test-results/screenshots',
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+});

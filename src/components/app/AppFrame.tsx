@@ -1,0 +1,35 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { useStoreValue } from '@/hooks/useStores';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
+
+import { Sidebar } from './Sidebar';
+import { SnackbarHost } from './SnackbarHost';
+
+/** The navigator, with the parts that stay on screen beside every route. */
+export function AppFrame(): ReactElement {
+  const { isWide } = useLayout();
+  const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.openOverlayCount > 0);
+  useUnloadWarning(useStoreValue('recordStore', (state) => state.saveStatus === 'failed'));
+
+  return (
+    <View
+      importantForAccessibility={hasOpenOverlay ? 'no-hide-descendants' : 'auto'}
+      style={styles.frame}
+    >
+      {isWide && <Sidebar />}
+      <View role="main" style={styles.content}>
+        <Stack screenOptions={{ headerShown: false }} />
+        <SnackbarHost />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { router, SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { AppText, Button, EmptyState } from '@/components/common';
+import { useStoreActions, useStoreValue } from '@/hooks/useStores';
+
+import { AppProviders } from './AppProviders';
+
+/** Replaces the app after a rendering error. The stores are intact, and their edits are saved. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { flushChanges } = useStoreActions('recordStore');
+  const hasSaveFailed = useStoreValue('recordStore', (state) => state.saveStatus === 'failed');
+
+  useEffect(() => {
+    SplashScreen.hide();
+    void flushChanges();
+  }, [flushChanges]);
+
+  async function openHome(): Promise<void> {
+    await retry();
+    router.replace('/');
+  }
+
+  return (
+    <AppProviders>
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        message={
+          hasSaveFailed
+            ? 'Your latest changes aren’t saved yet. Keep the app open.'
+            : 'Your resumes and jobs are safe on this device.'
+        }
+      >
+        <Button label="Try again" icon="refresh" onPress={() => void retry()} />
+        <Button label="Go to your resumes" variant="tonal" onPress={() => void openHome()} />
+        <AppText variant="monospace" tone="neutral" numberOfLines={4} selectable>
+          {error.message}
+        </AppText>
+      </EmptyState>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Icon, Touchable } from '@/components/common';
+import { RADII, SPACING } from '@/constants/designTokens';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+
+import { DESTINATIONS } from './destinations';
+
+export interface TabBarProps {
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.outlineVariant,
+        },
+      ]}
+    >
+      {DESTINATIONS.map(({ name, label, icon, activeIcon }) => {
+        const isActive = name === activeName;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && { backgroundColor: colors.primaryContainer }]}>
+              <Icon
+                name={isActive ? activeIcon : icon}
+                color={isActive ? colors.onPrimaryContainer : undefined}
+              />
+            </View>
+            <AppText
+              variant="caption"
+              weight={isActive ? 'semibold' : 'medium'}
+              tone={isActive ? 'default' : 'neutral'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.panel,
+  },
+  pill: {
+    width: '88%',
+    maxWidth: 64,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.panel,
+    overflow: 'hidden',
+  },
+});

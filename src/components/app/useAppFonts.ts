@@ -1,0 +1,22 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  RobotoMono_400Regular,
+  ...MaterialCommunityIcons.font,
+};
+
+/** True once loading has ended. After a failure, the app runs with the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts(FONTS);
+  return isLoaded || error !== null;
+}

@@ -1,0 +1,13 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+const APP_NAME = 'ClearVitae';
+
+export function DocumentTitle({ title }: { title: string }): null {
+  useFocusEffect(
+    useCallback(() => {
+      document.title = title === APP_NAME ? title : `${title} · ${APP_NAME}`;
+    }, [title]),
+  );
+  return null;
+}

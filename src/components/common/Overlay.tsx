@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/designTokens';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+
+import { FADE_IN } from './motion';
+import type { OverlayHostProps } from './overlay.types';
+import { OverlayHost } from './OverlayHost';
+
+export interface OverlayProps extends OverlayHostProps {
+  hasScrim?: boolean;
+  /** Positions `children` in the area above the keyboard. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of sheets, dialogs and menus: a scrim that dismisses, and keyboard avoidance. */
+export function Overlay({
+  label,
+  onDismiss,
+  hasScrim = true,
+  style,
+  children,
+}: OverlayProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <OverlayHost label={label} onDismiss={onDismiss}>
+      {hasScrim && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, FADE_IN]}
+        />
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.content, { paddingTop: insets.top + SPACING.xl }, style]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </OverlayHost>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,150 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { FADE_IN, useSlideUp } from './motion';
+import { Overlay } from './Overlay';
+import { SheetDragArea } from './SheetDragArea';
+
+export interface SheetProps {
+  visible?: boolean;
+  title: string;
+  onDismiss: () => void;
+  /** Drawn in the title row, before the close button. */
+  accessory?: ReactNode;
+  /** Buttons pinned below the content. */
+  footer?: ReactNode;
+  hasScrim?: boolean;
+  /** False when `children` is a virtualised list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Leaves out the side padding, for list rows. */
+  isFlush?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a centred panel on a wide screen. */
+export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
+  const { isWide } = useLayout();
+  if (!visible) return null;
+  return (
+    <Overlay
+      label={props.title}
+      onDismiss={props.onDismiss}
+      hasScrim={props.hasScrim}
+      style={isWide ? styles.centered : styles.bottom}
+    >
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({
+  title,
+  onDismiss,
+  accessory,
+  footer,
+  isScrollable = true,
+  isFlush,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const slideUp = useSlideUp();
+  const contentStyle = [styles.content, isFlush && styles.flushContent];
+  const panelStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    paddingBottom: isWide ? SPACING.sm : insets.bottom,
+  };
+
+  return (
+    <Animated.View
+      style={[styles.panel, isWide && styles.widePanel, panelStyle, isWide ? FADE_IN : slideUp]}
+    >
+      <SheetDragArea onDismiss={onDismiss}>
+        {!isWide && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
+        <View style={styles.titleRow}>
+          <AppText variant="titleLarge" headingLevel={2} numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {accessory}
+          <IconButton icon="close" label="Close" onPress={onDismiss} />
+        </View>
+      </SheetDragArea>
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+          style={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, contentStyle]}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center', paddingBottom: SPACING.xl },
+  panel: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    boxShadow: SHADOWS.sheet,
+  },
+  widePanel: {
+    padding: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+    boxShadow: SHADOWS.dragged,
+  },
+  handle: {
+    width: 32,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADII.full,
+    opacity: 0.5,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: 2,
+  },
+  title: { flex: 1 },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  flushContent: { gap: 0, paddingHorizontal: 0 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export interface OverlayHostProps {
+  /** What a screen reader calls the dialog. */
+  label: string;
+  /** Called for Android's back button, the Escape key and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}

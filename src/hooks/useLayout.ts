@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+
+import { BREAKPOINTS, SPACING } from '@/constants/designTokens';
+
+export const SIDEBAR_WIDTHS = { rail: 64, expanded: 240 } as const;
+
+const LARGE_FONT_SCALE = 1.3;
+const MIN_WIDE_HEIGHT = 480;
+
+export interface Layout {
+  /** True when the sidebar replaces the bottom tabs. */
+  isWide: boolean;
+  sidebarWidth: number;
+  /** The window's width without the sidebar. */
+  contentWidth: number;
+  screenMargin: number;
+  /** True when text is enlarged so far that side-by-side controls should stack. */
+  hasLargeText: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= BREAKPOINTS.wide;
+  const isExpanded = width >= BREAKPOINTS.expanded && height >= MIN_WIDE_HEIGHT;
+  const sidebarWidth = isWide ? SIDEBAR_WIDTHS[isExpanded ? 'expanded' : 'rail'] : 0;
+  return {
+    isWide,
+    sidebarWidth,
+    contentWidth: width - sidebarWidth,
+    screenMargin: isWide ? SPACING.xl : SPACING.lg,
+    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+  };
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+export function useUnloadWarning(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) return;
+    const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', requestConfirmation);
+    return () => window.removeEventListener('beforeunload', requestConfirmation);
+  }, [isEnabled]);
+}

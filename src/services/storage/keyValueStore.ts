@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStore } from './keyValueStore.types';
+
+/** AsyncStorage rejects an empty batch, so an empty list is not passed to it. */
+export function createKeyValueStore(): KeyValueStore {
+  return {
+    listKeys: () => AsyncStorage.getAllKeys(),
+    async readValues(keys) {
+      if (keys.length === 0) return [];
+      const values = new Map(await AsyncStorage.multiGet(keys));
+      return keys.map((key) => values.get(key) ?? undefined);
+    },
+    async writeEntries(entries) {
+      if (entries.length > 0) await AsyncStorage.multiSet(entries);
+    },
+    async removeKeys(keys) {
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export type KeyValueEntry = [key: string, value: string];
+
+/** Durable string storage. Writes take effect in the order in which they are called. */
+export interface KeyValueStore {
+  listKeys: () => Promise<readonly string[]>;
+  /** The values of `keys`, in order; `undefined` for an absent key. */
+  readValues: (keys: readonly string[]) => Promise<(string | undefined)[]>;
+  writeEntries: (entries: readonly KeyValueEntry[]) => Promise<void>;
+  removeKeys: (keys: readonly string[]) => Promise<void>;
+  /** Reports the keys that another browser tab changed. Absent where the app runs only once. */
+  subscribeToExternalChanges?: (listener: (keys: readonly string[]) => void) => void;
+}

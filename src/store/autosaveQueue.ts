@@ -1,0 +1,71 @@
+import type { RecordAddress } from '@/types/records.types';
+
+export type SaveStatus = 'saved' | 'saving' | 'failed';
+
+export const AUTOSAVE_DELAY_MS = 250;
+export const SAVE_RETRY_DELAY_MS = 3000;
+
+function formatAddress({ collection, id }: RecordAddress): string {
+  return `${collection}/${id}`;
+}
+
+/** Writes changed records after `AUTOSAVE_DELAY_MS`, and retries until the write succeeds. */
+export class AutosaveQueue {
+  /** An address stays here until a write that started after its last change has succeeded. */
+  private readonly unsavedAddresses = new Map<string, RecordAddress>();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private status: SaveStatus = 'saved';
+
+  constructor(
+    private readonly writeRecords: (addresses: RecordAddress[]) => Promise<void>,
+    private readonly onStatusChange: (status: SaveStatus) => void,
+  ) {}
+
+  add(addresses: readonly RecordAddress[]): void {
+    if (addresses.length === 0) return;
+    for (const address of addresses)
+      this.unsavedAddresses.set(formatAddress(address), { ...address });
+    if (this.status === 'saved') this.setStatus('saving');
+    this.scheduleFlush(AUTOSAVE_DELAY_MS);
+  }
+
+  has(address: RecordAddress): boolean {
+    return this.unsavedAddresses.has(formatAddress(address));
+  }
+
+  clear(): void {
+    this.unsavedAddresses.clear();
+    this.setStatus('saved');
+  }
+
+  /** Starts the write synchronously, since the page may be unloading. Resolves to its success. */
+  async flush(): Promise<boolean> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    const addresses = [...this.unsavedAddresses.values()];
+    if (addresses.length === 0) return true;
+    try {
+      await this.writeRecords(addresses);
+    } catch {
+      this.setStatus('failed');
+      this.scheduleFlush(SAVE_RETRY_DELAY_MS);
+      return false;
+    }
+    for (const address of addresses) {
+      const key = formatAddress(address);
+      if (this.unsavedAddresses.get(key) === address) this.unsavedAddresses.delete(key);
+    }
+    this.setStatus(this.unsavedAddresses.size === 0 ? 'saved' : 'saving');
+    return true;
+  }
+
+  private scheduleFlush(delayMs: number): void {
+    this.timer ??= setTimeout(() => void this.flush(), delayMs);
+  }
+
+  private setStatus(status: SaveStatus): void {
+    if (status === this.status) return;
+    this.status = status;
+    this.onStatusChange(status);
+  }
+}
