@@ -15,6 +15,8 @@ export interface SurfaceColors {
   /** Text on an `accent` fill. */
   onAccent: string;
   tint: string;
+  /** A stronger tint, behind `text` only. */
+  highlight: string;
   rule: string;
 }
 
@@ -48,7 +50,8 @@ function createLightSurface(accent: string, background: string): SurfaceColors {
     accent: ensureContrast(accent, BLACK, tint),
     onAccent: WHITE,
     tint,
-    rule: mixColors(background, mixColors(accent, '#555a64', 0.5), 0.3),
+    highlight: mixColors(background, accent, 0.24),
+    rule: mixColors(background, mixColors(accent, '#555a64', 0.35), 0.38),
   };
 }
 
@@ -61,6 +64,7 @@ function createDarkSurface(accent: string, background: string): SurfaceColors {
     accent: ensureContrast(accent, WHITE, tint),
     onAccent: background,
     tint,
+    highlight: tint,
     rule: mixColors(background, WHITE, 0.32),
   };
 }

@@ -20,9 +20,11 @@ export const PREVIEW_SCRIPT = `(() => {
     const firstSheet = getPages().firstChild;
     const flow = firstSheet.firstChild;
     const pageCount = Math.max(1, Math.round(flow.scrollWidth / flow.offsetWidth));
+    Object.assign(firstSheet.dataset, { pageNumber: 1, pageCount });
     for (let index = 1; index < pageCount; index++) {
       const sheet = firstSheet.cloneNode(true);
       sheet.firstChild.style.transform = 'translateX(' + -100 * index + '%)';
+      sheet.dataset.pageNumber = index + 1;
       sheet.setAttribute('aria-hidden', 'true');
       sheet.querySelectorAll('a').forEach((link) => (link.tabIndex = -1));
       getPages().append(sheet);

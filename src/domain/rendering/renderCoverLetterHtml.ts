@@ -29,11 +29,12 @@ export function renderCoverLetterHtml(
   options: CoverLetterOptions,
 ): string {
   const design = createDesign(template, style, options);
+  const headerLayout = { ...layout, sections: [] };
   return renderHtmlDocument(
     {
       title: layout.name ? `${layout.name} – Cover letter` : 'Cover letter',
-      css: renderDocumentCss(design, layout.name),
-      body: renderPage({ ...layout, sections: [] }, design.traits, renderLetter(options.text)),
+      css: renderDocumentCss(design, headerLayout),
+      body: renderPage(headerLayout, design.traits, renderLetter(options.text)),
     },
     options,
   );

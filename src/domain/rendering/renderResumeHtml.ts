@@ -20,7 +20,7 @@ export function renderResumeParts(
   const design = createDesign(template, style, options);
   return {
     title: layout.name ? `${layout.name} – Resume` : 'Resume',
-    css: renderDocumentCss(design, layout.name),
+    css: renderDocumentCss(design, layout),
     body: renderPage(layout, design.traits),
   };
 }

@@ -75,5 +75,8 @@ export const CLASSIC_SAMPLE = defineSample({
     defineEntrySection('certifications', [
       { title: 'Professional Teaching Licence', org: 'State of Oregon', endDate: '2019' },
     ]),
+    defineEntrySection('awards', [
+      { title: 'Teacher of the Year', org: 'Alder Ridge School District', endDate: '2024' },
+    ]),
   ],
 });

@@ -89,6 +89,20 @@ export const COMPACT_SAMPLE = defineSample({
         bullets: [
           'Replaced the annual stocktake with cycle counts of 18,000 items',
           'Recovered $310,000 in supplier overcharges by auditing freight invoices',
+          'Built the demand report that buyers used to set safety stock for 2,000 seasonal lines',
+        ],
+      },
+    ]),
+    defineEntrySection('volunteering', [
+      {
+        title: 'Board Treasurer',
+        org: 'Riverside Food Bank',
+        location: 'Memphis, TN',
+        startDate: '2019-02',
+        endDate: 'present',
+        bullets: [
+          'Oversee a $2.4M budget and the annual audit',
+          'Planned the move to a warehouse that doubled the meals distributed each week',
         ],
       },
     ]),

@@ -70,6 +70,9 @@ export const CREATIVE_SAMPLE = defineSample({
         ['Pitching', 'Advanced'],
       ],
     }),
+    defineEntrySection('awards', [
+      { title: 'Gold, Integrated Campaign', org: 'Eastern Advertising Club', endDate: '2025' },
+    ]),
     defineEntrySection('education', [
       {
         title: 'B.A. Communications',

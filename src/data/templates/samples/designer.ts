@@ -52,6 +52,17 @@ export const DESIGNER_SAMPLE = defineSample({
           'Art-directed photography for three printed annual reports',
         ],
       },
+      {
+        title: 'Design Intern',
+        org: 'Officina Rossa',
+        location: 'Turin, Italy',
+        startDate: '2016-06',
+        endDate: '2017-02',
+        bullets: [
+          'Typeset 12 exhibition catalogues and prepared them for press',
+          "Built the studio's first interactive prototypes",
+        ],
+      },
     ]),
     defineEntrySection('projects', [
       {

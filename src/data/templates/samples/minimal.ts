@@ -69,6 +69,9 @@ export const MINIMAL_SAMPLE = defineSample({
         'InDesign',
       ],
     }),
+    defineEntrySection('awards', [
+      { title: 'Editor of the Year', org: 'Independent Publishers Circle', endDate: '2024' },
+    ]),
     defineSkillSection('languages', {
       '': [
         ['English', 'Native'],

@@ -83,6 +83,9 @@ export const MODERN_SAMPLE = defineSample({
         ],
       },
     ]),
+    defineEntrySection('certifications', [
+      { title: 'Certified Analytics Professional', org: 'Analytics Board', endDate: '2024' },
+    ]),
     defineSkillSection('languages', {
       '': [
         ['English', 'Native'],

@@ -55,6 +55,7 @@ export const SALES_SAMPLE = defineSample({
     ]),
     defineEntrySection('awards', [
       { title: "President's Club", org: 'Bluefern Software', endDate: '2025' },
+      { title: 'Newcomer of the Year', org: 'Kestrel Systems', endDate: '2021' },
     ]),
     defineSkillSection('skills', {
       '': [

@@ -3,6 +3,8 @@ import type { TemplateTraits } from '@/types/template.types';
 import type { Design } from '../createDesign';
 import { declareFontSize, declareRule } from './cssHelpers';
 
+const ENTRY_GAP = 12;
+
 /** Every block of a section in the main column, except its heading. */
 const SECTION_BODY = '.main :is(.entry,.summary,.skill-group)';
 
@@ -28,7 +30,6 @@ function declareSummary({ traits, fontSize, lineHeight }: Design): string {
 }
 
 function renderSectionBodyCss({ traits, scaleGap }: Design): string {
-  const entryGap = scaleGap(10);
   switch (traits.sectionBody) {
     case 'plain':
       return '';
@@ -38,7 +39,7 @@ function renderSectionBodyCss({ traits, scaleGap }: Design): string {
       return `${SECTION_BODY}{margin-left:56px}`;
     case 'timeline':
       return `.main .entry{margin-left:4px;padding-left:16px;border-left:1px solid var(--rule)}
-.main .section>.entry-start{margin-top:0;padding-top:${entryGap}px}
+.main .section>.entry-start{margin-top:0;padding-top:${scaleGap(ENTRY_GAP)}px}
 .main .entry-lead::before{content:"";display:inline-block;width:9px;height:9px;margin:0 12px 0 -21px;border-radius:50%;background:var(--accent)}`;
     case 'divided':
       return `.main .section>.entry-start{margin-top:${scaleGap(7)}px}
@@ -50,17 +51,18 @@ function renderSectionBodyCss({ traits, scaleGap }: Design): string {
 export function renderContentCss(design: Design): string {
   const { traits, lineHeight, scaleGap } = design;
   return `
-.section{margin-top:${scaleGap(18)}px}
+.section{margin-top:${scaleGap(20)}px}
 .summary{${declareSummary(design)}}
 .summary>p+p{margin-top:${scaleGap(5)}px}
 .entry-start{break-inside:avoid}
-.section>.entry-start{margin-top:${scaleGap(10)}px}
+.section>.entry-start{margin-top:${scaleGap(ENTRY_GAP)}px}
 .entry-row{display:flex;justify-content:space-between;gap:24px}
 .entry-lead{min-width:0}
 .entry-title{display:inline;font-weight:700}
 .entry-subtitle{${SUBTITLE_DECLARATIONS[traits.entrySubtitle]}}
 .entry-row>.dates{flex:none;margin-left:auto}
 .dates{white-space:nowrap}
+.entry-row>.dates,.stacked .dates{font-size:.95em}
 .citation .entry-lead{padding-left:24px;text-indent:-24px}
 .bullets{padding-left:1.15em;list-style-type:"•  "}
 .bullets>li{break-inside:avoid;margin-top:${scaleGap(2)}px}

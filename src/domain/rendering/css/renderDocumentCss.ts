@@ -1,3 +1,5 @@
+import type { ResumeLayout } from '@/types/layout.types';
+
 import type { Design } from '../createDesign';
 import { renderColumnCss } from './renderColumnCss';
 import { renderContactCss } from './renderContactCss';
@@ -12,7 +14,7 @@ function renderSurfaceCss({ palette }: Design): string {
   return Object.entries(palette)
     .map(
       ([name, colors]) =>
-        `.on-${name}{color:${colors.text};--background:${colors.background};--text:${colors.text};--muted:${colors.muted};--accent:${colors.accent};--on-accent:${colors.onAccent};--tint:${colors.tint};--rule:${colors.rule}}`,
+        `.on-${name}{color:${colors.text};--background:${colors.background};--text:${colors.text};--muted:${colors.muted};--accent:${colors.accent};--on-accent:${colors.onAccent};--tint:${colors.tint};--highlight:${colors.highlight};--rule:${colors.rule}}`,
     )
     .join('\n');
 }
@@ -33,14 +35,13 @@ font-variant-ligatures:none;font-kerning:none;font-feature-settings:"locl" 0;tex
 .separator{color:var(--muted);white-space:pre;margin:0 .12em}`;
 }
 
-/** `name` is the person's name, which is set smaller when it would not fit its column. */
-export function renderDocumentCss(design: Design, name: string): string {
+export function renderDocumentCss(design: Design, layout: ResumeLayout): string {
   return [
     renderBaseCss(design),
     renderSurfaceCss(design),
-    renderPageCss(design),
+    renderPageCss(design, layout),
     renderHeaderCss(design),
-    renderNameCss(design, name),
+    renderNameCss(design, layout.name),
     renderContactCss(design),
     renderHeadingCss(design),
     renderContentCss(design),

@@ -27,7 +27,7 @@ const DECORATION_RULES: Record<TemplateTraits['heading'], string> = {
   betweenRules: `.heading::before{${declareRule(1, RULE)};margin-bottom:3px}${renderRuleBelow(declareRule(1, RULE))}`,
   accentBar: `.heading{border-left:4px solid ${ACCENT};padding-left:9px}`,
   marker: `.heading{display:flex;align-items:center;gap:8px}.heading::before{${declareRule(9, ACCENT)};flex:none;width:9px}`,
-  highlight: `.heading>span{${LABEL};padding:0 8px 0 0}.heading>span::after{${declareRule(8, 'var(--rule)')};margin:-8px -8px 0 0}`,
+  highlight: `.heading>span{${LABEL};padding:0 8px 0 0}.heading>span::after{${declareRule(8, 'var(--highlight)')};margin:-8px -8px 0 0}`,
   tintBand: '.heading{padding:3px 9px;border-radius:2px;background:var(--tint)}',
   edgedTintBand: `.heading{padding:3px 9px;border-left:4px solid ${ACCENT};background:var(--tint)}`,
   solidBand: `.heading{padding:2px 9px;${FILLED}}`,
@@ -58,7 +58,7 @@ function renderAlignmentCss({ traits }: Design): string {
 export function renderHeadingCss(design: Design): string {
   const { traits, scaleGap } = design;
   return `
-.heading{${declareText(design)};color:${traits.headingColor === 'accent' ? ACCENT : 'var(--text)'};margin-bottom:${scaleGap(7)}px}
+.heading{${declareText(design)};color:${traits.headingColor === 'accent' ? ACCENT : 'var(--text)'};margin-bottom:${scaleGap(8)}px}
 ${DECORATION_RULES[traits.heading]}
 ${renderAlignmentCss(design)}`;
 }

@@ -1,6 +1,22 @@
+import type { ResumeLayout } from '@/types/layout.types';
+
 import type { Design } from '../createDesign';
 import { declareRule } from './cssHelpers';
 import { getPageBackgrounds } from './pageBackgrounds';
+
+/**
+ * Draws the page background in a margin box that covers the sheet, behind the text. Declaring
+ * margin boxes also removes the browser's own header and footer.
+ */
+function renderBackgroundCss(design: Design): string {
+  const { width, height, marginY } = design.page;
+  const { firstPage, otherPages } = getPageBackgrounds(design);
+  return `
+@page{@top-center{content:"";width:${width}px;height:${height}px;margin-bottom:${marginY - height}px;z-index:-1;background:${otherPages}}@bottom-left{content:""}}
+@page:first{@top-center{background:${firstPage}}}
+.sheet{background:${otherPages}}
+.sheet:first-child{background:${firstPage}}`;
+}
 
 /** Replaces a page edge that the print engine cannot draw. */
 function renderEdgeFallbackCss({ traits, page, canPaintMargins }: Design): string {
@@ -9,21 +25,32 @@ function renderEdgeFallbackCss({ traits, page, canPaintMargins }: Design): strin
 }
 
 /**
- * `@page` describes the printed page, and `.sheet` with `.flow` the same page in the preview.
- * The empty margin boxes remove the browser's own header and footer.
+ * Numbers the pages that have right-aligned dates. Without text below it at the right margin,
+ * pdftotext takes a page's last date for a second column and moves it to the end of the page.
  */
-export function renderPageCss(design: Design): string {
+function renderPageNumberCss(design: Design, layout: ResumeLayout): string {
+  const { traits, page, palette, font, canPaintMargins } = design;
+  const hasDates = layout.sections.some(
+    (section) => section.kind === 'entries' && section.entries.some((entry) => entry.dates),
+  );
+  if (!canPaintMargins || traits.sidebar || traits.dates !== 'right' || !hasDates) return '';
+  const declarations = `padding:6px ${page.marginX}px 0 0;font:10px/14px "${font.family}",${font.category};font-kerning:none;color:${palette.paper.muted};text-align:right`;
+  return `
+@page{@bottom-right{content:"Page " counter(page) " of " counter(pages);vertical-align:top;${declarations}}}
+.sheet::after{content:"Page " attr(data-page-number) " of " attr(data-page-count);display:block;${declarations}}`;
+}
+
+/** `@page` describes the printed page, and `.sheet` with `.flow` the same page in the preview. */
+export function renderPageCss(design: Design, layout: ResumeLayout): string {
   const { paper, width, height, marginX, marginY } = design.page;
-  const backgrounds = getPageBackgrounds(design);
   return `
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
-@page{size:${paper};margin:${marginY}px 0;background:${backgrounds.otherPages};print-color-adjust:exact;
-@top-center{content:""}@bottom-center{content:""}}
-@page:first{background:${backgrounds.firstPage}}
-.sheet{box-sizing:border-box;width:${width}px;height:${height}px;padding:${marginY}px 0;overflow:hidden;overflow:clip;background:${backgrounds.otherPages}}
-.sheet:first-child{background:${backgrounds.firstPage}}
+@page{size:${paper};margin:${marginY}px 0}
+.sheet{box-sizing:border-box;width:${width}px;height:${height}px;padding:${marginY}px 0;overflow:hidden;overflow:clip}
 .flow{height:${height - 2 * marginY}px;column-width:${width}px;column-gap:0;column-fill:auto}
 .page{width:${width}px}
 .main{padding:0 ${marginX}px}
-${renderEdgeFallbackCss(design)}`;
+${renderBackgroundCss(design)}
+${renderEdgeFallbackCss(design)}
+${renderPageNumberCss(design, layout)}`;
 }
