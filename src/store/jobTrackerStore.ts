@@ -31,7 +31,7 @@ export interface JobTrackerState {
   linkResume: (jobId: string, resumeId: string | null) => void;
   /** Replaces the sent copy with the linked resume as it is now. */
   replaceSentResume: (jobId: string) => void;
-  moveJob: (jobId: string, stage: JobStage, note?: string) => void;
+  moveJob: (jobId: string, stage: JobStage) => void;
   /** Deletes the job with its events, reports and documents. */
   deleteJob: (jobId: string) => void;
   /** Sets, snoozes or, with null, removes the follow-up. */
@@ -102,11 +102,11 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
           ...job,
           sentResume: getResume(job.resumeId) ?? job.sentResume,
         })),
-      moveJob(jobId, stage, note) {
+      moveJob(jobId, stage) {
         const job = getJob(jobId);
         if (!job || job.stage === stage) return;
         const event = createJobEvent(
-          { jobId, type: 'stageChange', from: job.stage, to: stage, ...(note && { note }) },
+          { jobId, type: 'stageChange', from: job.stage, to: stage },
           services,
         );
         const movedJob = changeJobStage(job, stage, getResume(job.resumeId));

@@ -1,5 +1,6 @@
 import { countCalendarDays, formatCalendarDate } from '@/domain/dates/calendarDates';
 import type { Job } from '@/types/job.types';
+import { formatCount } from '@/utils/formatCount';
 
 import { getShortJobName } from './jobLabels';
 import { isPendingStage } from './jobStages';
@@ -33,7 +34,7 @@ export function formatFollowUp(followUpDate: string, today: string): string {
 }
 
 export function formatDueCount(dueCount: number): string {
-  return `${dueCount} ${dueCount === 1 ? 'follow-up' : 'follow-ups'} due`;
+  return `${formatCount(dueCount, 'follow-up')} due`;
 }
 
 /** Formats a due follow-up as "Larkspur Health today" or "Larkspur Health since 4 Jan". */

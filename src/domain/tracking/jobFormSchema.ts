@@ -2,16 +2,13 @@ import { z } from 'zod';
 
 import { MAX_JOB_DESCRIPTION_LENGTH } from '@/constants/limits';
 import { jobStageSchema, type Job } from '@/types/job.types';
+import { formatNumber } from '@/utils/formatCount';
 
 export const MAX_JOB_FIELD_LENGTH = 200;
 const MAX_URL_LENGTH = 2_000;
 export const MAX_JOB_NOTE_LENGTH = 20_000;
 
 const WEB_ADDRESS = /^(?:https?:\/\/)?(?:[^\s./:?#]+\.)+[^\s./:?#]+(?::\d+)?(?:[/?#]\S*)?$/i;
-
-function formatNumber(value: number): string {
-  return String(value).replace(/\B(?=(?:\d{3})+$)/g, ',');
-}
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,4 +1,4 @@
-import type { JobStage } from '@/types/job.types';
+import { JOB_STAGES, type JobStage } from '@/types/job.types';
 
 export const STAGE_LABELS: Record<JobStage, string> = {
   wishlist: 'Wishlist',
@@ -16,4 +16,8 @@ export function isClosedStage(stage: JobStage): boolean {
 /** The stages in which the user waits for the employer, so that a follow-up can be due. */
 export function isPendingStage(stage: JobStage): boolean {
   return stage === 'applied' || stage === 'interview';
+}
+
+export function listOtherStages(stage: JobStage): JobStage[] {
+  return JOB_STAGES.filter((otherStage) => otherStage !== stage);
 }

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Button, FormTextField } from '@/components/common';
+import { MAX_JOB_DESCRIPTION_LENGTH } from '@/constants/limits';
+import { getOpenableUrl } from '@/domain/tracking/jobFormSchema';
+import { formatNumber } from '@/utils/formatCount';
+
+import type { JobForm } from './useJobForm';
+
+function getDescriptionHint(description: string): string {
+  if (description === '') return 'We fill in the role and company from it.';
+  if (getOpenableUrl(description.trim())) {
+    return 'That’s only the link. Paste the posting’s text too to see your match.';
+  }
+  return `${formatNumber(description.length)} of ${formatNumber(MAX_JOB_DESCRIPTION_LENGTH)} characters`;
+}
+
+/** The posting, and the two fields that name the job. */
+export function PostingFields({ form }: { form: JobForm }): ReactElement {
+  const { control, changeDescription, pasteDescription } = form;
+  const description = useWatch({ control, name: 'description' });
+  return (
+    <>
+      {description === '' && (
+        <Button
+          variant="tonal"
+          icon="content-paste"
+          label="Paste posting"
+          onPress={pasteDescription}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="description"
+        label="Job description"
+        hint={getDescriptionHint(description)}
+        multiline
+        onChangeText={changeDescription}
+        contentStyle={styles.description}
+      />
+      <FormTextField control={control} name="role" label="Role" autoCapitalize="words" />
+      <FormTextField control={control} name="company" label="Company" autoCapitalize="words" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { minHeight: 144, maxHeight: 200 },
+});

@@ -1,0 +1,33 @@
+import { matchJob } from '@/domain/keywords/matchJob';
+import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
+
+const MAX_SKILL_COUNT = 8;
+
+export interface MissingSkill {
+  term: string;
+  jobCount: number;
+}
+
+export function findLatestResume(resumes: readonly Resume[]): Resume | undefined {
+  return [...resumes].sort(
+    (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
+  )[0];
+}
+
+export function listMissingTerms(job: Job, resume: Resume): string[] {
+  return matchJob(resume, job).missing.map((keyword) => keyword.term);
+}
+
+/** The eight terms that occur in the most of `termLists`, which has one list per job. */
+export function rankMissingSkills(termLists: readonly (readonly string[])[]): MissingSkill[] {
+  const skillsByKey = new Map<string, MissingSkill>();
+  for (const term of termLists.flat()) {
+    const skill = skillsByKey.get(term.toLowerCase()) ?? { term, jobCount: 0 };
+    skill.jobCount += 1;
+    skillsByKey.set(term.toLowerCase(), skill);
+  }
+  return [...skillsByKey.values()]
+    .sort((left, right) => right.jobCount - left.jobCount)
+    .slice(0, MAX_SKILL_COUNT);
+}
