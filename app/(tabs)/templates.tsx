@@ -1,1 +1,1 @@
-export { default } from '../+not-found';
+export { TemplatesTabScreen as default } from '@/components/templates/TemplatesTabScreen';

@@ -1,0 +1,1 @@
+export { ResumeTemplatesScreen as default } from '@/components/templates/ResumeTemplatesScreen';

@@ -1,0 +1,1 @@
+export { NewResumeScreen as default } from '@/components/templates/NewResumeScreen';

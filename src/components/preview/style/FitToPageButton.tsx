@@ -1,0 +1,91 @@
+import isEqual from 'fast-deep-equal';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, type TextTone } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
+import { findOnePageStyle } from '@/domain/exporting/findOnePageStyle';
+import { MIN_TEXT_SIZE_PT } from '@/domain/exporting/resumeStyles';
+import type { ResumeStyle } from '@/types/resume.types';
+
+import type { PagePreview } from '../usePagePreview';
+
+interface FitResult {
+  /** The message is shown only while the resume has this style. */
+  style: ResumeStyle;
+  message: string;
+  tone: TextTone;
+}
+
+interface FitToPageButtonProps {
+  style: ResumeStyle;
+  countPages: PagePreview['countPages'];
+  onChange: (changes: Partial<ResumeStyle>) => void;
+}
+
+export function FitToPageButton({
+  style,
+  countPages,
+  onChange,
+}: FitToPageButtonProps): ReactElement {
+  const [isSearching, setIsSearching] = useState(false);
+  const [result, setResult] = useState<FitResult>();
+  const shownResult = result && isEqual(result.style, style) ? result : undefined;
+
+  async function fitToPage(): Promise<FitResult> {
+    const fittedStyle = await findOnePageStyle(style, countPages);
+    if (!fittedStyle) {
+      return {
+        style,
+        tone: 'orange',
+        message: `Too long for one page, even at ${MIN_TEXT_SIZE_PT} pt. Shorten or hide some entries.`,
+      };
+    }
+    const { sizePt, spacing } = fittedStyle;
+    onChange({ sizePt, spacing });
+    return {
+      style: fittedStyle,
+      tone: 'green',
+      message: `Fits at ${sizePt} pt with ${spacing} spacing.`,
+    };
+  }
+
+  async function handlePress(): Promise<void> {
+    setIsSearching(true);
+    setResult(
+      await fitToPage().catch((): FitResult => ({
+        style,
+        tone: 'red',
+        message: 'The preview isn’t ready. Try again.',
+      })),
+    );
+    setIsSearching(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Fit to one page"
+        variant="tonal"
+        icon="arrow-collapse-vertical"
+        isCompact
+        isLoading={isSearching}
+        onPress={handlePress}
+      />
+      <AppText
+        variant="caption"
+        role="status"
+        aria-live="polite"
+        tone={shownResult?.tone ?? 'neutral'}
+        style={styles.message}
+      >
+        {shownResult?.message ?? 'Picks the roomiest size and spacing that fit.'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  message: { flexGrow: 1, flexBasis: 120 },
+});
