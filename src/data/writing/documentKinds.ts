@@ -1,4 +1,4 @@
-import type { DocumentKind } from '@/types/document.types';
+import type { DocumentKind, DocumentSource } from '@/types/document.types';
 
 /** `routeSegment` follows `/jobs/[id]/`. */
 export const DOCUMENT_KINDS = {
@@ -7,3 +7,8 @@ export const DOCUMENT_KINDS = {
   questions: { label: 'Interview questions', routeSegment: 'questions' },
   skillGap: { label: 'Skill gap', routeSegment: 'skill-gap' },
 } as const satisfies Record<DocumentKind, { label: string; routeSegment: string }>;
+
+export const SOURCE_LABELS: Record<DocumentSource, string> = {
+  rules: 'Offline rules',
+  ai: 'AI endpoint',
+};

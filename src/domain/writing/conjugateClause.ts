@@ -11,17 +11,19 @@ import { isPunctuation, splitWords, type Word } from './splitWords';
 import { findVerb, type VerbForm } from './verbForms';
 
 const MAX_LOOKAHEAD_WORD_COUNT = 8;
+const PREPOSITIONAL_VERB =
+  /^(?:(?:report|respond|contribute|present)s? to|(?:assist|collaborate|communicate|coordinate|liaise|work)s? \w+)$/;
 
-function hasForm(word: Word | undefined, form: VerbForm): boolean {
+export function hasForm(word: Word | undefined, form: VerbForm): boolean {
   return word !== undefined && findVerb(word.text)?.conjugation[form] === word.text;
 }
 
-function isSeparator(word: Word | undefined): boolean {
+export function isSeparator(word: Word | undefined): boolean {
   return word !== undefined && (word.text === ',' || isConjunction(word.text));
 }
 
 /** Tells the verb in "training new staff" from the nouns in "training plans" and "training of". */
-export function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
+function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
   const word = words[index];
   const following = words.slice(index + 1, index + 1 + MAX_LOOKAHEAD_WORD_COUNT);
   const [nextWord] = following;
@@ -47,7 +49,12 @@ function isCoordinatedVerb(words: readonly Word[], index: number, form: VerbForm
   if (!isSeparator(words[index - 1]) || !isUsedAsVerb(words, index, form)) return false;
   if (form === 'gerund' || form === 'past') return true;
   const nextWord = words[index + 1]?.text ?? '';
-  return hasForm(words[index - 2], form) && index <= 2 ? true : !PREPOSITIONS.has(nextWord);
+  const followsOpeningVerb = index <= 2;
+  return (
+    followsOpeningVerb ||
+    !PREPOSITIONS.has(nextWord) ||
+    PREPOSITIONAL_VERB.test(`${words[index]?.text} ${nextWord}`)
+  );
 }
 
 /** After "by automating" or "which", verbs belong to another clause and keep their form. */

@@ -19,8 +19,7 @@ export function joinList(items: readonly string[]): string {
 
 /** Chooses "a" or "an" by the first sound of `phrase`: "an RN", "a UX designer", "an hour". */
 export function addIndefiniteArticle(phrase: string): string {
-  const isInitialism =
-    /^[A-Z](?:[A-Z]{1,3}|[A-Z]?[a-z][A-Z]?)?\b/.test(phrase) && !/^[A-Z][a-z]\b/.test(phrase);
+  const isInitialism = /^[A-Z](?:[A-Z]{1,3}[a-z]{0,2})?\b/.test(phrase);
   const startsWithVowelSound = isInitialism
     ? /^[AEFHILMNORSX]/.test(phrase)
     : /^(?:[aio]|e(?!u)|u(?!ni|s[ae]|ti|r[ao])|hono|hour|8|1[18]\b)/i.test(phrase);

@@ -45,6 +45,8 @@ export interface WritingFacts {
 const BEGINNER_NOTE = /\b(?:beginner|basic|novice|elementary|currently learning)\b|\(learning\)/i;
 const MAX_SKILL_WORD_COUNT = 4;
 const MAX_CERTIFICATION_COUNT = 2;
+/** A student's position that is shorter than this is taken for a side job. */
+const MIN_CAREER_YEAR_COUNT = 4;
 
 function listClaimedSkills(resume: Resume): SkillEntry[] {
   return getVisibleSections(resume)
@@ -84,7 +86,9 @@ function listCertifications(
       (entry) =>
         !hasUnfinishedNote(entry.title) && getCompletionStatus(entry, today) !== 'inProgress',
     )
-    .map((entry) => entry.title.trim())
+    .map((entry) =>
+      entry.title.trim().replace(/^(?=.* (?:certificate|diploma|licen[cs]e|card)$)/i, 'the '),
+    )
     .sort((left, right) => countKeywords(right) - countKeywords(left))
     .slice(0, MAX_CERTIFICATION_COUNT);
 }
@@ -101,7 +105,7 @@ export function collectFacts(input: WritingInput): WritingFacts {
     position &&
     (targetRole
       ? areTitlesRelated(position.title, targetRole) && !/intern\b/i.test(position.title)
-      : position.duration !== '');
+      : position.yearCount >= MIN_CAREER_YEAR_COUNT);
   return {
     name: resume.contact.name.trim(),
     targetRole,
@@ -111,7 +115,9 @@ export function collectFacts(input: WritingInput): WritingFacts {
     leadsWithEducation:
       education !== undefined &&
       (!position || (education.status === 'inProgress' && !hasRelevantPosition)),
-    matchedSkills: selectMatchedSkills(keywords, skills, evidence).map(formatKeywordInSentence),
+    matchedSkills: selectMatchedSkills(keywords, skills, job ? evidence : []).map(
+      formatKeywordInSentence,
+    ),
     otherSkills: skills
       .map(({ name }) => name.trim())
       .filter(

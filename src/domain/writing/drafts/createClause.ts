@@ -1,10 +1,11 @@
 import type { Entry } from '@/types/resume.types';
 
-import { conjugateClause } from '../conjugateClause';
+import { conjugateClause, hasForm, isSeparator } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
 import { findWeakPhrases } from '../findWeakPhrases';
 import { lowercaseFirstLetter } from '../formatText';
 import { rewriteWeakPhrases } from '../rewriteWeakPhrases';
+import { splitWords } from '../splitWords';
 
 /** A bullet as the predicate of "I". An `infinitive` is a present form in a role that has ended. */
 export interface Clause {
@@ -35,6 +36,12 @@ function isWrittenInPastTense({ bullets }: Entry): boolean {
   );
 }
 
+function hasBaseFormAfterSeparator(text: string): boolean {
+  return splitWords(text).some(
+    (word, index, words) => isSeparator(words[index - 1]) && hasForm(word, 'base'),
+  );
+}
+
 /** Turns `bulletText` into a clause. Returns `undefined` for a bullet that would not read as one. */
 export function createClause(bulletText: string, entry: Entry): Clause | undefined {
   const isCurrentRole = entry.endDate === 'present';
@@ -56,7 +63,9 @@ export function createClause(bulletText: string, entry: Entry): Clause | undefin
   const isNoun =
     sentence === getFirstSentence(plainText) && form !== 'gerund' && isWrittenInPastTense(entry);
   if (isNoun) return undefined;
-  if (form === 'base') return { text, tense: isCurrentRole ? 'present' : 'infinitive' };
+  if (form === 'base' && isCurrentRole) return { text, tense: 'present' };
+  // "Manage sales and support staff" has two readings, and the infinitive keeps both.
+  if (form === 'base' && hasBaseFormAfterSeparator(text)) return { text, tense: 'infinitive' };
   const conjugated = conjugateClause(text, form, isCurrentRole ? 'base' : 'past');
   return conjugated ? { text: conjugated, tense: isCurrentRole ? 'present' : 'past' } : undefined;
 }

@@ -10,8 +10,12 @@ export interface Position {
   title: string;
   employer: string;
   isCurrent: boolean;
-  /** "seven years", counted over positions with a related title. Empty under two years. */
+  /** Counted over the positions with a related title. */
+  yearCount: number;
+  /** `yearCount` as "seven years". Empty under two years. */
   duration: string;
+  /** Whether every position in `yearCount` has this `title`. */
+  hasSingleTitle: boolean;
 }
 
 export interface Education {
@@ -37,6 +41,16 @@ export function cleanTitle(title: string): string {
   return (title.split(/\(|\[|\|| [-–—] /)[0] ?? '').trim().replace(/[,.:]$/, '');
 }
 
+/** Adds the article that a name such as "University of Leeds" needs inside a sentence. */
+export function formatOrganization(name: string): string {
+  return name
+    .trim()
+    .replace(
+      /^(?=(?:University|College|Institute|School|Department|Ministry|City) (?:of|for) )/,
+      'the ',
+    );
+}
+
 function listTitleStems(title: string): string[] {
   return (
     cleanTitle(title)
@@ -55,14 +69,19 @@ export function areTitlesRelated(left: string, right: string): boolean {
   );
 }
 
+/** Sorts the latest entry first. "present" sorts after every date as text. */
+export function compareByRecency(left: Entry, right: Entry): number {
+  const getLatestDate = ({ startDate, endDate }: Entry): string => endDate ?? startDate ?? '';
+  return getLatestDate(right).localeCompare(getLatestDate(left));
+}
+
 /** The visible entries of `type` that have a title, the latest first. */
 export function listTitledEntries(resume: ResumeContent, type: DetailSectionType): Entry[] {
-  const getSortKey = ({ startDate, endDate }: Entry): string => endDate ?? startDate ?? '';
   return getVisibleSections(resume)
     .filter(isDetailSection)
     .flatMap((section) => (section.type === type ? section.entries : []))
     .filter((entry) => cleanTitle(entry.title))
-    .sort((left, right) => getSortKey(right).localeCompare(getSortKey(left)));
+    .sort(compareByRecency);
 }
 
 export function getCompletionStatus({ title, endDate }: Entry, today: Date): Education['status'] {
@@ -96,8 +115,10 @@ export function describePosition(
   );
   return {
     title: cleanTitle(position.title),
-    employer: position.org.trim(),
+    employer: formatOrganization(position.org),
     isCurrent: position.endDate === 'present',
+    yearCount,
+    hasSingleTitle: relatedEntries.every((entry) => entry.title === position.title),
     duration: yearCount < 2 ? '' : `${NUMBER_WORDS[yearCount] ?? yearCount} years`,
   };
 }
@@ -117,7 +138,7 @@ export function describeEducation(resume: ResumeContent, today: Date): Education
   return {
     qualification: isDegree ? formatDegree(title) : title,
     isDegree,
-    school: entry.org.trim(),
+    school: formatOrganization(entry.org),
     status: getCompletionStatus(entry, today),
   };
 }

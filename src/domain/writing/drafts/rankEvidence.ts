@@ -6,6 +6,7 @@ import type { JobKeyword } from '@/types/keyword.types';
 import type { DetailSectionType, Entry, ResumeContent } from '@/types/resume.types';
 
 import { createClause, type Clause } from './createClause';
+import { compareByRecency } from './describeBackground';
 
 /** A bullet, with what makes it worth citing for a job. */
 export interface Evidence {
@@ -26,11 +27,25 @@ const EVIDENCE_SECTION_TYPES: readonly DetailSectionType[] = [
   'education',
 ];
 const KEYWORD_POINTS = { required: 3, preferred: 2 };
-const NUMBER_POINTS = 3;
+const NUMBER_POINTS = 2;
 const MAX_KEYWORD_POINTS = 8;
-/** Breaks ties toward the entries and bullets that the user put first. */
-const ENTRY_INDEX_PENALTY = 0.5;
+/** Breaks ties toward recent entries, and toward the bullets that the user put first. */
+const ENTRY_INDEX_PENALTY = 0.25;
 const BULLET_INDEX_PENALTY = 0.05;
+
+/** In "the legal and marketing teams", the keywords name other people's skills. */
+const FOLLOWING_GROUP =
+  /^(?:,? and \w+)? (?:teams?|departments?|colleagues|managers|leaders|engineers|specialists)\b/i;
+const PASSING_CONTACT =
+  /\b(?:exposure to|familiar with|learn(?:ed|t|ing) about|shadow(?:ed|ing))\b/i;
+
+function findOwnKeywords(text: string, keywords: readonly JobKeyword[]): JobKeyword[] {
+  if (PASSING_CONTACT.test(text)) return [];
+  const ranges = findKeywordRanges(text, keywords).filter(
+    ({ end }) => !FOLLOWING_GROUP.test(text.slice(end)),
+  );
+  return [...new Set(ranges.map(({ keyword }) => keyword))];
+}
 
 function calculateKeywordPoints(keywords: readonly JobKeyword[]): number {
   return Math.min(
@@ -44,30 +59,25 @@ export function rankEvidence(resume: ResumeContent, keywords: readonly JobKeywor
   return getVisibleSections(resume)
     .filter(isDetailSection)
     .filter((section) => EVIDENCE_SECTION_TYPES.includes(section.type))
-    .flatMap((section) =>
-      section.entries.flatMap((entry, entryIndex) =>
-        entry.bullets.map(({ id, text }, bulletIndex): Evidence => {
-          const bulletKeywords = [
-            ...new Set(findKeywordRanges(text, keywords).map(({ keyword }) => keyword)),
-          ];
-          const hasNumber = containsResultNumber(text);
-          const ageIndex = entryIndex + (section.type === 'experience' ? 0 : 1);
-          return {
-            text: text.trim(),
-            target: { kind: 'bullet', sectionId: section.id, entryId: entry.id, bulletId: id },
-            entry,
-            sectionType: section.type,
-            clause: createClause(text, entry),
-            keywords: bulletKeywords,
-            hasNumber,
-            score:
-              calculateKeywordPoints(bulletKeywords) +
-              (hasNumber ? NUMBER_POINTS : 0) -
-              ageIndex * ENTRY_INDEX_PENALTY -
-              bulletIndex * BULLET_INDEX_PENALTY,
-          };
-        }),
-      ),
+    .flatMap((section) => section.entries.map((entry) => ({ section, entry })))
+    .filter(({ entry }) => entry.bullets.length > 0)
+    .sort((left, right) => compareByRecency(left.entry, right.entry))
+    .flatMap(({ section, entry }, entryIndex) =>
+      entry.bullets.map(({ id, text }, bulletIndex): Evidence => {
+        const bulletKeywords = findOwnKeywords(text, keywords);
+        const hasNumber = containsResultNumber(text);
+        const penalty = entryIndex * ENTRY_INDEX_PENALTY + bulletIndex * BULLET_INDEX_PENALTY;
+        return {
+          text: text.trim(),
+          target: { kind: 'bullet', sectionId: section.id, entryId: entry.id, bulletId: id },
+          entry,
+          sectionType: section.type,
+          clause: createClause(text, entry),
+          keywords: bulletKeywords,
+          hasNumber,
+          score: calculateKeywordPoints(bulletKeywords) + (hasNumber ? NUMBER_POINTS : 0) - penalty,
+        };
+      }),
     )
     .sort((left, right) => right.score - left.score);
 }

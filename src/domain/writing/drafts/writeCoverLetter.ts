@@ -1,6 +1,11 @@
-import { addIndefiniteArticle, capitalizeFirstLetter, joinList } from '../formatText';
+import { addIndefiniteArticle, joinList } from '../formatText';
 import { collectFacts, type WritingFacts, type WritingInput } from './collectFacts';
-import { cleanTitle, type Education, type Position } from './describeBackground';
+import {
+  cleanTitle,
+  formatOrganization,
+  type Education,
+  type Position,
+} from './describeBackground';
 import {
   formatOptional,
   joinSentences,
@@ -29,21 +34,23 @@ function writeOpening({ targetRole, company }: WritingFacts, variant: number): s
 }
 
 function writePosition(
-  { title, employer, duration, isCurrent }: Position,
+  { title, employer, duration, isCurrent, hasSingleTitle }: Position,
   variant: number,
 ): string {
   const role = addIndefiniteArticle(title);
   if (!duration)
     return `${isCurrent ? 'I currently work' : 'I have worked'} as ${role}${formatOptional(' at ', employer)}`;
-  return selectVariant(
-    [
-      isCurrent
-        ? `I am ${role} with ${duration} of experience`
-        : `I have ${duration} of experience, including as ${role}`,
-      `I bring ${duration} of experience and ${isCurrent ? 'currently work' : 'have worked'} as ${role}`,
-    ],
-    variant,
-  );
+  const experience = `${selectVariant(['I have', 'I bring'], variant)} ${duration} of experience`;
+  if (hasSingleTitle) return `${experience} as ${role}`;
+  return isCurrent
+    ? selectVariant(
+        [
+          `I am ${role} with ${duration} of experience`,
+          `${experience} and currently work as ${role}`,
+        ],
+        variant,
+      )
+    : `${experience}, including time as ${role}`;
 }
 
 function writeEducation({ qualification, isDegree, school, status }: Education): string {
@@ -75,7 +82,7 @@ function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: numb
 
 /** The phrase that says where a bullet happened, such as "At Fernhill Markets". */
 function describeSetting({ entry, sectionType }: CitableEvidence, facts: WritingFacts): string {
-  const [title, organization] = [cleanTitle(entry.title), entry.org.trim()];
+  const [title, organization] = [cleanTitle(entry.title), formatOrganization(entry.org)];
   if (sectionType === 'education')
     return `During my studies${formatOptional(' at ', organization)}`;
   if (sectionType === 'volunteering')
@@ -107,11 +114,9 @@ function writeEvidenceParagraph(
       const statement = tense === 'infinitive' ? `my role was to ${text}` : `I ${text}`;
       if (index === 0) return `${describeSetting(item, facts)}, ${statement}`;
       if (index > 1)
-        return `${selectVariant(['In addition', 'Alongside this'], variant)}, ${tense === 'infinitive' ? `I had to ${text}` : statement}`;
+        return `${selectVariant(['In addition', 'Beyond that'], variant)}, ${tense === 'infinitive' ? `my duty was to ${text}` : statement}`;
       if (tense === 'infinitive') return `It was also my job to ${text}`;
-      return capitalizeFirstLetter(
-        text.startsWith('was ') ? `I was also ${text.slice(4)}` : `I also ${text}`,
-      );
+      return text.startsWith('was ') ? `I was also ${text.slice(4)}` : `I also ${text}`;
     }),
   );
 }

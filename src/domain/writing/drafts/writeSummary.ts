@@ -10,7 +10,7 @@ import {
 } from './phrasing';
 
 const MAX_SKILL_COUNT = 5;
-const MIN_SKILL_COUNT = 3;
+const MIN_SKILL_COUNT = 4;
 const MAX_EVIDENCE_LENGTH = 240;
 
 function describeStudies(
@@ -28,7 +28,7 @@ function describeStudies(
     );
   }
   return status === 'completed' && isDegree
-    ? `${selectVariant(['Graduate with', 'Earned'], variant)} ${qualification}${formatOptional(' from ', school)}`
+    ? `${selectVariant(['Graduate with', 'Holder of'], variant)} ${qualification}${formatOptional(' from ', school)}`
     : `${selectVariant(['Education includes', 'Studies include'], variant)} ${qualification}${formatOptional(' at ', school)}`;
 }
 
@@ -49,7 +49,9 @@ function writeIntroduction(
           `${role} bringing ${duration} of hands-on experience`,
         ]
       : [
-          `${role}${formatOptional(isCurrent ? ' at ' : ' with experience at ', employer)}`,
+          employer
+            ? `${role} ${isCurrent ? 'at' : 'with experience at'} ${employer}`
+            : `Background as ${addIndefiniteArticle(title)}`,
           `Experience as ${addIndefiniteArticle(title)}${formatOptional(' at ', employer)}`,
         ],
     variant,
@@ -73,7 +75,6 @@ function writeAchievements(evidence: readonly CitableEvidence[]): string[] {
     )
     .map(({ clause }) => clause)
     .map(({ text, tense }, index, clauses) => {
-      if (tense === 'infinitive') return `Previous remit was to ${text}`;
       if (tense === 'present')
         return `${clauses[index - 1]?.tense === 'present' ? 'Also' : 'Currently'} ${text}`;
       return capitalizeFirstLetter(text.replace(/^was /, ''));
@@ -97,7 +98,13 @@ export function writeSummary(input: WritingInput, variant: number): string {
   const sentences = [
     writeIntroduction(facts, variant),
     writeSkills(facts, variant),
-    ...writeAchievements(selectEvidence(facts.evidence, 2, variant)),
+    ...writeAchievements(
+      selectEvidence(
+        facts.evidence.filter(({ clause }) => clause?.tense !== 'infinitive'),
+        2,
+        variant,
+      ),
+    ),
     formatOptional('Credentials include ', joinList(facts.certifications)),
   ];
   return sentences.some(Boolean)
