@@ -73,12 +73,12 @@ function createDarkSurface(accent: string, background: string): SurfaceColors {
 export function createPalette(accent: string): Palette {
   // The extra contrast leaves white text readable on the lighter tint of this fill.
   const solid = ensureContrast(accent, BLACK, WHITE, 6);
-  const dark = ensureContrast(mixColors('#14171f', accent, 0.16), BLACK, WHITE, 12);
+  const dark = ensureContrast(mixColors('#161b28', accent, 0.07), BLACK, WHITE, 12);
   return {
     paper: createLightSurface(accent, WHITE),
     gray: createLightSurface(accent, '#f3f4f6'),
     tint: createLightSurface(accent, mixColors(WHITE, accent, 0.1)),
     solid: createDarkSurface(mixColors(solid, WHITE, 0.85), solid),
-    dark: createDarkSurface(mixColors(accent, WHITE, 0.35), dark),
+    dark: createDarkSurface(mixColors(accent, WHITE, 0.25), dark),
   };
 }

@@ -39,7 +39,14 @@ export const COMPACT_TEMPLATES = defineFamily(
     {
       name: 'Capsule',
       style: { accent: '#0F6B5C', font: 'Roboto' },
-      traits: { header: 'band', heading: 'tab', skills: 'separated', separator: '·' },
+      traits: {
+        header: 'band',
+        headerAlign: 'split',
+        nameSize: 'medium',
+        heading: 'tab',
+        skills: 'separated',
+        separator: '·',
+      },
     },
     {
       name: 'Precis',

@@ -14,16 +14,18 @@ export const DESIGNER_TEMPLATES = defineFamily(
       style: { accent: '#1D35E0', font: 'Inter' },
       traits: {
         contactIcons: false,
+        headerAlign: 'split',
         nameSize: 'oversized',
         nameColor: 'accent',
-        headline: 'large',
-        contact: 'ruled',
+        headline: 'label',
+        pageEdge: 'topAndBottom',
         heading: 'ruleAbove',
         headingText: 'large',
         headingColor: 'ink',
         summary: 'lead',
         sectionBody: 'hanging',
         entry: 'oneLine',
+        entrySubtitle: 'accent',
       },
     },
     {
@@ -55,11 +57,11 @@ export const DESIGNER_TEMPLATES = defineFamily(
         sidebar: {
           side: 'left',
           width: 250,
-          fill: 'gray',
+          fill: 'dark',
           nameColumn: 'top',
           sectionTypes: ['skills', 'languages', 'education', 'certifications', 'awards'],
         },
-        header: 'darkBand',
+        header: 'band',
         monogram: 'circle',
         name: 'boldCapitals',
         heading: 'marker',
@@ -71,7 +73,7 @@ export const DESIGNER_TEMPLATES = defineFamily(
     },
     {
       name: 'Studio',
-      style: { accent: '#E0A100', font: 'Inter' },
+      style: { accent: '#F2B705', font: 'Inter' },
       traits: {
         sidebar: {
           side: 'left',
@@ -90,7 +92,7 @@ export const DESIGNER_TEMPLATES = defineFamily(
     },
     {
       name: 'Kerning',
-      style: { accent: '#111111', font: 'EB Garamond', sizePt: 11 },
+      style: { accent: '#8C2F1B', font: 'EB Garamond', sizePt: 11 },
       traits: {
         sidebar: {
           side: 'right',
@@ -103,10 +105,9 @@ export const DESIGNER_TEMPLATES = defineFamily(
         name: 'capitals',
         header: 'topRule',
         headline: 'italic',
-        contactIcons: false,
-        contactTable: true,
         contact: 'ruled',
         heading: 'plain',
+        headingText: 'italic',
         skills: 'list',
         summary: 'lead',
         dates: 'inline',

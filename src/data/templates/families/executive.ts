@@ -88,7 +88,6 @@ export const EXECUTIVE_TEMPLATES = defineFamily(
         pageEdge: 'left',
         name: 'mixedWeight',
         nameSize: 'oversized',
-        header: 'rule',
         headline: 'large',
         heading: 'ruleAbove',
         sectionBody: 'hanging',
@@ -97,14 +96,14 @@ export const EXECUTIVE_TEMPLATES = defineFamily(
     },
     {
       name: 'Laurel',
-      style: { accent: '#8A6D2F', font: 'Lora', sizePt: 9.5 },
+      style: { accent: '#B08D42', font: 'Lora', sizePt: 9.5 },
       traits: {
         sidebar: {
           side: 'right',
           width: 252,
           fill: 'dark',
           nameColumn: 'main',
-          sectionTypes: ['skills', 'languages', 'education', 'certifications'],
+          sectionTypes: ['skills', 'languages', 'education', 'certifications', 'awards'],
         },
         monogram: 'ring',
         name: 'regular',

@@ -96,7 +96,7 @@ export const MODERN_TEMPLATES = defineFamily(
       traits: {
         sidebar: {
           side: 'left',
-          width: 250,
+          width: 256,
           fill: 'solid',
           nameColumn: 'sidebar',
           sectionTypes: ['skills', 'languages', 'education', 'certifications'],

@@ -13,7 +13,9 @@ export const SALES_TEMPLATES = defineFamily(
       name: 'Closer',
       style: { accent: '#B91C1C', font: 'Roboto' },
       traits: {
+        header: 'darkBand',
         name: 'boldCapitals',
+        headline: 'muted',
         contact: 'solidBar',
         heading: 'thickRuleBelow',
         headingColor: 'ink',

@@ -68,6 +68,8 @@ export const CREATIVE_SAMPLE = defineSample({
         ['Art direction', 'Advanced'],
         ['Scriptwriting', 'Advanced'],
         ['Pitching', 'Advanced'],
+        ['Naming', 'Expert'],
+        ['Film editing', 'Intermediate'],
       ],
     }),
     defineEntrySection('awards', [
@@ -87,5 +89,17 @@ export const CREATIVE_SAMPLE = defineSample({
         ['French', 'Fluent'],
       ],
     }),
+    defineEntrySection('certifications', [
+      { title: 'Brand Strategy Diploma', org: 'School of Commercial Arts', endDate: '2020' },
+    ]),
+    defineEntrySection('volunteering', [
+      {
+        title: 'Portfolio Mentor',
+        org: 'Open Door Creatives',
+        startDate: '2021',
+        endDate: 'present',
+        bullets: ['Coach 8 students a year toward their first agency job'],
+      },
+    ]),
   ],
 });

@@ -82,6 +82,8 @@ export const DESIGNER_SAMPLE = defineSample({
         ['Design systems', 'Expert'],
         ['Figma', 'Expert'],
         ['User research', 'Advanced'],
+        ['Prototyping', 'Expert'],
+        ['Accessibility', 'Advanced'],
         ['Motion', 'Intermediate'],
       ],
     }),
@@ -91,5 +93,11 @@ export const DESIGNER_SAMPLE = defineSample({
     defineEntrySection('awards', [
       { title: 'Best Travel App', org: 'Interface Awards', endDate: '2025' },
     ]),
+    defineSkillSection('languages', {
+      '': [
+        ['Italian', 'Native'],
+        ['English', 'Fluent'],
+      ],
+    }),
   ],
 });

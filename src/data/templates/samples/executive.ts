@@ -68,5 +68,23 @@ export const EXECUTIVE_SAMPLE = defineSample({
     defineEntrySection('awards', [
       { title: 'Finance Leader of the Year', org: 'Midwest Business Forum', endDate: '2024' },
     ]),
+    defineEntrySection('certifications', [
+      { title: 'Certified Public Accountant', org: 'State of Illinois', endDate: '2007' },
+    ]),
+    defineSkillSection('languages', {
+      '': [
+        ['English', 'Native'],
+        ['German', 'Fluent'],
+      ],
+    }),
+    defineEntrySection('volunteering', [
+      {
+        title: 'Audit Committee Chair',
+        org: 'Lakefront Arts Trust',
+        startDate: '2019',
+        endDate: 'present',
+        bullets: ['Oversee the audit and a $60M endowment'],
+      },
+    ]),
   ],
 });

@@ -69,5 +69,21 @@ export const HEALTHCARE_SAMPLE = defineSample({
         ['Igbo', 'Fluent'],
       ],
     }),
+    defineEntrySection('volunteering', [
+      {
+        title: 'First Aid Lead',
+        org: 'Riverside Marathon',
+        location: 'Portland, OR',
+        startDate: '2021',
+        endDate: 'present',
+        bullets: [
+          'Run a medical tent of 8 volunteers for 12,000 runners',
+          'Wrote the heat illness protocol that every station follows',
+        ],
+      },
+    ]),
+    defineEntrySection('awards', [
+      { title: 'Nurse of the Year', org: 'Cedar Ridge Hospital', endDate: '2025' },
+    ]),
   ],
 });

@@ -78,5 +78,27 @@ export const MINIMAL_SAMPLE = defineSample({
         ['Swedish', 'Fluent'],
       ],
     }),
+    defineEntrySection('projects', [
+      {
+        title: 'The Slow Read',
+        org: 'Newsletter',
+        startDate: '2020',
+        endDate: 'present',
+        bullets: [
+          'Write a monthly essay on editing for 9,000 subscribers',
+          'Interview one translator or indexer in every issue',
+        ],
+      },
+    ]),
+    defineEntrySection('volunteering', [
+      {
+        title: 'Writing Mentor',
+        org: 'Lakeside Library',
+        location: 'Minneapolis, MN',
+        startDate: '2021',
+        endDate: 'present',
+        bullets: ['Lead a weekly workshop for 15 first-time authors'],
+      },
+    ]),
   ],
 });

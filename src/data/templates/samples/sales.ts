@@ -63,10 +63,39 @@ export const SALES_SAMPLE = defineSample({
         ['Prospecting', 'Expert'],
         ['Forecasting', 'Advanced'],
         ['Salesforce', 'Advanced'],
+        ['Account planning', 'Expert'],
+        ['Coaching', 'Intermediate'],
       ],
     }),
     defineEntrySection('education', [
       { title: 'B.B.A. Marketing', org: 'Westmere University', startDate: '2014', endDate: '2018' },
+    ]),
+    defineSkillSection('languages', {
+      '': [
+        ['English', 'Native'],
+        ['Spanish', 'Fluent'],
+      ],
+    }),
+    defineEntrySection('projects', [
+      {
+        title: 'Healthcare sales playbook',
+        org: 'Bluefern Software',
+        startDate: '2024-02',
+        endDate: '2024-09',
+        bullets: [
+          'Interviewed 30 hospital buyers and mapped their approval steps',
+          "Raised the team's win rate in healthcare from 19% to 31%",
+        ],
+      },
+    ]),
+    defineEntrySection('volunteering', [
+      {
+        title: 'Fundraising Chair',
+        org: 'Hill Country Youth Fund',
+        startDate: '2021',
+        endDate: 'present',
+        bullets: ['Raised $420,000 from 55 local sponsors'],
+      },
     ]),
   ],
 });

@@ -64,10 +64,19 @@ export const STUDENT_SAMPLE = defineSample({
       },
     ]),
     defineSkillSection('skills', {
-      '': ['QGIS', 'R', 'Water sampling', 'Excel', 'Technical writing', 'Spanish'],
+      '': ['QGIS', 'R', 'Water sampling', 'Excel', 'Technical writing', 'Soil analysis'],
     }),
     defineEntrySection('awards', [
       { title: 'Undergraduate Research Prize', org: 'College of Science', endDate: '2026' },
+    ]),
+    defineSkillSection('languages', {
+      '': [
+        ['English', 'Native'],
+        ['Spanish', 'Fluent'],
+      ],
+    }),
+    defineEntrySection('certifications', [
+      { title: 'Wilderness First Aid', org: 'Outdoor Safety School', endDate: '2025' },
     ]),
   ],
 });

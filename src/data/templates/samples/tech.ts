@@ -13,9 +13,23 @@ export const TECH_SAMPLE = defineSample({
     'Backend engineer with eight years of building payment and data platforms. Cares about small interfaces, measured performance and quiet on-call weeks.',
   sections: [
     defineSkillSection('skills', {
-      Languages: ['Go', 'TypeScript', 'Python', 'SQL'],
-      Data: ['PostgreSQL', 'Kafka', 'Redis'],
-      Platform: ['Kubernetes', 'Terraform', 'AWS', 'gRPC'],
+      Languages: [
+        ['Go', 'Expert'],
+        ['TypeScript', 'Advanced'],
+        ['Python', 'Advanced'],
+        ['SQL', 'Expert'],
+      ],
+      Data: [
+        ['PostgreSQL', 'Expert'],
+        ['Kafka', 'Advanced'],
+        ['Redis', 'Advanced'],
+      ],
+      Platform: [
+        ['Kubernetes', 'Advanced'],
+        ['Terraform', 'Advanced'],
+        ['AWS', 'Advanced'],
+        ['gRPC', 'Intermediate'],
+      ],
     }),
     defineEntrySection('experience', [
       {

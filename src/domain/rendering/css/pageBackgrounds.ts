@@ -1,7 +1,7 @@
 import type { Design } from '../createDesign';
 import { BAND_SURFACES } from '../headerSurfaces';
 
-const FRAME_INSET = 24;
+const FRAME_INSET = 22;
 /** The sine of the angle between the diagonal band's gradient axis and the horizontal. */
 const DIAGONAL_SLOPE = 0.5;
 
@@ -47,16 +47,17 @@ function getEdgeLayers({ traits, palette, page }: Design): PageLayers {
       return { firstPage: [`${triangles} 100% 0/160px 160px no-repeat`], everyPage: [] };
     }
     case 'frame': {
-      const createInset = (color: string, inset: number): string =>
-        createRectangle(
-          color,
-          `${inset}px ${inset}px`,
-          `${page.width - 2 * inset}px ${page.height - 2 * inset}px`,
-        );
-      return {
-        firstPage: [],
-        everyPage: [createInset(background, FRAME_INSET + 1), createInset(accent, FRAME_INSET)],
-      };
+      const horizontalSize = `${page.width - 2 * FRAME_INSET}px 1.5px`;
+      const verticalSize = `1.5px ${page.height - 2 * FRAME_INSET}px`;
+      const corners = [
+        `left ${FRAME_INSET}px top ${FRAME_INSET}px`,
+        `right ${FRAME_INSET}px bottom ${FRAME_INSET}px`,
+      ];
+      const sides = corners.flatMap((corner) => [
+        createRectangle(accent, corner, horizontalSize),
+        createRectangle(accent, corner, verticalSize),
+      ]);
+      return { firstPage: [], everyPage: sides };
     }
   }
 }

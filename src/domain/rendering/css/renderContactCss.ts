@@ -25,6 +25,6 @@ export function renderContactCss(design: Design): string {
 .contact>span{min-width:0}
 .contact>svg{flex:none;width:13px;height:${lineHeight}px;fill:none;stroke:var(--accent);stroke-width:1.4;stroke-linecap:round;stroke-linejoin:round}
 .icon-row>.contact:not(:last-child){margin-right:12px}
-.contacts.grid{display:grid;grid-template-columns:repeat(3,auto);gap:3px 20px}
+.contacts.grid{display:grid;grid-template-columns:auto auto;justify-content:start;gap:3px 32px}
 ${renderBarCss(design)}`;
 }

@@ -62,10 +62,10 @@ export function renderContentCss(design: Design): string {
 .entry-subtitle{${SUBTITLE_DECLARATIONS[traits.entrySubtitle]}}
 .entry-row>.dates{flex:none;margin-left:auto}
 .dates{white-space:nowrap}
-.entry-row>.dates,.stacked .dates{font-size:.95em}
-.citation .entry-lead{padding-left:24px;text-indent:-24px}
+.citation{padding-left:24px}
+.citation .entry-lead{text-indent:-24px}
 .bullets{padding-left:1.15em;list-style-type:"•  "}
-.bullets>li{break-inside:avoid;margin-top:${scaleGap(2)}px}
+.bullets>li{break-inside:avoid;padding-top:${scaleGap(2)}px}
 .bullets>li::marker{color:var(--accent);font-variant-numeric:normal}
 .letter{margin-top:${scaleGap(32)}px}
 .letter>p+p{margin-top:${Math.round(lineHeight * 0.75)}px}

@@ -10,7 +10,7 @@ import {
   renderTextWithBoldNumbers,
 } from './renderText';
 
-/** `stacked` suits a sidebar, and `citation` is one paragraph with a hanging indent. */
+/** `stacked` suits a sidebar, and `citation` has a hanging indent. */
 export type EntryFormat = TemplateTraits['entry'] | 'stacked' | 'citation';
 
 /** The HTML of the fields on each line above the bullets, without right-aligned dates. */
@@ -26,7 +26,7 @@ function arrangeFields(entry: LayoutEntry, format: EntryFormat, inlineDates: str
   const details = entry.details.map((detail) => renderElement('span', 'meta', renderLink(detail)));
   switch (format) {
     case 'citation':
-      return [[title, subtitle, location, inlineDates, ...details]];
+      return [[title], [subtitle, location, inlineDates, ...details]];
     case 'oneLine':
       return [[title, subtitle, location, inlineDates], details];
     case 'stacked':
