@@ -1,0 +1,84 @@
+import {
+  HEADING_MODIFIERS,
+  HEADING_NOUNS,
+  HEADING_PHRASES,
+  type HeadingType,
+} from '@/data/parsing/headingWords';
+
+import { createFoldedWordSet, listWords } from './textShape';
+
+export interface HeadingMatch {
+  type: HeadingType;
+  /** Every word is heading vocabulary. "Culinary Experience" has a type but is not exact. */
+  isExact: boolean;
+}
+
+export const MAX_HEADING_LENGTH = 60;
+const MAX_HEADING_WORD_COUNT = 6;
+
+function createTypeIndex(
+  lists: Record<HeadingType, string>,
+  separator: string,
+): ReadonlyMap<string, HeadingType> {
+  return new Map(
+    (Object.keys(lists) as HeadingType[]).flatMap((type) =>
+      lists[type].split(separator).map((text) => [listWords(text).join(''), type] as const),
+    ),
+  );
+}
+
+const PHRASE_TYPES = createTypeIndex(HEADING_PHRASES, ',');
+const NOUN_TYPES = createTypeIndex(HEADING_NOUNS, ' ');
+const MODIFIERS = createFoldedWordSet(HEADING_MODIFIERS);
+
+function isHeadingWord(word: string): boolean {
+  return NOUN_TYPES.has(word) || MODIFIERS.has(word);
+}
+
+/** Splits letters that lost their word breaks, as in "WORKEXPERIENCE", into heading words. */
+export function splitIntoHeadingWords(letters: string): string[] | null {
+  const splits: (string[] | undefined)[] = [[]];
+  for (let end = 1; end <= letters.length; end += 1) {
+    for (let start = 0; start < end && !splits[end]; start += 1) {
+      const prefix = splits[start];
+      const word = letters.slice(start, end);
+      if (prefix && (word === '&' || isHeadingWord(word.toLowerCase()))) {
+        splits[end] = [...prefix, word];
+      }
+    }
+  }
+  return splits[letters.length] ?? null;
+}
+
+/** The first noun decides, except in headings such as "Volunteer Experience" and "Languages & Tools". */
+function chooseType(types: HeadingType[], words: string[]): HeadingType | undefined {
+  const [firstType] = types;
+  if (firstType === 'experience' && words.length === 2)
+    return types[1] === 'summary' ? 'summary' : firstType;
+  if (
+    firstType === 'languages' &&
+    words.some((word) => /^(?:programming|frameworks)$/.test(word))
+  ) {
+    return 'skills';
+  }
+  if (types.includes('skills') && firstType !== 'education' && firstType !== 'experience') {
+    return words[words.length - 1] === 'experience' ? 'experience' : 'skills';
+  }
+  if (firstType === 'custom') return types.find((type) => type !== 'custom') ?? 'custom';
+  return firstType;
+}
+
+/** Classifies `text` by its words alone. Whether a line is a heading also depends on its style. */
+export function classifyHeading(text: string): HeadingMatch | null {
+  if (text.length > MAX_HEADING_LENGTH) return null;
+  const words = listWords(text.replace(/^\d{1,2}[.)]?\s/, ''));
+  if (words.length > MAX_HEADING_WORD_COUNT || words.some((word) => /\d/.test(word))) return null;
+  const phraseType = PHRASE_TYPES.get(words.join(''));
+  if (phraseType) return { type: phraseType, isExact: true };
+
+  const type = chooseType(
+    words.flatMap((word) => NOUN_TYPES.get(word) ?? []),
+    words,
+  );
+  return type ? { type, isExact: words.every(isHeadingWord) } : null;
+}

@@ -1,0 +1,71 @@
+import {
+  DEGREE_ABBREVIATIONS,
+  DEGREE_WORDS,
+  JOB_RANK_WORDS,
+  JOB_TITLE_WORDS,
+  LEGAL_FORM_WORDS,
+  ORGANIZATION_WORDS,
+  SCHOOL_WORDS,
+} from '@/data/parsing/entryWords';
+import { createWordSet } from '@/utils/createWordSet';
+
+import { createFoldedWordSet, listWords } from '../textShape';
+
+const JOB_TITLES = createFoldedWordSet(JOB_TITLE_WORDS);
+const JOB_RANKS = createFoldedWordSet(JOB_RANK_WORDS);
+const LEGAL_FORMS = createFoldedWordSet(LEGAL_FORM_WORDS);
+const ORGANIZATIONS = createFoldedWordSet(ORGANIZATION_WORDS);
+const SCHOOLS = createFoldedWordSet(SCHOOL_WORDS);
+const DEGREES = createFoldedWordSet(DEGREE_WORDS);
+const ABBREVIATIONS = createWordSet(
+  `${DEGREE_ABBREVIATIONS} ${DEGREE_ABBREVIATIONS.toUpperCase()}`,
+);
+
+/** The words of the phrase that carries the head noun: "Director" in "Director of Sales (EMEA)". */
+function listHeadWords(text: string): string[] {
+  return listWords(text.split(/[,(]| (?:of|for|in|to|[–—-]) /i)[0] ?? '');
+}
+
+/** 2 when the head noun of `text` is in `vocabulary`, 1 when another word is, else 0. */
+function scoreVocabulary(text: string, vocabulary: ReadonlySet<string>): number {
+  const headNoun = listHeadWords(text)
+    .filter((word) => !/^(?:i{1,3}|iv|\d+)$/.test(word))
+    .pop();
+  if (vocabulary.has(headNoun ?? '')) return 2;
+  return listWords(text).some((word) => vocabulary.has(word)) ? 1 : 0;
+}
+
+export function isLegalForm(text: string): boolean {
+  return LEGAL_FORMS.has(listWords(text).join(''));
+}
+
+/** Evidence, from 0 to 3, that `text` is a job title. */
+export function getTitleScore(text: string): number {
+  const hasRank = listWords(text).some((word) => JOB_RANKS.has(word));
+  return scoreVocabulary(text, JOB_TITLES) + (hasRank ? 1 : 0);
+}
+
+/** Evidence, from 0 to 3, that `text` names an organisation. */
+export function getOrganizationScore(text: string): number {
+  const lastWord =
+    text
+      .replace(/ \([^()]*\)$/, '')
+      .split(' ')
+      .pop() ?? '';
+  if (text.includes(' ') && isLegalForm(lastWord)) return 3;
+  return Math.max(scoreVocabulary(text, ORGANIZATIONS), scoreVocabulary(text, SCHOOLS));
+}
+
+/** Evidence, from 0 to 3, that `text` names a degree. */
+export function getDegreeScore(text: string): number {
+  const tokens = text.replace(/\./g, '').split(/[\s,()/:]+/);
+  if (ABBREVIATIONS.has(tokens[0] ?? '') || /^[BM]\. ?[A-Z]/.test(text)) return 3;
+  const words = listWords(text);
+  if (words.some((word) => DEGREES.has(word))) return 3;
+  return tokens.some((token) => token.length > 2 && ABBREVIATIONS.has(token)) ? 2 : 0;
+}
+
+/** Evidence, from 0 to 2, that `text` names a school. */
+export function getSchoolScore(text: string): number {
+  return listWords(text).some((word) => SCHOOLS.has(word)) ? 2 : 0;
+}

@@ -1,0 +1,92 @@
+import { DATE_LABEL_WORDS, PRESENT_WORDS } from '@/data/parsing/dateWords';
+import type { Entry } from '@/types/resume.types';
+
+import { DATE_SOURCE, MONTH_SOURCE, findMonthNumber, parseResumeDate } from './parseResumeDate';
+import { trimSeparators } from './textShape';
+
+export interface DateRangeMatch extends Pick<Entry, 'startDate' | 'endDate'> {
+  /** The bounds of the match in the text, with labels such as "Graduated" and brackets. */
+  start: number;
+  end: number;
+  isRange: boolean;
+}
+
+const DASH = '[-–—−~→]';
+const TO = `(?:\\s{0,2}${DASH}{1,3}\\s{0,2}(?:to |till )?|\\s(?:to|until|till|through|thru|bis|à|a|au|hasta)\\s)`;
+const SHORT_DATE = `(?:1[0-2]|0?[1-9])/\\d\\d|${MONTH_SOURCE} \\d\\d`;
+const LABEL = `(?:(?:${DATE_LABEL_WORDS})(?: in| on)?:? )?`;
+const NOTE = '(?:,? \\(?(?:expected|anticipated|projected|est\\.)\\)?)?';
+const DURATION_UNIT = '\\d{1,2} (?:years?|yrs?|months?|mos?)';
+const DURATION = `(?:(?: [·•|])?\\s\\(?${DURATION_UNIT}(?:,? ${DURATION_UNIT})?\\)?)?`;
+const BOUNDARY = '(^|[^\\w$€£#@./+-]|\\.(?=[a-z]))';
+
+const RANGE_PATTERN = new RegExp(
+  `${BOUNDARY}${LABEL}(${DATE_SOURCE}|${SHORT_DATE}|${MONTH_SOURCE})${TO}${LABEL}` +
+    `(${DATE_SOURCE}|${SHORT_DATE}|${PRESENT_WORDS}|\\d\\d(?![/.]\\d))(?![\\w%+])${NOTE}${DURATION}`,
+  'gi',
+);
+const SINGLE_PATTERN = new RegExp(
+  `${BOUNDARY}${LABEL}(${DATE_SOURCE})(?![\\w%+@]|[.:/-]\\d)( ?${DASH}(?=\\t|\\)|$)| onwards?)?${NOTE}`,
+  'gi',
+);
+
+type Dates = Pick<DateRangeMatch, 'startDate' | 'endDate'>;
+
+/** Completes "Jan – Mar 2020" and "2019–21", where one date borrows from the other. */
+function parseRange(startText: string, endText: string): Dates | null {
+  const writtenStart = parseResumeDate(startText);
+  const isShortYear = /^\d\d$/.test(endText) && writtenStart?.length === 4;
+  const endDate = isShortYear ? writtenStart.slice(0, 2) + endText : parseResumeDate(endText);
+  if (!endDate || (isShortYear && endDate <= writtenStart)) return null;
+  if (writtenStart) return { startDate: writtenStart, endDate };
+
+  const startMonth = findMonthNumber(startText);
+  const [endYear, endMonth] = endDate.split('-').map(Number);
+  if (!startMonth || !endYear || !endMonth) return null;
+  const startYear = startMonth > endMonth ? endYear - 1 : endYear;
+  return { startDate: `${startYear}-${String(startMonth).padStart(2, '0')}`, endDate };
+}
+
+function createMatch(text: string, match: RegExpExecArray, dates: Dates): DateRangeMatch {
+  const start = match.index + (match[1] ?? '').length;
+  const end = match.index + match[0].length;
+  const bracketLength =
+    /[([]/.test(text.charAt(start - 1)) && /[)\]]/.test(text.charAt(end)) ? 1 : 0;
+  return {
+    ...dates,
+    start: start - bracketLength,
+    end: end + bracketLength,
+    isRange: dates.startDate !== null,
+  };
+}
+
+/** A year inside a phrase, as in "Office 2019 Specialist", is part of a name and not its date. */
+function isSetApart(text: string, { start, end }: DateRangeMatch): boolean {
+  const isBareYear = end - start === 4;
+  return !isBareYear || !/^ [\p{L}\d]/u.test(text.slice(end, end + 2)) || start === 0;
+}
+
+/** Finds the first date range in `text`, or else its last single date, which becomes `endDate`. */
+export function findDateRange(text: string): DateRangeMatch | null {
+  if (!/\d\d/.test(text)) return null;
+  for (const match of text.matchAll(RANGE_PATTERN)) {
+    const dates = parseRange(match[2] ?? '', match[3] ?? '');
+    if (dates) return createMatch(text, match, dates);
+  }
+  const singleDates = [...text.matchAll(SINGLE_PATTERN)].map((match) => {
+    const date = parseResumeDate(match[2] ?? '');
+    const isOngoing = Boolean(match[3]) || /\bsince /i.test(match[0]);
+    const dates = isOngoing
+      ? { startDate: date, endDate: 'present' }
+      : { startDate: null, endDate: date };
+    return createMatch(text, match, dates);
+  });
+  return singleDates.filter((match) => isSetApart(text, match)).pop() ?? null;
+}
+
+/** True when `text` is a date or a date range and nothing else. */
+export function isDateText(text: string): boolean {
+  const match = findDateRange(text);
+  if (!match) return parseResumeDate(text) === 'present';
+  return trimSeparators(text.slice(0, match.start) + text.slice(match.end)) === '';
+}

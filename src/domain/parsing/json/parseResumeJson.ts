@@ -1,0 +1,44 @@
+import { resumeSchema } from '@/types/resume.types';
+import { parseJson } from '@/utils/parseJson';
+
+import { ImportError } from '../ImportError';
+import type { ResumeDraft } from '../resumeDraft';
+import { convertFromJsonResume } from './convertFromJsonResume';
+import { jsonResumeSchema } from './jsonResumeSchema';
+
+const exportedResumeSchema = resumeSchema.pick({
+  title: true,
+  templateId: true,
+  style: true,
+  headline: true,
+  contact: true,
+  summary: true,
+  sections: true,
+  sectionOrder: true,
+});
+
+export function isJsonText(text: string): boolean {
+  return /^(?:\{|\[\s*[{\]])/.test(text.trimStart());
+}
+
+/** Reads the app's own JSON export or a JSON Resume. Throws `ImportError` for other text. */
+export function parseResumeJson(text: string, createId: () => string): ResumeDraft {
+  const value = parseJson(text.trim());
+  if (value === undefined) throw new ImportError('damaged');
+
+  const exportedResume = exportedResumeSchema.safeParse(value);
+  if (exportedResume.success) {
+    const { title, templateId, style, ...content } = exportedResume.data;
+    return { content, settings: { title, templateId, style }, notes: [], doubtfulPaths: [] };
+  }
+  const jsonResume = jsonResumeSchema.safeParse(value);
+  if (jsonResume.success) {
+    return {
+      content: convertFromJsonResume(jsonResume.data, createId),
+      notes: [],
+      doubtfulPaths: [],
+    };
+  }
+  const isBackup = typeof value === 'object' && value !== null && 'schemaVersion' in value;
+  throw new ImportError(isBackup ? 'backup' : 'unknownJson');
+}

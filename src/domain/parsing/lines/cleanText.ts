@@ -1,0 +1,20 @@
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
+/** Control characters, zero-width spaces, direction marks and the byte order mark. */
+const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200b\u200e\u200f\u2060\ufeff\ufffc]/gu;
+const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+/** The private-use code points at which Symbol and Wingdings keep their list markers. */
+const SYMBOL_FONT_MARKER_PATTERN = /^(\s*)[\uf0b7\uf0a7\uf0a8\uf076\uf0d8\uf0fc\uf06e\uf06c\uf09f]/;
+const ICON_PATTERN = /[\ue000-\uf8ff]/g;
+
+/** Replaces typographic forms with plain characters, and icon-font glyphs with spaces. */
+export function cleanText(text: string): string {
+  return text
+    .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(SPACE_PATTERN, ' ')
+    .replace(SYMBOL_FONT_MARKER_PATTERN, '$1•')
+    .replace(ICON_PATTERN, ' ')
+    .replace(/[\u2010\u2011]/g, '-')
+    .replace(/\u00ad(?!$)/g, '')
+    .normalize('NFC');
+}

@@ -1,0 +1,28 @@
+import { MAX_HEADING_LENGTH, splitIntoHeadingWords } from '../classifyHeading';
+
+/** Kerning leaves some pairs of a letter-spaced word together, so not every token is one letter. */
+const MIN_SINGLE_CHARACTER_SHARE = 0.6;
+
+export function isLetterSpaced(text: string): boolean {
+  const tokens = text.trim().split(' ');
+  const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
+  return (
+    tokens.length >= 3 &&
+    singleCount >= tokens.length * MIN_SINGLE_CHARACTER_SHARE &&
+    tokens.every((token) => token.length <= 4)
+  );
+}
+
+/** Turns "W O R K E X P E R I E N C E" into "WORK EXPERIENCE". Other text is returned unchanged. */
+export function removeLetterSpacing(text: string): string {
+  if (!isLetterSpaced(text)) {
+    // A heading with slight spacing breaks at a few letters only: "EDUC ATION".
+    const isCandidate = text.length <= MAX_HEADING_LENGTH && /^[A-Z]+(?: [A-Z&]+)+$/.test(text);
+    const words = isCandidate ? splitIntoHeadingWords(text.replace(/ /g, '')) : null;
+    return words && words.length < text.split(' ').length ? words.join(' ') : text;
+  }
+  const letters = text.replace(/ /g, '');
+  if (/[@/]/.test(letters)) return letters;
+  const headingWords = letters.length <= MAX_HEADING_LENGTH ? splitIntoHeadingWords(letters) : null;
+  return headingWords?.join(' ') ?? letters.replace(/([\p{Ll}\d,])(?=\p{Lu})/gu, '$1 ');
+}

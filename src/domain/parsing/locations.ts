@@ -1,0 +1,89 @@
+import { CITY_NAMES, REGION_CODES, REGION_NAMES } from '@/data/parsing/placeNames';
+import { createWordSet } from '@/utils/createWordSet';
+
+import { getOrganizationScore, getTitleScore } from './entries/fieldScores';
+import { listWords, splitAtSpaces } from './textShape';
+
+const MAX_CITY_WORD_COUNT = 4;
+const WORK_MODE_PATTERN = /^(?:fully )?(?:remote|hybrid|on-?site|online|virtual|worldwide)$/i;
+const WORK_MODE_SUFFIX_PATTERN = / ?[(/](?: ?remote|hybrid|on-?site)\)?$/i;
+const POSTCODE_PATTERN = /(?:^| )(?:\d{4,6}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]?)$/;
+
+function createNameSet(names: string): ReadonlySet<string> {
+  return new Set(names.split(',').map((name) => listWords(name).join(' ')));
+}
+
+const CODES = createWordSet(REGION_CODES);
+const REGIONS = createNameSet(REGION_NAMES);
+const CITIES = createNameSet(CITY_NAMES);
+
+function isRegionCode(text: string): boolean {
+  return CODES.has(text.replace(POSTCODE_PATTERN, '').replace(/\./g, ''));
+}
+
+function isRegion(text: string): boolean {
+  return isRegionCode(text) || REGIONS.has(listWords(text.replace(POSTCODE_PATTERN, '')).join(' '));
+}
+
+function isKnownCity(text: string): boolean {
+  const name = text.replace(POSTCODE_PATTERN, '').replace(/^(?:\d{4,5}|Greater) | Area$/g, '');
+  return CITIES.has(listWords(name).join(' ')) || CITIES.has(listWords(text).join(' '));
+}
+
+/** True for a few capitalised words that name neither a job nor an organisation. */
+export function hasPlaceNameShape(text: string): boolean {
+  return (
+    /^\p{Lu}[\p{L} .,'’-]*$/u.test(text) &&
+    splitAtSpaces(text).length <= MAX_CITY_WORD_COUNT &&
+    getTitleScore(text) <= 0 &&
+    getOrganizationScore(text.replace(/ City\b/, '')) <= 0
+  );
+}
+
+/**
+ * How many of the last comma-separated `parts` form a location, such as 2 for
+ * ["Acme", "Austin", "TX"]. An unknown town is recognised by the region after it.
+ */
+export function countLocationParts(parts: readonly string[]): number {
+  const names = parts.map((part) => part.replace(WORK_MODE_SUFFIX_PATTERN, '').replace(/\.$/, ''));
+  const getName = (count: number): string => names[names.length - 1 - count] ?? '';
+  if (WORK_MODE_PATTERN.test(getName(0)) || /^Remote \(/.test(getName(0))) return 1;
+
+  let count = 0;
+  while (count < 2 && isRegion(getName(count))) count += 1;
+  const city = getName(count);
+  if (isKnownCity(city) || WORK_MODE_PATTERN.test(city)) return count + 1;
+  // In "New York, NY" the second region is the city.
+  const hasCity = count === 2 && !isRegionCode(getName(1)) && isRegionCode(getName(0));
+  if (count > 0 && !hasCity && hasPlaceNameShape(city)) return count + 1;
+  // "Austin TX" has no comma.
+  const lastWords = /^(.{2,30}) ([A-Z]{2}(?: \d{5})?)$/.exec(getName(0));
+  if (count === 0 && isKnownCity(lastWords?.[1] ?? '') && isRegionCode(lastWords?.[2] ?? ''))
+    return 1;
+  // A lone code, such as "MA" or "MD", is as likely to be a degree.
+  return count === 1 && /^[A-Z]{2}$/.test(getName(0)) && !/^U[KS]$/.test(getName(0)) ? 0 : count;
+}
+
+export function isLocation(text: string): boolean {
+  const parts = text.split(',').map((part) => part.trim());
+  return countLocationParts(parts) === parts.length;
+}
+
+/** True for a location, or a postal address that has a house number or a postcode. */
+export function isAddress(text: string): boolean {
+  const parts = text.split(',').map((part) => part.trim());
+  const locationPartCount = countLocationParts(parts);
+  if (locationPartCount === parts.length) return true;
+  if (splitAtSpaces(text).length > 12) return false;
+  const hasStreet =
+    /^\d{1,5}[a-z]?,? \p{Lu}|\b(?:street|road|avenue|lane|apt|flat|suite)\b|(?:straße|strasse|str\.) \d/iu.test(
+      text,
+    ) &&
+    /\d/.test(text) &&
+    !/\byears?\b/i.test(text);
+  return (
+    hasStreet ||
+    (parts.length > 1 &&
+      (POSTCODE_PATTERN.test(text) || (locationPartCount > 0 && parts.every(hasPlaceNameShape))))
+  );
+}

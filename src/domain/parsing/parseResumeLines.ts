@@ -1,0 +1,110 @@
+import { formatFieldPath } from '@/domain/editing/fieldPath';
+import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
+
+import { addNote, addSectionContent } from './addSectionContent';
+import { containsContactDetail, findEmail } from './contactPatterns';
+import { type DocumentLine, type Paragraph, getLineText } from './documentLine';
+import { hasHeaderDate } from './entries/hasHeaderDate';
+import { isProse } from './entries/isProse';
+import { type LineSection, groupIntoSections } from './groupIntoSections';
+import { convertTextToLines } from './lines/convertTextToLines';
+import { joinWrappedHeadings } from './lines/joinWrappedHeadings';
+import { findWrapStyle, joinWrappedLines } from './lines/joinWrappedLines';
+import { extractListMarkers } from './lines/listMarkers';
+import { type ParsedHeader, parseContact } from './parseContact';
+import type { ResumeDraft } from './resumeDraft';
+
+/** A header longer than this is followed by body text that has no heading. */
+const MAX_HEADER_LINE_COUNT = 25;
+
+export function convertTextToParagraphs(text: string): Paragraph[] {
+  return joinWrappedLines(convertTextToLines(text).flatMap(extractListMarkers), {
+    lineDistance: 0,
+    isHyphenated: false,
+  });
+}
+
+/** Splits the lines above the first heading where entries without a heading begin. */
+function splitHeader(lines: readonly DocumentLine[]): [DocumentLine[], DocumentLine[]] {
+  const datedIndex = lines.findIndex(
+    (line, index) =>
+      index > 1 &&
+      /\d{4} ?(?:[–—-]|to) ?\S/.test(getLineText(line)) &&
+      hasHeaderDate(getLineText(line)),
+  );
+  if (datedIndex < 0)
+    return [lines.slice(0, MAX_HEADER_LINE_COUNT), lines.slice(MAX_HEADER_LINE_COUNT)];
+  const lastContactIndex = lines
+    .slice(0, datedIndex)
+    .map((line) => containsContactDetail(getLineText(line)))
+    .lastIndexOf(true);
+  const bodyIndex = Math.max(1, lastContactIndex + 1);
+  return [lines.slice(0, bodyIndex), lines.slice(bodyIndex)];
+}
+
+/** Takes the line with the email address out of the body, where a footer or a sidebar left it. */
+function takeStrayContactLines(sections: readonly LineSection[]): DocumentLine[] {
+  const isContactLine = (line: DocumentLine): boolean =>
+    containsContactDetail(getLineText(line)) && !isProse(getLineText(line));
+  const section = sections.find(
+    ({ heading, lines }) =>
+      !/refere/i.test(heading) &&
+      lines.some((line) => isContactLine(line) && findEmail(getLineText(line))),
+  );
+  const contactLines = section?.lines.filter(isContactLine) ?? [];
+  if (section) section.lines = section.lines.filter((line) => !isContactLine(line));
+  return contactLines;
+}
+
+function listDoubtfulContactPaths({ contact, isNameDoubtful }: ParsedHeader): string[] {
+  const doubts = {
+    name: isNameDoubtful,
+    email: !isValidEmail(contact.email),
+    phone: !isValidPhone(contact.phone),
+  };
+  return (['name', 'email', 'phone'] as const)
+    .filter((field) => doubts[field])
+    .map((field) => formatFieldPath({ kind: 'contact', field }));
+}
+
+/** Parses the lines of any reader. Text that fits no field is returned in `notes`. */
+export function parseResumeLines(
+  documentLines: readonly DocumentLine[],
+  createId: () => string,
+): ResumeDraft {
+  const lines = joinWrappedHeadings(documentLines.flatMap(extractListMarkers));
+  const wrapStyle = findWrapStyle(lines);
+  const sections = groupIntoSections(lines);
+  const getLines = (type: LineSection['type']): DocumentLine[] =>
+    sections.filter((section) => section.type === type).flatMap((section) => section.lines);
+  const [headerLines, untitledLines] = splitHeader(getLines('header'));
+  const bodySections = sections.filter(({ type }) => type !== 'header' && type !== 'contact');
+  const contactLines = getLines('contact');
+  const hasEmail = [...headerLines, ...contactLines].some((line) => findEmail(getLineText(line)));
+  const header = parseContact(
+    headerLines,
+    hasEmail ? contactLines : [...contactLines, ...takeStrayContactLines(bodySections)],
+    wrapStyle,
+  );
+
+  const draft: ResumeDraft = {
+    content: {
+      ...(header.headline && { headline: header.headline }),
+      contact: header.contact,
+      summary: header.summary.join('\n'),
+      sections: [],
+      sectionOrder: [],
+    },
+    notes: [],
+    doubtfulPaths: listDoubtfulContactPaths(header),
+  };
+  addNote(draft, '', convertTextToParagraphs(header.leftovers.join('\n\n')), createId);
+  addNote(draft, '', joinWrappedLines(untitledLines, wrapStyle), createId);
+  for (const { type, heading, lines: sectionLines } of bodySections) {
+    const paragraphs = joinWrappedLines(sectionLines, wrapStyle);
+    if (type === 'unknown' || type === 'header' || type === 'contact')
+      addNote(draft, heading, paragraphs, createId);
+    else addSectionContent(draft, { type, heading, paragraphs }, createId);
+  }
+  return draft;
+}

@@ -1,0 +1,98 @@
+import { CONNECTOR_WORDS } from '@/data/parsing/entryWords';
+import { createWordSet } from '@/utils/createWordSet';
+
+const CONNECTORS = createWordSet(CONNECTOR_WORDS);
+const EDGE_SEPARATORS = ' \t,;:|•·∙⋅◦▪■◆♦–—-/';
+
+/** The words of `text` in lower case, without accents or punctuation. */
+export function listWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f'’]/g, '')
+      .toLowerCase()
+      .match(/[\p{L}\d]+/gu) ?? []
+  );
+}
+
+/** A set of the words of a word list, in the form that `listWords` returns. */
+export function createFoldedWordSet(wordList: string): ReadonlySet<string> {
+  return new Set(listWords(wordList));
+}
+
+export function splitAtSpaces(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+export function isConnector(word: string): boolean {
+  return CONNECTORS.has(word);
+}
+
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** False for names such as "iOS" and for addresses, which start in lower case anywhere. */
+export function startsInLowerCase(text: string): boolean {
+  return /^\p{Ll}[\p{Ll}'’-]*(?:[\s,;:)]|\.(?:\s|$)|$)/u.test(text);
+}
+
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function trimSeparators(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && EDGE_SEPARATORS.includes(text.charAt(start))) start += 1;
+  while (end > start && EDGE_SEPARATORS.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(start, end);
+}
+
+/** Splits at each match of the global `separator` that is outside brackets. Omits blank parts. */
+export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  const masked = text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
+  const parts: string[] = [];
+  let start = 0;
+  for (const match of masked.matchAll(separator)) {
+    parts.push(text.slice(start, match.index));
+    start = match.index + match[0].length;
+  }
+  parts.push(text.slice(start));
+  return parts.map((part) => part.trim()).filter(Boolean);
+}
+
+/** Rewrites text in capitals as "Title Case". Other text is returned unchanged. */
+export function convertCapitalsToTitleCase(text: string): string {
+  if (!isUpperCase(text)) return text;
+  return text
+    .toLowerCase()
+    .replace(/\p{L}+/gu, (word, index: number) =>
+      index > 0 && word.length > 1 && /^(?:and|of|the|in)$/.test(word)
+        ? word
+        : word.charAt(0).toUpperCase() + word.slice(1),
+    );
+}
+
+/** The key with the highest total weight. */
+export function findMostCommon<Key>(
+  weightedKeys: Iterable<readonly [Key, number]>,
+): Key | undefined {
+  const totals = new Map<Key, number>();
+  for (const [key, weight] of weightedKeys) totals.set(key, (totals.get(key) ?? 0) + weight);
+  return [...totals].sort((left, right) => right[1] - left[1])[0]?.[0];
+}
+
+/** Splits `items` into runs. A run starts at the first item and wherever `startsRun` is true. */
+export function splitIntoRuns<Item>(
+  items: readonly Item[],
+  startsRun: (item: Item, previous: Item, run: readonly Item[]) => boolean,
+): [Item, ...Item[]][] {
+  const runs: [Item, ...Item[]][] = [];
+  for (const item of items) {
+    const run = runs[runs.length - 1];
+    if (run && !startsRun(item, run[run.length - 1] ?? run[0], run)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}

@@ -1,0 +1,25 @@
+export interface ReadOptions {
+  createId: () => string;
+  /** Stops the import between two pages or two steps. */
+  signal?: Pick<AbortSignal, 'aborted'>;
+  /** Receives the share of the work that is done, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+/** Work runs for at most this long before the screen gets a turn. */
+const MAX_BUSY_MS = 30;
+
+/** Returns a function that reports progress, lets the screen update, and throws once cancelled. */
+export function createCheckpoint({ signal, onProgress }: ReadOptions): Checkpoint {
+  let lastYieldTime = Date.now();
+  return async (share) => {
+    onProgress?.(share);
+    if (Date.now() - lastYieldTime > MAX_BUSY_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      lastYieldTime = Date.now();
+    }
+    if (signal?.aborted) throw new Error('The import was aborted through options.signal.');
+  };
+}
+
+export type Checkpoint = (share: number) => Promise<void>;

@@ -1,0 +1,71 @@
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import {
+  type PDFPageProxy,
+  Util,
+  VerbosityLevel,
+  getDocument,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { ImportError, MAX_IMPORT_PAGE_COUNT } from '@/domain/parsing/ImportError';
+import type { PageLink, PositionedPage, TextFragment } from '@/domain/parsing/layout/pageLayout';
+
+import type { Checkpoint } from './readOptions';
+
+async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
+  const viewport = page.getViewport({ scale: 1 });
+  const [{ items }, annotations] = await Promise.all([
+    page.getTextContent(),
+    page.getAnnotations(),
+  ]);
+  const fragments = items.flatMap((item): TextFragment[] => {
+    if (!('str' in item) || !item.str.trim()) return [];
+    const [, , skewX = 0, scaleY = 0, left = 0, baseline = 0]: number[] = Util.transform(
+      viewport.transform,
+      item.transform,
+    );
+    const size = Math.hypot(skewX, scaleY) || 1;
+    return [
+      { text: item.str, left, right: left + item.width, baseline, size, font: item.fontName },
+    ];
+  });
+  const links = annotations.flatMap(
+    ({ url, rect }: { url?: string; rect: number[] }): PageLink[] => {
+      const [left = 0, top = 0, right = 0, bottom = 0]: number[] = Util.normalizeRect(
+        viewport.convertToViewportRectangle(rect),
+      );
+      return url ? [{ url, left, top, right, bottom }] : [];
+    },
+  );
+  return { width: viewport.width, height: viewport.height, fragments, links };
+}
+
+/** Extracts the positioned text and the links of every page. */
+export async function readPdfPages(
+  bytes: Uint8Array,
+  checkpoint: Checkpoint,
+): Promise<PositionedPage[]> {
+  const loadingTask = getDocument({
+    // pdfjs detaches the buffer that it is given, and rejects Node's Buffer subclass.
+    data: new Uint8Array(bytes),
+    isEvalSupported: false,
+    useSystemFonts: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    const document = await loadingTask.promise.catch((error: Error) => {
+      throw new ImportError(error.name === 'PasswordException' ? 'passwordProtected' : 'damaged', {
+        cause: error,
+      });
+    });
+    if (document.numPages > MAX_IMPORT_PAGE_COUNT) throw new ImportError('tooLong');
+    const pages: PositionedPage[] = [];
+    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+      await checkpoint(pageNumber / (document.numPages + 1));
+      pages.push(await readPage(await document.getPage(pageNumber)));
+    }
+    return pages;
+  } finally {
+    await loadingTask.destroy();
+  }
+}
