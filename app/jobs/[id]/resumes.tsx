@@ -1,0 +1,1 @@
+export { ResumeRankingScreen as default } from '@/components/match/ResumeRankingScreen';

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText, Button, Card } from '@/components/common';
+import { useStoreActions } from '@/hooks/useStores';
+import type { TailoredCopy } from '@/store/matchStore';
+import type { JobKeyword } from '@/types/keyword.types';
+
+import { TailoredCopySheet } from './TailoredCopySheet';
+
+export interface TailorCardProps {
+  resumeId: string;
+  jobId: string;
+  keywords: readonly JobKeyword[];
+}
+
+export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): ReactElement {
+  const { createTailoredCopy } = useStoreActions('matchStore');
+  const [copy, setCopy] = useState<TailoredCopy | null>(null);
+
+  return (
+    <Card title="Put your best evidence first">
+      <AppText tone="neutral">
+        Make a copy with the skills and bullets this job asks for at the top. Nothing is invented.
+      </AppText>
+      <Button
+        variant="tonal"
+        icon="auto-fix"
+        label="Tailor for this job"
+        onPress={() => setCopy(createTailoredCopy(resumeId, jobId))}
+      />
+      {copy && (
+        <TailoredCopySheet copy={copy} keywords={keywords} onDismiss={() => setCopy(null)} />
+      )}
+    </Card>
+  );
+}
