@@ -1,1 +1,1 @@
-export { default } from '../+not-found';
+export { HomeScreen as default } from '@/components/resumes/HomeScreen';

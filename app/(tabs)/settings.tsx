@@ -1,1 +1,1 @@
-export { default } from '../+not-found';
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

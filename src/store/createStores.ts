@@ -1,18 +1,30 @@
 import type { Services } from '@/services/services.types';
 
+import { createAiStore } from './aiStore';
+import { createBackupStore } from './backupStore';
 import { createEditorStore } from './editorStore';
 import { createJobTrackerStore } from './jobTrackerStore';
 import { watchLastScores } from './lastScores';
+import { createMatchStore } from './matchStore';
 import { createOverlayStore } from './overlayStore';
 import { createRecordStore } from './recordStore';
+import { createReportStore } from './reportStore';
+import { createResumeExportStore } from './resumeExportStore';
 import { createResumeLibraryStore } from './resumeLibraryStore';
 import { createSettingsStore } from './settingsStore';
 import { createSnackbarStore } from './snackbarStore';
 import type { StoreDependencies } from './stores.types';
+import { createWriterStore } from './writerStore';
 
 export interface Stores extends StoreDependencies {
+  aiStore: ReturnType<typeof createAiStore>;
+  backupStore: ReturnType<typeof createBackupStore>;
   jobTrackerStore: ReturnType<typeof createJobTrackerStore>;
+  matchStore: ReturnType<typeof createMatchStore>;
   overlayStore: ReturnType<typeof createOverlayStore>;
+  reportStore: ReturnType<typeof createReportStore>;
+  resumeExportStore: ReturnType<typeof createResumeExportStore>;
+  writerStore: ReturnType<typeof createWriterStore>;
 }
 
 export function createStores(services: Services): Stores {
@@ -32,6 +44,12 @@ export function createStores(services: Services): Stores {
   return {
     ...dependencies,
     jobTrackerStore: createJobTrackerStore(dependencies),
+    backupStore: createBackupStore(dependencies),
+    reportStore: createReportStore(dependencies),
+    resumeExportStore: createResumeExportStore(dependencies),
+    aiStore: createAiStore(dependencies),
+    writerStore: createWriterStore(dependencies),
+    matchStore: createMatchStore(dependencies),
     overlayStore: createOverlayStore(),
   };
 }

@@ -2,6 +2,7 @@ import { produce, type Draft } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_UNDO_STEPS } from '@/constants/limits';
+import type { FieldTarget } from '@/domain/editing/fieldPath';
 import { hasSameContent } from '@/domain/records/resumeConflicts';
 import type { Resume } from '@/types/resume.types';
 
@@ -22,6 +23,8 @@ export interface EditOptions {
 
 export interface EditorState {
   histories: Record<string, EditHistory | undefined>;
+  /** The field that the editor is asked to scroll to and focus. */
+  focusRequest: { resumeId: string; target: FieldTarget } | null;
   /** The resume open in the editor. Sync does not replace it while it is being edited. */
   openResumeId: string | null;
   editResume: (
@@ -35,6 +38,7 @@ export interface EditorState {
   redoEdit: (resumeId: string) => void;
   /** Is no undo step and does not change `updatedAt`. */
   setSectionCollapsed: (resumeId: string, sectionId: string, collapsed: boolean) => void;
+  setFocusRequest: (focusRequest: EditorState['focusRequest']) => void;
   setOpenResumeId: (resumeId: string | null) => void;
 }
 
@@ -95,6 +99,7 @@ export function createEditorStore({ recordStore }: BaseDependencies): EditorStor
 
     return {
       histories: {},
+      focusRequest: null,
       openResumeId: null,
       editResume(resumeId, applyEdit, { undoGroup } = {}) {
         const current = getResume(resumeId);
@@ -129,6 +134,7 @@ export function createEditorStore({ recordStore }: BaseDependencies): EditorStor
         if (edited !== current)
           recordStore.getState().writeRecords({ resumes: { [resumeId]: edited } }, 'derived');
       },
+      setFocusRequest: (focusRequest) => set({ focusRequest }),
       setOpenResumeId: (openResumeId) => set({ openResumeId }),
     };
   });

@@ -30,6 +30,8 @@ export interface RecordState {
   changeOrigin: ChangeOrigin;
   /** The number of records that this launch moved to quarantine, until the user dismisses it. */
   invalidRecordCount: number;
+  /** The number of records in quarantine, from any launch. */
+  quarantineCount: number;
   loadRecords: () => Promise<void>;
   /** Stores user edits. Each record gets the next `updatedAt` and `rev`. */
   saveRecords: (lists: RecordLists) => void;
@@ -110,13 +112,15 @@ export function createRecordStore(services: Services): RecordStore {
       records: createEmptyRecordSet(),
       changeOrigin: 'load',
       invalidRecordCount: 0,
+      quarantineCount: 0,
       async loadRecords() {
         try {
-          const { records, invalidCount } = await repository.loadRecords();
+          const { records, invalidCount, quarantineCount } = await repository.loadRecords();
           autosaveQueue.clear();
           set({
             records,
             invalidRecordCount: invalidCount,
+            quarantineCount,
             loadStatus: 'ready',
             changeOrigin: 'load',
           });
@@ -142,7 +146,10 @@ export function createRecordStore(services: Services): RecordStore {
       flushChanges: () => autosaveQueue.flush(),
       dismissInvalidRecords: () => set({ invalidRecordCount: 0 }),
       readQuarantine: () => repository.readQuarantine(),
-      clearQuarantine: () => repository.clearQuarantine(),
+      async clearQuarantine() {
+        await repository.clearQuarantine();
+        set({ invalidRecordCount: 0, quarantineCount: 0 });
+      },
     };
   });
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFollowUpSchedule } from '@/components/jobs/useFollowUpSchedule';
 import { useLayout } from '@/hooks/useLayout';
 import { useStoreValue } from '@/hooks/useStores';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
@@ -13,6 +14,7 @@ import { SnackbarHost } from './SnackbarHost';
 export function AppFrame(): ReactElement {
   const { isWide } = useLayout();
   const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.openOverlayCount > 0);
+  useFollowUpSchedule();
   useUnloadWarning(useStoreValue('recordStore', (state) => state.saveStatus === 'failed'));
 
   return (

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Icon, Logo, Touchable } from '@/components/common';
+import { AppText, Badge, Icon, Logo, Touchable } from '@/components/common';
+import { useDueFollowUps } from '@/components/jobs/useDueFollowUps';
 import { ThemeButton } from '@/components/settings/ThemeButton';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { SIDEBAR_WIDTHS, useLayout } from '@/hooks/useLayout';
@@ -68,7 +69,7 @@ interface SidebarLinkProps {
 }
 
 function SidebarLink({
-  destination: { href, label, icon, activeIcon },
+  destination: { name, href, label, icon, activeIcon },
   isActive,
   isExpanded,
 }: SidebarLinkProps): ReactElement {
@@ -79,7 +80,7 @@ function SidebarLink({
   return (
     <Touchable
       role="link"
-      aria-label={label}
+      aria-label={isExpanded ? undefined : label}
       aria-current={isActive && 'page'}
       onPress={openDestination}
       style={[
@@ -94,8 +95,14 @@ function SidebarLink({
           {label}
         </AppText>
       )}
+      {isExpanded && name === 'jobs' && <DueBadge />}
     </Touchable>
   );
+}
+
+function DueBadge(): ReactElement | null {
+  const dueCount = useDueFollowUps().length;
+  return dueCount > 0 ? <Badge label={`${dueCount} due`} tone="orange" /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -43,12 +43,25 @@ export function ActionMenu({ title, actions, renderAnchor }: ActionMenuProps): R
   const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [anchorFrame, setAnchorFrame] = useState<LayoutRectangle>();
+  const chosenAction = useRef<MenuAction>(undefined);
   const openMenu = (): void => setIsOpen(true);
 
   function closeMenu(): void {
     setIsOpen(false);
     setAnchorFrame(undefined);
   }
+
+  function chooseAction(action: MenuAction): void {
+    chosenAction.current = action;
+    closeMenu();
+  }
+
+  // A closing menu returns the focus to its anchor. The action runs after that, so it can move it.
+  useEffect(() => {
+    const action = chosenAction.current;
+    chosenAction.current = undefined;
+    action?.onPress();
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen && isWide)
@@ -59,7 +72,9 @@ export function ActionMenu({ title, actions, renderAnchor }: ActionMenuProps): R
 
   const rows =
     isOpen &&
-    actions.map((action, index) => <MenuRow key={index} action={action} onClose={closeMenu} />);
+    actions.map((action, index) => (
+      <MenuRow key={index} action={action} onPress={() => chooseAction(action)} />
+    ));
 
   return (
     <View ref={anchorRef} collapsable={false} style={styles.anchor}>
@@ -82,11 +97,7 @@ export function ActionMenu({ title, actions, renderAnchor }: ActionMenuProps): R
   );
 }
 
-function MenuRow({ action, onClose }: { action: MenuAction; onClose: () => void }): ReactElement {
-  function handlePress(): void {
-    onClose();
-    action.onPress();
-  }
+function MenuRow({ action, onPress }: { action: MenuAction; onPress: () => void }): ReactElement {
   return (
     <ListRow
       title={action.label}
@@ -97,7 +108,7 @@ function MenuRow({ action, onClose }: { action: MenuAction; onClose: () => void 
       role={action.isSelected === undefined ? 'button' : 'radio'}
       aria-checked={action.isSelected}
       trailing={action.isSelected ? <Icon name="check" size={20} tone="primary" /> : null}
-      onPress={handlePress}
+      onPress={onPress}
       style={styles.row}
     />
   );

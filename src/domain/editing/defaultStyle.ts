@@ -1,4 +1,4 @@
-import type { ResumeStyle } from '@/types/resume.types';
+import type { PaperSize, ResumeStyle } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
 /** The regions whose default paper is Letter, according to the Unicode CLDR. */
@@ -19,9 +19,10 @@ const LETTER_REGION_CODES = [
   'VE',
 ];
 
+export function getDefaultPaper(regionCode: string | null): PaperSize {
+  return LETTER_REGION_CODES.includes(regionCode ?? '') ? 'letter' : 'a4';
+}
+
 export function createDefaultStyle(template: Template, regionCode: string | null): ResumeStyle {
-  return {
-    ...template.defaultStyle,
-    paper: LETTER_REGION_CODES.includes(regionCode ?? '') ? 'letter' : 'a4',
-  };
+  return { ...template.defaultStyle, paper: getDefaultPaper(regionCode) };
 }

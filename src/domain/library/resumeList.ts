@@ -1,4 +1,9 @@
 import { getTemplate } from '@/data/templates';
+import {
+  countCalendarDays,
+  formatCalendarDate,
+  toCalendarDate,
+} from '@/domain/dates/calendarDates';
 import type { Resume } from '@/types/resume.types';
 import { matchesQuery } from '@/utils/matchesQuery';
 
@@ -12,6 +17,12 @@ const COMPARATORS: Record<ResumeSortOrder, (left: Resume, right: Resume) => numb
 
 export function getResumeTitle({ title }: Pick<Resume, 'title'>): string {
   return title.trim() || 'Untitled resume';
+}
+
+/** Formats `timestamp` as "today", "yesterday", "4 Jan" or "12 Nov 2026", in local time. */
+export function formatUpdatedDate(timestamp: string, now: Date): string {
+  const [date, today] = [toCalendarDate(timestamp), toCalendarDate(now)];
+  return ['today', 'yesterday'][countCalendarDays(date, today)] ?? formatCalendarDate(date, today);
 }
 
 export function sortResumes(resumes: readonly Resume[], sortOrder: ResumeSortOrder): Resume[] {

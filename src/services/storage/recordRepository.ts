@@ -17,6 +17,7 @@ import { parseJson } from '@/utils/parseJson';
 import type { KeyValueEntry, KeyValueStore } from './keyValueStore.types';
 import {
   formatRecordKey,
+  isQuarantineKey,
   MANIFEST_KEY,
   parseRecordKeys,
   QUARANTINE_KEY_PREFIX,
@@ -51,9 +52,14 @@ export class RecordRepository {
   ) {}
 
   /** Loads the valid records and moves the invalid ones to quarantine. */
-  async loadRecords(): Promise<{ records: RecordSet; invalidCount: number }> {
+  async loadRecords(): Promise<{
+    records: RecordSet;
+    invalidCount: number;
+    quarantineCount: number;
+  }> {
     await this.loadManifest();
-    const recordKeys = parseRecordKeys(await this.storage.listKeys());
+    const keys = await this.storage.listKeys();
+    const recordKeys = parseRecordKeys(keys);
     const { changes, invalidEntries } = await this.readRecords(recordKeys);
     // A full disk must not block the launch. After a failure, the next launch repeats both steps.
     await Promise.allSettled([
@@ -63,6 +69,7 @@ export class RecordRepository {
     return {
       records: applyRecordChanges(createEmptyRecordSet(), changes),
       invalidCount: invalidEntries.length,
+      quarantineCount: keys.filter(isQuarantineKey).length + invalidEntries.length,
     };
   }
 
@@ -97,9 +104,7 @@ export class RecordRepository {
   }
 
   async readQuarantine(): Promise<KeyValueEntry[]> {
-    const keys = (await this.storage.listKeys()).filter((key) =>
-      key.startsWith(QUARANTINE_KEY_PREFIX),
-    );
+    const keys = (await this.storage.listKeys()).filter(isQuarantineKey);
     const values = await this.storage.readValues(keys);
     return keys.map((key, index) => [key, values[index] ?? '']);
   }

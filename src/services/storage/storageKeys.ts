@@ -10,6 +10,10 @@ export interface RecordKey extends RecordAddress {
   generation: number;
 }
 
+export function isQuarantineKey(key: string): boolean {
+  return key.startsWith(QUARANTINE_KEY_PREFIX);
+}
+
 export function formatRecordKey(generation: number, { collection, id }: RecordAddress): string {
   return `clearvitae/${generation}/${collection}/${id}`;
 }

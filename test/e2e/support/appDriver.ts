@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import { createStorageEntries, type SeedData } from '@test/support/storageEntries';
 
@@ -70,4 +70,14 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
   );
+}
+
+/** Presses `button` and gives `file` to the picker that it opens. */
+export async function chooseFile(
+  page: Page,
+  button: Locator,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles(file);
 }

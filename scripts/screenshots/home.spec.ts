@@ -1,0 +1,71 @@
+import { buildResume } from '@test/fixtures/builders';
+import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
+
+import { captureScreen } from './captureScreen';
+
+const resumes = [
+  { ...ONE_PAGE_RESUME, title: 'Data Analyst', templateId: 'meridian', lastScore: 82 },
+  buildResume({
+    title: 'Healthcare Analyst',
+    templateId: 'harbor',
+    lastScore: 91,
+    updatedAt: '2027-01-10T09:00:00.000Z',
+  }),
+  buildResume({
+    title: 'Product Analyst',
+    templateId: 'mosaic',
+    lastScore: 68,
+    updatedAt: '2027-01-04T09:00:00.000Z',
+  }),
+  buildResume({
+    title: 'First draft',
+    templateId: 'quill',
+    lastScore: 46,
+    updatedAt: '2026-11-12T09:00:00.000Z',
+  }),
+];
+const seed = { resumes };
+
+async function openMenu(page) {
+  await page.getByRole('button', { name: 'More options for Data Analyst' }).click();
+}
+
+captureScreen('home-empty', { path: '/' });
+captureScreen('home', { path: '/', seed });
+captureScreen('home-long-text', {
+  path: '/',
+  seed: {
+    resumes: [
+      buildResume({ title: 'Senior Population Health Analytics Manager, second round '.repeat(4) }),
+    ],
+  },
+});
+captureScreen('home-no-results', {
+  path: '/',
+  seed,
+  prepare: (page) => page.getByRole('searchbox').fill('plumber'),
+});
+captureScreen('home-menu', { path: '/', seed, prepare: openMenu });
+captureScreen('home-rename', {
+  path: '/',
+  seed,
+  async prepare(page) {
+    await openMenu(page);
+    await page.getByRole('button', { name: 'Rename' }).click();
+  },
+});
+captureScreen('home-deleted', {
+  path: '/',
+  seed,
+  async prepare(page) {
+    await openMenu(page);
+    await page.getByRole('button', { name: 'Delete' }).click();
+    await page.getByRole('button', { name: 'Delete' }).click();
+  },
+});
+captureScreen('home-damaged-record', {
+  path: '/',
+  seed: { resumes: [...resumes, { id: 'damaged' }] },
+});
+captureScreen('not-found', { path: '/unknown' });
+captureScreen('resume-not-found', { path: '/resumes/unknown' });

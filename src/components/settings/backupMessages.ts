@@ -1,0 +1,11 @@
+import type { BackupProblem } from '@/domain/backup/parseBackup';
+
+export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
+  tooLarge: 'This file is over 100 MB, which is more than a backup can be.',
+  unreadable: 'This file couldn’t be opened. If it’s in cloud storage, download it first.',
+  notJson: 'This file is incomplete, or it isn’t a ClearVitae backup.',
+  notBackup: 'This file isn’t a ClearVitae backup. To open a single resume, use Import.',
+  newerVersion:
+    'This backup comes from a newer version of ClearVitae. Update the app to restore it.',
+  invalidRecords: 'Part of this backup is damaged.',
+};
