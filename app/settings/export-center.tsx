@@ -1,0 +1,1 @@
+export { ExportCenterScreen as default } from '@/components/export-center/ExportCenterScreen';
