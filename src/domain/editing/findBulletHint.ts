@@ -3,6 +3,7 @@ import { WORK_SECTION_TYPES } from '@/domain/scoring/collectResumeFacts';
 import { containsResultNumber } from '@/domain/scoring/containsResultNumber';
 import { findWeakPhrases } from '@/domain/writing/findWeakPhrases';
 import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
+import type { TextRange } from '@/domain/writing/textRanges';
 import type { Bullet, Entry, SectionType } from '@/types/resume.types';
 import { formatCount } from '@/utils/formatCount';
 
@@ -11,7 +12,7 @@ export interface BulletHint {
   title: string;
   advice: string;
   /** The character ranges of the weak phrases, in order. */
-  ranges: { start: number; end: number }[];
+  ranges: TextRange[];
 }
 
 const WEAK_PHRASE_ADVICE = {

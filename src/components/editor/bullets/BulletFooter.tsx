@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, Icon } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
+
+interface BulletFooterProps {
+  title: string;
+  advice: string;
+  tone: keyof typeof ICONS;
+  /** Absent while the bullet has no text to improve. */
+  onImprove?: () => void;
+}
+
+const ICONS = {
+  red: 'alert-circle-outline',
+  orange: 'lightbulb-outline',
+  neutral: 'keyboard-return',
+} as const;
+
+/** The hint and the Improve button inside the active bullet. */
+export const BulletFooter = memo(function BulletFooter({
+  title,
+  advice,
+  tone,
+  onImprove,
+}: BulletFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <View style={styles.hint}>
+        <Icon name={ICONS[tone]} size={18} tone={tone} />
+        <AppText
+          variant="caption"
+          tone={tone}
+          role={tone === 'red' ? 'alert' : undefined}
+          style={styles.text}
+        >
+          {title !== '' && (
+            <AppText variant="caption" tone={tone} weight="semibold">
+              {title}{' '}
+            </AppText>
+          )}
+          {advice}
+        </AppText>
+      </View>
+      {onImprove && (
+        <Button label="Improve" variant="tonal" icon="auto-fix" isCompact onPress={onImprove} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {
+    minHeight: 48,
+    marginTop: -SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingLeft: 11,
+    paddingRight: SPACING.sm,
+    paddingBottom: 2,
+    pointerEvents: 'box-none',
+  },
+  hint: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 11,
+    paddingVertical: SPACING.xs,
+  },
+  text: { flex: 1 },
+});

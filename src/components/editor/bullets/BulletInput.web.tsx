@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
+
+import { TYPOGRAPHY } from '@/constants/designTokens';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+
+import type { BulletInputProps } from './bulletInput.types';
+import { WeakPhraseText } from './WeakPhraseText';
+
+/** A textarea neither grows nor marks text, so it covers a transparent copy of its text that does both. */
+export function BulletInput({ text, markedRanges, ...props }: BulletInputProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  return (
+    <View style={styles.container}>
+      <Text aria-hidden selectable={false} style={[styles.text, styles.copy]}>
+        <WeakPhraseText text={text || (props.placeholder ?? '')} ranges={markedRanges} />
+      </Text>
+      <TextInput
+        {...props}
+        value={text}
+        multiline
+        autoComplete="off"
+        placeholderTextColor={colors.onSurfaceVariant}
+        style={[styles.text, styles.input, { color: colors.onSurface }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  text: { ...TYPOGRAPHY.body, paddingVertical: 12 },
+  copy: { color: 'transparent' },
+  // The bullet's border shows the focus.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+
+import { ActionMenu } from '@/components/common';
+import { moveBullet } from '@/domain/editing/bulletEdits';
+import { findEntry, type BulletLocation } from '@/domain/editing/resumeLookup';
+
+import { useEditor, useResumeValue } from '../scope/useEditor';
+import { createMoveActions } from '../sorting/createMoveActions';
+import { useBulletActions } from './useBulletActions';
+
+export const BulletMenu = memo(function BulletMenu(location: BulletLocation): ReactElement {
+  const { editResume } = useEditor();
+  const { removeBullet } = useBulletActions();
+  const bulletIds = useResumeValue(
+    (resume) => findEntry(resume, location)?.bullets.map(({ id }) => id) ?? [],
+  );
+  return (
+    <ActionMenu
+      title={`Bullet ${bulletIds.indexOf(location.bulletId) + 1}`}
+      actions={[
+        ...createMoveActions(bulletIds, location.bulletId, (targetId) =>
+          editResume((draft) => moveBullet(draft, location, targetId)),
+        ),
+        {
+          label: 'Delete',
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => removeBullet(location),
+        },
+      ]}
+    />
+  );
+});

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/designTokens';
+import { getDateText, setDateText, type DateField } from '@/domain/editing/dateEdits';
+import { formatFieldPath } from '@/domain/editing/fieldPath';
+import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+import type { Resume } from '@/types/resume.types';
+
+import { EditorTextField } from '../fields/EditorTextField';
+import { useEditor, useResumeValue } from '../scope/useEditor';
+
+interface EntryDateFieldProps {
+  location: EntryLocation;
+  field: DateField;
+  label: string;
+  hasError: boolean;
+  onTypingChange: (isTyping: boolean) => void;
+}
+
+/** Shows the user's own spelling while they type, and the stored date afterwards. */
+export function EntryDateField({
+  location,
+  field,
+  label,
+  hasError,
+  onTypingChange,
+}: EntryDateFieldProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const { getResume, editResume } = useEditor();
+  const path = formatFieldPath({ kind: 'entry', ...location, field });
+  const [typing, setTyping] = useState<{ text: string; storedText: string }>();
+
+  function selectText(resume: Resume): string {
+    const entry = findEntry(resume, location);
+    return entry ? getDateText(entry, field) : '';
+  }
+  const storedText = useResumeValue(selectText);
+
+  function handleChange(text: string): void {
+    editResume((draft) => setDateText(draft, location, field, text), { undoGroup: path });
+    setTyping({ text, storedText: selectText(getResume()) });
+    onTypingChange(true);
+  }
+
+  function handleBlur(): void {
+    setTyping(undefined);
+    onTypingChange(false);
+  }
+
+  return (
+    <EditorTextField
+      path={path}
+      label={label}
+      placeholder="Mar 2023"
+      // An undo changes `storedText`, and then replaces what was typed.
+      value={typing?.storedText === storedText ? typing.text : storedText}
+      autoCorrect={false}
+      aria-invalid={hasError}
+      {...(hasError && { outlineColor: colors.error, activeOutlineColor: colors.error })}
+      contentStyle={styles.content}
+      onChangeText={handleChange}
+      onBlur={handleBlur}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingRight: SPACING.xs },
+});

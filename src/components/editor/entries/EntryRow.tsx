@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, Icon, Touchable } from '@/components/common';
+import { RADII, SPACING } from '@/constants/designTokens';
+import { ENTRY_FORMS } from '@/data/entryForms';
+import { findEntryError, formatEntryDetails } from '@/domain/editing/cardStatus';
+import { countBulletHints } from '@/domain/editing/findBulletHint';
+import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
+import { useLayout } from '@/hooks/useLayout';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+import type { DetailSectionType } from '@/types/resume.types';
+import { formatCount } from '@/utils/formatCount';
+
+import { useEditor, useResumeValue } from '../scope/useEditor';
+import { DragHandle } from '../sorting/DragHandle';
+import { EntryMenu } from './EntryMenu';
+
+interface EntryRowProps {
+  location: EntryLocation;
+  sectionType: DetailSectionType;
+  /** Whether the entry's form is inline below the row. */
+  isOpen: boolean;
+}
+
+export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const { isWide } = useLayout();
+  const { resumeId, updateView } = useEditor();
+  const { title, details, error, hintCount, isHidden } = useResumeValue((resume) => {
+    const entry = findEntry(resume, location);
+    return {
+      title: entry?.title.trim() || ENTRY_FORMS[sectionType].untitledLabel,
+      details: entry ? formatEntryDetails(entry) : '',
+      error: entry && findEntryError(entry),
+      hintCount: entry && !entry.hidden ? countBulletHints(entry, sectionType) : 0,
+      isHidden: Boolean(entry?.hidden),
+    };
+  });
+  const label = [
+    title,
+    details,
+    isHidden && 'hidden',
+    error,
+    hintCount > 0 && formatCount(hintCount, 'hint'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  function handlePress(): void {
+    if (isWide) updateView({ openEntryId: isOpen ? null : location.entryId, activeBullet: null });
+    else router.push(`/resumes/${resumeId}/entries/${location.entryId}`);
+  }
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.background }]}>
+      <DragHandle itemKind="entry" width={40} />
+      <Touchable
+        aria-label={label}
+        aria-expanded={isWide ? isOpen : undefined}
+        style={styles.button}
+        onPress={handlePress}
+      >
+        <View style={styles.text}>
+          <AppText variant="label" tone={isHidden ? 'neutral' : 'default'} numberOfLines={2}>
+            {title}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="caption" tone="neutral" numberOfLines={2}>
+              {details}
+            </AppText>
+          )}
+          {error && (
+            <AppText variant="caption" tone="red" weight="medium">
+              {error}
+            </AppText>
+          )}
+        </View>
+        {isHidden && <Badge label="Hidden" icon="eye-off-outline" />}
+        {hintCount > 0 && (
+          <Badge label={String(hintCount)} icon="lightbulb-outline" tone="orange" />
+        )}
+        {isWide && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />}
+      </Touchable>
+      <EntryMenu location={location} title={title} isHidden={isHidden} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control },
+  button: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '@/components/common';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+import type { SkillEntry } from '@/types/resume.types';
+
+import { DragHandle } from '../sorting/DragHandle';
+
+const HANDLE_WIDTH = 28;
+const CHIP_INSET = 5;
+
+interface SkillChipProps {
+  skill: SkillEntry;
+  maxWidth?: number;
+  onPress: () => void;
+}
+
+export function SkillChip({
+  skill: { name, level, hidden },
+  maxWidth,
+  onPress,
+}: SkillChipProps): ReactElement {
+  const { colors } = useVitaeTheme();
+  const label = name.trim() || 'Unnamed';
+  return (
+    <View style={[styles.chip, { maxWidth }]}>
+      <View
+        style={[
+          styles.shape,
+          { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+        ]}
+      />
+      <DragHandle itemKind="skill" width={HANDLE_WIDTH} />
+      <Touchable
+        aria-label={[`Edit ${label}`, level, hidden && 'hidden'].filter(Boolean).join(', ')}
+        verticalInset={CHIP_INSET}
+        style={styles.button}
+        onPress={onPress}
+      >
+        <AppText
+          variant="chip"
+          tone={hidden ? 'neutral' : 'default'}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {label}
+          {Boolean(level) && (
+            <AppText variant="chip" weight="regular" tone="neutral">
+              {' '}
+              · {level}
+            </AppText>
+          )}
+        </AppText>
+        {hidden && <Icon name="eye-off-outline" size={16} />}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row', alignItems: 'center' },
+  shape: {
+    position: 'absolute',
+    top: CHIP_INSET,
+    bottom: CHIP_INSET,
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+  button: {
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+  label: { flexShrink: 1 },
+});

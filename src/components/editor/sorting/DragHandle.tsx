@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Icon } from '@/components/common';
+import { TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+
+interface DragHandleProps {
+  itemKind: 'section' | 'entry' | 'bullet' | 'skill';
+  width?: number;
+}
+
+/** Hidden from screen readers and the keyboard, which use the item's Move up and Move down actions. */
+export const DragHandle = memo(function DragHandle({
+  itemKind,
+  width = TOUCH_TARGET_SIZE,
+}: DragHandleProps): ReactElement {
+  return (
+    <Sortable.Handle>
+      <View aria-hidden testID={`${itemKind}-drag-handle`} style={[styles.handle, { width }]}>
+        <Icon name="drag-vertical" size={itemKind === 'section' ? 24 : 20} />
+      </View>
+    </Sortable.Handle>
+  );
+});
+
+const styles = StyleSheet.create({
+  handle: {
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+    touchAction: 'none',
+  },
+});

@@ -1,0 +1,52 @@
+import { cleanText } from '@/domain/parsing/lines/cleanText';
+import { removeListMarker, startsWithListMarker } from '@/domain/parsing/lines/listMarkers';
+
+export interface BulletSplit {
+  /** The text of the edited bullet, followed by the texts of the bullets to insert after it. */
+  texts: string[];
+  /** The caret's index in the last of `texts`. */
+  caretIndex: number;
+}
+
+/** Word processors also break lines with a vertical tab or a Unicode separator. */
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\u2028\u2029]/;
+
+function cleanLine(line: string): string {
+  return cleanText(line).replace(/\t+/g, ' ').trim();
+}
+
+/** In a list with markers, a line without one that starts in lower case continues the item above. */
+function parsePastedLines(lines: string[]): string[] {
+  const items: string[] = [];
+  let isInMarkedItem = false;
+  for (const line of lines.map(cleanLine)) {
+    const text = removeListMarker(line).trim();
+    const hasMarker = text !== line;
+    const startsInLowerCase = text.charAt(0) !== text.charAt(0).toUpperCase();
+    if (isInMarkedItem && !hasMarker && startsInLowerCase) {
+      items.push(`${items.pop()} ${text}`);
+    } else {
+      if (text) items.push(text);
+      isInMarkedItem = hasMarker && text !== '';
+    }
+  }
+  return items;
+}
+
+/** Interprets the change of a bullet's input from `previousText` to `text`: typing, Enter or a paste. */
+export function splitBulletText(previousText: string, text: string): BulletSplit {
+  const lines = text.split(LINE_BREAK_PATTERN);
+  const isEnter = lines.length === 2 && lines.join('') === previousText;
+  if (isEnter && previousText.trim()) {
+    return { texts: lines.map((line) => line.trim()), caretIndex: 0 };
+  }
+  const isPastedListItem =
+    previousText === '' && text.length > 1 && startsWithListMarker(cleanLine(text));
+  if (lines.length === 1 && !isPastedListItem) return { texts: [text], caretIndex: text.length };
+
+  const items = parsePastedLines(lines);
+  return {
+    texts: items.length > 0 ? items : [''],
+    caretIndex: items[items.length - 1]?.length ?? 0,
+  };
+}
