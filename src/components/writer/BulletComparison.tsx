@@ -49,7 +49,7 @@ export function BulletComparison({
           <AppText variant="caption" weight="semibold" tone="green">
             After
           </AppText>
-          {gainedPoints > 0 && (
+          {gainedPoints > 0 && unsupportedNumbers.length === 0 && (
             <Badge tone="green" label={`+${formatCount(gainedPoints, 'point')}`} />
           )}
         </View>

@@ -1,5 +1,5 @@
 import { addIndefiniteArticle, joinList } from '../formatText';
-import { collectFacts, type WritingFacts, type WritingInput } from './collectFacts';
+import type { WritingFacts } from './collectFacts';
 import {
   cleanTitle,
   formatOrganization,
@@ -171,8 +171,7 @@ function writeClosing({ company }: WritingFacts, variant: number): string {
 }
 
 /** Writes a cover letter from the resume's best evidence for the job. `variant` selects the wording. */
-export function writeCoverLetter(input: WritingInput, variant: number): string {
-  const facts = collectFacts(input);
+export function writeCoverLetter(facts: WritingFacts, variant: number): string {
   const { position, education, leadsWithEducation, name } = facts;
   const background =
     education && leadsWithEducation

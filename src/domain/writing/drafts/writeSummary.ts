@@ -1,5 +1,5 @@
 import { addIndefiniteArticle, capitalizeFirstLetter, joinList } from '../formatText';
-import { collectFacts, type WritingFacts, type WritingInput } from './collectFacts';
+import type { WritingFacts } from './collectFacts';
 import { areTitlesRelated, type Education } from './describeBackground';
 import {
   formatOptional,
@@ -93,8 +93,7 @@ function writeObjective(
 }
 
 /** Writes a resume summary. Empty when the resume has no position, education, skill or bullet. */
-export function writeSummary(input: WritingInput, variant: number): string {
-  const facts = collectFacts(input);
+export function writeSummary(facts: WritingFacts, variant: number): string {
   const sentences = [
     writeIntroduction(facts, variant),
     writeSkills(facts, variant),

@@ -1,0 +1,1 @@
+export { CoverLetterScreen as default } from '@/components/writer/DraftScreens';

@@ -1,0 +1,1 @@
+export { InterviewQuestionsScreen as default } from '@/components/writer/InterviewQuestionsScreen';

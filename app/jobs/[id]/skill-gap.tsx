@@ -1,0 +1,1 @@
+export { SkillGapScreen as default } from '@/components/writer/SkillGapScreen';

@@ -1,0 +1,1 @@
+export { JobSummaryScreen as default } from '@/components/writer/DraftScreens';

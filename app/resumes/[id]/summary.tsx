@@ -1,0 +1,1 @@
+export { ResumeSummaryScreen as default } from '@/components/writer/DraftScreens';

@@ -1,0 +1,10 @@
+import { listActiveRecords } from '@/domain/records/recordSets';
+import { useStoreValue } from '@/hooks/useStores';
+import type { DocumentKind, JobDocument } from '@/types/document.types';
+
+/** The saved documents of `kind` for `jobId`, oldest first. */
+export function useJobDocuments(jobId: string | undefined, kind: DocumentKind): JobDocument[] {
+  return useStoreValue('recordStore', ({ records }) => listActiveRecords(records.documents))
+    .filter((document) => document.jobId === jobId && document.kind === kind)
+    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+}
