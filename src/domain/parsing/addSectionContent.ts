@@ -11,7 +11,7 @@ import type {
 
 import type { Paragraph } from './documentLine';
 import { type ParsedEntry, parseEntries } from './entries/parseEntries';
-import { type SkillGroup, parseSkills } from './parseSkills';
+import { type SkillGroup, parseSkills } from './skills/parseSkills';
 import type { ResumeDraft } from './resumeDraft';
 import { collapseSpaces, convertCapitalsToTitleCase } from './textShape';
 
@@ -113,7 +113,7 @@ function addSkills(
   { type, heading, paragraphs }: SectionContent & { type: SkillSectionType },
   createId: () => string,
 ): void {
-  const { groups, prose } = parseSkills(paragraphs, type);
+  const { groups, remarks } = parseSkills(paragraphs, type);
   for (const group of groups) {
     const isOwnSection = group.type === type;
     const otherHeading = group.type === 'skills' ? '' : group.label;
@@ -125,7 +125,7 @@ function addSkills(
     );
     addSkillGroup(section, group, isOwnSection || group.type === 'skills', createId);
   }
-  addNote(draft, '', prose, createId);
+  addNote(draft, '', remarks, createId);
 }
 
 /** Parses `content` as its type and adds the result to `draft`. */

@@ -1,7 +1,10 @@
 import type { ResumeDraft } from './resumeDraft';
 
 /** The title of an imported resume. The report looks for a role in it, so a role is preferred. */
-export function createImportTitle({ content, settings }: ResumeDraft): string {
+export function createImportTitle({
+  content,
+  settings,
+}: Pick<ResumeDraft, 'content' | 'settings'>): string {
   const experience = content.sections.find((section) => section.type === 'experience');
   const latestTitle = experience?.type === 'experience' ? experience.entries[0]?.title : undefined;
   const headline = content.headline?.split(/ [|·•–—] /)[0];

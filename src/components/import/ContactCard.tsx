@@ -1,0 +1,106 @@
+import { Fragment, type ReactElement, useState } from 'react';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AppText, Badge, Card, Icon, Touchable } from '@/components/common';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { formatFieldPath } from '@/domain/editing/fieldPath';
+import type { Contact } from '@/types/resume.types';
+
+import { ReviewField } from './ReviewField';
+
+type ContactField = Exclude<keyof Contact, 'links'>;
+
+const CONTACT_FIELDS: readonly {
+  field: ContactField;
+  label: string;
+  inputProps: Pick<TextInputProps, 'inputMode' | 'autoCapitalize'>;
+}[] = [
+  { field: 'name', label: 'Name', inputProps: { autoCapitalize: 'words' } },
+  { field: 'email', label: 'Email', inputProps: { inputMode: 'email', autoCapitalize: 'none' } },
+  { field: 'phone', label: 'Phone', inputProps: { inputMode: 'tel' } },
+  { field: 'location', label: 'Location', inputProps: { autoCapitalize: 'words' } },
+];
+
+export interface ContactCardProps {
+  contact: Contact;
+  doubtfulPaths: readonly string[];
+}
+
+/** Fields that were read with confidence are rows, which open on a tap. Doubtful ones start open. */
+export function ContactCard({ contact, doubtfulPaths }: ContactCardProps): ReactElement {
+  const [importedContact] = useState(contact);
+  const [openedFields, setOpenedFields] = useState<readonly ContactField[]>([]);
+  const isDoubtful = (field: ContactField): boolean =>
+    doubtfulPaths.includes(formatFieldPath({ kind: 'contact', field }));
+  const isOpen = (field?: ContactField): boolean =>
+    field === undefined || isDoubtful(field) || openedFields.includes(field);
+  const checkCount = CONTACT_FIELDS.filter(
+    ({ field }) => isDoubtful(field) && contact[field] === importedContact[field],
+  ).length;
+
+  return (
+    <Card
+      title="Contact"
+      accessory={checkCount > 0 && <Badge label={`${checkCount} to check`} tone="orange" />}
+      style={styles.card}
+    >
+      {CONTACT_FIELDS.map(({ field, label, inputProps }, index) =>
+        isOpen(field) ? (
+          <ReviewField
+            key={field}
+            label={label}
+            initialText={contact[field]}
+            isDoubtful={isDoubtful(field)}
+            autoFocus={!isDoubtful(field)}
+            autoCorrect={false}
+            containerStyle={styles.field}
+            applyText={(draft, text) => {
+              draft.contact[field] = text.trim();
+            }}
+            {...inputProps}
+          />
+        ) : (
+          <Fragment key={field}>
+            <Touchable
+              aria-label={`${label} ${contact[field] || 'Not found'}, edit`}
+              style={styles.row}
+              onPress={() => setOpenedFields([...openedFields, field])}
+            >
+              <AppText tone="neutral" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText
+                weight="medium"
+                tone={contact[field] ? 'default' : 'neutral'}
+                style={styles.value}
+              >
+                {contact[field] || 'Not found'}
+              </AppText>
+              <Icon
+                name={contact[field] ? 'check' : 'plus'}
+                size={20}
+                tone={contact[field] ? 'green' : 'primary'}
+              />
+            </Touchable>
+            {!isOpen(CONTACT_FIELDS[index + 1]?.field) && <Divider />}
+          </Fragment>
+        ),
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: SPACING.sm },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  label: { minWidth: 72 },
+  value: { flex: 1, minWidth: 0 },
+  field: { marginVertical: SPACING.xs },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
+import { ENTRY_FORMS, EXTRA_FIELD_LABELS } from '@/data/entryForms';
+import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
+import {
+  type DateField,
+  findDateError,
+  getDateText,
+  setDateText,
+} from '@/domain/editing/dateEdits';
+import {
+  type EntryTextField,
+  deleteEntry,
+  getEntryText,
+  setEntryText,
+} from '@/domain/editing/entryEdits';
+import { setBulletLines } from '@/domain/parsing/reviewEdits';
+import { useServices, useStoreActions } from '@/hooks/useStores';
+import type { DetailSectionType, Entry } from '@/types/resume.types';
+
+import { ReviewField } from './ReviewField';
+
+export interface EntryReviewProps {
+  sectionId: string;
+  type: DetailSectionType;
+  entry: Entry;
+  doubtfulFields: readonly ('title' | 'org' | 'endDate')[];
+}
+
+export function EntryReviewFields({
+  sectionId,
+  type,
+  entry,
+  doubtfulFields,
+}: EntryReviewProps): ReactElement {
+  const { createId } = useServices();
+  const { editReview } = useStoreActions('importStore');
+  const location = { sectionId, entryId: entry.id };
+  const form = ENTRY_FORMS[type];
+  const hasStartDate = !form.singleDateLabel || entry.startDate !== null;
+
+  const renderTextField = (field: EntryTextField, label: string): ReactElement => (
+    <ReviewField
+      key={field}
+      label={label}
+      initialText={getEntryText(entry, field)}
+      isDoubtful={doubtfulFields.some((doubtfulField) => doubtfulField === field)}
+      applyText={(draft, text) => setEntryText(draft, location, field, text.trim())}
+    />
+  );
+  const renderDateField = (field: DateField, label: string): ReactElement => (
+    <ReviewField
+      label={label}
+      initialText={getDateText(entry, field)}
+      isDoubtful={field === 'endDate' && doubtfulFields.includes(field)}
+      errorMessage={findDateError(entry, field)}
+      containerStyle={styles.date}
+      applyText={(draft, text) => setDateText(draft, location, field, text)}
+    />
+  );
+
+  return (
+    <View style={styles.fields}>
+      {renderTextField('title', form.titleLabel)}
+      {renderTextField('org', form.orgLabel)}
+      {(form.hasLocation || entry.location !== '') && renderTextField('location', 'Location')}
+      <View style={styles.dates}>
+        {hasStartDate && renderDateField('startDate', 'Start')}
+        {renderDateField('endDate', hasStartDate ? 'End' : (form.singleDateLabel ?? 'End'))}
+      </View>
+      {EXTRA_FIELD_KEYS[type].map((key) => renderTextField(key, EXTRA_FIELD_LABELS[key]))}
+      <ReviewField
+        label="Bullets, one on each line"
+        initialText={entry.bullets.map(({ text }) => text).join('\n')}
+        multiline
+        contentStyle={styles.bullets}
+        applyText={(draft, text) => setBulletLines(draft, location, text, createId)}
+      />
+      <Button
+        label="Leave this out"
+        icon="trash-can-outline"
+        variant="destructive"
+        isCompact
+        style={styles.remove}
+        onPress={() => editReview((draft) => deleteEntry(draft, location))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  date: { flexGrow: 1, flexBasis: 110 },
+  bullets: { minHeight: 132 },
+  remove: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,154 @@
+import { produce } from 'immer';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_TEMPLATE_ID, getTemplate } from '@/data/templates';
+import { createDefaultStyle } from '@/domain/editing/defaultStyle';
+import { createResume } from '@/domain/editing/resumeFactories';
+import { createImportTitle } from '@/domain/parsing/createImportTitle';
+import { ImportError, type ImportFailure } from '@/domain/parsing/ImportError';
+import { type NotePlacement, placeNote } from '@/domain/parsing/notePlacement';
+import type { ResumeDraft } from '@/domain/parsing/resumeDraft';
+import {
+  assertImportableSize,
+  importResumeFile,
+  importResumeText,
+} from '@/services/documents/importResume';
+import type { PickedFile } from '@/services/files/files.types';
+import type { Resume, ResumeContent } from '@/types/resume.types';
+
+import type { StoreDependencies } from './stores.types';
+
+export const PASTED_TEXT_NAME = 'Pasted text';
+
+export interface ImportReview extends Omit<ResumeDraft, 'content'> {
+  /** Not stored until `confirmImport`. */
+  resume: Resume;
+  /** The user's choice for each note, by note id. */
+  placements: Record<string, NotePlacement>;
+  hasChanges: boolean;
+}
+
+interface ImportData {
+  sourceName: string;
+  /** From 0 to 1 while a file is read, else null. */
+  progress: number | null;
+  failure: ImportFailure | null;
+  review: ImportReview | null;
+}
+
+export interface ImportState extends ImportData {
+  importFile: (file: PickedFile) => Promise<void>;
+  importText: (text: string) => void;
+  /** Stops a running import and drops the review. */
+  cancelImport: () => void;
+  editReview: (applyEdit: (draft: Resume) => void) => void;
+  setPlacement: (noteId: string, placement: NotePlacement) => void;
+  /** Saves the resume and returns its id. Returns null while a note is unplaced, or at the resume limit. */
+  confirmImport: () => string | null;
+}
+
+export type ImportStore = StoreApi<ImportState>;
+
+const IDLE: ImportData = { sourceName: '', progress: null, failure: null, review: null };
+
+export function countUnplacedNotes({ notes, placements }: ImportReview): number {
+  return notes.filter(({ id }) => !placements[id]).length;
+}
+
+function getFailure(error: unknown): ImportFailure {
+  return error instanceof ImportError ? error.failure : 'unreadable';
+}
+
+export function createImportStore({
+  services,
+  resumeLibraryStore,
+}: StoreDependencies): ImportStore {
+  const { createId, fileStore } = services;
+  let abortController = new AbortController();
+
+  function createReview({ content, ...draft }: ResumeDraft): ImportReview {
+    const style = createDefaultStyle(
+      getTemplate(DEFAULT_TEMPLATE_ID),
+      services.device.getRegionCode(),
+    );
+    const options = {
+      title: '',
+      templateId: DEFAULT_TEMPLATE_ID,
+      style,
+      ...draft.settings,
+      content,
+    };
+    return { ...draft, resume: createResume(options, services), placements: {}, hasChanges: false };
+  }
+
+  return createStore<ImportState>((set, get) => {
+    function updateReview(applyChange: (review: ImportReview) => void): void {
+      const { review } = get();
+      if (review)
+        set({
+          review: { ...produce(review, (draft) => void applyChange(draft)), hasChanges: true },
+        });
+    }
+
+    return {
+      ...IDLE,
+      async importFile(file) {
+        abortController.abort();
+        abortController = new AbortController();
+        const { signal } = abortController;
+        const setUnlessAborted = (data: Partial<ImportData>): void => {
+          if (!signal.aborted) set(data);
+        };
+        set({ ...IDLE, sourceName: file.name, progress: 0 });
+        try {
+          assertImportableSize(file.size);
+          const onProgress = (progress: number): void => setUnlessAborted({ progress });
+          const draft = await importResumeFile(await fileStore.read(file), {
+            createId,
+            signal,
+            onProgress,
+          });
+          setUnlessAborted({ progress: null, review: createReview(draft) });
+        } catch (error) {
+          setUnlessAborted({ progress: null, failure: getFailure(error) });
+        }
+        // The picker's copy is in the cache directory, which the system clears if this fails.
+        await fileStore.remove(file).catch(() => undefined);
+      },
+      importText(text) {
+        try {
+          set({
+            ...IDLE,
+            sourceName: PASTED_TEXT_NAME,
+            review: createReview(importResumeText(text, createId)),
+          });
+        } catch (error) {
+          set({ ...IDLE, sourceName: PASTED_TEXT_NAME, failure: getFailure(error) });
+        }
+      },
+      cancelImport() {
+        abortController.abort();
+        set(IDLE);
+      },
+      editReview: (applyEdit) => updateReview((review) => applyEdit(review.resume)),
+      setPlacement(noteId, placement) {
+        updateReview((review) => {
+          review.placements[noteId] = placement;
+        });
+      },
+      confirmImport() {
+        const { review } = get();
+        if (!review || countUnplacedNotes(review) > 0) return null;
+        const { templateId, style, headline, contact, summary, sections, sectionOrder } =
+          review.resume;
+        const content = review.notes.reduce<ResumeContent>(
+          (placedContent, note) =>
+            placeNote(placedContent, note, review.placements[note.id] ?? 'custom', createId),
+          { headline, contact, summary, sections, sectionOrder },
+        );
+        const title = createImportTitle({ content, settings: review.settings });
+        return resumeLibraryStore.getState().addResume({ title, templateId, style, content });
+      },
+    };
+  });
+}
