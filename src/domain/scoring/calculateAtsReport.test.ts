@@ -96,3 +96,11 @@ test('the points of a rewrite include the action verb that it adds', () => {
   const fix = report.fixes.find(({ automaticEdit }) => automaticEdit);
   expect(fix?.points).toBe(100 - report.total);
 });
+
+test('a rewrite that would lower the total is not offered as an automatic edit', () => {
+  // The weak phrases in the summary keep Language at 0, and the rewrite shortens the resume.
+  const job = buildEntry({ bullets: [`Cut 5 costs${' in order to save'.repeat(20)}`] });
+  const resume = buildCompleteResume([job], { summary: 'Responsible for it. '.repeat(8) });
+  const fix = scoreResume(resume).fixes.find(({ id }) => id === 'rewritableWeakPhrases');
+  expect(fix).toMatchObject({ automaticEdit: undefined, locations: [{ replacement: undefined }] });
+});

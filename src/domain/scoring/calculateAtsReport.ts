@@ -1,11 +1,11 @@
 import { findRoleKeywords } from '@/domain/keywords/findRoleKeywords';
+import { getJobKeywords } from '@/domain/keywords/matchJob';
 import { matchKeywords } from '@/domain/keywords/matchKeywords';
 import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
-import { calculateAtsTotal } from './calculateAtsTotal';
-import { evaluateResume } from './evaluateResume';
+import { evaluateResume, findJobMatch } from './evaluateResume';
 import { listFixes } from './listFixes';
 import type { ScoreReport } from './scoring.types';
 
@@ -15,8 +15,8 @@ export function calculateAtsReport(
   job?: JobPosting | null,
   today = new Date(),
 ): ScoreReport {
-  const evaluation = evaluateResume(resume, template, job, today);
-  const { match, facts } = evaluation.input;
+  const match = findJobMatch(resume, job);
+  const evaluation = evaluateResume({ resume, template, today, match });
   const roleKeywords = match ? null : findRoleKeywords(resume);
   const keywordMatch = match ?? matchKeywords(resume, roleKeywords?.keywords ?? []);
   return {
@@ -24,9 +24,9 @@ export function calculateAtsReport(
     categories: { ...evaluation.categories, keywords: keywordMatch.percentage },
     matched: match?.matched.map(({ term }) => term) ?? [],
     missing: match?.missing.map(({ term }) => term) ?? [],
-    fixes: listFixes(evaluation, (edited) => calculateAtsTotal(edited, template, job, today)),
+    fixes: listFixes(evaluation, job ? getJobKeywords(job).active : []),
     jobMatch: match,
     keywordRole: roleKeywords?.role ?? null,
-    wordCount: facts.wordCount,
+    wordCount: evaluation.input.facts.wordCount,
   };
 }

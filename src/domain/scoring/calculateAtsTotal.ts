@@ -2,7 +2,7 @@ import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
-import { evaluateResume } from './evaluateResume';
+import { evaluateResume, findJobMatch } from './evaluateResume';
 
 /** The `total` of `calculateAtsReport`, without the cost of its fixes. */
 export function calculateAtsTotal(
@@ -11,5 +11,5 @@ export function calculateAtsTotal(
   job?: JobPosting | null,
   today = new Date(),
 ): number {
-  return evaluateResume(resume, template, job, today).total;
+  return evaluateResume({ resume, template, today, match: findJobMatch(resume, job) }).total;
 }

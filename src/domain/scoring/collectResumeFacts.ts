@@ -1,9 +1,7 @@
 import { getVisibleSections, isDetailSection } from '@/domain/editing/resumeSections';
-import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
-import { renderResumeText } from '@/domain/rendering/renderResumeText';
 import type { DetailSection, Entry, Resume, Section, SectionType } from '@/types/resume.types';
 
-import { countWords } from './countWords';
+import { countResumeWords } from './countResumeWords';
 import { listProseFields, type ProseField } from './listProseFields';
 
 export interface SectionEntry {
@@ -22,7 +20,6 @@ export interface ResumeFacts {
   skillNames: string[];
   /** False when the resume has neither a summary nor a section. */
   hasBody: boolean;
-  /** The words of the plain-text export. */
   wordCount: number;
 }
 
@@ -63,6 +60,6 @@ export function collectResumeFacts(resume: Resume): ResumeFacts {
     proseFields: listProseFields(resume.summary, entries),
     skillNames: listSkillNames(sections),
     hasBody: sections.length > 0 || resume.summary.trim() !== '',
-    wordCount: countWords(renderResumeText(buildResumeLayout(resume))),
+    wordCount: countResumeWords(resume, sections),
   };
 }

@@ -3,6 +3,7 @@ import { containsResultNumber } from './containsResultNumber';
 test.each([
   'Cut costs by 18%',
   'Led 5 engineers',
+  'Freed a third of the stockroom',
   'Led five engineers',
   'Doubled weekly sign-ups',
   'Cut the backlog in half',

@@ -1,7 +1,7 @@
 import { findLeadingVerb } from '@/domain/writing/findLeadingVerb';
 
 const NUMBER_WORD_PATTERN =
-  /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|(?:doubl|tripl|quadrupl|halv)(?:ed|ing)|(?:two|three|four|five|ten)fold|twice|(?:by|in) (?:half|a third|a quarter))\b(?![ -](?:sigma|factor|trust|way|dimensional|based)\b|\.js)/i;
+  /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|(?:doubl|tripl|quadrupl|halv)(?:ed|ing)|(?:two|three|four|five|ten)fold|twice|(?:by|in) (?:half|a third|a quarter)|a (?:third|quarter|fifth) of)\b(?![ -](?:sigma|factor|trust|way|dimensional|based)\b|\.js)/i;
 
 /** Digits with their separators, then any letters, percent sign or plus sign attached to them. */
 const NUMERAL_PATTERN = /(\d+(?:[.,:/]\d+)*)([a-z%+×]*)/gi;

@@ -2,7 +2,6 @@ import { matchJob } from '@/domain/keywords/matchJob';
 import type { KeywordMatch } from '@/domain/keywords/matchKeywords';
 import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
-import type { Template } from '@/types/template.types';
 
 import { collectResumeFacts } from './collectResumeFacts';
 import {
@@ -21,21 +20,18 @@ export interface Evaluation {
 }
 
 /** A description without keywords says nothing about the resume, so it counts as no job. */
-function findJobMatch(resume: Resume, job: JobPosting | null | undefined): KeywordMatch | null {
+export function findJobMatch(
+  resume: Resume,
+  job: JobPosting | null | undefined,
+): KeywordMatch | null {
   const match = job ? matchJob(resume, job) : null;
   return match && match.matched.length + match.missing.length > 0 ? match : null;
 }
 
-export function evaluateResume(
-  resume: Resume,
-  template: Template,
-  job: JobPosting | null | undefined,
-  today: Date,
-): Evaluation {
-  const match = findJobMatch(resume, job);
-  const input = { resume, template, match, today, facts: collectResumeFacts(resume) };
+export function evaluateResume(subject: Omit<ScoringInput, 'facts'>): Evaluation {
+  const input = { ...subject, facts: collectResumeFacts(subject.resume) };
   const deductions = findDeductions(input);
   const categories = scoreCategories(deductions);
-  const total = calculateWeightedTotal(categories, match !== null);
+  const total = calculateWeightedTotal(categories, input.match !== null);
   return { input, deductions, categories, total };
 }

@@ -1,5 +1,4 @@
 import { STOP_WORDS } from '@/data/stopWords';
-import { tokenizeText } from '@/domain/keywords/tokenizeText';
 
 /** A term is stuffed when it occurs more often than this. */
 export const MAX_TERM_COUNT = 6;
@@ -8,13 +7,20 @@ export const MAX_TERM_SHARE = 0.03;
 /** The share rule needs this many occurrences, or any word would break it in a short resume. */
 export const MIN_COUNT_FOR_SHARE_RULE = 3;
 
-const LETTER_PATTERN = /[^\d]/;
+/**
+ * A word, with "c++", "node.js" and "$2m" as one each. Counting needs none of the positions and
+ * inflections of `tokenizeText`, which would double the time that a score takes.
+ */
+const WORD_PATTERN = /[\da-z\u00DF-\u1FFF]+(?:[.'’&][\da-z\u00DF-\u1FFF]+)*[+#]*/g;
 
 export interface StuffedTerm {
+  /** In lower case. */
   term: string;
   count: number;
-  /** The indexes in `texts` of those that contain the term. */
-  textIndexes: number[];
+}
+
+export function listLowerCaseWords(text: string): string[] {
+  return text.toLowerCase().match(WORD_PATTERN) ?? [];
 }
 
 /** The highest count that a term may have in a resume of `wordCount` words. */
@@ -24,37 +30,37 @@ export function getMaxTermCount(wordCount: number): number {
 }
 
 /**
- * Finds the overused words of `texts`, most frequent first. A skill name counts as one term, so
- * adding "Data quality" to the skills is no further use of "data".
+ * A skill is one term, so that adding "Data quality" is no further use of "data", unless its name
+ * itself repeats a word.
  */
+function listSkillTerms(name: string): string[] {
+  const words = listLowerCaseWords(name);
+  const repeatsWord = words.some(
+    (word, index) => !STOP_WORDS.has(word) && word === words[index - 1],
+  );
+  return repeatsWord || words.length === 0 ? words : [words.join(' ')];
+}
+
+function isMeaningfulTerm(term: string): boolean {
+  return !/^\d/.test(term) && !STOP_WORDS.has(term.replace(/['’.]/g, ''));
+}
+
+/** Finds the overused terms of `prose` and `skillNames`, most frequent first. */
 export function findStuffedTerms(
-  texts: string[],
+  prose: string,
   skillNames: string[],
   wordCount: number,
 ): StuffedTerm[] {
-  const usageByTerm = new Map<string, StuffedTerm>();
-  const countTerm = (term: string, spelling: string): StuffedTerm => {
-    const usage = usageByTerm.get(term) ?? { term: spelling, count: 0, textIndexes: [] };
-    if (usage.count++ === 0) usageByTerm.set(term, usage);
-    return usage;
-  };
-
-  texts.forEach((text, textIndex) => {
-    for (const token of tokenizeText(text)) {
-      if (STOP_WORDS.has(token.word) || !LETTER_PATTERN.test(token.word)) continue;
-      countTerm(token.word, token.text).textIndexes.push(textIndex);
-    }
-  });
-  for (const name of skillNames) {
-    const tokens = tokenizeText(name).filter(({ word }) => !STOP_WORDS.has(word));
-    const words = tokens.map(({ word }) => word);
-    const repeatsWord = new Set(words).size < words.length;
-    if (repeatsWord) tokens.forEach(({ word, text }) => countTerm(word, text));
-    else if (words.length > 0) countTerm(words.join(' '), name);
-  }
-
   const maxCount = getMaxTermCount(wordCount);
-  return [...usageByTerm.values()]
-    .filter(({ count }) => count > maxCount)
+  const countsByTerm = new Map<string, number>();
+  const frequentTerms: string[] = [];
+  for (const term of listLowerCaseWords(prose).concat(skillNames.flatMap(listSkillTerms))) {
+    const count = (countsByTerm.get(term) ?? 0) + 1;
+    countsByTerm.set(term, count);
+    if (count === maxCount + 1) frequentTerms.push(term);
+  }
+  return frequentTerms
+    .filter(isMeaningfulTerm)
+    .map((term) => ({ term, count: countsByTerm.get(term) ?? 0 }))
     .sort((left, right) => right.count - left.count);
 }

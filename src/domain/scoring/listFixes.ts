@@ -1,9 +1,11 @@
 import { Immer } from 'immer';
 
+import { findKeywordRanges } from '@/domain/keywords/findKeywordRanges';
+import { matchKeywords } from '@/domain/keywords/matchKeywords';
+import type { JobKeyword } from '@/types/keyword.types';
 import { SCORE_CATEGORIES } from '@/types/report.types';
-import type { Resume } from '@/types/resume.types';
 
-import type { Evaluation } from './evaluateResume';
+import { evaluateResume, type Evaluation } from './evaluateResume';
 import { calculateWeightedTotal, scoreCategories } from './scoreCategories';
 import type { Issue, ScoreFix } from './scoring.types';
 
@@ -29,6 +31,15 @@ function createFix(issue: Issue, { deductions, input, total }: Evaluation): Scor
   };
 }
 
+/** False when each replaced text has the same keywords before and after, so the match stands. */
+function changesKeywords({ locations }: ScoreFix, keywords: JobKeyword[]): boolean {
+  const listTerms = (text = ''): string =>
+    findKeywordRanges(text, keywords)
+      .map(({ keyword }) => keyword.term)
+      .join();
+  return locations.some(({ text, replacement }) => listTerms(text) !== listTerms(replacement));
+}
+
 /**
  * An edit can change other categories too, so its points come from scoring the edited resume. An
  * edit that would lower the total is left for the user to make in other words.
@@ -36,21 +47,21 @@ function createFix(issue: Issue, { deductions, input, total }: Evaluation): Scor
 function verifyAutomaticEdit(
   fix: ScoreFix,
   { input, total }: Evaluation,
-  calculateTotal: (resume: Resume) => number,
+  keywords: JobKeyword[],
 ): ScoreFix {
   if (!fix.automaticEdit) return fix;
-  const points = calculateTotal(trialEditor.produce(input.resume, fix.automaticEdit.apply)) - total;
+  const resume = trialEditor.produce(input.resume, fix.automaticEdit.apply);
+  const isMatchStale = input.match !== null && changesKeywords(fix, keywords);
+  const match = isMatchStale ? matchKeywords(resume, keywords) : input.match;
+  const points = evaluateResume({ ...input, resume, match }).total - total;
   if (points >= 0) return { ...fix, points };
   const locations = fix.locations.map((location) => ({ ...location, replacement: undefined }));
   return { ...fix, locations, automaticEdit: undefined };
 }
 
-/** One fix for each issue of `evaluation`, sorted by the points that it gains. */
-export function listFixes(
-  evaluation: Evaluation,
-  calculateTotal: (resume: Resume) => number,
-): ScoreFix[] {
+/** One fix for each issue of `evaluation`, sorted by its points. `keywords` are the job's. */
+export function listFixes(evaluation: Evaluation, keywords: JobKeyword[]): ScoreFix[] {
   return listDistinctIssues(evaluation)
-    .map((issue) => verifyAutomaticEdit(createFix(issue, evaluation), evaluation, calculateTotal))
+    .map((issue) => verifyAutomaticEdit(createFix(issue, evaluation), evaluation, keywords))
     .sort((left, right) => right.points - left.points);
 }

@@ -7,7 +7,12 @@ import { formatCount } from '@/utils/formatCount';
 import { formatShortList, quoteText } from '../adviceText';
 import type { ResumeFacts } from '../collectResumeFacts';
 import { countWords } from '../countWords';
-import { findStuffedTerms, getMaxTermCount, type StuffedTerm } from '../findStuffedTerms';
+import {
+  findStuffedTerms,
+  getMaxTermCount,
+  listLowerCaseWords,
+  type StuffedTerm,
+} from '../findStuffedTerms';
 import { createProseLocation, createSectionTypeLocation } from '../fixLocations';
 import type { ProseField } from '../listProseFields';
 import type { Advice, Deduction, ScoringInput } from '../scoring.types';
@@ -82,8 +87,10 @@ function findWeakPhraseDeductions({ proseFields }: ResumeFacts): Deduction[] {
 }
 
 function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice {
-  const fieldIndexes = new Set(terms.flatMap(({ textIndexes }) => textIndexes));
-  const fields = facts.proseFields.filter((_, index) => fieldIndexes.has(index));
+  const stuffedWords = new Set(terms.map(({ term }) => term));
+  const fields = facts.proseFields.filter(({ text }) =>
+    listLowerCaseWords(text).some((word) => stuffedWords.has(word)),
+  );
   const counts = terms.map(({ term, count }) => `${quoteText(term)} ${count} times`);
   return {
     category: 'language',
@@ -96,8 +103,8 @@ function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice 
 
 /** Job titles, employers and places are facts that the user cannot reword, so they do not count. */
 function findStuffingDeductions(facts: ResumeFacts): Deduction[] {
-  const texts = facts.proseFields.map(({ text }) => text);
-  const terms = findStuffedTerms(texts, facts.skillNames, facts.wordCount);
+  const prose = facts.proseFields.map(({ text }) => text).join(' ');
+  const terms = findStuffedTerms(prose, facts.skillNames, facts.wordCount);
   if (terms.length === 0) return [];
   return [
     {

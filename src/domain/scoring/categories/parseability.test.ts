@@ -1,4 +1,4 @@
-import { buildEntry } from '@test/fixtures/builders';
+import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
 import {
   buildCompleteResume,
   buildResumeWithBullets,
@@ -45,4 +45,12 @@ test('emoji cost 10', () => {
 
 test('accents, currency signs and dashes cost nothing', () => {
   expect(scoreParseability(buildResumeWithBullets(['Saved €2m – Łódź, 北京 → 3 sites']))).toBe(100);
+});
+
+test.each([
+  ['Where I have been', 90],
+  ['Clinical Experience', 100],
+])('the experience heading "%s" scores %i', (title, expectedScore) => {
+  const sections = [buildSection('experience', [buildEntry()], { title })];
+  expect(scoreParseability(buildResume({ sections }))).toBe(expectedScore);
 });

@@ -1,5 +1,11 @@
+import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
+import { getSectionTitle } from '@/domain/editing/resumeSections';
+import { renameSection } from '@/domain/editing/sectionEdits';
+import { classifyHeading } from '@/domain/parsing/classifyHeading';
+import type { Section, SectionType } from '@/types/resume.types';
 import { formatCount } from '@/utils/formatCount';
 
+import { formatShortList, quoteText } from '../adviceText';
 import { hasDate, type ResumeFacts } from '../collectResumeFacts';
 import { createEntryLocation, createProseLocation } from '../fixLocations';
 import type { Deduction, Issue, ScoringInput } from '../scoring.types';
@@ -10,6 +16,10 @@ export const CONTACT_LAYOUT_PENALTY = 10;
 export const UNNAMED_JOB_PENALTY = 10;
 export const UNDATED_JOB_PENALTY = 10;
 export const SYMBOL_PENALTY = 10;
+export const UNKNOWN_HEADING_PENALTY = 10;
+
+/** The sections that a parser has to find by their headings. */
+const CORE_SECTION_TYPES: readonly SectionType[] = ['experience', 'education', 'skills'];
 
 /** Dingbats, private-use glyphs of icon fonts, the replacement character and emoji. */
 const SYMBOL_PATTERN = /[\u2600-\u27BF\u2B50\uE000-\uF8FF\uFFFD]|[\uD83C-\uD83E][\uDC00-\uDFFF]/;
@@ -62,11 +72,45 @@ function findSymbolDeductions({ proseFields }: ResumeFacts): Deduction[] {
   return [{ issue, points: SYMBOL_PENALTY }];
 }
 
+function createUnknownHeadingIssue(sections: Section[]): Issue {
+  return {
+    id: 'unknownHeadings',
+    createAdvice: () => ({
+      category: 'parseability',
+      message: 'Use standard section headings',
+      detail: `A parser may not recognise ${formatShortList(sections.map(getSectionTitle).map(quoteText))}`,
+      locations: sections.map((section) => ({
+        target: { kind: 'section', sectionId: section.id },
+        label: 'Section heading',
+        text: getSectionTitle(section),
+        replacement: DEFAULT_SECTION_TITLES[section.type],
+      })),
+      automaticEdit: {
+        confirmation: `Renamed ${formatCount(sections.length, 'section')}`,
+        apply: (draft) => sections.forEach(({ id }) => renameSection(draft, id, '')),
+      },
+    }),
+  };
+}
+
+function findHeadingDeductions({ sections }: ResumeFacts): Deduction[] {
+  const hasUnknownHeading = ({ title }: Section): boolean =>
+    Boolean(title?.trim()) && classifyHeading(title ?? '') === null;
+  const renamedSections = CORE_SECTION_TYPES.flatMap((sectionType) => {
+    const sectionsOfType = sections.filter(({ type }) => type === sectionType);
+    return sectionsOfType.every(hasUnknownHeading) ? sectionsOfType.slice(0, 1) : [];
+  });
+  if (renamedSections.length === 0) return [];
+  const points = renamedSections.length * UNKNOWN_HEADING_PENALTY;
+  return [{ issue: createUnknownHeadingIssue(renamedSections), points }];
+}
+
 export function findParseabilityDeductions({ facts, template }: ScoringInput): Deduction[] {
   const deductions = [
     ...findUnnamedJobDeductions(facts),
     ...findUndatedJobDeductions(facts),
     ...findSymbolDeductions(facts),
+    ...findHeadingDeductions(facts),
   ];
   if (!template.singleColumn) {
     deductions.push({ issue: MULTI_COLUMN_ISSUE, cap: MULTI_COLUMN_PARSEABILITY_CAP });

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, getScoreTone, ScoreRing } from '@/components/common';
+import { getScoreBand, SCORE_BAND_LABELS } from '@/domain/scoring/getScoreBand';
+import type { ScoreReport } from '@/domain/scoring/scoring.types';
+import { summarizeReport } from '@/domain/scoring/summarizeReport';
+import { formatCount } from '@/utils/formatCount';
+
+import { SummaryCard } from './SummaryCard';
+
+interface TotalCardProps {
+  report: ScoreReport;
+  /** Absent when the fixes are already on screen. */
+  onShowFixes?: () => void;
+}
+
+export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement {
+  const { total, fixes } = report;
+  return (
+    <SummaryCard
+      ring={
+        <ScoreRing
+          size="large"
+          value={total}
+          caption="out of 100"
+          label={`ATS score: ${total} out of 100`}
+        />
+      }
+    >
+      <AppText variant="headline" tone={getScoreTone(total)} headingLevel={2}>
+        {SCORE_BAND_LABELS[getScoreBand(total)]}
+      </AppText>
+      <AppText tone="neutral">{summarizeReport(report)}</AppText>
+      {onShowFixes && fixes.length > 0 && (
+        <Button
+          isCompact
+          label={`See ${formatCount(fixes.length, 'fix', 'fixes')}`}
+          trailingIcon="arrow-right"
+          onPress={onShowFixes}
+          style={styles.button}
+        />
+      )}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });
