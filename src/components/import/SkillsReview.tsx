@@ -19,7 +19,7 @@ export function SkillsReview({ section }: { section: SkillSection }): ReactEleme
 
   function saveSkill(entryId: string, text: string): void {
     const location = { sectionId: section.id, entryId };
-    const { name, level = '' } = parseSkill(text, section.type === 'languages');
+    const { name, level = '' } = parseSkill(text, section.type);
     editReview((draft) => {
       setSkillText(draft, location, 'name', name);
       setSkillText(draft, location, 'level', level);

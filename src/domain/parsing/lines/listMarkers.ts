@@ -2,7 +2,7 @@ import type { DocumentLine, TextCell } from '../documentLine';
 
 const GLYPH_MARKER = '[•●○◦▪▫■□‣⁃∙·⋅◆◇♦❖➢➣➤►▶▸▹→⇒✓✔☑★✦»›]';
 const MARKER_PATTERN = new RegExp(
-  `^(?:${GLYPH_MARKER} *|[-–—*+>§](?: +|$)|-(?=\\p{Lu})|o(?: +(?=\\p{Lu})|$)|(?:\\d{1,2}[.)]|\\[\\d{1,3}\\])(?: +|$))`,
+  `^(?:${GLYPH_MARKER} *|[-–—*§](?: +|$)|[+>](?: +(?![\\d$€£ ])|$)|-(?=\\p{Lu})|o(?: +(?=\\p{Lu})|$)|(?:\\d{1,2}[.)]|\\[\\d{1,3}\\])(?: +|$))`,
   'u',
 );
 /** A row of dots or stars is a rating. */

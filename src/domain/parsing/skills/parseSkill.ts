@@ -1,5 +1,5 @@
 import { LEVEL_WORDS, SPOKEN_LANGUAGES } from '@/data/parsing/languageNames';
-import type { SkillEntry } from '@/types/resume.types';
+import type { SectionType, SkillEntry } from '@/types/resume.types';
 
 import { createFoldedWordSet, listWords, splitAtSpaces } from '../textShape';
 
@@ -32,7 +32,8 @@ export function isSpokenLanguage(name: string): boolean {
 }
 
 /** Reads "SQL (Advanced)", "SQL – Advanced" and "French B2". Any remark after a language is its level. */
-export function parseSkill(text: string, isLanguage: boolean): Skill {
+export function parseSkill(text: string, type: SectionType): Skill {
+  const isLanguage = type === 'languages';
   const match =
     /^([^()]{1,60}) \(([^()]+)\)$/.exec(text) ?? /^(.{1,60}?)(?: [–—-]|:) (.+)$/.exec(text);
   const [, name = '', level = ''] = match ?? [];

@@ -44,7 +44,7 @@ function getGroupType(
       : 'languages';
   if (heading?.type === 'languages' && languageCount > items.length / 2) return 'languages';
   if (
-    items.every((item) => isLevel(item) || isSpokenLanguage(parseSkill(item, true).name)) &&
+    items.every((item) => isLevel(item) || isSpokenLanguage(parseSkill(item, 'languages').name)) &&
     languageCount > 0
   )
     return 'languages';
@@ -93,7 +93,7 @@ function isGroupHeading(paragraph: Paragraph, next?: Paragraph): boolean {
   if (
     !next ||
     next.text.split('\t').every(isLevel) ||
-    isSpokenLanguage(parseSkill(text, true).name)
+    isSpokenLanguage(parseSkill(text, 'languages').name)
   )
     return false;
   if (/^[^:]{1,45}:$/.test(text)) return true;
@@ -129,7 +129,7 @@ function assignLevels(text: string, skills: readonly Skill[]): boolean {
 function parseItems(items: readonly string[], type: SkillGroup['type']): Skill[] {
   const skills: Skill[] = [];
   for (const item of items) {
-    if (!assignLevels(item, skills)) skills.push(parseSkill(item, type === 'languages'));
+    if (!assignLevels(item, skills)) skills.push(parseSkill(item, type));
   }
   return skills;
 }
