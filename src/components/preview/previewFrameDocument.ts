@@ -14,7 +14,7 @@ const FRAME_CSS = `
 :root, :root > body { margin: 0; background: transparent; overflow: hidden; }
 #viewport { position: fixed; inset: 0; overflow: auto scroll; overflow-anchor: none; touch-action: pan-x pan-y;
   overscroll-behavior: contain; scrollbar-width: thin; scrollbar-color: rgb(128 128 128 / 50%) transparent; outline-offset: -2px; }
-#stage { position: relative; box-sizing: content-box; margin: 0 auto; padding: 4px ${PAGE_INSET}px ${PAGE_INSET}px; }
+#stage { position: relative; box-sizing: content-box; margin: 0 auto; padding: 12px ${PAGE_INSET}px ${PAGE_INSET}px; }
 #pages { position: absolute; width: max-content; margin: 0; padding: 0; transform-origin: 0 0; }
 /* A touch ends when its target is removed, so the pages, which are replaced, are never the target. */
 @media (pointer: coarse) { #pages { pointer-events: none; } }

@@ -131,7 +131,7 @@ function TemplatePreview({
             <TemplateBadge template={template} />
           </View>
           {!template.atsSafe && (
-            <Notice tone="orange" style={styles.notice}>
+            <Notice tone="orange">
               Some tracking systems read two columns out of order, so this lowers your ATS score.
             </Notice>
           )}
@@ -151,5 +151,4 @@ const styles = StyleSheet.create({
   },
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   source: { flex: 1, alignItems: 'flex-start' },
-  notice: { marginBottom: SPACING.sm },
 });

@@ -7,16 +7,27 @@ import { createFieldRuns, FIELD_SEPARATOR } from './docxHeader';
 import { BULLET_LIST_REFERENCE, STYLE_IDS } from './docxStyles';
 import { packDocx, type DocxSource } from './packDocx';
 
-/** Longer headings would run into the dates, so their other fields move to a second line. */
+/** A longer heading would run into the dates at 12 pt. */
 const MAX_ONE_LINE_HEADING_LENGTH = 60;
 
-function createEntryParagraphs(entry: LayoutEntry, traits: TemplateTraits): Paragraph[] {
-  const { title, organization, location, dates, details, bullets } = entry;
+function getHeadingFields(
+  { title, organization, location }: LayoutEntry,
+  traits: TemplateTraits,
+): string[] {
   const names =
     traits.entry === 'organizationFirst' ? [organization, title] : [title, organization];
-  const fields = [...names, location].filter(Boolean);
+  return [...names, location].filter(Boolean);
+}
+
+/** Without `isOneLine`, the fields after the first move to a second line. */
+function createEntryParagraphs(
+  entry: LayoutEntry,
+  traits: TemplateTraits,
+  isOneLine: boolean,
+): Paragraph[] {
+  const { dates, details, bullets } = entry;
+  const fields = getHeadingFields(entry, traits);
   const [primaryField = '', ...otherFields] = fields;
-  const isOneLine = fields.join(FIELD_SEPARATOR).length <= MAX_ONE_LINE_HEADING_LENGTH;
   const detailLines = [
     isOneLine ? [] : otherFields.map((text) => ({ text, href: null })),
     details,
@@ -65,8 +76,16 @@ function createSectionBody(section: LayoutSection, traits: TemplateTraits): Para
   switch (section.kind) {
     case 'summary':
       return section.paragraphs.map((text) => new Paragraph(text));
-    case 'entries':
-      return section.entries.flatMap((entry) => createEntryParagraphs(entry, traits));
+    case 'entries': {
+      const isOneLine =
+        traits.entry === 'oneLine' &&
+        section.entries.every(
+          (entry) =>
+            getHeadingFields(entry, traits).join(FIELD_SEPARATOR).length <=
+            MAX_ONE_LINE_HEADING_LENGTH,
+        );
+      return section.entries.flatMap((entry) => createEntryParagraphs(entry, traits, isOneLine));
+    }
     case 'skills':
       return section.groups.map(createSkillParagraph);
   }
