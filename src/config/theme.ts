@@ -78,6 +78,9 @@ export function createTheme(name: ThemeName, accent: string): VitaeTheme {
       onBackground: neutrals.onSurface,
       secondaryContainer: accents.primaryContainer,
       onSecondaryContainer: accents.onPrimaryContainer,
+      inverseSurface: isLight
+        ? NEUTRAL_COLORS.dark.surfaceVariant
+        : NEUTRAL_COLORS.light.surfaceVariant,
       inversePrimary: isLight ? preset.dark : preset.light,
       error: statuses.red.text,
       errorContainer: statuses.red.container,

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services.types';
 import { createAiStore } from './aiStore';
 import { createBackupStore } from './backupStore';
 import { createEditorStore } from './editorStore';
+import { createImportStore } from './importStore';
 import { createJobTrackerStore } from './jobTrackerStore';
 import { watchLastScores } from './lastScores';
 import { createMatchStore } from './matchStore';
@@ -19,6 +20,7 @@ import { createWriterStore } from './writerStore';
 export interface Stores extends StoreDependencies {
   aiStore: ReturnType<typeof createAiStore>;
   backupStore: ReturnType<typeof createBackupStore>;
+  importStore: ReturnType<typeof createImportStore>;
   jobTrackerStore: ReturnType<typeof createJobTrackerStore>;
   matchStore: ReturnType<typeof createMatchStore>;
   overlayStore: ReturnType<typeof createOverlayStore>;
@@ -50,6 +52,7 @@ export function createStores(services: Services): Stores {
     aiStore: createAiStore(dependencies),
     writerStore: createWriterStore(dependencies),
     matchStore: createMatchStore(dependencies),
+    importStore: createImportStore(dependencies),
     overlayStore: createOverlayStore(),
   };
 }

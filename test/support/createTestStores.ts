@@ -1,5 +1,6 @@
 import { createStores } from '@/store/createStores';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
+import { createFakeKeyValueStore } from '@test/fakes/fakeKeyValueStore';
 
 import { createStorageEntries, type SeedData } from './storageEntries';
 
@@ -16,3 +17,18 @@ export async function createTestStores(
 }
 
 export type TestStores = Awaited<ReturnType<typeof createTestStores>>;
+
+/** Launches new stores on a copy of what `stores` has written to storage so far. */
+export function relaunchStores({ services }: TestStores) {
+  return createTestStores(
+    {},
+    { keyValueStore: createFakeKeyValueStore(new Map(services.keyValueStore.entries)) },
+  );
+}
+
+export function getRecordLists({ recordStore }: TestStores) {
+  const { settings, ...collections } = recordStore.getState().records;
+  return Object.fromEntries(
+    Object.entries(collections).map(([name, records]) => [name, Object.values(records)]),
+  );
+}

@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +10,8 @@ import { Icon, type IconName } from '@/components/common';
 import { createTheme, type VitaeTheme } from '@/config/theme';
 import { useStoreValue } from '@/hooks/useStores';
 import { selectSettings } from '@/store/recordSelectors';
+
+import { applySystemTheme } from './applySystemTheme';
 
 /** Paper's own icons have an image role without a name; these are hidden from screen readers. */
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -39,7 +40,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.background);
+    applySystemTheme(theme);
   }, [theme]);
 
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, FloatingButton, IconButton, Logo, Screen } from '@/components/common';
+import { useResumeImport } from '@/components/import/useResumeImport';
 import { ThemeButton } from '@/components/settings/ThemeButton';
 import { SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -18,6 +19,7 @@ const openImport = (): void => router.push('/resumes/import');
 export function HomeScreen(): ReactElement {
   const resumes = useFocusedRecords(selectResumes);
   const { isWide } = useLayout();
+  const { pickAndImportResume } = useResumeImport();
   const hasResumes = resumes.length > 0;
 
   const phoneActions = (
@@ -48,7 +50,11 @@ export function HomeScreen(): ReactElement {
       }
       actions={isWide ? wideActions : phoneActions}
     >
-      {hasResumes ? <ResumeList resumes={resumes} /> : <EmptyLibrary onImport={openImport} />}
+      {hasResumes ? (
+        <ResumeList resumes={resumes} />
+      ) : (
+        <EmptyLibrary onImport={pickAndImportResume} />
+      )}
       {hasResumes && !isWide && (
         <FloatingButton label="New resume" icon="plus" onPress={openNewResume} />
       )}

@@ -1,0 +1,56 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>ClearVitae</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: light-dark(#f7f6fa, #1c1b1f);
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      /* The splash screen, until the app has drawn. */
+      #root:empty {
+        background: url('/icons/icon-192.png') center / 96px no-repeat;
+      }
+      /* A multi-line field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+      :where(:focus-visible) {
+        outline: 2px solid var(--focus-color, Highlight);
+        outline-offset: -2px;
+      }
+      /* A button may be filled with the focus colour, so its ring gets a second, contrasting line. */
+      button:focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 2px;
+        border: 2px solid Canvas;
+        border-radius: inherit;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>ClearVitae needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
