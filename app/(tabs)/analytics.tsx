@@ -1,1 +1,1 @@
-export { default } from '../+not-found';
+export { AnalyticsScreen as default } from '@/components/analytics/AnalyticsScreen';

@@ -1,1 +1,1 @@
-export { default } from '../+not-found';
+export { JobsScreen as default } from '@/components/jobs/board/JobsScreen';

@@ -3,7 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_JOB_COUNT } from '@/constants/limits';
 import { replaceCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates';
 import { getActiveRecord, listActiveRecords } from '@/domain/records/recordSets';
-import { createJobFormValues, type JobFormValues } from '@/domain/tracking/jobFormSchema';
+import {
+  createJobFormValues,
+  type EventFormValues,
+  type JobFormValues,
+} from '@/domain/tracking/jobFormSchema';
 import { getJobTitle } from '@/domain/tracking/jobLabels';
 import {
   changeJobStage,
@@ -19,6 +23,8 @@ import { createFollowUpSchedule } from './followUpSchedule';
 import { selectJob, selectJobs, selectResume } from './recordSelectors';
 import type { RecordLists } from './recordStore';
 import type { BaseDependencies } from './stores.types';
+
+type EventValues = Pick<EventFormValues, 'date' | 'note'>;
 
 export interface JobTrackerState {
   /** The local calendar date. It advances at midnight and on return to the foreground. */
@@ -37,8 +43,8 @@ export interface JobTrackerState {
   /** Sets, snoozes or, with null, removes the follow-up. */
   setFollowUpDate: (jobId: string, date: string | null) => Promise<void>;
   completeFollowUp: (jobId: string) => void;
-  addNote: (jobId: string, note: string) => void;
-  correctEvent: (eventId: string, correction: { date: string; note: string }) => void;
+  addNote: (jobId: string, values: EventValues) => void;
+  correctEvent: (eventId: string, values: EventValues) => void;
   /** Deletes notes or saved documents, and shows `message` with an Undo action. */
   deleteWithUndo: (lists: RecordLists, message: string) => void;
 }
@@ -56,6 +62,10 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
   function editJob(jobId: string, applyEdit: (job: Job) => Job): void {
     const job = getJob(jobId);
     if (job) saveRecords({ jobs: [applyEdit(job)] });
+  }
+
+  function saveEvent(event: JobEvent, { date, note }: EventValues): void {
+    saveRecords({ jobEvents: [{ ...event, note, at: replaceCalendarDate(event.at, date) }] });
   }
 
   /** Undo restores only the tracking fields, so that it keeps an edit made in the meantime. */
@@ -139,13 +149,11 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
         const event = createJobEvent({ jobId, type: 'followUpDone' }, services);
         saveWithUndo(job, { ...job, followUpDate: null }, event, 'Follow-up done');
       },
-      addNote(jobId, note) {
-        saveRecords({ jobEvents: [createJobEvent({ jobId, type: 'note', note }, services)] });
-      },
-      correctEvent(eventId, { date, note }) {
+      addNote: (jobId, values) =>
+        saveEvent(createJobEvent({ jobId, type: 'note' }, services), values),
+      correctEvent(eventId, values) {
         const event = getActiveRecord(recordStore.getState().records.jobEvents, eventId);
-        if (!event) return;
-        saveRecords({ jobEvents: [{ ...event, note, at: replaceCalendarDate(event.at, date) }] });
+        if (event) saveEvent(event, values);
       },
     };
   });

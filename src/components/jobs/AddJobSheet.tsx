@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button, Dialog, Sheet } from '@/components/common';
+import { Button } from '@/components/common';
 import { createJobFormValues } from '@/domain/tracking/jobFormSchema';
-import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { NewJobNotices } from './form/NewJobNotices';
 import { PostingFields } from './form/PostingFields';
 import { useAddJob } from './form/useAddJob';
 import { useJobForm } from './form/useJobForm';
+import { GuardedSheet } from './GuardedSheet';
 
 export interface AddJobSheetProps {
   visible: boolean;
@@ -29,34 +29,26 @@ function OpenSheet({
   onDismiss,
 }: Omit<AddJobSheetProps, 'visible'>): ReactElement {
   const form = useJobForm(createJobFormValues({ resumeId }));
-  const addJob = useAddJob(onAdded);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useUnloadWarning(form.isDirty);
+  const addJob = useAddJob();
+
+  const submitForm = form.handleSubmit((values) => {
+    const jobId = addJob(values);
+    if (jobId) onAdded(jobId);
+  });
 
   return (
-    <>
-      <Sheet
-        title="Add a job"
-        onDismiss={form.isDirty ? () => setIsConfirmingDiscard(true) : onDismiss}
-        footer={<Button label="Add job" icon="check" onPress={form.handleSubmit(addJob)} />}
-      >
-        <NewJobNotices
-          control={form.control}
-          duplicateActionLabel="Use it"
-          onChooseDuplicate={onAdded}
-        />
-        <PostingFields form={form} />
-      </Sheet>
-      <Dialog
-        visible={isConfirmingDiscard}
-        title="Discard this job?"
-        message="It hasn’t been added yet."
-        dismissLabel="Keep editing"
-        confirmLabel="Discard"
-        isDestructive
-        onConfirm={onDismiss}
-        onDismiss={() => setIsConfirmingDiscard(false)}
+    <GuardedSheet
+      title="Add a job"
+      hasChanges={form.isDirty}
+      onDismiss={onDismiss}
+      footer={<Button label="Add job" icon="check" onPress={submitForm} />}
+    >
+      <NewJobNotices
+        control={form.control}
+        duplicateActionLabel="Use it"
+        onChooseDuplicate={onAdded}
       />
-    </>
+      <PostingFields form={form} />
+    </GuardedSheet>
   );
 }

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { DOCUMENT_KINDS } from '@/data/writing/documentKinds';
+import type { DocumentKind } from '@/types/document.types';
 import type { JobStage } from '@/types/job.types';
 
 export function openJob(id: string): void {
@@ -16,4 +18,18 @@ export function openJobEditor(id: string): void {
 
 export function openResumeRanking(id: string): void {
   router.push({ pathname: '/jobs/[id]/resumes', params: { id } });
+}
+
+export function openJobMatch(jobId: string, resumeId: string): void {
+  router.push({ pathname: '/resumes/[id]/report', params: { id: resumeId, jobId } });
+}
+
+export function openSentResume(id: string): void {
+  router.push({ pathname: '/jobs/[id]/sent-resume', params: { id } });
+}
+
+/** Opens the saved document `documentId`, or else the writer of `kind`. */
+export function openJobDocument(id: string, kind: DocumentKind, documentId?: string): void {
+  const pathname = `/jobs/[id]/${DOCUMENT_KINDS[kind].routeSegment}`;
+  router.push({ pathname, params: documentId ? { id, documentId } : { id } });
 }

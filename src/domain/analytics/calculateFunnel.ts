@@ -1,5 +1,6 @@
 import type { JobHistories } from '@/domain/tracking/jobHistory';
 import type { Job, JobStage } from '@/types/job.types';
+import { formatCount } from '@/utils/formatCount';
 
 export const FUNNEL_STAGES = ['wishlist', 'applied', 'interview', 'offer'] as const;
 export type FunnelStage = (typeof FUNNEL_STAGES)[number];
@@ -37,4 +38,11 @@ export function calculateFunnel(jobs: readonly Job[], histories: JobHistories): 
 /** Formats a rate as "42%", or as a dash when `total` is 0. */
 export function formatRate(count: number, total: number): string {
   return total === 0 ? '—' : `${Math.round((count / total) * 100)}%`;
+}
+
+/** Formats a funnel as "16 tracked · 5 of 12 applications reached an interview". */
+export function formatFunnelSummary({ wishlist, applied, interview }: Funnel): string {
+  const trackedText = `${wishlist} tracked`;
+  if (applied === 0) return trackedText;
+  return `${trackedText} · ${interview} of ${formatCount(applied, 'application')} reached an interview`;
 }

@@ -9,12 +9,6 @@ export interface MissingSkill {
   jobCount: number;
 }
 
-export function findLatestResume(resumes: readonly Resume[]): Resume | undefined {
-  return [...resumes].sort(
-    (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
-  )[0];
-}
-
 export function listMissingTerms(job: Job, resume: Resume): string[] {
   return matchJob(resume, job).missing.map((keyword) => keyword.term);
 }

@@ -23,10 +23,14 @@ export function countCalendarDays(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
 
+export function formatDayAndMonth(date: string): string {
+  return format(parseCalendarDate(date), 'd MMM');
+}
+
 /** Formats `date` as "14 Jan", or as "14 Jan 2026" when its year is not the year of `today`. */
 export function formatCalendarDate(date: string, today: string): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseCalendarDate(date), isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+  const year = date.slice(0, 4);
+  return today.startsWith(year) ? formatDayAndMonth(date) : `${formatDayAndMonth(date)} ${year}`;
 }
 
 /** Formats `date` as "Thu 14 Jan". */

@@ -1,6 +1,6 @@
 import type { Job, JobStage } from '@/types/job.types';
+import { matchesQuery } from '@/utils/matchesQuery';
 
-import { foldText } from './foldText';
 import { isFollowUpDue } from './followUps';
 import { getStageTimestamp, type JobHistories } from './jobHistory';
 import { hasNoReply } from './jobStatus';
@@ -21,12 +21,6 @@ export interface BoardItem {
 
 export type Board = Record<JobStage, BoardItem[]>;
 
-function matchesQuery(job: Job, queryWords: readonly string[]): boolean {
-  if (queryWords.length === 0) return true;
-  const text = foldText([job.role, job.company, job.location, job.notes].join(' '));
-  return queryWords.every((word) => text.includes(word));
-}
-
 function matchesStatus(item: BoardItem, status: BoardFilter['status'], today: string): boolean {
   if (status === 'due') return isFollowUpDue(item.job, today);
   return status === 'any' || hasNoReply(item.job, item.stageTimestamp, today);
@@ -39,12 +33,14 @@ export function buildBoard(
   filter: BoardFilter,
   today: string,
 ): Board {
-  const queryWords = foldText(filter.query).split(/\s+/).filter(Boolean);
+  const { query, resumeId, status } = filter;
   const items = jobs
-    .filter((job) => filter.resumeId === null || job.resumeId === filter.resumeId)
-    .filter((job) => matchesQuery(job, queryWords))
+    .filter((job) => resumeId === null || job.resumeId === resumeId)
+    .filter(
+      (job) => !query || matchesQuery([job.role, job.company, job.location, job.notes], query),
+    )
     .map((job) => ({ job, stageTimestamp: getStageTimestamp(job, histories.get(job.id) ?? []) }))
-    .filter((item) => matchesStatus(item, filter.status, today))
+    .filter((item) => matchesStatus(item, status, today))
     .sort(
       (left, right) =>
         Number(isFollowUpDue(right.job, today)) - Number(isFollowUpDue(left.job, today)) ||

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { MAX_JOB_DESCRIPTION_LENGTH } from '@/constants/limits';
+import { calendarDateSchema } from '@/types/common.types';
 import { jobStageSchema, type Job } from '@/types/job.types';
 import { formatNumber } from '@/utils/formatCount';
 
-export const MAX_JOB_FIELD_LENGTH = 200;
+const MAX_JOB_FIELD_LENGTH = 200;
 const MAX_URL_LENGTH = 2_000;
-export const MAX_JOB_NOTE_LENGTH = 20_000;
+const MAX_JOB_NOTE_LENGTH = 20_000;
 
 const WEB_ADDRESS = /^(?:https?:\/\/)?(?:[^\s./:?#]+\.)+[^\s./:?#]+(?::\d+)?(?:[/?#]\S*)?$/i;
 
@@ -22,7 +23,7 @@ function createTextSchema(maxLength: number): z.ZodString {
     });
 }
 
-export const jobNoteSchema = createTextSchema(MAX_JOB_NOTE_LENGTH);
+const jobNoteSchema = createTextSchema(MAX_JOB_NOTE_LENGTH);
 
 export const jobFormSchema = z
   .object({
@@ -65,3 +66,13 @@ export function getOpenableUrl(url: string | undefined): string | null {
   if (!url || !WEB_ADDRESS.test(url)) return null;
   return /^https?:\/\//i.test(url) ? url : `https://${url}`;
 }
+
+/** A history entry's form. Only an entry that is itself a note needs text. */
+export const eventFormSchema = z
+  .object({ note: jobNoteSchema, date: calendarDateSchema, isNoteRequired: z.boolean() })
+  .refine(({ note, isNoteRequired }) => note !== '' || !isNoteRequired, {
+    path: ['note'],
+    error: 'Write a note to save.',
+  });
+
+export type EventFormValues = z.infer<typeof eventFormSchema>;

@@ -32,6 +32,10 @@ export function hasNoReply(job: Job, stageTimestamp: string, today: string): boo
   return isPendingStage(job.stage) && countDaysInStage(stageTimestamp, today) >= NO_REPLY_DAY_COUNT;
 }
 
+export function formatNoReply(stageTimestamp: string, today: string): string {
+  return `No reply in ${countDaysInStage(stageTimestamp, today)} days`;
+}
+
 /** The most urgent fact about `job`, for the last line of its card. */
 export function getJobStatus(job: Job, stageTimestamp: string, today: string): JobStatus {
   if (hasActiveFollowUp(job) && isFollowUpDue(job, today)) {
@@ -40,7 +44,7 @@ export function getJobStatus(job: Job, stageTimestamp: string, today: string): J
   if (hasNoReply(job, stageTimestamp, today)) {
     return {
       kind: 'noReply',
-      label: `No reply in ${countDaysInStage(stageTimestamp, today)} days`,
+      label: formatNoReply(stageTimestamp, today),
     };
   }
   if (hasActiveFollowUp(job)) {

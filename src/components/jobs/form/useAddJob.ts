@@ -4,16 +4,16 @@ import { MAX_JOB_COUNT } from '@/constants/limits';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
 import { useStoreActions } from '@/hooks/useStores';
 
-/** Returns a submit handler that adds one job however often a double tap calls it. */
-export function useAddJob(onAdded: (jobId: string) => void): (values: JobFormValues) => void {
+/** Returns `addJob` for one form: a double tap adds one job, and a refusal is announced. */
+export function useAddJob(): (values: JobFormValues) => string | null {
   const { addJob } = useStoreActions('jobTrackerStore');
   const { showSnackbar } = useStoreActions('snackbarStore');
   const addedJobId = useRef<string | null>(null);
 
   return (values) => {
-    if (addedJobId.current) return;
-    addedJobId.current = addJob(values);
-    if (addedJobId.current) onAdded(addedJobId.current);
-    else showSnackbar(`Not added: the tracker holds up to ${MAX_JOB_COUNT} jobs.`);
+    addedJobId.current ??= addJob(values);
+    if (!addedJobId.current)
+      showSnackbar(`Not added: the tracker holds up to ${MAX_JOB_COUNT} jobs.`);
+    return addedJobId.current;
   };
 }

@@ -1,0 +1,1 @@
+export { SentResumeScreen as default } from '@/components/jobs/detail/SentResumeScreen';

@@ -1,0 +1,74 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+
+import { AppText, Card, LoadingState } from '@/components/common';
+import { listMissingTerms, rankMissingSkills } from '@/domain/analytics/missingSkills';
+import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
+import { formatCount } from '@/utils/formatCount';
+
+import { BarList } from './BarList';
+import { useDeferredMap } from './useDeferredMap';
+
+interface MissingSkillsCardProps {
+  jobs: readonly Job[];
+  resumes: readonly Resume[];
+  /** Stands in for the linked resume of a job that has none. */
+  defaultResume: Resume;
+}
+
+export function MissingSkillsCard({
+  jobs,
+  resumes,
+  defaultResume,
+}: MissingSkillsCardProps): ReactElement {
+  const describedJobs = useMemo(() => jobs.filter((job) => job.description !== ''), [jobs]);
+  const listJobTerms = useCallback(
+    (job: Job) =>
+      listMissingTerms(job, resumes.find(({ id }) => id === job.resumeId) ?? defaultResume),
+    [resumes, defaultResume],
+  );
+  const termLists = useDeferredMap(describedJobs, listJobTerms);
+
+  return (
+    <Card title="Skills most often missing">
+      {termLists ? (
+        <SkillRanking termLists={termLists} />
+      ) : (
+        <LoadingState message={`Reading ${formatCount(describedJobs.length, 'posting')}…`} />
+      )}
+    </Card>
+  );
+}
+
+function SkillRanking({ termLists }: { termLists: readonly string[][] }): ReactElement {
+  const skills = useMemo(() => rankMissingSkills(termLists), [termLists]);
+  const jobTotal = termLists.length;
+  if (jobTotal === 0)
+    return (
+      <AppText tone="neutral">
+        Paste a description into a job to see what it asks for that your resume lacks.
+      </AppText>
+    );
+  if (skills.length === 0)
+    return (
+      <AppText tone="neutral">
+        Your resumes cover every skill that we found in your saved jobs.
+      </AppText>
+    );
+  return (
+    <>
+      <AppText variant="caption" tone="neutral">
+        Each job is compared with its linked resume, or else your latest. Only add skills you truly
+        have.
+      </AppText>
+      <BarList
+        rows={skills.map(({ term, jobCount }) => ({
+          label: term,
+          valueLabel: `${jobCount} of ${formatCount(jobTotal, 'job')}`,
+          value: (100 * jobCount) / jobTotal,
+          tone: 'orange',
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  DiscardChangesGuard,
+  FormTextField,
+  Screen,
+  ScreenScroll,
+} from '@/components/common';
+import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
+import { useGoBack } from '@/hooks/useGoBack';
+
+import { PostingFields } from './PostingFields';
+import type { JobForm } from './useJobForm';
+
+interface JobFormScreenProps {
+  title: string;
+  submitLabel: string;
+  form: JobForm;
+  /** Returns whether the values were saved. The screen then closes. */
+  onSubmit: (values: JobFormValues) => boolean;
+  notices?: ReactElement;
+  /** Drawn between the posting's fields and the optional ones. */
+  children?: ReactElement;
+}
+
+export function JobFormScreen({
+  title,
+  submitLabel,
+  form,
+  onSubmit,
+  notices,
+  children,
+}: JobFormScreenProps): ReactElement {
+  const { control, isDirty, handleSubmit } = form;
+  const [isSaved, setIsSaved] = useState(false);
+  const closeScreen = useEffectEvent(useGoBack('/jobs'));
+
+  // The screen closes after the render that turns the guard off.
+  useEffect(() => {
+    if (isSaved) closeScreen();
+  }, [isSaved]);
+
+  const submitForm = handleSubmit((values) => setIsSaved(onSubmit(values)));
+
+  return (
+    <Screen
+      title={title}
+      navigation="close"
+      fallbackHref="/jobs"
+      background="surface"
+      footer={
+        <Button label={submitLabel} icon="check" onPress={submitForm} style={styles.submit} />
+      }
+    >
+      <DiscardChangesGuard hasChanges={isDirty && !isSaved} />
+      <ScreenScroll>
+        {!isSaved && notices}
+        <PostingFields form={form} />
+        {children}
+        <FormTextField
+          control={control}
+          name="url"
+          label="Link to the posting"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormTextField control={control} name="location" label="Location" autoCapitalize="words" />
+        <FormTextField control={control} name="salary" label="Salary" />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          multiline
+          contentStyle={styles.notes}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  submit: { flexGrow: 1 },
+  notes: { minHeight: 112, maxHeight: 200 },
+});
