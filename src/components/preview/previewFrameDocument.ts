@@ -25,7 +25,7 @@ const FRAME_CSS = `
 export function createFrameDocument(bridgeScript: string): string {
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="width=device-width, initial-scale=1, user-scalable=no">
 <title>${PREVIEW_FRAME_TITLE}</title><style>${PREVIEW_CSS}${FRAME_CSS}</style></head>
 <body><div id="viewport" role="region" aria-label="Pages" tabindex="0"><div id="stage"><div id="pages"></div></div></div>
 <script>${PREVIEW_SCRIPT}</script><script>${createFrameScript(bridgeScript)}</script></body></html>`;
