@@ -1,6 +1,7 @@
+import { getResumeFont, type ResumeFont } from '@/data/resumeFonts';
+import type { ResumeLayout } from '@/types/layout.types';
 import type { ResumeStyle, Spacing } from '@/types/resume.types';
 import type { Template, TemplateTraits } from '@/types/template.types';
-import { getResumeFont, type ResumeFont } from '@/data/resumeFonts';
 
 import { createPalette, type Palette } from './createPalette';
 import { getPageGeometry, type PageGeometry } from './pageGeometry';
@@ -15,6 +16,11 @@ const SPACING_SCALES: Record<Spacing, { lineHeight: number; gap: number }> = {
 
 /** Fonts with a low x-height look loose at the line height of the others. */
 const LINE_HEIGHT_SCALES: Record<string, number> = { 'EB Garamond': 0.88, 'Source Sans 3': 0.94 };
+
+/** pdftotext merges lines into one block when their baselines are less than 1.5 em apart. */
+const BLOCK_DISTANCE_RATIO = 1.51;
+/** Kana, Han and Hangul. They fill the em square, so they need taller lines than Latin text. */
+const CJK_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
 export interface DesignOptions {
   /** False for a print engine that cannot draw in the page margins, as on iOS. Default: true. */
@@ -32,12 +38,15 @@ export interface Design {
   font: ResumeFont;
   fontSize: number;
   lineHeight: number;
+  /** The least distance between two baselines that extractors read as separate blocks. */
+  blockDistance: number;
   canPaintMargins: boolean;
   /** Scales a vertical gap, given in pixels at normal spacing, to the style's spacing. */
   scaleGap: (pixels: number) => number;
 }
 
 export function createDesign(
+  layout: ResumeLayout,
   template: Template,
   style: ResumeStyle,
   { canPaintMargins = true }: DesignOptions,
@@ -45,13 +54,19 @@ export function createDesign(
   const font = getResumeFont(style.font);
   const fontSize = style.sizePt * PIXELS_PER_POINT;
   const scales = SPACING_SCALES[style.spacing];
+  const lineHeight = Math.round(
+    fontSize * scales.lineHeight * (LINE_HEIGHT_SCALES[font.family] ?? 1),
+  );
+  const blockDistance = Math.ceil(fontSize * BLOCK_DISTANCE_RATIO);
+  const hasCjkText = CJK_PATTERN.test(JSON.stringify(layout.sections));
   return {
     traits: template.traits,
     page: getPageGeometry(template, style),
     palette: createPalette(style.accent),
     font,
     fontSize,
-    lineHeight: Math.round(fontSize * scales.lineHeight * (LINE_HEIGHT_SCALES[font.family] ?? 1)),
+    lineHeight: hasCjkText ? Math.max(lineHeight, blockDistance) : lineHeight,
+    blockDistance,
     canPaintMargins,
     scaleGap: (pixels) => Math.round(pixels * scales.gap),
   };

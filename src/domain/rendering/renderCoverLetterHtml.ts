@@ -28,8 +28,8 @@ export function renderCoverLetterHtml(
   style: ResumeStyle,
   options: CoverLetterOptions,
 ): string {
-  const design = createDesign(template, style, options);
   const headerLayout = { ...layout, sections: [] };
+  const design = createDesign(headerLayout, template, style, options);
   return renderHtmlDocument(
     {
       title: layout.name ? `${layout.name} – Cover letter` : 'Cover letter',

@@ -17,7 +17,7 @@ export function renderResumeParts(
   style: ResumeStyle,
   options: DesignOptions = {},
 ): RenderedDocument {
-  const design = createDesign(template, style, options);
+  const design = createDesign(layout, template, style, options);
   return {
     title: layout.name ? `${layout.name} – Resume` : 'Resume',
     css: renderDocumentCss(design, layout),

@@ -19,8 +19,11 @@ export interface PdfContent {
 
 const PIXELS_PER_POINT = 4 / 3;
 
-/** Reads `pdf` with pdfjs, without its Unicode normalization, which would hide ligatures. */
-export async function readWithPdfjs(pdf: Buffer): Promise<PdfContent> {
+/** `disableNormalization` keeps the ligature characters that pdfjs expands by default. */
+export async function readWithPdfjs(
+  pdf: Buffer,
+  { disableNormalization = false } = {},
+): Promise<PdfContent> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const document = await getDocument({ data: new Uint8Array(pdf), verbosity: 0 }).promise;
   const { width, height } = (await document.getPage(1)).getViewport({ scale: 1 });
@@ -28,7 +31,7 @@ export async function readWithPdfjs(pdf: Buffer): Promise<PdfContent> {
   const links: string[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
     const page = await document.getPage(pageNumber);
-    const { items } = await page.getTextContent({ disableNormalization: true });
+    const { items } = await page.getTextContent({ disableNormalization });
     const lines: PdfLine[] = [];
     let currentLine: PdfLine | undefined;
     for (const item of items.filter((candidate) => 'str' in candidate)) {
@@ -73,6 +76,7 @@ export function listPdfFonts(pdf: Buffer): { name: string; isEmbedded: boolean }
   });
 }
 
-export async function readWithBothExtractors(pdf: Buffer): Promise<Record<string, string>> {
-  return { pdftotext: readWithPdftotext(pdf), pdfjs: (await readWithPdfjs(pdf)).text };
+export async function readWithBothExtractors(pdf: Buffer): Promise<string[]> {
+  const { text } = await readWithPdfjs(pdf, { disableNormalization: true });
+  return [readWithPdftotext(pdf), text];
 }

@@ -4,6 +4,7 @@ import type { Design } from '../createDesign';
 import { declareFontSize, declareRule } from './cssHelpers';
 
 const ENTRY_GAP = 12;
+const BULLET_GAP = 2;
 
 /** Every block of a section in the main column, except its heading. */
 const SECTION_BODY = '.main :is(.entry,.summary,.skill-group)';
@@ -36,7 +37,7 @@ function renderSectionBodyCss({ traits, scaleGap }: Design): string {
     case 'indented':
       return `${SECTION_BODY}{margin-left:17px}`;
     case 'hanging':
-      return `${SECTION_BODY}{margin-left:56px}`;
+      return `${SECTION_BODY}{margin-left:32px}`;
     case 'timeline':
       return `.main .entry{margin-left:4px;padding-left:16px;border-left:1px solid var(--rule)}
 .main .section>.entry-start{margin-top:0;padding-top:${scaleGap(ENTRY_GAP)}px}
@@ -45,6 +46,13 @@ function renderSectionBodyCss({ traits, scaleGap }: Design): string {
       return `.main .section>.entry-start{margin-top:${scaleGap(7)}px}
 .main .section>.entry-start::before{${declareRule(1, 'var(--tint)')};margin-bottom:${scaleGap(7)}px}`;
   }
+}
+
+/** Without it, pdftotext reads an entry as one block and its right-aligned date after the bullets. */
+function renderDateClearanceCss({ traits, lineHeight, blockDistance }: Design): string {
+  if (traits.sidebar || traits.dates !== 'right') return '';
+  const clearance = Math.max(0, blockDistance - lineHeight);
+  return `.entry-row+p{margin-top:${clearance}px}.entry-row+.bullets>li{padding-top:${Math.max(clearance, BULLET_GAP)}px}`;
 }
 
 /** Gaps are top margins only: a bottom margin after the last line could start a blank page. */
@@ -65,9 +73,10 @@ export function renderContentCss(design: Design): string {
 .citation{padding-left:24px}
 .citation .entry-lead{text-indent:-24px}
 .bullets{padding-left:1.15em;list-style-type:"•  "}
-.bullets>li{break-inside:avoid;padding-top:${scaleGap(2)}px}
+.bullets>li{break-inside:avoid;padding-top:${scaleGap(BULLET_GAP)}px}
 .bullets>li::marker{color:var(--accent);font-variant-numeric:normal}
 .letter{margin-top:${scaleGap(32)}px}
 .letter>p+p{margin-top:${Math.round(lineHeight * 0.75)}px}
+${renderDateClearanceCss(design)}
 ${renderSectionBodyCss(design)}`;
 }

@@ -13,7 +13,8 @@ function renderAlignmentCss({ traits }: Design): string {
     case 'right':
       return '.header,.contact-bar{text-align:right}.identity::after{margin-left:auto}';
     case 'split':
-      return '.header>.contacts{max-width:44%;text-align:right}';
+      // Top alignment keeps the name the first text that an extractor meets.
+      return '.page>.header{align-items:flex-start}.header>.contacts{max-width:44%;padding-top:6px;text-align:right}';
   }
 }
 
