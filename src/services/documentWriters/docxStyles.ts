@@ -9,13 +9,13 @@ import {
   type IStylesOptions,
 } from 'docx';
 
-import { createDesign } from '@/domain/rendering/createDesign';
-import { getPageGeometry } from '@/domain/rendering/pageGeometry';
-import type { PaperSize, ResumeStyle } from '@/types/resume.types';
-import type { Template } from '@/types/template.types';
+import type { Design } from '@/domain/rendering/createDesign';
+import type { PageGeometry } from '@/domain/rendering/pageGeometry';
+import type { PaperSize } from '@/types/resume.types';
 
 // Lengths are in twips, 1,440 to the inch, and font sizes in half-points.
 const TWIPS_PER_PIXEL = 15;
+const HALF_POINTS_PER_PIXEL = 1.5;
 const BULLET_INDENT = 260;
 
 export const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> = {
@@ -51,11 +51,11 @@ export const DOCX_NUMBERING: INumberingOptions = {
   ],
 };
 
-export function createPageProperties(
-  template: Template,
-  style: ResumeStyle,
-): ISectionPropertiesOptions {
-  const { paper, marginX, marginY } = getPageGeometry(template, style);
+export function createPageProperties({
+  paper,
+  marginX,
+  marginY,
+}: PageGeometry): ISectionPropertiesOptions {
   const [horizontal, vertical] = [marginX * TWIPS_PER_PIXEL, marginY * TWIPS_PER_PIXEL];
   return {
     page: {
@@ -66,13 +66,13 @@ export function createPageProperties(
 }
 
 /** Named styles hold all formatting, so that one change in Word restyles the whole document. */
-export function createDocxStyles(template: Template, style: ResumeStyle): IStylesOptions {
-  const { traits, page, palette, font, lineHeight, scaleGap } = createDesign(template, style, {});
+export function createDocxStyles(design: Design): IStylesOptions {
+  const { traits, page, palette, font, fontSize, lineHeight, scaleGap } = design;
   const { text, muted, accent, rule } = palette.paper;
   const textWidth = PAGE_SIZES[page.paper].width - 2 * page.marginX * TWIPS_PER_PIXEL;
   const line = lineHeight * TWIPS_PER_PIXEL;
   const getGap = (pixels: number): number => scaleGap(pixels) * TWIPS_PER_PIXEL;
-  const getSize = (scale: number): number => Math.round(style.sizePt * 2 * scale);
+  const getSize = (scale: number): number => Math.round(fontSize * HALF_POINTS_PER_PIXEL * scale);
   const alignment = traits.headerAlign === 'center' ? AlignmentType.CENTER : AlignmentType.LEFT;
 
   return {

@@ -51,6 +51,8 @@ async function createDocx(
   { fonts }: ExportServices,
   { resume, letterText }: ExportRequest,
 ): Promise<Uint8Array> {
+  // Compressing the fonts blocks the thread, so the progress indicator is painted first.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   // The docx library is large, so it loads on first use.
   const { createCoverLetterDocx, createResumeDocx } = await import('./docxWriters');
   const source = {

@@ -1,6 +1,6 @@
 import { Document, Packer, type Paragraph } from 'docx';
 
-import { getResumeFont } from '@/data/resumeFonts';
+import { createDesign } from '@/domain/rendering/createDesign';
 import type { FontFiles } from '@/services/fonts/fonts.types';
 import type { ResumeLayout } from '@/types/layout.types';
 import type { ResumeStyle } from '@/types/resume.types';
@@ -29,22 +29,23 @@ export async function packDocx(
   documentLabel: string,
   body: Paragraph[],
 ): Promise<Uint8Array> {
+  const design = createDesign(layout, template, style, {});
   const document = new Document({
     title: [layout.name, documentLabel].filter(Boolean).join(' – '),
     creator: layout.name,
     lastModifiedBy: layout.name,
-    styles: createDocxStyles(template, style),
+    styles: createDocxStyles(design),
     numbering: DOCX_NUMBERING,
     fonts: [
       {
-        name: getResumeFont(style.font).family,
+        name: design.font.family,
         data: decodeFontFile(fontFiles.regular),
         bold: decodeFontFile(fontFiles.bold),
       },
     ],
     sections: [
       {
-        properties: createPageProperties(template, style),
+        properties: createPageProperties(design.page),
         children: [...createHeaderParagraphs(layout), ...body],
       },
     ],
