@@ -1,4 +1,3 @@
-import { formatDateRange } from '@/domain/dates/resumeDates';
 import { MIN_SKILL_COUNT } from '@/domain/scoring/categories/sections';
 import { countDistinctSkills, listSkillNames } from '@/domain/scoring/collectResumeFacts';
 import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
@@ -61,11 +60,6 @@ export function getSectionStatus(resume: Resume, sectionId: string): CardStatus 
   }
   const error = section.entries.map(findEntryError).find(Boolean);
   return error ? createWarning(error) : createStatus(formatCount(entryCount, 'entry', 'entries'));
-}
-
-/** Such as "Fernhill Markets · Mar 2023 – Present". */
-export function formatEntryDetails(entry: Entry): string {
-  return [entry.org.trim(), formatDateRange(entry)].filter(Boolean).join(' · ');
 }
 
 /** Such as "2 of 5 have a number". Blank bullets are not counted. */

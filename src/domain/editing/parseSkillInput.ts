@@ -1,4 +1,4 @@
-import { parseSkill, type Skill } from '@/domain/parsing/parseSkills';
+import { parseSkill, type Skill } from '@/domain/parsing/skills/parseSkill';
 import { splitSkillList } from '@/domain/parsing/splitSkillList';
 import type { SkillSectionType } from '@/types/resume.types';
 

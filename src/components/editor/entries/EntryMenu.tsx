@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ActionMenu } from '@/components/common';
+import { ActionMenu, IconButton } from '@/components/common';
 import {
   deleteEntry,
   duplicateEntry,
@@ -32,6 +32,14 @@ export function EntryMenu({ location, title, isHidden }: EntryMenuProps): ReactE
   return (
     <ActionMenu
       title={title}
+      renderAnchor={(openMenu) => (
+        <IconButton
+          icon="dots-vertical"
+          size={20}
+          label={`More options for ${title} entry`}
+          onPress={openMenu}
+        />
+      )}
       actions={[
         ...createMoveActions(entryIds, location.entryId, (targetId) =>
           editResume((draft) => moveEntry(draft, location, targetId)),

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Icon, Touchable } from '@/components/common';
 import { RADII, SPACING } from '@/constants/designTokens';
 import { ENTRY_FORMS } from '@/data/entryForms';
-import { findEntryError, formatEntryDetails } from '@/domain/editing/cardStatus';
+import { formatDateRange } from '@/domain/dates/resumeDates';
+import { findEntryError } from '@/domain/editing/cardStatus';
 import { countBulletHints } from '@/domain/editing/findBulletHint';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
 import { useLayout } from '@/hooks/useLayout';
@@ -28,11 +29,12 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
   const { colors } = useVitaeTheme();
   const { isWide } = useLayout();
   const { resumeId, updateView } = useEditor();
-  const { title, details, error, hintCount, isHidden } = useResumeValue((resume) => {
+  const { title, org, dates, error, hintCount, isHidden } = useResumeValue((resume) => {
     const entry = findEntry(resume, location);
     return {
       title: entry?.title.trim() || ENTRY_FORMS[sectionType].untitledLabel,
-      details: entry ? formatEntryDetails(entry) : '',
+      org: entry?.org.trim() ?? '',
+      dates: entry ? formatDateRange(entry) : '',
       error: entry && findEntryError(entry),
       hintCount: entry && !entry.hidden ? countBulletHints(entry, sectionType) : 0,
       isHidden: Boolean(entry?.hidden),
@@ -40,13 +42,19 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
   });
   const label = [
     title,
-    details,
+    org,
+    dates,
     isHidden && 'hidden',
     error,
     hintCount > 0 && formatCount(hintCount, 'hint'),
   ]
     .filter(Boolean)
     .join(', ');
+
+  // No-break spaces and a word joiner move the date range to the next line as a whole.
+  const details = [org, dates.replace(/ /g, '\u00A0').replace('–', '–\u2060')]
+    .filter(Boolean)
+    .join(' · ');
 
   function handlePress(): void {
     if (isWide) updateView({ openEntryId: isOpen ? null : location.entryId, activeBullet: null });

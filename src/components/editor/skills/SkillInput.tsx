@@ -70,6 +70,7 @@ export function SkillInput({
       value={text}
       // A single-line input would turn the line breaks of a pasted list into spaces.
       multiline
+      numberOfLines={1}
       submitBehavior="submit"
       returnKeyType="done"
       autoCorrect={false}

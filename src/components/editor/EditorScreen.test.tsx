@@ -1,0 +1,162 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text, TextInput } from 'react-native';
+
+import { findDetailSection } from '@/domain/editing/resumeLookup';
+import { getOrderedSections, getSectionTitle } from '@/domain/editing/resumeSections';
+import { selectResume } from '@/store/recordSelectors';
+import type { Resume } from '@/types/resume.types';
+import { throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
+import { buildEntry, buildResume, buildSection, buildSkillSection } from '@test/fixtures/builders';
+import { advanceTime, renderApp } from '@test/support/renderApp';
+
+const job = buildEntry({ bullets: ['Cut costs by 12%', 'Responsible for weekly reports'] });
+const experience = buildSection('experience', [job]);
+const skills = buildSkillSection(['SQL']);
+const resume = buildResume({ sections: [experience, skills] });
+
+async function openEditor(shownResume = resume, entryId?: string) {
+  const app = await renderApp(`/resumes/${shownResume.id}${entryId ? `/entries/${entryId}` : ''}`, {
+    resumes: [shownResume],
+  });
+  const getResume = () => selectResume(app.recordStore.getState(), shownResume.id) as Resume;
+  const getEntries = () => findDetailSection(getResume(), experience.id)?.entries ?? [];
+  return {
+    ...app,
+    getResume,
+    getEntries,
+    getBulletTexts: () => getEntries()[0]?.bullets.map(({ text }) => text),
+    getSkills: () => getResume().sections.find(({ id }) => id === skills.id)?.entries,
+    getStoredText: () => [...app.services.keyValueStore.entries.values()].join('\n'),
+  };
+}
+
+const openJob = () => openEditor(resume, job.id);
+
+function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function typeText(label: string, text: string) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** A phone's window, in which an entry opens on its own screen. */
+jest.mock('react-native/Libraries/Utilities/useWindowDimensions', () => ({
+  __esModule: true,
+  default: () => ({ width: 390, height: 844, scale: 2, fontScale: 1 }),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('sections and entries', () => {
+  test('a missing section in the meter opens a new entry with the labels of its type', async () => {
+    const { getPathname } = await openEditor();
+    pressButtons('Missing: Education');
+    expect(getPathname()).toMatch(/\/entries\//);
+    expect(screen.getByLabelText('Degree or course')).toBeOnTheScreen();
+  });
+
+  test('Move down reorders a section', async () => {
+    const { getResume } = await openEditor();
+    pressButtons('More options for Experience', 'Move down');
+    expect(getOrderedSections(getResume()).map(getSectionTitle)).toEqual(['Skills', 'Experience']);
+  });
+
+  test('a custom section is added under the typed heading', async () => {
+    await openEditor();
+    pressButtons('Add section', 'Custom section');
+    typeText('Heading', 'Interests');
+    pressButtons('Add');
+    expect(screen.getByRole('button', { name: 'Interests, Empty' })).toBeOnTheScreen();
+  });
+
+  test('a deletion offers Undo only until the next edit', async () => {
+    const { snackbarStore } = await openEditor();
+    pressButtons('More options for Data Analyst entry', 'Delete');
+    expect(snackbarStore.getState().snackbar?.message).toBe('Entry deleted');
+    typeText('Add skills', 'Python,');
+    expect(snackbarStore.getState().snackbar).toBeNull();
+  });
+
+  test('a skill that is still being typed is added when its card collapses', async () => {
+    const { getSkills } = await openEditor();
+    typeText('Add skills', 'Python');
+    pressButtons(/^Skills,/);
+    expect(getSkills()).toMatchObject([{ name: 'SQL' }, { name: 'Python' }]);
+  });
+});
+
+describe('an entry', () => {
+  test('pasted lines become bullets without their markers, in one undo step', async () => {
+    const { getBulletTexts } = await openJob();
+    typeText('Bullet 1', '• Led a team\n• Hired 4 analysts');
+    expect(getBulletTexts()).toEqual([
+      'Led a team',
+      'Hired 4 analysts',
+      'Responsible for weekly reports',
+    ]);
+    pressButtons('Undo');
+    expect(getBulletTexts()).toEqual(['Cut costs by 12%', 'Responsible for weekly reports']);
+  });
+
+  test('a bullet past 500 characters is kept whole and says so', async () => {
+    const { getBulletTexts } = await openJob();
+    typeText('Bullet 1', 'a'.repeat(520));
+    expect(screen.getByText(/20 characters over the limit of 500/)).toBeOnTheScreen();
+    expect(getBulletTexts()?.[0]).toHaveLength(520);
+  });
+
+  test('the focused bullet shows its weak phrase hint', async () => {
+    await openJob();
+    fireEvent(screen.getByLabelText('Bullet 2'), 'focus');
+    expect(screen.getByText(/Start with what you did/)).toBeOnTheScreen();
+  });
+
+  test('text that is not a date stays in its field, with an error after the blur', async () => {
+    await openJob();
+    typeText('Start', 'Mrach 23');
+    expect(screen.queryByText(/^Start: /)).toBeNull();
+    fireEvent(screen.getByLabelText('Start'), 'blur');
+    expect(screen.getByText('Start: Write it like Mar 2023 or 2023')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('Mrach 23');
+  });
+
+  test('a typed bullet is stored when the app goes to the background', async () => {
+    const { services, getStoredText } = await openJob();
+    typeText('Bullet 1', 'Hired 4 analysts');
+    await act(async () => services.device.emitActivity('background'));
+    expect(getStoredText()).toContain('Hired 4 analysts');
+  });
+
+  test('a failed write is reported and the text stays on screen', async () => {
+    const { services } = await openJob();
+    services.keyValueStore.onBeforeWrite = throwDiskFullError;
+    typeText('Bullet 1', 'Hired 4 analysts');
+    await advanceTime(500);
+    expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bullet 1')).toHaveDisplayValue('Hired 4 analysts');
+  });
+});
+
+/** Records the props of every render of `component`, which is a class in React Native's Jest preset. */
+function recordRenders(component: { prototype: { render: () => unknown } }) {
+  const spy = jest.spyOn(component.prototype, 'render');
+  return () =>
+    spy.mock.contexts.map((instance) => (instance as { props: Record<string, unknown> }).props);
+}
+
+test('a keystroke in a 40-bullet resume renders only that input and the meters', async () => {
+  const bullets = Array.from({ length: 40 }, (_value, index) => `Cut costs by ${index + 2}%`);
+  await openEditor(
+    buildResume({ sections: [buildSection('experience', [buildEntry({ bullets })]), skills] }),
+  );
+  pressButtons(/^Data Analyst, Fernhill/);
+  typeText('Bullet 20', 'Cut costs by 21% i');
+  const [getInputRenders, getTextRenders] = [recordRenders(TextInput), recordRenders(Text)];
+
+  fireEvent.changeText(screen.getByLabelText('Bullet 20'), 'Cut costs by 21% in');
+
+  expect(getInputRenders().map((props) => props['aria-label'])).toEqual(['Bullet 20']);
+  expect(getTextRenders().map(({ children }) => [children].flat().join(''))).toEqual(['19 / 500']);
+});
