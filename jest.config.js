@@ -12,7 +12,7 @@ const ES_MODULE_PACKAGES = [
   '@firebase',
   'standard-navigation',
   'pdfjs-dist',
-  '@exodus/bytes',
+  '@kayahr/text-encoding',
   '@shopify/flash-list',
 ];
 
