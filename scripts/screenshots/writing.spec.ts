@@ -96,3 +96,33 @@ captureScreen('ai-settings-tested', {
   setUp: replyWith('OK'),
   prepare: pressButton('Test connection'),
 });
+
+const [entry] = resume.sections[0]?.entries ?? [];
+const entryPath = `/resumes/${resume.id}/entries/${entry?.id}`;
+const improveBullet = pressButton('Improve bullet 2');
+captureScreen('improve-bullet', {
+  path: entryPath,
+  seed,
+  prepare: async (page) => {
+    await improveBullet(page);
+    await page.getByRole('checkbox', { name: 'Built' }).click();
+    await page.getByRole('textbox', { name: 'How many dashboards?' }).fill('14');
+  },
+});
+captureScreen('improve-bullet-strong', {
+  path: entryPath,
+  seed,
+  prepare: pressButton('Improve bullet 1'),
+});
+captureScreen('improve-bullet-failed', {
+  path: entryPath,
+  seed: consentSeed,
+  setUp: refuseConnection,
+  prepare: improveBullet,
+});
+captureScreen('improve-bullet-reply', {
+  path: entryPath,
+  seed: consentSeed,
+  setUp: replyWith('Delivered weekly sales dashboards to 25 store managers'),
+  prepare: improveBullet,
+});

@@ -60,6 +60,7 @@ export function DraftCard({
 
   return (
     <>
+      <UnsupportedNumbersNotice text={text} ranges={unsupportedNumbers} />
       <Card style={[styles.card, isFocused && { borderColor: colors.primary }]}>
         <MarkedInput
           label={label}
@@ -90,7 +91,6 @@ export function DraftCard({
           </AppText>
         </View>
       </Card>
-      <UnsupportedNumbersNotice text={text} ranges={unsupportedNumbers} />
     </>
   );
 }

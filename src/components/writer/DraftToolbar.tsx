@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, IconButton } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
 import type { Draft } from '@/store/writerStore';
 
 import { SourceLabel } from './SourceLabel';
@@ -59,6 +60,7 @@ export function DraftToolbar({
               isCompact
               disabled={isAiPending}
               onPress={onWriteWithAi}
+              style={styles.aiButton}
             />
           )}
         </View>
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  pager: { flexDirection: 'row', alignItems: 'center', marginLeft: -12 },
+  pager: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
+  aiButton: { marginLeft: 'auto' },
 });

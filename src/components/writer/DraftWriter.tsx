@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AiConsentSheet } from '@/components/ai/AiConsentSheet';
@@ -93,6 +93,10 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
   const controls = useDrafts(kind, resume, job);
   const { draft, isSaved } = controls;
   const aiControls = useAiRequest((reply) => controls.addDraft(reply, 'ai'));
+  const hasCitableBullet = useMemo(
+    () => rankEvidence(resume, []).some(({ clause }) => clause),
+    [resume],
+  );
   useUnloadWarning(!job && isSaved && draft?.text.trim() !== resume.summary);
   const header = job
     ? getWriterHeader(kind, job)
@@ -109,7 +113,6 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
           message="A summary uses only facts from your resume. Add a job, your education or a few skills first."
         >
           <Button label="Edit resume" onPress={openResume} />
-          <Button variant="text" label="Write again" onPress={controls.writeAgain} />
         </EmptyState>
       </Screen>
     );
@@ -117,7 +120,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
 
   const { text } = draft;
   const savedCaption = job ? 'Edits are saved to the job' : 'Kept until you close the app';
-  const hasCitableBullet = rankEvidence(resume, []).some(({ clause }) => clause);
+
   return (
     <Screen
       {...header}
@@ -159,6 +162,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
           }
         />
         <AiRequestStatus controls={aiControls} />
+        {job && <MissingDescriptionNotice job={job} />}
         {kind === 'summary' && resume.summary.trim() !== '' && resume.summary !== text.trim() && (
           <TextPanel label="Before: in your resume now">{resume.summary}</TextPanel>
         )}
@@ -171,7 +175,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
           caption={isSaved ? savedCaption : 'Tap the text to edit'}
           onChangeText={controls.saveText}
         />
-        {job && <MissingDescriptionNotice job={job} />}
+
         {!hasCitableBullet && (
           <Notice icon="lightbulb-outline" action={{ label: 'Edit resume', onPress: openResume }}>
             Add bullets that say what you did, with a number where you can, then write again.

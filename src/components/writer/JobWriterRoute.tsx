@@ -37,35 +37,39 @@ function ResumeChoiceScreen({ kind, job }: { kind: DocumentKind; job: Job }): Re
     .map((resume) => ({ resume, percentage: matchJob(resume, job).percentage }))
     .sort((left, right) => right.percentage - left.percentage);
 
+  const openNewResume = (): void => router.push('/resumes/new');
+
+  if (options.length === 0 && documents.length === 0) {
+    return (
+      <Screen {...getWriterHeader(kind, job)}>
+        <EmptyState
+          icon="file-document-plus-outline"
+          title="Start with a resume"
+          message="This is written from the facts in your resume, and you have none yet."
+        >
+          <Button label="New resume" icon="plus" onPress={openNewResume} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen {...getWriterHeader(kind, job)}>
       <ScreenScroll>
-        {options.length === 0 ? (
-          <EmptyState
-            icon="file-document-plus-outline"
-            title="Start with a resume"
-            message="This is written from the facts in your resume, and you have none yet."
-          >
-            <Button label="New resume" icon="plus" onPress={() => router.push('/resumes/new')} />
-          </EmptyState>
-        ) : (
-          <>
-            <AppText tone="neutral">
-              This is written from the facts in a resume. The one you choose is linked to the job.
-            </AppText>
-            <Card title="Choose a resume" isFlush>
-              {options.map(({ resume, percentage }) => (
-                <ListRow
-                  key={resume.id}
-                  title={getResumeTitle(resume)}
-                  description={job.description ? `${percentage}% match` : undefined}
-                  leading={<TemplateThumbnail templateId={resume.templateId} width={32} />}
-                  onPress={() => linkResume(job.id, resume.id)}
-                />
-              ))}
-            </Card>
-          </>
-        )}
+        <AppText tone="neutral">
+          This is written from the facts in a resume. The one you choose is linked to the job.
+        </AppText>
+        <Card title="Choose a resume" isFlush>
+          {options.map(({ resume, percentage }) => (
+            <ListRow
+              key={resume.id}
+              title={getResumeTitle(resume)}
+              description={job.description ? `${percentage}% match` : undefined}
+              leading={<TemplateThumbnail templateId={resume.templateId} width={32} />}
+              onPress={() => linkResume(job.id, resume.id)}
+            />
+          ))}
+          <ListRow icon="plus" title="New resume" onPress={openNewResume} />
+        </Card>
         {documents.map((document) => (
           <SavedTextCard key={document.id} title="Saved earlier" draft={document} />
         ))}

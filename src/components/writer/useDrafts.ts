@@ -40,22 +40,25 @@ export function useDrafts(kind: DraftKind, resume: Resume, job: Job | undefined)
     source,
     createdAt: getNow().toISOString(),
   });
-  function writeDrafts(existingDrafts: readonly Draft[]): Draft[] {
+  function writeDraft(existingDrafts: readonly Draft[]): Draft | undefined {
     const text = writeDraftText(
       kind,
       { resume, job, today: getNow() },
       existingDrafts.map((existing) => existing.text),
     );
-    return text ? [createDraft(text, 'rules')] : [];
+    return text ? createDraft(text, 'rules') : undefined;
   }
 
-  const [newDrafts, setNewDrafts] = useState(() => (savedDrafts.length > 0 ? [] : writeDrafts([])));
+  const [newDrafts, setNewDrafts] = useState<Draft[]>([]);
   const [selectedId, setSelectedId] = useState(documentId);
   const drafts = [
     ...savedDrafts.filter(({ id }) => !newDrafts.some((newDraft) => newDraft.id === id)),
     ...newDrafts.map((newDraft) => savedDrafts.find(({ id }) => id === newDraft.id) ?? newDraft),
   ];
   const draft = drafts.find(({ id }) => id === selectedId) ?? drafts[drafts.length - 1];
+  // Runs on opening, after the last draft is deleted, and when an empty resume gains content.
+  const firstDraft = draft ? undefined : writeDraft([]);
+  if (firstDraft) setNewDrafts([firstDraft]);
 
   function appendDraft(newDraft: Draft): void {
     setNewDrafts((current) => [...current, newDraft]);
@@ -69,7 +72,7 @@ export function useDrafts(kind: DraftKind, resume: Resume, job: Job | undefined)
     selectDraft: (selected) => setSelectedId(selected?.id),
     addDraft: (text, source) => appendDraft(createDraft(text, source)),
     writeAgain() {
-      const [newDraft] = writeDrafts(drafts);
+      const newDraft = writeDraft(drafts);
       if (newDraft) appendDraft(newDraft);
       else showSnackbar('Add more to your resume to get a different draft');
     },
@@ -81,9 +84,7 @@ export function useDrafts(kind: DraftKind, resume: Resume, job: Job | undefined)
     deleteDraft() {
       if (!draft) return;
       actions.deleteDraft(subject, draft);
-      setNewDrafts(
-        drafts.length > 1 ? newDrafts.filter(({ id }) => id !== draft.id) : writeDrafts([]),
-      );
+      setNewDrafts(newDrafts.filter(({ id }) => id !== draft.id));
     },
   };
 }

@@ -11,10 +11,10 @@ const ACTION_VERBS_BY_FIELD = {
     prioritize recruit reorganize restructure run schedule set shape spearhead sponsor staff start
     steer steward strategize supervise unify unite`,
   results: `
-    accelerate accomplish achieve add advance amplify attain avert avoid beat boost broaden capture
+    accelerate accomplish achieve add advance amplify attain avert avoid beat boost bring broaden capture combine
     clear complete conserve convert cut decrease deepen deliver double earn elevate eliminate
     enhance enrich ensure exceed expand expedite extend finalize finish fulfill gain generate grow
-    halve hit improve increase lift lower maximize meet minimize mitigate modernize multiply
+    halve hit improve increase keep lift lower maximize meet minimize mitigate modernize multiply
     optimize outpace outperform overcome overhaul pass prevent quadruple raise rank reach realize
     receive recover reduce refine refresh remove replace resolve retain revamp reverse revitalize
     revive save scale score secure shorten shrink simplify slash solve speed stabilize standardize
@@ -25,7 +25,7 @@ const ACTION_VERBS_BY_FIELD = {
     collect compare compile compute confirm correlate critique define derive detect determine
     diagnose discover estimate evaluate examine experiment explore extract flag forecast formulate
     gather hypothesize identify inspect interpret interview investigate isolate locate map measure
-    mine model monitor observe pinpoint predict probe profile prove qualify quantify research review
+    mine model monitor observe pinpoint predict probe profile prove qualify quantify read research review
     sample scope screen segment sequence simulate study summarize survey synthesize tabulate test
     trace track uncover validate verify vet visualize`,
   communication: `
@@ -49,7 +49,7 @@ const ACTION_VERBS_BY_FIELD = {
     trade underwrite value`,
   sales: `
     attract book brand buy canvass cross-sell display greet market merchandise negotiate nurture
-    order penetrate personalize position prospect rebrand relaunch renew ring seat sell serve
+    offer order penetrate personalize position prospect rebrand relaunch renew ring seat sell serve
     showcase sign solicit tailor target upsell welcome`,
   healthcare: `
     accompany admit aid alleviate assist bathe cannulate care catheterize chart comfort counsel
@@ -84,7 +84,14 @@ export const ACTION_VERBS = createWordSet(Object.values(ACTION_VERBS_BY_FIELD).j
 
 /** Verbs that a rewrite must conjugate but that earn no credit at the start of a bullet. */
 export const ORDINARY_VERBS = createWordSet(`
-  act allow ask attempt attend become begin bring call change comply cover deal do email empty fill
-  find fold follow get give go help hold input join keep learn leverage listen look make mop
-  participate play put read see seek send shadow show spend sweep take talk tidy travel try type
+  act allow ask attempt attend become begin call change comply cover deal do email empty fill
+  find fold follow get give go help hold input join learn leverage listen look make mop
+  participate play put see seek send shadow show spend sweep take talk tidy travel try type
   undertake use utilize visit walk wash watch work`);
+
+/** Words that end in -ed and describe a person or a state when they open a bullet. */
+export const NON_VERB_PARTICIPLES = createWordSet(`
+  accredited acquainted accustomed aged assorted based charged concerned continued dedicated
+  detailed devoted employed entrusted expected experienced exposed focused hundred interested
+  involved licenced licensed limited needed related required respected seasoned skilled specialised
+  specialized stationed talented tasked varied versed wanted`);

@@ -29,3 +29,17 @@ export const VERB_PARTICLES = createWordSet('away back down off out together up 
 export const FREQUENCY_ADJECTIVES = createWordSet(
   'annual daily general monthly quarterly regular weekly',
 );
+
+/** Compound nouns whose first word looks like a verb with its object. */
+export const GERUND_COMPOUND =
+  /^(?:operating (?:procedure|system|room|theatre|budget|cost)|teaching (?:assistant|material|staff)|cleaning (?:suppl|product|staff)|planning (?:application|permission)|building (?:maintenance|work|site|material|security)|closing (?:dut|procedure)|opening (?:hour|dut|procedure)|filing (?:system|cabinet))/;
+
+/** After a comma, these state a result or a means: "managing stock, reducing waste". */
+export const RESULT_GERUNDS = createWordSet(`
+  achieving boosting cutting delivering driving enabling ensuring generating growing helping
+  improving increasing keeping leading lowering maintaining raising reducing saving using working`);
+
+/** Nouns that end like an activity but name where one works. */
+export const WORKPLACE_NOUNS = createWordSet(`
+  apartment building commission department equipment evening location morning position reception
+  rotation section station`);

@@ -90,9 +90,13 @@ export const NOUN_CATEGORIES = {
     `campaign care close design effort initiative launch maintenance migration operation plan
     process program programme project redesign release rollout setup strategy upgrade`,
   ),
+  standards: defineCategory(
+    ['oversee', 'maintain', 'ensure', 'monitor'],
+    'accuracy cleanliness compliance hygiene quality safety satisfaction security welfare wellbeing',
+  ),
   results: defineCategory(
     ['deliver', 'achieve', 'drive', 'secure'],
-    'decrease drop gain growth improvement increase reduction rise saving uplift',
+    'decrease drop gain growth improvement increase rating reduction rise saving score uplift',
   ),
 } satisfies Record<string, NounCategory>;
 

@@ -86,7 +86,6 @@ export const STRONGER_VERBS: ReadonlyMap<string, VerbReplacements> = new Map(
     make: {
       ...CREATION_VERBS,
       transactions: ['process', 'arrange'],
-      requests: ['handle'],
       results: ['deliver', 'achieve'],
       any: ['produce', 'create', 'prepare'],
     },

@@ -2,6 +2,8 @@
 export type OpenerClaim =
   /** The writer did or owned the work. */
   | 'ownership'
+  /** The work was one of the writer's tasks. */
+  | 'duty'
   /** The writer helped someone else with it. */
   | 'assistance'
   /** The writer was one of several people. */
@@ -28,6 +30,11 @@ const OPENERS: Record<OpenerClaim, string[]> = {
     'tasked with',
     'charged with',
     'entrusted with',
+    'had responsibility for',
+    '*take care of',
+    '*look after',
+  ],
+  duty: [
     'duties included',
     'duties include',
     'duties involved',
@@ -39,9 +46,6 @@ const OPENERS: Record<OpenerClaim, string[]> = {
     'role involves',
     'role included',
     'job involved',
-    'had responsibility for',
-    '*take care of',
-    '*look after',
   ],
   assistance: [
     '*help with',
@@ -114,6 +118,7 @@ const REPLACEMENTS: Record<string, string> = {
   'gave presentations': 'delivered presentations',
   'provided assistance to': 'supported',
   'got rid of': 'eliminated',
+  'got promoted': 'earned promotion',
   'figured out': 'determined',
   'looked into': 'investigated',
   utilized: 'used',

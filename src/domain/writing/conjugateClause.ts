@@ -1,9 +1,11 @@
 import {
   CLAUSE_OPENERS,
   DETERMINERS,
+  GERUND_COMPOUND,
   NOUN_GERUNDS,
   NUMBER_WORDS,
   PREPOSITIONS,
+  RESULT_GERUNDS,
 } from '@/data/writing/functionWords';
 
 import { findObject, isConjunction, isPeopleCategory } from './findObject';
@@ -23,7 +25,7 @@ export function isSeparator(word: Word | undefined): boolean {
 }
 
 /** Tells the verb in "training new staff" from the nouns in "training plans" and "training of". */
-function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
+export function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): boolean {
   const word = words[index];
   const following = words.slice(index + 1, index + 1 + MAX_LOOKAHEAD_WORD_COUNT);
   const [nextWord] = following;
@@ -33,6 +35,7 @@ function isUsedAsVerb(words: readonly Word[], index: number, form: VerbForm): bo
     return nextVerbIndex >= 0 && isUsedAsVerb(following, nextVerbIndex, form);
   }
   if (isPunctuation(nextWord.text) || nextWord.text === 'of') return false;
+  if (GERUND_COMPOUND.test(`${word.text} ${nextWord.text}`)) return false;
   const hasClearObject =
     DETERMINERS.has(nextWord.text) ||
     NUMBER_WORDS.includes(nextWord.text) ||
@@ -64,7 +67,8 @@ function opensSubclause(words: readonly Word[], index: number, form: VerbForm): 
   return PREPOSITIONS.has(word) && isUsedAsVerb(words, index + 1, form);
 }
 
-function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] {
+/** Returns `undefined` for a list that mixes verbs and nouns, which no change of form would fit. */
+function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] | undefined {
   const verbs: Word[] = [];
   // A verb after a comma is part of the list only when "and" and another verb follow it.
   // Otherwise it states a result: "managing stock, reducing waste by 8%".
@@ -78,7 +82,13 @@ function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] {
       pendingVerbs = [];
     }
   }
-  return verbs;
+  const [unlistedVerb] = pendingVerbs;
+  const isMixedList =
+    unlistedVerb &&
+    form === 'gerund' &&
+    !RESULT_GERUNDS.has(unlistedVerb.text) &&
+    words.some((word) => word.start > unlistedVerb.start && isSeparator(word));
+  return isMixedList ? undefined : verbs;
 }
 
 /**
@@ -93,7 +103,9 @@ export function conjugateClause(
   const words = splitWords(clause);
   const [firstWord] = words;
   if (!firstWord || !isUsedAsVerb(words, 0, sourceForm)) return undefined;
-  return [firstWord, ...findCoordinatedVerbs(words, sourceForm)].reduceRight(
+  const coordinatedVerbs = findCoordinatedVerbs(words, sourceForm);
+  if (!coordinatedVerbs) return undefined;
+  return [firstWord, ...coordinatedVerbs].reduceRight(
     (text, verb) =>
       text.slice(0, verb.start) +
       (findVerb(verb.text)?.conjugation[targetForm] ?? verb.text) +

@@ -1,3 +1,5 @@
+import { NON_VERB_PARTICIPLES } from '@/data/writing/actionVerbs';
+
 import { findVerb, type VerbMatch } from './verbForms';
 
 export interface LeadingVerb extends VerbMatch {
@@ -6,11 +8,27 @@ export interface LeadingVerb extends VerbMatch {
 }
 
 /** Groups: list markers, an optional adverb, the first word, the following word. */
-const OPENING_WORDS = /^([\s•·▪●*–—"“'‘-]*)((?:[a-z-]+ly|also) +)?([a-z][a-z-]*)(?: +([a-z]+))?/i;
+const OPENING_WORDS =
+  /^([\s•·▪●*–—"“'‘-]*)((?:[a-z][a-z-]*ly|also) +)?([a-z][a-z-]*)(?: +([a-z]+))?/i;
 
 /** After these words a present form is a noun: "Design of…", "Project manager for…". */
 const NOUN_FOLLOWER =
   /^(?:of|is|are|was|were|has|had|include[ds]?|manager|assistant|officer|member|lead|leader|coordinator|analyst|engineer|specialist|representative|experience|skills|nurse)$/i;
+
+/** No list holds every trade's verbs, so an unknown word such as "debrided" counts by its ending. */
+function guessPastVerb(word: string): VerbMatch | undefined {
+  const lastPart = word.slice(word.lastIndexOf('-') + 1);
+  const isCompoundAdjective =
+    /^(?:self|well|highly|results|detail|goal|team|customer|data|fast)-/.test(word);
+  if (
+    !/^[a-z]{3,}[^e]ed$/.test(lastPart) ||
+    NON_VERB_PARTICIPLES.has(lastPart) ||
+    isCompoundAdjective
+  )
+    return undefined;
+  const conjugation = { base: word, past: word, thirdPerson: word, gerund: word };
+  return { conjugation, form: 'past', isActionVerb: true };
+}
 
 /** Finds the verb that opens `text`, after any list marker and adverb. */
 export function findLeadingVerb(text: string): LeadingVerb | undefined {
@@ -20,7 +38,7 @@ export function findLeadingVerb(text: string): LeadingVerb | undefined {
   if (adverbAsVerb) {
     return { ...adverbAsVerb, start: marker.length, end: marker.length + adverb.trim().length };
   }
-  const verb = findVerb(word.toLowerCase());
+  const verb = findVerb(word.toLowerCase()) ?? guessPastVerb(word.toLowerCase());
   if (!verb) return undefined;
   // "Monthly reports" is a noun phrase; "Regularly report" is a verb phrase.
   const followsAdjective = /^(?:dai|week|month|quarter|year|night|fami|ear|assemb)ly/i.test(adverb);

@@ -1,4 +1,4 @@
-import { NOUN_GERUNDS } from '@/data/writing/functionWords';
+import { CLAUSE_OPENERS, NOUN_GERUNDS, WORKPLACE_NOUNS } from '@/data/writing/functionWords';
 import {
   GENERAL_VERBS,
   NOUN_CATEGORIES,
@@ -7,7 +7,7 @@ import {
 } from '@/data/writing/nounCategories';
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
 
-import { conjugateClause } from './conjugateClause';
+import { conjugateClause, isUsedAsVerb } from './conjugateClause';
 import { findObject, isPeopleCategory, type NounPhrase } from './findObject';
 import { splitWords } from './splitWords';
 import { conjugateVerbPhrase, findVerb, type VerbForm } from './verbForms';
@@ -50,6 +50,7 @@ export function splitClause(clause: string): VerbChoice {
 
 /** Whether one can "support" or "contribute to" `object`: a launch, but not the dishes. */
 function isPieceOfWork({ category, head }: NounPhrase): boolean {
+  if (WORKPLACE_NOUNS.has(head.text.replace(/s$/, ''))) return false;
   return WORK_CATEGORIES.includes(category) || /(?:[st]ion|ment|ing|ance)s?$/.test(head.text);
 }
 
@@ -89,6 +90,10 @@ function selectVerbs(claim: OpenerClaim, object: NounPhrase): [string[], boolean
   switch (claim) {
     case 'ownership':
       return [listObjectVerbs(category), true];
+    case 'duty':
+      return isPeopleCategory(category)
+        ? [[], false]
+        : [['handle', ...listObjectVerbs(category)], true];
     case 'handling':
       if (category === 'colleagues' || category === 'partners') return [['liaise with'], true];
       return isPeopleCategory(category)
@@ -136,14 +141,21 @@ export function rewriteOpener(
     return { choices: verbChoices, isSafe: verbChoices.length > 0 };
   }
 
-  const object = findObject(splitWords(complement));
+  const words = splitWords(complement);
+  const object = findObject(words);
   if (!object) return NO_REWRITES;
   const firstWord = object.words[0]?.text ?? '';
   const opensWithUnknownVerb =
     firstWord.endsWith('ing') && !NOUN_GERUNDS.has(firstWord) && !findVerb(firstWord);
-  if (opensWithUnknownVerb) return NO_REWRITES;
+  if (opensWithUnknownVerb || CLAUSE_OPENERS.has(firstWord) || isUsedAsVerb(words, 0, 'gerund'))
+    return NO_REWRITES;
+  // "Helped in the kitchen" says where the work was, not what it was.
+  if (/ in$/i.test(opener.phrase) && !isPieceOfWork(object)) return NO_REWRITES;
 
-  const converted = claim === 'ownership' ? convertNominalizations(complement, form) : undefined;
+  const converted =
+    claim === 'ownership' || claim === 'duty'
+      ? convertNominalizations(complement, form)
+      : undefined;
   if (converted) return { choices: [splitClause(converted)], isSafe: true };
   const [verbs, isSafe] = selectVerbs(claim, object);
   return { choices: createChoices(verbs, complement, form), isSafe };

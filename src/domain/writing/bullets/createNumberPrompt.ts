@@ -1,4 +1,9 @@
-import { DETERMINERS, NOUN_GERUNDS, PREPOSITIONS } from '@/data/writing/functionWords';
+import {
+  DETERMINERS,
+  NOUN_GERUNDS,
+  PREPOSITIONS,
+  VERB_PARTICLES,
+} from '@/data/writing/functionWords';
 import { containsResultNumber } from '@/domain/scoring/containsResultNumber';
 import { createWordSet } from '@/utils/createWordSet';
 
@@ -17,6 +22,7 @@ export interface NumberPrompt {
 const CHANGE_VERBS = createWordSet(`
   accelerate boost cut decrease enhance exceed expand grow improve increase lift lower raise reduce
   shorten shrink slash`);
+const MAX_PHRASE_WORD_COUNT = 10;
 const VAGUE_QUANTIFIERS = createWordSet('many multiple numerous several some various');
 const UNCOUNTED_PLURALS = createWordSet(
   'finances minutes operations payables receivables services',
@@ -48,7 +54,17 @@ function listNounPhrases(words: readonly Word[]): NounPhrase[] {
       isInnerVerb(word.text, words[index - 1]?.text ?? '');
     const nextForm = index === 0 ? undefined : findVerb(nextWord)?.form;
     const precedesVerb = nextForm === 'gerund' || (word.text === 'to' && nextForm === 'base');
-    return (opensPhrase && !precedesVerb && findObject(words.slice(index + 1, index + 10))) || [];
+    return (
+      (opensPhrase &&
+        !precedesVerb &&
+        findObject(
+          words.slice(
+            index + (VERB_PARTICLES.has(nextWord) ? 2 : 1),
+            index + MAX_PHRASE_WORD_COUNT,
+          ),
+        )) ||
+      []
+    );
   });
 }
 
@@ -125,10 +141,15 @@ export function createNumberPrompt(text: string): NumberPrompt | undefined {
   if (containsResultNumber(text)) return undefined;
   const verb = findLeadingVerb(text);
   if (!verb) return createResultPrompt(text);
-  const isRaisingMoney = /^ (?:money|funds|awareness|concerns|invoices|purchase)/.test(
-    text.slice(verb.end),
-  );
-  if (CHANGE_VERBS.has(verb.conjugation.base) && !isRaisingMoney)
+  const complement = text.slice(verb.end);
+  const money = /^ (?:money|funds)\b/.exec(complement)?.[0];
+  if (money && /^(?:raise|save)$/.test(verb.conjugation.base)) {
+    const insertAnswer = (answer: string): string =>
+      `${text.slice(0, verb.end)} ${answer}${complement.slice(money.length)}`;
+    return { question: 'How much?', example: '$5,000', insertAnswer };
+  }
+  const isMeasurable = !/^ (?:concerns|invoices|purchase)/.test(complement);
+  if (CHANGE_VERBS.has(verb.conjugation.base) && isMeasurable)
     return createChangePrompt(text, verb.end);
 
   for (const phrase of listNounPhrases(

@@ -1,7 +1,9 @@
+import { DETERMINERS } from '@/data/writing/functionWords';
 import type { Entry } from '@/types/resume.types';
 
 import { conjugateClause, hasForm, isSeparator } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
+import { findNounCategory, findObject, isPluralNoun } from '../findObject';
 import { findWeakPhrases } from '../findWeakPhrases';
 import { lowercaseFirstLetter } from '../formatText';
 import { rewriteWeakPhrases } from '../rewriteWeakPhrases';
@@ -19,7 +21,7 @@ const PASSIVE_OPENING =
   /^(?:awarded|named|nominated|elected|voted|chosen|commended|invited|seconded|trusted|appointed|shortlisted|promoted (?:to|from|twice|within|after)|(?:selected|hired|recruited|recogni[sz]ed) (?:for|as|to|from|with)|assigned to|(?:trained|certified) (?:in|on|as|to)|(?:selected|recogni[sz]ed|promoted) by)\b/i;
 /** The subject of these is the work, not the writer: "Used by 500 students", "Built with React". */
 const DESCRIPTIVE_OPENING =
-  /^(?:\S+ by|(?:built|made|created|developed|designed|implemented|hosted|deployed|published|coded) (?:with|on|in|using|to|for|as|at))\b/i;
+  /^(?:\S+ by|registered|qualified|certified|(?:built|made|created|developed|designed|implemented|hosted|deployed|published|coded) (?:with|on|in|using|to|for|as|at))\b/i;
 /** A full stop ends a sentence only after a whole word, so "St. Mary" and "U.S. sites" stay intact. */
 const SENTENCE_END = /[a-z]{4}\. [A-Z]|[\d%)]\. [A-Z]|; /;
 
@@ -42,6 +44,17 @@ function hasBaseFormAfterSeparator(text: string): boolean {
   );
 }
 
+/** Tells the noun in "Stock control" from the verbs in "Stock shelves" and "Stock the bar". */
+function opensWithCompoundNoun(text: string): boolean {
+  const [firstWord, ...otherWords] = splitWords(text);
+  const object = findObject(otherWords);
+  if (!firstWord || !object || !findNounCategory(firstWord.text)) return false;
+  const hasDeterminer = object.words.some(
+    (word) => DETERMINERS.has(word.text) || /\d/.test(word.text),
+  );
+  return !hasDeterminer && !isPluralNoun(object.head.text);
+}
+
 /** Turns `bulletText` into a clause. Returns `undefined` for a bullet that would not read as one. */
 export function createClause(bulletText: string, entry: Entry): Clause | undefined {
   const isCurrentRole = entry.endDate === 'present';
@@ -62,7 +75,7 @@ export function createClause(bulletText: string, entry: Entry): Clause | undefin
   // Among past-tense bullets, a present form is usually a noun: "Design system for…".
   const isNoun =
     sentence === getFirstSentence(plainText) && form !== 'gerund' && isWrittenInPastTense(entry);
-  if (isNoun) return undefined;
+  if (isNoun || (form !== 'gerund' && opensWithCompoundNoun(text))) return undefined;
   if (form === 'base' && isCurrentRole) return { text, tense: 'present' };
   // "Manage sales and support staff" has two readings, and the infinitive keeps both.
   if (form === 'base' && hasBaseFormAfterSeparator(text)) return { text, tense: 'infinitive' };

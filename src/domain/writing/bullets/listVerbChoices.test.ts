@@ -1,0 +1,45 @@
+import { listVerbChoices } from './listVerbChoices';
+
+const getRewrites = (text: string) => listVerbChoices(text, { isCurrentRole: false });
+const listVerbs = (text: string) => getRewrites(text).choices.map(({ verb }) => verb);
+
+test('offers verbs that suit the object', () => {
+  expect(listVerbs('Responsible for weekly dashboards')).toEqual([
+    'Managed',
+    'Built',
+    'Owned',
+    'Delivered',
+  ]);
+});
+
+test('offers synonyms in the tense of the bullet', () => {
+  expect(listVerbs('Trains new employees')).toEqual(['Trains', 'Coaches', 'Mentors', 'Onboards']);
+});
+
+test('offers only supporting verbs for help', () => {
+  expect(listVerbs('Helped with the product launch')).toEqual([
+    'Supported',
+    'Contributed to',
+    'Collaborated on',
+  ]);
+});
+
+test('offers no synonym for a phrasal verb', () => {
+  expect(listVerbs('Took over the accounts')).toEqual([]);
+});
+
+test('selects no verb when only the user knows which is true', () => {
+  expect(getRewrites('Worked on cars and vans').defaultChoice).toBeUndefined();
+});
+
+test.each([
+  ['Helped customers find products', 'Supported customers in finding products'],
+  ['Helped organise the summer fair', 'Contributed to organising the summer fair'],
+  ['Used Excel to track inventory.', 'Tracked inventory using Excel.'],
+  ['Made reports for management', 'Produced reports for management'],
+  ['I built an app', 'Built an app'],
+  ['Weekly reports for the board', 'Produced weekly reports for the board'],
+])('first offers to rewrite "%s" as "%s"', (text, expected) => {
+  const [choice] = getRewrites(text).choices;
+  expect(`${choice?.verb}${choice?.complement}`).toBe(expected);
+});

@@ -1,0 +1,36 @@
+import { buildEntry } from '@test/fixtures/builders';
+
+import { createClause } from './createClause';
+
+const pastRole = buildEntry({ bullets: ['Serve guests'] });
+const currentRole = { ...pastRole, endDate: 'present' };
+
+test.each([
+  ['Cut costs 5%. Won an award.', 'cut costs 5%'],
+  ['Served patients at St. Mary’s', 'served patients at St. Mary’s'],
+  ['Promoted to head of year', 'was promoted to head of year'],
+  ['Install conduit in offices', 'installed conduit in offices'],
+  ['Processing invoices and resolving queries', 'processed invoices and resolved queries'],
+])('turns "%s" of a past role into "%s"', (text, expected) => {
+  expect(createClause(text, pastRole)?.text).toBe(expected);
+});
+
+test('turns the third person of a current role into the first person', () => {
+  expect(createClause('Manages the rota and reports to the director', currentRole)?.text).toBe(
+    'manage the rota and report to the director',
+  );
+});
+
+test('keeps an ambiguous present form as an infinitive', () => {
+  expect(createClause('Manage sales and support staff', pastRole)?.tense).toBe('infinitive');
+});
+
+test.each([
+  'Used by 300 students',
+  'Built with React and Redux',
+  'Month-end journals and accruals',
+  'Tools: Git, Jira and Figma',
+  'Stock control and ordering',
+])('gives no clause for "%s"', (text) => {
+  expect(createClause(text, currentRole)).toBeUndefined();
+});

@@ -1,0 +1,105 @@
+import { findKeywordRanges } from '@/domain/keywords/findKeywordRanges';
+import { matchJob } from '@/domain/keywords/matchJob';
+import { buildEntry, buildJob, buildResume, buildSection } from '@test/fixtures/builders';
+import { WRITING_PAIRS, type WritingPair } from '@test/fixtures/writingPairs';
+
+import { formatResumeForAi } from '../ai/createAiRequest';
+import { findUnsupportedNumbers } from '../textRanges';
+import { writeDraftText, type DraftKind } from './writeDraftText';
+
+const today = new Date(2027, 0, 11);
+
+function writeDrafts(kind: DraftKind, pair: WritingPair, count: number): string[] {
+  const texts: string[] = [];
+  while (texts.length < count) texts.push(writeDraftText(kind, { ...pair, today }, texts) ?? '');
+  return texts;
+}
+
+const writeLetter = (pair: WritingPair) => writeDrafts('coverLetter', pair, 1).join();
+const writeSummary = (pair: WritingPair) => writeDrafts('summary', pair, 1).join();
+
+describe.each(Object.entries(WRITING_PAIRS))('the drafts for %s', (_name, pair) => {
+  const drafts = [...writeDrafts('coverLetter', pair, 6), ...writeDrafts('summary', pair, 2)];
+  const text = drafts.join('\n');
+
+  test('all differ', () => {
+    expect(new Set(drafts.filter(Boolean)).size).toBe(8);
+  });
+
+  test('have no empty slot or doubled punctuation', () => {
+    expect(text).not.toMatch(
+      /undefined|null|[[\]{}]| {2}| [.,]|\.\.|,[.,]|\b(?:at|as|an?|the|include|with|and)[.,]/,
+    );
+  });
+
+  test('name no skill that the resume lacks', () => {
+    expect(
+      findKeywordRanges(
+        text.split(pair.job.role || '\n').join(' '),
+        matchJob(pair.resume, pair.job).missing,
+      ),
+    ).toEqual([]);
+  });
+
+  test('state no number that the resume lacks, besides the years of experience', () => {
+    expect(
+      findUnsupportedNumbers(text.replace(/\w+ years of/g, ''), formatResumeForAi(pair.resume)),
+    ).toEqual([]);
+  });
+});
+
+test('cites the strongest evidence for the job first', () => {
+  expect(writeLetter(WRITING_PAIRS.careerChanger).split('\n\n')[2]).toMatch(
+    /^For my Bus punctuality analysis project, I analysed 2 million/,
+  );
+});
+
+test('introduces a student by the course and not by a side job', () => {
+  expect(writeLetter(WRITING_PAIRS.student)).toContain(
+    'I am studying for a BSc in Computer Science at the University of Leeds.',
+  );
+});
+
+test('counts only the years in related positions', () => {
+  const positions = [
+    buildEntry({ title: 'Data Analyst', startDate: '2024-01', endDate: 'present' }),
+    buildEntry({ title: 'Teacher', startDate: '2010-01', endDate: '2023-12' }),
+  ];
+  const resume = buildResume({ sections: [buildSection('experience', positions)] });
+  expect(writeSummary({ resume, job: buildJob() })).toBe(
+    'Data Analyst with three years of experience.',
+  );
+});
+
+test('does not claim a certification that is in progress', () => {
+  expect(writeLetter(WRITING_PAIRS.nurse)).not.toContain('CCRN');
+});
+
+test('does not claim a skill marked as beginner', () => {
+  expect(writeLetter(WRITING_PAIRS.student)).not.toMatch(/Java\b/);
+});
+
+test('does not claim the skill of another team', () => {
+  const entry = buildEntry({ bullets: ['Briefed the Salesforce team on new orders'] });
+  const resume = buildResume({ sections: [buildSection('experience', [entry])] });
+  expect(
+    writeSummary({
+      resume,
+      job: buildJob({ description: 'Experience with Salesforce is required.' }),
+    }),
+  ).not.toContain('Skilled in');
+});
+
+test('does not cite a hidden entry', () => {
+  const entry = buildEntry({ hidden: true, bullets: ['Cut costs 40%'] });
+  expect(
+    writeLetter({
+      resume: buildResume({ sections: [buildSection('experience', [entry])] }),
+      job: buildJob(),
+    }),
+  ).not.toContain('40%');
+});
+
+test('writes no summary for a blank resume', () => {
+  expect(writeDraftText('summary', { resume: buildResume(), today }, [])).toBeUndefined();
+});

@@ -1,0 +1,88 @@
+import { rewriteWeakPhrases } from './rewriteWeakPhrases';
+
+const rewrite = (text: string) => rewriteWeakPhrases(text, { isCurrentRole: false });
+
+test.each([
+  ['Responsible for weekly dashboards', 'Managed weekly dashboards'],
+  ['Responsible for 6 patients per shift', 'Cared for 6 patients per shift'],
+  ['Responsible for a 20% increase in sales', 'Delivered a 20% increase in sales'],
+  [
+    'Responsible for managing a team and training new staff',
+    'Managed a team and trained new staff',
+  ],
+  [
+    'Responsible for designing, building and testing APIs, reducing errors',
+    'Designed, built and tested APIs, reducing errors',
+  ],
+  [
+    'Responsible for maintaining tools and operating procedures',
+    'Maintained tools and operating procedures',
+  ],
+  [
+    'Duties included customer service and merchandising',
+    'Handled customer service and merchandising',
+  ],
+  ['Responsible for marketing campaigns', 'Managed marketing campaigns'],
+  [
+    'Responsible for overseeing hiring, training and onboarding',
+    'Oversaw hiring, training and onboarding',
+  ],
+  ['Responsible for the design and development of an app', 'Designed and developed an app'],
+  ['I was responsible for organising events on a weekly basis', 'Organised events weekly'],
+  ['Duties included: answering phones and filing documents', 'Answered phones and filed documents'],
+  [
+    'Successfully managed to cut costs by automating reports and reducing waste',
+    'Cut costs by automating reports and reducing waste',
+  ],
+  [
+    'Worked with engineers in order to ship features',
+    'Collaborated with engineers to ship features',
+  ],
+  [
+    'Built a dashboard and helped with the migration',
+    'Built a dashboard and supported the migration',
+  ],
+])('rewrites "%s"', (text, expected) => {
+  expect(rewrite(text)).toBe(expected);
+});
+
+test.each([
+  ['Helped with data quality checks', 'Supported data quality checks'],
+  ['Helped with managing the budget', 'Contributed to managing the budget'],
+  [
+    'Helped to lead a charity run and raise funds',
+    'Contributed to leading a charity run and raising funds',
+  ],
+  ['Assisted in the design of a bridge', 'Supported the design of a bridge'],
+  ['Involved in the product launch', 'Contributed to the product launch'],
+])('keeps "%s" a supporting claim', (text, expected) => {
+  expect(rewrite(text)).toBe(expected);
+});
+
+test.each([
+  'Worked on a busy surgical ward',
+  'Worked with SQL and Python',
+  'Participated in a leadership course',
+  'Led the team responsible for billing',
+  'Landed safely and successfully',
+  'Responsible for',
+  'Team player',
+  'Helped in the kitchen',
+  'Worked on reception',
+  'Duties included but were not limited to filing',
+  'Responsible for answering calls, scheduling visits, filing and data entry',
+])('leaves "%s" unchanged', (text) => {
+  expect(rewrite(text)).toBe(text);
+});
+
+test('uses the present tense in a current role', () => {
+  expect(rewriteWeakPhrases('Responsible for training new staff', { isCurrentRole: true })).toBe(
+    'Train new staff',
+  );
+});
+
+test('keeps the past tense of a phrase in a current role', () => {
+  expect(rewriteWeakPhrases('Helped with the audit', { isCurrentRole: true })).toBe(
+    'Supported the audit',
+  );
+});
