@@ -3,27 +3,29 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Dialog, type DialogProps } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
+import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { JobKeyword } from '@/types/keyword.types';
 
 import { KeywordText } from './KeywordText';
 
 export interface KeywordDialogProps extends Omit<DialogProps, 'children'> {
+  jobId: string;
   keyword: JobKeyword;
   /** Where `quote` comes from. */
   quoteSource: string;
   quote: string;
-  onDismissKeyword: () => void;
 }
 
 /** Quotes a keyword in its context, and lets the user dismiss it as wrong for the job. */
 export function KeywordDialog({
+  jobId,
   keyword,
   quoteSource,
   quote,
-  onDismissKeyword,
   ...dialogProps
 }: KeywordDialogProps): ReactElement {
+  const { dismissKeyword } = useStoreActions('matchStore');
   const { colors } = useVitaeTheme();
   return (
     <Dialog {...dialogProps}>
@@ -38,7 +40,10 @@ export function KeywordDialog({
         isCompact
         icon="eye-off-outline"
         label="Dismiss for this job"
-        onPress={onDismissKeyword}
+        onPress={() => {
+          dialogProps.onDismiss();
+          dismissKeyword(jobId, keyword.term);
+        }}
         style={styles.dismissButton}
       />
     </Dialog>

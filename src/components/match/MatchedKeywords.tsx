@@ -6,7 +6,6 @@ import { SPACING } from '@/constants/designTokens';
 import { describeMatchLocation } from '@/domain/keywords/describeMatchLocation';
 import type { MatchedKeyword } from '@/domain/keywords/matchKeywords';
 import { useOpenResumeField } from '@/hooks/useOpenResumeField';
-import { useStoreActions } from '@/hooks/useStores';
 import type { Resume } from '@/types/resume.types';
 
 import { KeywordCard } from './KeywordCard';
@@ -21,7 +20,6 @@ export interface MatchedKeywordsProps {
 }
 
 export function MatchedKeywords({ resume, jobId, keywords }: MatchedKeywordsProps): ReactElement {
-  const { dismissKeyword } = useStoreActions('matchStore');
   const openResumeField = useOpenResumeField();
   const [selected, setSelected] = useState<MatchedKeyword | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,6 +60,7 @@ export function MatchedKeywords({ resume, jobId, keywords }: MatchedKeywordsProp
       />
       {selected && (
         <KeywordDialog
+          jobId={jobId}
           keyword={selected}
           title={`“${selected.term}” is in your resume`}
           quoteSource={describeMatchLocation(resume, selected.target)}
@@ -71,10 +70,6 @@ export function MatchedKeywords({ resume, jobId, keywords }: MatchedKeywordsProp
           onConfirm={() => {
             setSelected(null);
             openResumeField(resume.id, selected.target);
-          }}
-          onDismissKeyword={() => {
-            setSelected(null);
-            dismissKeyword(jobId, selected.term);
           }}
           onDismiss={() => setSelected(null)}
         />

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/common';
-import { useStoreActions } from '@/hooks/useStores';
 import type { JobKeyword } from '@/types/keyword.types';
 
+import { AddKeywordDialog } from './AddKeywordDialog';
 import { KeywordCard } from './KeywordCard';
-import { KeywordDialog } from './KeywordDialog';
 
 export interface MissingKeywordsProps {
   resumeId: string;
@@ -14,7 +13,6 @@ export interface MissingKeywordsProps {
 }
 
 export function MissingKeywords({ resumeId, jobId, keywords }: MissingKeywordsProps): ReactElement {
-  const { addKeyword, dismissKeyword } = useStoreActions('matchStore');
   const [selected, setSelected] = useState<JobKeyword | null>(null);
 
   return (
@@ -40,21 +38,10 @@ export function MissingKeywords({ resumeId, jobId, keywords }: MissingKeywordsPr
         )}
       />
       {selected && (
-        <KeywordDialog
+        <AddKeywordDialog
+          resumeId={resumeId}
+          jobId={jobId}
           keyword={selected}
-          title={`Add “${selected.term}” to Skills?`}
-          message="Only add skills you truly have"
-          quoteSource="The posting says"
-          quote={selected.sentence}
-          confirmLabel="Add"
-          onConfirm={() => {
-            setSelected(null);
-            addKeyword(resumeId, selected.term);
-          }}
-          onDismissKeyword={() => {
-            setSelected(null);
-            dismissKeyword(jobId, selected.term);
-          }}
           onDismiss={() => setSelected(null)}
         />
       )}

@@ -10,9 +10,9 @@ export const accounting: SkillField = {
     Blackbaud Financial Edge, Tyler Munis
   `,
   method: `
-    ?accounting, bookkeeping, accounts payable|AP|A/P, accounts receivable|AR|A/R
-    account reconciliation|reconciliations|reconciling accounts, bank reconciliation
-    balance sheet reconciliation, journal entries
+    ?accounting|accounting principles, bookkeeping, accounts payable|AP|A/P
+    accounts receivable|AR|A/R, account reconciliation|reconciliations|reconciling accounts
+    bank reconciliation, balance sheet reconciliation, journal entries
     month-end close|month-end closing|monthly close|month-end, year-end close|year-end closing
     quarter-end close, financial close, financial reporting|financial reports, management reporting
     statutory reporting|statutory accounts, SEC reporting|SEC filings, financial accounting
@@ -41,16 +41,15 @@ export const accounting: SkillField = {
     amortization, fixed assets, deferred revenue, intercompany|intercompany transactions
     purchase ledger, sales ledger, petty cash, GAAP|US GAAP|generally accepted accounting principles
     UK GAAP, IFRS, FRS 102, GASB, FASB, GAAS, PCAOB, ASC 606, ASC 842, ASC 740, ASC 718
-    SOX|Sarbanes-Oxley|SOX compliance, internal controls|financial controls, COSO
-    ?accounting principles, tax returns|tax filings, sales tax|sales and use tax, income tax
-    corporate tax, payroll taxes, property tax, international tax, indirect tax, !VAT|VAT returns
-    GST, PAYE, 1099s|Form 1099, W-2, 10-K, 10-Q, Form 990, workpapers, Big 4|Big Four
-    stock-based compensation, multi-currency, ?taxation|?tax, aging reports|aged debtors
-    days sales outstanding|DSO, cost of goods sold|COGS, credit memos|credit notes, subledgers
-    garnishments, timesheets, Form 941, Form 1040, Form 1120, Form 1065, Schedule K-1|K-1
-    self assessment tax returns, Making Tax Digital, HMRC, IRS regulations, XBRL, single audit
-    R&D tax credits, capital gains tax, superannuation, auto-enrolment, accounting standards
-    accounting policies, budget vs actuals
+    !SOX|Sarbanes-Oxley|SOX compliance, internal controls|financial controls, COSO
+    tax returns|tax filings, sales tax|sales and use tax, income tax, corporate tax, payroll taxes
+    property tax, international tax, indirect tax, !VAT|VAT returns, GST, PAYE, 1099s|Form 1099, W-2
+    10-K, 10-Q, Form 990, workpapers, Big 4|Big Four, stock-based compensation, multi-currency
+    ?taxation|?tax, aging reports|aged debtors, days sales outstanding|DSO, cost of goods sold|!COGS
+    credit memos|credit notes, subledgers, garnishments, timesheets, Form 941, Form 1040, Form 1120
+    Form 1065, Schedule K-1|K-1, self assessment tax returns, Making Tax Digital, HMRC
+    IRS regulations, XBRL, single audit, R&D tax credits, capital gains tax, superannuation
+    auto-enrolment, accounting standards, accounting policies, budget vs actuals
   `,
   credential: `
     CPA|Certified Public Accountant, Certified Management Accountant, Certified Internal Auditor

@@ -6,14 +6,14 @@ export const agriculture: SkillField = {
     irrigation systems|irrigation, AVImark, ezyVet, IDEXX
   `,
   method: `
-    crop production, crop management, crop scouting, harvesting, planting, pruning, mowing, weeding
+    crop production, crop management, crop scouting, ?harvesting, planting, pruning, mowing, weeding
     mulching, fertilization, plant propagation, pest control, integrated pest management|IPM
     pesticide application, landscaping, landscape maintenance, groundskeeping|grounds maintenance
     hardscaping, turf management, lawn care, snow removal, tree care|arboriculture, tree climbing
     greenhouse management, farm management, livestock management|livestock, animal husbandry
     animal care, animal handling, animal restraint, milking, calving, artificial insemination
     pet grooming|dog grooming, dog training, anesthesia monitoring, surgical preparation
-    dental cleanings, spay and neuter, euthanasia, wildlife management, seeding, transplanting
+    dental cleanings, spay and neuter, euthanasia, wildlife management, ?seeding, transplanting
     grafting, weed control, soil preparation, nutrient management, irrigation repair, hedge trimming
     sod installation, tree felling, stump grinding, timber cruising, prescribed burning
     trail maintenance, herd health, animal nutrition, animal breeding, beekeeping, winemaking

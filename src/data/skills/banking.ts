@@ -31,6 +31,6 @@ export const banking: SkillField = {
     ISO 20022, counter-terrorist financing
   `,
   credential: `
-    NMLS|NMLS license, CAMS|ACAMS, CRCM, CeMAP
+    NMLS|NMLS license, !CAMS|ACAMS, CRCM, CeMAP
   `,
 };

@@ -14,7 +14,7 @@ export const cloudInfrastructure: SkillField = {
     HashiCorp Vault|!Vault, !Consul, Crossplane, Jenkins, GitHub Actions, GitLab CI|GitLab CI/CD
     CircleCI, Travis CI, TeamCity, Buildkite, Argo CD, !Flux, Spinnaker, Octopus Deploy, Artifactory
     SonarQube, Prometheus, Grafana, Datadog, New Relic, Splunk, Dynatrace, AppDynamics
-    ELK Stack|!ELK|Elastic Stack, Kibana, Logstash, Fluentd, !Loki, Jaeger, OpenTelemetry, !Sentry
+    ELK Stack|!ELK|Elastic Stack, Kibana, Logstash, Fluentd, !Loki, !Jaeger, OpenTelemetry, !Sentry
     PagerDuty, Opsgenie, Nagios, Zabbix, Nginx, Apache HTTP Server, Tomcat, HAProxy, IIS, WebLogic
     WebSphere, Linux, Unix, Ubuntu, Debian, Red Hat|RHEL|Red Hat Enterprise Linux, CentOS, Solaris
     AIX, OpenStack, Ceph, KVM, load balancers|load balancing, CDN|content delivery networks, eBPF
@@ -22,12 +22,12 @@ export const cloudInfrastructure: SkillField = {
     ElastiCache, GuardDuty, AWS Control Tower, AWS Organizations, CodePipeline, Azure Monitor
     Azure SQL, Azure App Service, Azure Service Bus, Logic Apps, Azure Key Vault, Azure Data Lake
     Azure Virtual Desktop, Cloud Functions, Cloud SQL, Cloud Composer, Docker Compose, Docker Swarm
-    Karpenter, Cilium, Calico, Traefik, Tekton, !Backstage, !Harness, !Bamboo, Thanos, !Honeycomb
+    Karpenter, Cilium, !Calico, Traefik, Tekton, !Backstage, !Harness, !Bamboo, !Thanos, !Honeycomb
     Sumo Logic, Graylog, Open Policy Agent, systemd, Slurm, SUSE, Serverless Framework
   `,
   method: `
     DevOps, DevSecOps, GitOps, FinOps
-    CI/CD|CI/CD pipelines|continuous integration and continuous delivery|continuous integration and deployment
+    CI/CD|CI/CD pipelines|continuous integration/continuous deployment|continuous integration/continuous delivery|continuous integration and continuous deployment|continuous integration and continuous delivery|continuous integration and deployment
     continuous integration, continuous delivery|continuous deployment, infrastructure as code|IaC
     configuration management, containerization, container orchestration
     site reliability engineering|SRE, platform engineering, cloud migration, cloud architecture

@@ -6,17 +6,17 @@ export const construction: SkillField = {
     On-Screen Takeoff, HCSS, RSMeans, Autodesk Construction Cloud, hand tools, power tools
     heavy equipment|heavy machinery, excavators, backhoes, bulldozers, skid steers
     front-end loaders|wheel loaders, cranes, aerial lifts|boom lifts, scissor lifts, telehandlers
-    jackhammers, laser levels, tape measures, scaffolding, CMiC, Viewpoint Vista, Sage Estimating
+    jackhammers, laser levels, tape measures, ?scaffolding, CMiC, Viewpoint Vista, Sage Estimating
     Fieldwire, e-Builder, Asta Powerproject, CostX, motor graders, compactors, trenchers
     concrete saws, nail guns, table saws, circular saws, paint sprayers, pressure washers
   `,
   method: `
     construction management, site management|site supervision
     subcontractor management|subcontractor coordination|managing subcontractors
-    cost estimating|cost estimation|estimating, quantity takeoffs|takeoffs, quantity surveying
+    cost estimating|cost estimation|?estimating, quantity takeoffs|takeoffs, quantity surveying
     cost management, ?bidding, tendering, preconstruction, project closeout|closeout
     construction scheduling, site inspections, blueprint reading|blueprints|reading blueprints
-    carpentry, finish carpentry, rough carpentry, framing, drywall, plastering, ?painting, roofing
+    carpentry, finish carpentry, rough carpentry, ?framing, drywall, plastering, ?painting, roofing
     siding, flooring, tiling|tile setting, masonry, bricklaying, concrete finishing, ?concrete
     formwork, rebar, paving, asphalt, excavation, trenching, demolition, ?insulation, waterproofing
     glazing, cabinetry|cabinet making, joinery, woodworking, millwork, remodeling, ?renovations
@@ -27,8 +27,9 @@ export const construction: SkillField = {
     earthwork|earthmoving, site grading, pipe laying, underground utilities, utility locating
     directional drilling, pile driving|piling, shoring, concrete pouring, stucco
     drywall finishing|taping and mudding, trim work, door installation, window installation
-    cabinet installation, fencing, deck building, gutter installation, caulking, surface preparation
-    spray painting, flagging, snagging, groundworks, general labor, home inspection
+    cabinet installation, ?fencing, deck building, gutter installation, caulking
+    surface preparation, spray painting, ?flagging, snagging, groundworks, general labor
+    home inspection
   `,
   domain: `
     ?construction, commercial construction, residential construction, heavy civil

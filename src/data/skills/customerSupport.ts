@@ -2,7 +2,7 @@ import type { SkillField } from '@/types/keyword.types';
 
 export const customerSupport: SkillField = {
   tool: `
-    Zendesk, Freshdesk, !Intercom, Help Scout, Gorgias, Kustomer, Genesys, Five9, Talkdesk
+    Zendesk, Freshdesk, !Intercom, Help Scout, !Gorgias, Kustomer, Genesys, Five9, Talkdesk
     RingCentral, Aircall, IVR, live chat|chat support, knowledge bases, chatbots, auto dialers
     multi-line phone systems|multi-line phones, LivePerson, NICE inContact, Amazon Connect, Verint
     Calabrio, Medallia, Planhat, WalkMe

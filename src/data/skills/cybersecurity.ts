@@ -15,10 +15,10 @@ export const cybersecurity: SkillField = {
   `,
   method: `
     penetration testing|pen testing|pentesting, ethical hacking, red teaming|red team
-    threat modeling, threat hunting, threat intelligence, threat detection, detection engineering
-    vulnerability management, vulnerability assessment, vulnerability scanning, malware analysis
-    reverse engineering, digital forensics|forensics, log analysis, security monitoring
-    security operations, security audits, security assessments
+    threat modeling|threat models, threat hunting, threat intelligence, threat detection
+    detection engineering, vulnerability management, vulnerability assessment|vulnerability analysis
+    vulnerability scanning, malware analysis, reverse engineering, digital forensics|forensics
+    log analysis, security monitoring, security operations, security audits, security assessments
     security awareness training|security awareness, security architecture
     identity and access management|IAM|identity management, privileged access management|!PAM
     access control, patch management|patching, system hardening, encryption, SAST, DAST

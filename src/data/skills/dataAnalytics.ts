@@ -5,7 +5,7 @@ export const dataAnalytics: SkillField = {
     SQL|Structured Query Language, R, SAS, SPSS|IBM SPSS, Stata, MATLAB, Minitab, JMP, RStudio
     R Shiny, tidyverse, ggplot2, dplyr, pandas, NumPy, SciPy, Polars, Matplotlib, Seaborn, Plotly
     Streamlit, Jupyter|Jupyter notebooks, Tableau, Power BI|Microsoft Power BI, Looker, LookML
-    Looker Studio|Google Data Studio, Qlik|Qlik Sense|QlikView, MicroStrategy, Domo, Sisense
+    Looker Studio|Google Data Studio, Qlik|Qlik Sense|QlikView, MicroStrategy, !Domo, Sisense
     Metabase, !Superset, ThoughtSpot, QuickSight, Spotfire, Cognos, Business Objects
     Crystal Reports, SSRS, SSIS, SSAS, DAX, Power Query, Power Pivot, Alteryx, KNIME, T-SQL, PL/SQL
     !Snowflake, BigQuery|Google BigQuery, Redshift|Amazon Redshift|AWS Redshift, Databricks
@@ -13,7 +13,7 @@ export const dataAnalytics: SkillField = {
     Trino, !Presto, Amazon Athena|AWS Athena, AWS Glue|!Glue, dbt, !Airflow|Apache Airflow, Dagster
     !Prefect, Fivetran, Airbyte, Matillion, Informatica, Talend, NiFi, !Spark|Apache Spark, PySpark
     Spark SQL, Hadoop, !Hive, HBase, HDFS, Flink|Apache Flink, Apache Beam, Dataflow, Delta Lake
-    Apache Iceberg|!Iceberg, !Parquet, Avro, Great Expectations, Collibra, Alation, !Amplitude
+    Apache Iceberg|!Iceberg, !Parquet, !Avro, Great Expectations, Collibra, Alation, !Amplitude
     Mixpanel, !Segment, !Heap, Pendo, FullStory, Hotjar
     dashboards|dashboarding|dashboard development, data pipelines, Hex notebooks, Mode Analytics
     Sigma Computing, Redash, Tableau Prep, Tableau Server, SAP BW, SAP Analytics Cloud, OBIEE
@@ -50,7 +50,7 @@ export const dataAnalytics: SkillField = {
     data lakes, data lakehouse, data marts, data architecture, data governance, data quality
     data integrity, data lineage, data catalog, big data, data science, star schema, OLAP
     semantic layer, data strategy, data products, data mesh, data vault, data contracts
-    data platforms, data infrastructure, data observability, data dictionaries, Kimball
+    data platforms, data infrastructure, data observability, data dictionaries, !Kimball
     medallion architecture, unstructured data, streaming data|real-time data
     ?large datasets|?large data sets
   `,

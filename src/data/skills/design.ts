@@ -7,12 +7,12 @@ export const design: SkillField = {
     Adobe Creative Suite|Adobe Creative Cloud|Creative Cloud|Creative Suite|Adobe Suite|Adobe CC
     Photoshop|Adobe Photoshop, !Illustrator|Adobe Illustrator, InDesign|Adobe InDesign
     Lightroom|Adobe Lightroom, Canva, CorelDRAW, !Procreate, Affinity Designer, !Blender, Cinema 4D
-    !Maya|Autodesk Maya, 3ds Max, ZBrush, Substance Painter, Houdini, KeyShot, Midjourney, Lottie
-    CLO 3D, Gerber AccuMark, !Maze, Optimal Workshop, Origami Studio, Rive, Spline 3D
+    !Maya|Autodesk Maya, 3ds Max, ZBrush, Substance Painter, !Houdini, KeyShot, Midjourney, !Lottie
+    CLO 3D, Gerber AccuMark, !Maze, Optimal Workshop, Origami Studio, !Rive, Spline 3D
     Marvelous Designer, Browzwear, QuarkXPress, Capture One, Wacom tablets, Pantone
   `,
   method: `
-    UX design|user experience design|UX|user experience, UI design|user interface design|UI
+    UX design|user experience design|UX|?user experience, UI design|user interface design|UI
     UI/UX|UX/UI|UI/UX design|UX/UI design, product design, interaction design, visual design
     graphic design, web design, motion design|motion graphics, brand design, logo design
     print design, packaging design, editorial design, layout design, presentation design
@@ -23,7 +23,7 @@ export const design: SkillField = {
     art direction, creative direction, photo editing|retouching|photo retouching, design thinking
     user-centered design|human-centered design, inclusive design, mobile design, pattern making
     garment construction, sewing, alterations, screen printing, prepress, print production
-    3D modeling, 3D rendering, animation, 2D animation, 3D animation
+    3D modeling, 3D rendering|?rendering, animation, 2D animation, 3D animation
     high-fidelity prototypes|high-fidelity designs, design research, design strategy
     design operations|DesignOps, design sprints, design critiques, contextual inquiry
     ethnographic research|ethnography, diary studies, concept testing, concept development

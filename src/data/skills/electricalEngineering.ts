@@ -38,6 +38,6 @@ export const electricalEngineering: SkillField = {
     ESD, ?electronics, PCBs|printed circuit boards, VLSI, CMOS, RISC-V, bootloaders, MISRA, RS-485
     RS-232, Profibus, EtherCAT, OPC UA, DNP3, LoRaWAN, single-line diagrams|one-line diagrams
     grounding and bonding, uninterruptible power supplies, DC-DC converters, lithium-ion batteries
-    control theory, safety instrumented systems, UL 508A, radar, autonomous vehicles
+    control theory, safety instrumented systems, UL 508A, ?radar, autonomous vehicles
   `,
 };

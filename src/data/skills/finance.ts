@@ -4,14 +4,14 @@ export const finance: SkillField = {
   tool: `
     Bloomberg|Bloomberg Terminal, FactSet, Capital IQ, PitchBook, Refinitiv, Morningstar, Anaplan
     Adaptive Insights|Adaptive Planning|Workday Adaptive Planning, Hyperion, Essbase, OneStream
-    Planful, Kyriba, Aladdin, Murex, Carta, eMoney, MoneyGuidePro, Vena, IBM TM1, Charles River IMS
-    Black Diamond, Addepar, Envestnet, Redtail, Preqin, Dealogic, kdb+
+    Planful, Kyriba, !Aladdin, Murex, !Carta, eMoney, MoneyGuidePro, !Vena, IBM TM1
+    Charles River IMS, Black Diamond, Addepar, Envestnet, Redtail, Preqin, Dealogic, kdb+
   `,
   method: `
     financial analysis, financial modeling|financial models, financial planning
     FP&A|financial planning and analysis, financial forecasting, financial management
     cash flow forecasting, cash flow management|?cash flow, cash management
-    treasury management|treasury, liquidity management, working capital management|working capital
+    treasury management|?treasury, liquidity management, working capital management|working capital
     capital budgeting, capital allocation, capital raising
     scenario analysis|scenario planning|scenario modeling, sensitivity analysis
     profitability analysis, margin analysis, pricing analysis, valuation|business valuation
@@ -20,7 +20,7 @@ export const finance: SkillField = {
     wealth management, retirement planning, equity research, investor relations
     corporate development, deal sourcing, deal structuring, hedging, ?trading, algorithmic trading
     trade settlement, fund administration, performance attribution, financial statement analysis
-    business partnering, board reporting, restructuring, long-range planning, rolling forecasts
+    business partnering, board reporting, ?restructuring, long-range planning, rolling forecasts
     zero-based budgeting, three-statement modeling, revenue analysis, expense analysis
     ratio analysis, break-even analysis, investment research, credit research, fundamental analysis
     technical analysis, portfolio construction, portfolio analysis, portfolio monitoring
@@ -38,7 +38,7 @@ export const finance: SkillField = {
     ?fintech, FINRA, MiFID II, Dodd-Frank, ?economics, quantitative finance, commercial finance
     leveraged finance, public finance, private credit, alternative investments, municipal bonds
     corporate bonds, securitization, interest rate risk, counterparty risk, corporate actions
-    net asset value|NAV, debt covenants, investment memos, term sheets, SaaS metrics, gross margin
+    net asset value|!NAV, debt covenants, investment memos, term sheets, SaaS metrics, gross margin
     stochastic calculus, SEC regulations, Regulation Best Interest, GIPS, divestitures
   `,
   credential: `

@@ -8,9 +8,9 @@ export const fitnessBeauty: SkillField = {
     personal training, group fitness|group exercise, strength and conditioning, strength training
     functional training, HIIT, exercise prescription|exercise programming, fitness assessments
     corrective exercise, injury prevention, athletic training, sports coaching
-    health coaching|wellness coaching, weight management, yoga, Pilates, Zumba
+    health coaching|wellness coaching, weight management, ?yoga, Pilates, Zumba
     swim instruction|swim lessons, lifeguarding, water rescue, membership sales
-    massage therapy|massage, deep tissue massage, Swedish massage, sports massage, reflexology
+    massage therapy|?massage, deep tissue massage, Swedish massage, sports massage, reflexology
     aromatherapy, haircutting|haircuts, hair coloring, hairstyling|hair styling, balayage
     hair extensions, barbering, blowouts, manicures, pedicures, nail art, facials, waxing
     chemical peels, microdermabrasion, microneedling, dermaplaning, laser hair removal

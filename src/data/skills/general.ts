@@ -15,36 +15,37 @@ export const general: SkillField = {
     macros, VBA|Visual Basic for Applications, ?databases, ChatGPT, Microsoft Copilot, AI tools
     CRM|customer relationship management|CRM software|CRM systems|CRM tools|CRM platforms
     ERP|enterprise resource planning|ERP systems|ERP software, Microsoft Planner, Microsoft Forms
-    Google Forms, Jotform, Zoho Books, Evernote, Coda, Grammarly, GoToMeeting, Prezi, think-cell
+    Google Forms, Jotform, Zoho Books, Evernote, !Coda, Grammarly, GoToMeeting, Prezi, think-cell
     Quickbase, FileMaker, Laserfiche, OpenText, Lotus Notes, Retool, n8n, Workato
   `,
   method: `
     customer service|customer care, project management, data entry, ?research, ?reporting
     ?documentation, ?scheduling, ?training, ?coaching, ?mentoring|?mentorship
-    budgeting|budget preparation|budget development|budget planning, budget management, forecasting
-    negotiation|?negotiating, public speaking, report writing, record keeping|recordkeeping
-    strategic planning, process improvement, continuous improvement, change management
-    stakeholder management, stakeholder engagement, vendor management
+    budgeting|budget preparation|budget development|budget planning|?budgets, budget management
+    forecasting|?forecasts, negotiation|?negotiating, public speaking, report writing
+    record keeping|recordkeeping, strategic planning, process improvement, continuous improvement
+    change management, stakeholder management, stakeholder engagement, vendor management
     people management|staff management|team management|personnel management
     staff supervision|employee supervision, staff training|employee training
     staff scheduling|employee scheduling|shift scheduling, staff development|employee development
-    performance management, risk management, risk assessment, risk mitigation, risk analysis
-    quality assurance|QA, quality control|QC, quality improvement, troubleshooting
-    root cause analysis|RCA, ?relationship management, ?conflict resolution, de-escalation
-    crisis management, program management, program development, program evaluation
-    policy development, resource allocation, resource planning, resource management, cost control
-    cost reduction, cost analysis, cost-benefit analysis, operations management, business operations
+    performance management|performance reviews|performance appraisals|performance evaluations
+    risk management, risk assessment, risk mitigation, risk analysis, quality assurance|QA
+    quality control|QC, quality improvement, troubleshooting, root cause analysis|RCA
+    ?relationship management, ?conflict resolution, de-escalation, crisis management
+    program management, program development, program evaluation, policy development
+    resource allocation, resource planning, resource management, cost control, cost reduction
+    cost analysis, cost-benefit analysis, operations management, business operations
     business planning, business strategy, ?facilitation, workshop facilitation, ?consulting
-    management consulting, proofreading, ?editing, technical writing, business writing
-    data collection, data management, ?auditing, ?inspections, ?investigations, incident reporting
-    event planning, event management, event coordination
+    management consulting, proofreading, ?editing, technical writing|technical reports
+    business writing, data collection, data management, ?auditing|?audits, ?inspections
+    ?investigations, incident reporting, event planning, event management, event coordination
     cash handling|cash management procedures|handling cash, inventory management|managing inventory
     inventory control, complaint resolution|complaint handling|complaint management
     client management|client relationship management, client relations
     needs assessment|needs analysis, gap analysis, benchmarking, capacity planning
     contingency planning, workforce planning, succession planning, process mapping
     process optimization, process automation, workflow automation, business process improvement
-    business development, contract management, contract negotiation, translation, interpreting
+    business development, contract management, contract negotiation, ?translation, ?interpreting
     P&L management|P&L|profit and loss|P&L responsibility, ?basic math|?basic mathematics
     ?presentations, ?data reporting, performance reporting, KPI reporting, KPI tracking
     performance analysis, performance monitoring, executive reporting, executive presentations
@@ -63,7 +64,7 @@ export const general: SkillField = {
     industry research, data gathering, data interpretation, data verification, data synthesis
     ?hiring, ?supervision, ?team building, ?delegation, ?goal setting, knowledge management
     ?quality checks, inventory tracking, supply management, asset tracking, time tracking, ?invoices
-    ?contracts, ?budgets, ?proposals
+    ?contracts, ?proposals
   `,
   domain: `
     KPIs|key performance indicators, OKRs, SOPs|standard operating procedures
@@ -74,8 +75,11 @@ export const general: SkillField = {
     GDPR|General Data Protection Regulation, ?sustainability, ?operations, ?automation, ?governance
     ?analytics, ?metrics, ?confidentiality, ?quality standards
     ?safety regulations|?safety standards, ?regulatory requirements, balanced scorecard
-    total addressable market|TAM, business continuity management, shared services
-    ?professional services, managed services, outsourcing|BPO, enterprise software, ?startups
+    total addressable market|!TAM, business continuity management, shared services
+    ?professional services, managed services, ?outsourcing|BPO, enterprise software, ?startups
+    ?specifications, ?transportation, ?aerospace and defense, ?energy, ?utilities, ?mining, ?fashion
+    ?luxury goods, ?consumer goods, ?entertainment, ?gaming, ?public sector, ?customs, ?tariffs
+    ?surveys
   `,
   credential: `
     driver's license|driving licence|driver license, CPR|cardiopulmonary resuscitation, first aid

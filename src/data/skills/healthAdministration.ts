@@ -31,7 +31,8 @@ export const healthAdministration: SkillField = {
     commercial payers, CMS regulations|CMS guidelines, Star Ratings, MIPS, Stark Law
     Anti-Kickback Statute, accountable care|ACO, FQHC, healthcare administration
     healthcare operations, healthcare compliance, healthcare analytics, health information exchange
-    interoperability, LOINC, real-world evidence, market access, global health, digital health, ?NHS
+    ?interoperability, LOINC, real-world evidence, market access, global health, digital health
+    ?NHS
   `,
   credential: `
     Certified Professional Coder|CPC, Certified Coding Specialist|CCS, RHIA, RHIT, CPHQ, CHES, AAPC

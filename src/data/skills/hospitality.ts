@@ -10,14 +10,14 @@ export const hospitality: SkillField = {
   `,
   method: `
     food preparation|food prep, ?cooking, baking, pastry, cake decorating, bread making, grilling
-    sauteing, sous vide, plating|food presentation, knife skills, mise en place, portion control
+    sauteing, sous vide, ?plating|food presentation, knife skills, mise en place, portion control
     menu planning, menu development|menu design, recipe development
     menu costing|food costing|recipe costing, food cost control|food costs
     labor cost control|labor costs, kitchen management, restaurant management, hotel management
-    hotel operations, restaurant operations, catering, banquets|banquet service, food service
+    hotel operations, restaurant operations, ?catering, ?banquets|banquet service, food service
     table service, wine service, wine pairing, bartending, mixology, latte art, coffee preparation
     dishwashing, bussing, food handling, guest services|guest service, guest relations
-    ?reservations, check-in and check-out, concierge services|concierge, night audit, housekeeping
+    ?reservations, check-in and check-out, concierge services|?concierge, night audit, housekeeping
     room inspections, ?laundry, room service, revenue management|yield management, group sales
     wedding planning, itinerary planning, tour guiding, meal preparation|meal prep, meal planning
     brewing, ?cleaning, sanitation|?sanitizing, janitorial|custodial, floor care, carpet cleaning
@@ -28,7 +28,7 @@ export const hospitality: SkillField = {
     bar management, beverage service, drink preparation|beverage preparation, cellar management
     order taking|taking orders, table setting, food running, silver service, buffet service
     event setup, catering sales, front office operations, turndown service, bed making
-    linen management, valet parking, bell services, gaming operations, ticketing, ?disinfecting
+    linen management, valet parking, bell services, gaming operations, ?ticketing, ?disinfecting
     vacuuming, mopping, dusting, window cleaning, trash removal, floor stripping and waxing
     chemical handling, terminal cleaning
   `,
@@ -50,7 +50,7 @@ export const hospitality: SkillField = {
     food safety manager certification|food protection manager, TIPS certification|!TIPS, TABC
     Smart Serve, Responsible Service of Alcohol, WSET, sommelier certification, personal licence
     Certified Meeting Professional, Level 2 Food Hygiene, alcohol server permit, RAMP certification
-    BASSET, Cicerone, Certified Executive Chef, Certified Dietary Manager, Red Seal Chef
+    BASSET, !Cicerone, Certified Executive Chef, Certified Dietary Manager, Red Seal Chef
     gaming license, culinary degree
   `,
 };

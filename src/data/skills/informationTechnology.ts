@@ -10,7 +10,7 @@ export const informationTechnology: SkillField = {
     Veeam, Commvault, NetApp, !SAN|storage area networks, !NAS, !RAID, ServiceNow
     Jira Service Management, Freshservice, BMC Remedy, ConnectWise, Autotask, Kaseya, Datto
     ManageEngine, SolarWinds, PRTG, TeamViewer, remote desktop|RDP
-    ticketing systems|ticketing software, Cisco, Meraki|Cisco Meraki, !Juniper, Arista, Aruba
+    ticketing systems|ticketing software, Cisco, Meraki|Cisco Meraki, !Juniper, Arista, !Aruba
     Palo Alto Networks|Palo Alto firewalls, Fortinet|FortiGate, SonicWall, Check Point, F5, Ubiquiti
     routers, ?switches, ?printers, ?servers, VPN|virtual private networks, VoIP, PBX, Power Apps
     Power Automate, Power Platform, Dynamics 365|Microsoft Dynamics|Microsoft Dynamics 365|D365

@@ -5,11 +5,11 @@ export const insurance: SkillField = {
     Guidewire, Duck Creek, Applied Epic, AMS360, EZLynx, Xactimate, Symbility, CCC ONE, !Prophet
   `,
   method: `
-    claims processing, claims management, claims handling, claims adjusting, claims investigation
-    claims adjudication, coverage analysis, subrogation, policy administration, actuarial analysis
-    actuarial modeling, loss reserving, ratemaking, catastrophe modeling, loss control
-    damage assessment, insurance sales, settlement negotiation, policy renewals, policy endorsements
-    premium audits, risk selection, liability assessment, litigation management
+    claims processing|?claims, claims management, claims handling, claims adjusting
+    claims investigation, claims adjudication, coverage analysis, subrogation, policy administration
+    actuarial analysis, actuarial modeling, loss reserving, ratemaking, catastrophe modeling
+    loss control, damage assessment, insurance sales, settlement negotiation, policy renewals
+    policy endorsements, premium audits, risk selection, liability assessment, litigation management
     first notice of loss|FNOL, experience studies, field adjusting
   `,
   domain: `

@@ -2,10 +2,10 @@ import type { SkillField } from '@/types/keyword.types';
 
 export const law: SkillField = {
   tool: `
-    Westlaw, LexisNexis|Lexis, Bloomberg Law, !PACER, CM/ECF, !Relativity, Everlaw, Clio, MyCase
+    Westlaw, LexisNexis|Lexis, Bloomberg Law, !PACER, CM/ECF, !Relativity, Everlaw, !Clio, MyCase
     Filevine, Litify, iManage, NetDocuments, Aderant, Elite 3E, !Ironclad, TrialDirector
     case management software|case management systems, Practical Law, Fastcase, Logikcull
-    DISCO eDiscovery, Concordance, CompuLaw, ProLaw, PracticePanther, Smokeball, Icertis, Agiloft
+    DISCO eDiscovery, !Concordance, CompuLaw, ProLaw, PracticePanther, Smokeball, Icertis, Agiloft
     Conga CLM, Diligent Boards, Anaqua
   `,
   method: `
@@ -31,7 +31,7 @@ export const law: SkillField = {
     corporate law, contract law, commercial law, criminal law, criminal defense, family law
     immigration law, real estate law, tax law, securities law, environmental law, administrative law
     constitutional law, healthcare law, privacy law, antitrust|competition law
-    intellectual property|IP law, patents, trademarks, copyright, trade secrets, personal injury
+    intellectual property|IP law, patents, trademarks, ?copyright, trade secrets, personal injury
     medical malpractice, product liability, insurance defense, class actions, bankruptcy, insolvency
     probate, wills and trusts, landlord-tenant, corporate governance
     commercial contracts|commercial agreements, commercial transactions

@@ -7,15 +7,15 @@ export const logistics: SkillField = {
     RF scanners|handheld scanners|barcode scanners|RF guns, RFID, WMS|warehouse management systems
     TMS|transportation management systems, EDI|electronic data interchange
     inventory management systems|inventory systems|inventory management software, Manhattan WMS
-    Blue Yonder|JDA, Kinaxis, SAP IBP, SAP EWM, Ariba|SAP Ariba, Coupa, Jaggaer, CargoWise, McLeod
-    ShipStation, UPS WorldShip, Fishbowl, material handling equipment, stand-up forklifts
-    sit-down forklifts, clamp trucks, electric pallet jacks, voice picking, HighJump, Descartes
+    Blue Yonder|JDA, Kinaxis, SAP IBP, SAP EWM, Ariba|SAP Ariba, Coupa, Jaggaer, CargoWise, !McLeod
+    ShipStation, UPS WorldShip, !Fishbowl, material handling equipment, stand-up forklifts
+    sit-down forklifts, clamp trucks, electric pallet jacks, voice picking, HighJump, !Descartes
     project44, FourKites, DAT load boards|load boards, o9 Solutions, Llamasoft, Ivalua, GEP SMART
   `,
   method: `
     logistics|logistics management, supply chain management|supply chain, supply planning
     demand planning, demand forecasting, inventory planning, materials management
-    S&OP|sales and operations planning, procurement, purchasing, strategic sourcing, ?sourcing
+    S&OP|sales and operations planning, procurement, purchasing, strategic sourcing|?sourcing
     category management, supplier management|supplier relationship management
     supplier negotiation|vendor negotiation, supplier evaluation, spend analysis, ?expediting
     warehouse operations|warehousing, warehouse management, shipping and receiving, ?shipping

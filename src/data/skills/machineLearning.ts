@@ -18,7 +18,7 @@ export const machineLearning: SkillField = {
     object detection, image segmentation, image processing, speech recognition, sentiment analysis
     named entity recognition, semantic search, information retrieval, data labeling|data annotation
     distributed training, dimensionality reduction, mathematical optimization, linear programming
-    model development, model optimization, model compression, quantization, knowledge distillation
+    ?model development, model optimization, model compression, quantization, knowledge distillation
     LLM evaluation|evals, ?inference, text classification, topic modeling, machine translation
     optical character recognition|OCR, image classification, pose estimation, 3D reconstruction
     learning to rank, collaborative filtering, self-supervised learning, federated learning

@@ -3,9 +3,9 @@ import type { SkillField } from '@/types/keyword.types';
 export const manufacturing: SkillField = {
   tool: `
     CNC|CNC machines, lathes, milling machines, press brakes, drill presses, band saws, wire EDM
-    Mastercam, !CAM|computer-aided manufacturing, G-code, Haas, Mazak, Okuma
+    Mastercam, !CAM|computer-aided manufacturing, G-code, !Haas, Mazak, Okuma
     CMM|coordinate measuring machines, PC-DMIS, calipers, micrometers, ?gauges
-    precision measuring tools|precision measuring instruments, MES|manufacturing execution systems
+    precision measuring tools|precision measuring instruments, !MES|manufacturing execution systems
     MRP|material requirements planning, QMS|quality management systems, MasterControl, TrackWise
     overhead cranes, surface grinders, punch presses, Swiss lathes, 5-axis machines
     waterjet cutters, GibbsCAM, ESPRIT CAM, Heidenhain, FARO arms, optical comparators
@@ -24,12 +24,12 @@ export const manufacturing: SkillField = {
     production planning, production scheduling, production management, line balancing, time studies
     machine operation|operating machinery, machine setup, changeovers, machining, CNC machining
     CNC programming, milling, grinding, deburring, laser cutting, injection molding, extrusion
-    blow molding, die casting, stamping, forging, heat treatment, powder coating, electroplating
+    blow molding, die casting, stamping, ?forging, heat treatment, powder coating, electroplating
     sandblasting, ?assembly, mechanical assembly, electronic assembly, surface mount technology|SMT
     ?packaging, ?labeling, food processing, food manufacturing, operational excellence
     waste reduction, manual machining, precision machining, CNC turning, tool and die making
-    tool offsets, die setting, thermoforming, investment casting, anodizing, polishing, riveting
-    batching, blending, bottling, line clearance, clean-in-place|CIP, cable assembly
+    tool offsets, die setting, thermoforming, investment casting, anodizing, ?polishing, riveting
+    ?batching, ?blending, bottling, line clearance, clean-in-place|CIP, cable assembly
     final inspection, ?rework, ultrasonic testing, magnetic particle testing, dye penetrant testing
     radiographic testing, process audits|layered process audits, process capability|Cpk
     yield improvement, scrap reduction, cycle time reduction, downtime reduction, master scheduling

@@ -9,7 +9,7 @@ export const marketing: SkillField = {
     Salesforce Marketing Cloud|Marketing Cloud, Mailchimp, Klaviyo, !Braze, !Iterable, Customer.io
     Constant Contact, ActiveCampaign, Hootsuite, Sprout Social, !Buffer, Sprinklr, Brandwatch
     Meltwater, Cision, Muck Rack, Semrush, Ahrefs, Moz, Screaming Frog, Optimizely, VWO, Unbounce
-    Adobe Analytics, AppsFlyer, 6sense, Demandbase, Cvent, Eventbrite, Nielsen, Shopify
+    Adobe Analytics, AppsFlyer, 6sense, Demandbase, Cvent, Eventbrite, !Nielsen, Shopify
     Magento|Adobe Commerce, WooCommerce, BigCommerce, Amazon Seller Central|Seller Central
     Instagram, TikTok, Facebook, YouTube, LinkedIn, Twitter, Pinterest, Snapchat, Reddit
     customer data platforms|CDP, Google Business Profile, Google Merchant Center
@@ -23,8 +23,8 @@ export const marketing: SkillField = {
     social media|social media platforms, product marketing, brand marketing, growth marketing
     performance marketing, lifecycle marketing, field marketing, event marketing, partner marketing
     customer marketing, channel marketing, trade marketing, shopper marketing, affiliate marketing
-    influencer marketing, inbound marketing, direct marketing, direct mail, SMS marketing
-    video marketing, experiential marketing, integrated marketing, B2B marketing
+    influencer marketing|influencer partnerships, inbound marketing, direct marketing, direct mail
+    SMS marketing, video marketing, experiential marketing, integrated marketing, B2B marketing
     account-based marketing|ABM, marketing automation, marketing strategy, marketing analytics
     marketing operations, marketing communications, ?marketing campaigns, campaign management
     campaign planning, campaign optimization, SEO|search engine optimization, technical SEO
@@ -35,12 +35,12 @@ export const marketing: SkillField = {
     conversion rate optimization|CRO|conversion optimization, demand generation|demand gen
     lead generation|lead gen, lead nurturing, lead scoring, customer acquisition|user acquisition
     customer retention|client retention
-    segmentation|customer segmentation|audience segmentation|market segmentation, personalization
-    attribution|marketing attribution|attribution modeling, marketing mix modeling, market research
+    segmentation|customer segmentation|audience segmentation|market segmentation, ?personalization
+    ?attribution|marketing attribution|attribution modeling, marketing mix modeling, market research
     consumer insights|customer insights, competitive intelligence, copywriting, content creation
     content strategy, content development, content writing, content management, blogging|blog posts
     ?storytelling, brand strategy, brand management, ?branding
-    positioning|product positioning|brand positioning, ?messaging
+    ?positioning|product positioning|brand positioning, ?messaging
     go-to-market strategy|go-to-market|GTM|GTM strategy, public relations|PR, media relations
     analyst relations, crisis communications, corporate communications, internal communications
     communications strategy, community management, social listening, reputation management

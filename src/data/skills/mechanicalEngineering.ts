@@ -34,7 +34,7 @@ export const mechanicalEngineering: SkillField = {
     bills of materials|bill of materials|BOMs, P&IDs, pressure vessels, heat exchangers
     rotating equipment, electromechanical|electro-mechanical, aerodynamics, propulsion
     ?chemical engineering, strength of materials, statics and dynamics, acoustics, NVH, combustion
-    turbomachinery, cryogenics, vacuum systems, actuators, mass and energy balances
+    turbomachinery, cryogenics, ?vacuum systems, actuators, mass and energy balances
     process flow diagrams|PFDs, distillation, API standards, MIL-STD, orbital mechanics
     guidance navigation and control|GNC, ?technical specifications, manufacturing processes
   `,

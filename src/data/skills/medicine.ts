@@ -2,11 +2,11 @@ import type { SkillField } from '@/types/keyword.types';
 
 export const medicine: SkillField = {
   tool: `
-    MRI|magnetic resonance imaging, CT scans|computed tomography, X-rays, ultrasound|sonography
-    fluoroscopy, mammography, echocardiography, !PACS, DICOM, C-arm, EEG, EMG, CPAP, BiPAP
-    autoclaves, surgical instruments, hearing aids, slit lamps, linear accelerators, PET/CT, DEXA
-    Holter monitors, optical coherence tomography, phoropters, anesthesia machines, da Vinci robot
-    WebPT, Dragon Medical, hematology analyzers, laboratory information systems|LIS
+    MRI|magnetic resonance imaging, CT scans|computed tomography, X-rays|x-ray imaging
+    ultrasound|sonography, fluoroscopy, mammography, echocardiography, !PACS, DICOM, C-arm, EEG, EMG
+    CPAP, BiPAP, autoclaves, surgical instruments, hearing aids, slit lamps, linear accelerators
+    PET/CT, DEXA, Holter monitors, optical coherence tomography, phoropters, anesthesia machines
+    da Vinci robot, WebPT, Dragon Medical, hematology analyzers, laboratory information systems|LIS
   `,
   method: `
     phlebotomy|venipuncture|blood draws|drawing blood, specimen processing, point-of-care testing
@@ -45,7 +45,7 @@ export const medicine: SkillField = {
     plastic surgery, neurosurgery, vascular surgery, cardiothoracic surgery, otolaryngology|ENT
     podiatry, allergy and immunology, electrophysiology, fertility care|IVF, cytology
     clinical chemistry, coagulation, serology, molecular diagnostics, traumatic brain injury
-    spinal cord injury, fine motor skills, adaptive equipment, therapeutic diets, ALARA, SOAP notes
+    spinal cord injury, fine motor skills, adaptive equipment, therapeutic diets, !ALARA, SOAP notes
     clinical guidelines, evidence-based medicine
   `,
   credential: `

@@ -5,7 +5,7 @@ export const pharmacyDental: SkillField = {
     Dentrix, Eaglesoft, Open Dental, CEREC, iTero, Invisalign, intraoral scanners, PioneerRx, QS/1
   `,
   method: `
-    dispensing|medication dispensing, prescription processing|filling prescriptions, compounding
+    ?dispensing|medication dispensing, prescription processing|filling prescriptions, ?compounding
     sterile compounding, medication therapy management|MTM, drug utilization review
     patient counseling, dosage calculations, chairside assisting, four-handed dentistry
     dental radiography|dental X-rays|radiographs, dental impressions, dental charting, prophylaxis

@@ -34,7 +34,7 @@ export const productManagement: SkillField = {
     minimum viable product|MVP, product-market fit, product vision, product metrics
     product specifications, project charters, project life cycle, ?use cases
     functional requirements, non-functional requirements, technical requirements, burndown charts
-    Lean Startup, RICE scoring, north star metric, marketplaces
+    Lean Startup, RICE scoring, north star metric, ?marketplaces
   `,
   credential: `
     PMP|Project Management Professional, CAPM, PgMP, PMI-ACP, PRINCE2

@@ -15,7 +15,7 @@ export const publicSector: SkillField = {
     nonprofit management, policy analysis, policy research, legislative analysis
     government relations|government affairs, public affairs, lobbying, economic development
     code enforcement, constituent services, government contracting|federal contracting
-    capture management, law enforcement, patrolling|patrols, surveillance, criminal investigations
+    capture management, law enforcement, patrolling|patrols, ?surveillance, criminal investigations
     evidence collection, crime prevention, crowd control, executive protection|close protection
     physical security, emergency response, emergency management, emergency preparedness
     firefighting|fire suppression, fire prevention, search and rescue, intelligence analysis
@@ -28,7 +28,7 @@ export const publicSector: SkillField = {
     alarm monitoring, security screening, perimeter security, threat assessment, defensive tactics
     traffic enforcement, community policing, crime analysis, crime scene investigation
     courtroom testimony, emergency dispatch, vehicle extrication, wildland firefighting
-    fire inspections, all-source analysis, mission planning, collections management, curation
+    fire inspections, all-source analysis, mission planning, collections management, ?curation
     exhibition planning
   `,
   domain: `
@@ -37,10 +37,10 @@ export const publicSector: SkillField = {
     public policy, public administration, international development, humanitarian aid
     Federal Acquisition Regulation|!FAR, DFARS, Uniform Guidance, FOIA|Freedom of Information Act
     Section 508, use of force, chain of custody, Incident Command System, SIGINT, HUMINT, GEOINT
-    criminal justice, ?public safety, ?nonprofit, philanthropy, donor databases, Gift Aid, 501(c)(3)
-    USAID regulations, logframes, policy briefs, legislative process, appropriations, human rights
-    food security, gender equality, post orders, CJIS, electronic warfare, C4ISR, OPSEC
-    GSA schedules
+    criminal justice, ?public safety, ?nonprofit, ?philanthropy, donor databases, Gift Aid
+    501(c)(3), USAID regulations, logframes, policy briefs, legislative process, ?appropriations
+    human rights, food security, gender equality, post orders, CJIS, electronic warfare, C4ISR
+    OPSEC, GSA schedules
   `,
   credential: `
     CFRE, Secret clearance, Top Secret clearance|Top Secret, TS/SCI, Public Trust clearance

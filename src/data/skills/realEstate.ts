@@ -15,7 +15,7 @@ export const realEstate: SkillField = {
     tenant representation, listing presentations, home staging, property marketing
     move-ins and move-outs|move-in inspections, income certification|recertifications
     delinquency management, maintenance coordination, building operations, land acquisition
-    property acquisitions, ?dispositions, entitlements, real estate underwriting, market surveys
+    property acquisitions, ?dispositions, ?entitlements, real estate underwriting, market surveys
     block management, right-of-way acquisition, move management
   `,
   domain: `

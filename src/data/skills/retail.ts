@@ -8,7 +8,7 @@ export const retail: SkillField = {
   method: `
     retail sales, retail management, store management, store operations|retail operations
     visual merchandising, merchandising, merchandise planning, assortment planning, retail buying
-    clienteling, personal shopping, ?styling, cashiering, stocking|restocking|stocking shelves
+    clienteling, personal shopping, ?styling, cashiering, ?stocking|restocking|stocking shelves
     loss prevention|asset protection, shrink control|shrinkage|?shrink, returns and exchanges
     opening and closing procedures, cash reconciliation, bank deposits, markdowns
     product displays|window displays, floor sets, labor management|labor scheduling

@@ -24,9 +24,9 @@ export const sales: SkillField = {
     account management, key account management, account planning
     new business development|new business, sales strategy, sales management, sales operations
     revenue operations|RevOps, sales enablement, sales training, sales development
-    sales engineering, pre-sales, proposal writing|proposal development, bid management, quoting
+    sales engineering, pre-sales, proposal writing|proposal development, bid management, ?quoting
     partner management, channel management, strategic partnerships, canvassing
-    MEDDIC|MEDDPICC|MEDDICC, BANT, SPIN Selling, Challenger Sale, Sandler
+    MEDDIC|MEDDPICC|MEDDICC, BANT, SPIN Selling, Challenger Sale, !Sandler
     proofs of concept|proof of concept|POCs, strategic selling, relationship selling, complex sales
     transactional sales, in-home sales, wholesale sales, industrial sales, commercial sales
     export sales, territory sales, sales planning, sales reporting, sales analysis|sales analytics
@@ -39,7 +39,7 @@ export const sales: SkillField = {
     ?sales cycle, ?sales targets|?sales goals, quota attainment|?sales quotas|?quota
     RFPs|requests for proposal|request for proposal, RFQs, annual recurring revenue|ARR, MRR
     channel partners, mid-market, SMB, ?pricing, ?product knowledge, ?sales process
-    sales methodology, sales funnel, deal desk, quote-to-cash, value-added resellers|VARs
+    sales methodology, sales funnel, deal desk, quote-to-cash, value-added resellers|!VARs
     system integrators, Miller Heiman, Command of the Message, annual contract value|ACV
     ?C-suite|?C-level
   `,

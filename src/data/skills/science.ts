@@ -15,7 +15,7 @@ export const science: SkillField = {
   `,
   method: `
     PCR, qPCR|RT-qPCR|real-time PCR, ELISA, Western blotting|Western blot, flow cytometry|FACS
-    cell culture|tissue culture|mammalian cell culture, molecular cloning|cloning, transfection
+    cell culture|tissue culture|mammalian cell culture, molecular cloning|?cloning, transfection
     CRISPR, gene editing, next-generation sequencing|NGS, RNA-seq, DNA extraction, RNA extraction
     gel electrophoresis, SDS-PAGE, protein purification, protein expression, chromatography
     spectroscopy, microscopy, confocal microscopy, immunohistochemistry|IHC, immunofluorescence
@@ -38,7 +38,7 @@ export const science: SkillField = {
     sterility testing, microbial testing, chemical analysis, materials characterization
     molecular modeling, molecular dynamics, variant calling, animal studies|animal models, necropsy
     cryopreservation, cleaning validation, equipment qualification
-    deviation investigations|deviations, batch release, laboratory management|lab management
+    deviation investigations|?deviations, batch release, laboratory management|lab management
     study start-up, site initiation, query resolution, drug accountability, medical affairs
     signal detection, manuscript preparation, survey research
   `,

@@ -20,7 +20,7 @@ export const socialCare: SkillField = {
     safeguarding, mandated reporting, grief counseling|bereavement support, mental status exams
     suicide risk assessment, clinical interviewing, neuropsychological testing, exposure therapy
     narrative therapy, psychodynamic therapy, family systems therapy, trauma-focused CBT|TF-CBT
-    mindfulness, group facilitation, parent training, social skills training
+    ?mindfulness, group facilitation, parent training, social skills training
     natural environment teaching, behavior modification, milieu therapy, crisis counseling
     addiction counseling, benefits counseling, housing navigation, street outreach, victim advocacy
     family support, family reunification, home studies, wraparound services, supported employment
@@ -29,11 +29,11 @@ export const socialCare: SkillField = {
   `,
   domain: `
     mental health, behavioral health
-    substance abuse|substance use disorders|substance use|addiction
+    substance abuse|substance use disorders|substance use|?addiction
     co-occurring disorders|dual diagnosis, trauma-informed care|trauma-informed, DSM-5
     autism|autism spectrum disorder|ASD, ADHD, PTSD, eating disorders, developmental disabilities
     intellectual disabilities, learning disabilities, challenging behavior, child welfare
-    child protection, foster care, domestic violence|domestic abuse, homelessness
+    child protection, foster care, domestic violence|domestic abuse, ?homelessness
     supportive housing, social services|human services, community resources, youth development
     Mental Capacity Act, Mental Health Act, NDIS, ?psychology, ?cultural competence
     serious mental illness, ASAM criteria, Housing First, rapid rehousing, strengths-based approach

@@ -6,7 +6,7 @@ export const softwareTesting: SkillField = {
     Vitest, !Mocha, !Jasmine, React Testing Library, JUnit, TestNG, Mockito, NUnit, xUnit, pytest
     RSpec, PHPUnit, XCTest, !Cucumber, !Gherkin, SpecFlow, Robot Framework, REST Assured, SoapUI
     JMeter, Gatling, k6, LoadRunner, TestRail, !Zephyr, qTest, BrowserStack, Sauce Labs, Katalon
-    Tosca, TestComplete, Charles Proxy, !Fiddler
+    !Tosca, TestComplete, Charles Proxy, !Fiddler
   `,
   method: `
     unit testing|unit tests, integration testing|integration tests

@@ -6,7 +6,7 @@ export const transportation: SkillField = {
     tractor-trailers, box trucks|straight trucks, flatbeds, tankers, reefers, dry vans, dump trucks
     liftgates, manual transmissions, scan tools|diagnostic equipment|diagnostic tools, OBD-II
     ALLDATA, Mitchell 1, CDK Global, Reynolds and Reynolds, Cummins Insite, ForeFlight, !Sabre
-    Amadeus, ECDIS
+    !Amadeus, ECDIS
   `,
   method: `
     commercial driving, defensive driving, pre-trip inspections|pre-trip and post-trip inspections
@@ -28,7 +28,7 @@ export const transportation: SkillField = {
   `,
   domain: `
     DOT regulations|!DOT|DOT compliance, FMCSA, hours of service, IFTA, over-the-road|OTR
-    clean driving record, air brakes, diesel engines|diesel, steering and suspension
+    clean driving record, air brakes, diesel engines|?diesel, steering and suspension
     drivetrain|powertrain, electric vehicles|EVs, repair orders, warranty claims
     FAA regulations|FAA, EASA, Part 121, Part 135, Part 145, avionics, airframes, airworthiness
     DO-178C, safety management systems, SOLAS, MARPOL, ?aerospace, ?aviation, ?automotive

@@ -1,37 +1,33 @@
 import type { JobPosting } from '@/types/job.types';
 import type { JobKeyword } from '@/types/keyword.types';
 
-import { formatKeywordTerm } from './formatKeyword';
-import { findPhrasesAt } from './phraseIndex';
-import { getSkillDictionary, type Skill } from './skillDictionary';
-import { isUsedAsName } from './spellingContext';
-import { tokenizeText } from './tokenizeText';
+import { createKeyword } from './extraction/createKeyword';
+import { findCandidates } from './extraction/findCandidates';
+import { splitPosting } from './extraction/splitPosting';
 
 export type { JobKeyword };
 
 export const MAX_KEYWORD_COUNT = 30;
+const MIN_KEYWORD_SCORE = 5;
 
-/** The keywords of a job description, best first. */
+/**
+ * The keywords of a job description, best first: dictionary skills before terms found from their
+ * context, and required before preferred. `company` and `role` are never keywords themselves.
+ */
 export function extractJobKeywords(
   description: string,
-  { company }: Pick<JobPosting, 'company' | 'role'> = {},
+  names: Pick<JobPosting, 'company' | 'role'> = {},
 ): JobKeyword[] {
-  const keywords = new Map<Skill, JobKeyword>();
-  for (const sentence of description.split(/\n|\. /)) {
-    const tokens = tokenizeText(sentence);
-    const importance = /prefer|a plus|nice to have/i.test(sentence) ? 'preferred' : 'required';
-    for (let index = 0; index < tokens.length; index++) {
-      const [match] = findPhrasesAt(getSkillDictionary(), tokens, index);
-      const phrase = match?.phrases[0];
-      if (!match || !phrase || phrase.value.isGeneral || phrase.text === company) continue;
-      if (phrase.value.isAmbiguous && !isUsedAsName(tokens, match, phrase.text)) continue;
-      const { skill } = phrase.value;
-      const term = formatKeywordTerm(phrase.text, skill.kind);
-      if (!keywords.has(skill)) {
-        keywords.set(skill, { term, importance, sentence: sentence.trim(), kind: skill.kind });
-      }
-      index = match.endIndex - 1;
-    }
-  }
-  return [...keywords.values()].slice(0, MAX_KEYWORD_COUNT);
+  return findCandidates(splitPosting(description), names)
+    .filter(({ score }) => score >= MIN_KEYWORD_SCORE)
+    .sort((left, right) => right.score - left.score)
+    .slice(0, MAX_KEYWORD_COUNT)
+    .map((candidate) => {
+      const keyword = createKeyword(candidate);
+      const tier =
+        (candidate.bestMention.skill ? 0 : 2) + (keyword.importance === 'required' ? 0 : 1);
+      return { keyword, tier };
+    })
+    .sort((left, right) => left.tier - right.tier)
+    .map(({ keyword }) => keyword);
 }

@@ -1,8 +1,10 @@
 import type { JobKeyword } from '@/types/keyword.types';
+import { createWordSet } from '@/utils/createWordSet';
 
-import { addPhrase, findPhrasesAt, type PhraseIndex } from './phraseIndex';
-import { findSkillSpelling } from './skillDictionary';
-import { isUsedAsName } from './spellingContext';
+import { findRewordedPhrase } from './findRewordedPhrase';
+import { addPhrase, findPhrasesAt, type PhraseIndex, type PhraseMatch } from './phraseIndex';
+import { findSkillSpelling, listAliases } from './skillDictionary';
+import { meansSpelling } from './spellingContext';
 import { tokenizeText } from './tokenizeText';
 
 export interface KeywordRange {
@@ -11,40 +13,78 @@ export interface KeywordRange {
   end: number;
 }
 
-export type KeywordIndex = PhraseIndex<{ keyword: JobKeyword; isAmbiguous: boolean }>;
+interface KeywordSpelling {
+  keyword: JobKeyword;
+  isAmbiguous: boolean;
+}
+
+export type KeywordIndex = PhraseIndex<KeywordSpelling>;
+
+/** The past tense of these means something else: "accounted for" is not accounting. */
+const UNINFLECTED_WORDS = createWordSet('accounting nursing banking reporting packaging receiving');
+/** The noun behind these says the skill as well: "built forecasts", "worked as a welder". */
+const RELATED_WORDS: Record<string, string[] | undefined> = {
+  auditing: ['audits'],
+  audits: ['audited', 'auditing'],
+  bookkeeping: ['bookkeeper'],
+  budgeting: ['budgets'],
+  forecasting: ['forecasts'],
+  forecasts: ['forecasted', 'forecasting'],
+  negotiation: ['negotiated', 'negotiating'],
+  reconciliations: ['reconciled', 'reconciling'],
+  teaching: ['taught', 'teacher'],
+  troubleshooting: ['troubleshoot', 'troubleshot'],
+  upselling: ['upsold'],
+  welding: ['welder'],
+};
 
 const indexesByKeywords = new WeakMap<readonly JobKeyword[], KeywordIndex>();
+
+/** "Mentoring" is also said by "mentored". */
+function listInflections({ term, kind }: JobKeyword): string[] {
+  const word = term.toLowerCase();
+  const hasPastTense = kind === 'method' && word.endsWith('ing') && !UNINFLECTED_WORDS.has(word);
+  return [...(hasPastTense ? [`${word.slice(0, -3)}ed`] : []), ...(RELATED_WORDS[word] ?? [])];
+}
 
 function buildKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   const index: KeywordIndex = new Map();
   for (const keyword of keywords) {
-    const aliases = keyword.aliases ?? findSkillSpelling(keyword.term)?.value.skill.spellings ?? [];
-    for (const spelling of [keyword.term, ...aliases]) {
-      const isAmbiguous = findSkillSpelling(spelling)?.value.isAmbiguous ?? false;
-      addPhrase(index, spelling, { keyword, isAmbiguous });
+    const aliases = keyword.aliases ?? listAliases(findSkillSpelling(keyword.term)?.value.skill);
+    for (const spelling of [keyword.term, ...aliases, ...listInflections(keyword)]) {
+      // Only a single word can be mistaken for an ordinary one.
+      const entry = spelling.includes(' ') ? undefined : findSkillSpelling(spelling);
+      addPhrase(index, spelling, { keyword, isAmbiguous: entry?.value.isAmbiguous ?? false });
     }
   }
   return index;
 }
 
+/** The index of every spelling of `keywords`, built once for each array. */
 export function getKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   const index = indexesByKeywords.get(keywords) ?? buildKeywordIndex(keywords);
   indexesByKeywords.set(keywords, index);
   return index;
 }
 
-/** Every occurrence of a keyword of `index` in `text`, in order. Occurrences may overlap. */
+/** Every occurrence of a keyword of `index` in `text`. Occurrences may overlap. */
 export function searchKeywords(text: string, index: KeywordIndex): KeywordRange[] {
   const tokens = tokenizeText(text);
   const ranges: KeywordRange[] = [];
-  tokens.forEach(({ start }, startIndex) => {
-    for (const match of findPhrasesAt(index, tokens, startIndex)) {
-      const end = tokens[match.endIndex - 1]?.end ?? start;
-      for (const { text: spelling, value } of match.phrases) {
-        if (value.isAmbiguous && !isUsedAsName(tokens, match, spelling)) continue;
-        ranges.push({ keyword: value.keyword, start, end });
-      }
+
+  function addRanges(match: PhraseMatch<KeywordSpelling>): void {
+    const start = tokens[match.startIndex]?.start ?? 0;
+    const end = tokens[match.endIndex - 1]?.end ?? start;
+    for (const phrase of match.phrases) {
+      if (meansSpelling(tokens, match, phrase))
+        ranges.push({ keyword: phrase.value.keyword, start, end });
     }
-  });
+  }
+
+  for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
+    findPhrasesAt(index, tokens, startIndex).forEach(addRanges);
+    const rewordedMatch = findRewordedPhrase(index, tokens, startIndex);
+    if (rewordedMatch) addRanges(rewordedMatch);
+  }
   return ranges;
 }

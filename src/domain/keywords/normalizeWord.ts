@@ -1,3 +1,5 @@
+import { createWordSet } from '@/utils/createWordSet';
+
 const IRREGULAR_WORDS = new Map([
   ['&', 'and'],
   ['ageing', 'aging'],
@@ -26,6 +28,12 @@ const IRREGULAR_WORDS = new Map([
   ['tyre', 'tire'],
 ]);
 
+/** Words whose singular means something else: "securities" is not "security". */
+const INVARIANT_WORDS = createWordSet(`
+  bearings briefs canvas collections containers equities lettings macros markdowns motions pandas
+  rails relays sales securities showings teams vitals windows
+`);
+
 const MIN_PLURAL_LENGTH = 4;
 const MIN_BRITISH_SPELLING_LENGTH = 6;
 const BRITISH_SPELLING = /is(?=ation|e$|ed$|ing$)|our(?=$|al$|ing$)|ae|oe(?=[ds])/;
@@ -34,6 +42,7 @@ const AMERICAN_SPELLINGS: Record<string, string> = { is: 'iz', our: 'or', ae: 'e
 function singularizeWord(word: string): string {
   if (word.length < MIN_PLURAL_LENGTH || word[word.length - 1] !== 's') return word;
   const ending = word.slice(-3);
+  if (ending === 'ics' || INVARIANT_WORDS.has(word)) return word;
   if (ending === 'ies') return `${word.slice(0, -3)}y`;
   if (ending === 'xes' || (ending[1] === 'e' && /(?:ss|ch|sh)es$/.test(word))) {
     return word.slice(0, -2);

@@ -22,6 +22,11 @@ export interface PhraseMatch<Value> extends TokenSpan {
   phrases: Phrase<Value>[];
 }
 
+/** Splits a list in `src/data` at its commas and line breaks. */
+export function splitPhraseList(list: string): string[] {
+  return list.trim().split(/[,\n]\s*/);
+}
+
 export function addPhrase<Value>(index: PhraseIndex<Value>, text: string, value: Value): void {
   const tokens = tokenizeText(text);
   let key = '';
@@ -43,6 +48,10 @@ export function continuesPhrase(token: Token | undefined): token is Token {
     token !== undefined &&
     (token.separator === 'space' || token.separator === 'hyphen' || token.separator === 'slash')
   );
+}
+
+export function isConjunction(token: Token | undefined): boolean {
+  return token !== undefined && (token.key === 'and' || token.key === 'or');
 }
 
 const NO_MATCHES: never[] = [];

@@ -1,16 +1,23 @@
 import { SKILL_FIELDS } from '@/data/skills';
 import { KEYWORD_KINDS, type KeywordKind } from '@/types/keyword.types';
 
-import { addPhrase, getPhraseKey, type Phrase, type PhraseIndex } from './phraseIndex';
+import {
+  addPhrase,
+  getPhraseKey,
+  splitPhraseList,
+  type Phrase,
+  type PhraseIndex,
+} from './phraseIndex';
 
 export interface Skill {
-  /** The usual spelling first, without the markers of the source. */
-  spellings: string[];
+  /** The usual spelling first. */
+  spellings: SkillSpelling[];
   kind: KeywordKind;
   field: string;
 }
 
 export interface SkillSpelling {
+  text: string;
   skill: Skill;
   /** The spelling is also an ordinary word, such as "Go" or "Excel". */
   isAmbiguous: boolean;
@@ -18,32 +25,35 @@ export interface SkillSpelling {
   isGeneral: boolean;
 }
 
-const MAX_AMBIGUOUS_LENGTH = 2;
+/** One or two letters need their capitals even without a marker: "R", "BI". */
+const SHORT_SPELLING = /^[A-Z][A-Za-z]?$/;
 
 let dictionary: PhraseIndex<SkillSpelling> | undefined;
 
-function addEntry(index: PhraseIndex<SkillSpelling>, entry: string, skill: Skill): void {
-  for (const source of entry.split('|')) {
+function parseSkill(entry: string, kind: KeywordKind, field: string): Skill {
+  const skill: Skill = { spellings: [], kind, field };
+  skill.spellings = entry.split('|').map((source) => {
     const marker = source[0];
     const text = marker === '!' || marker === '?' ? source.slice(1) : source;
-    const isShort = text.length <= MAX_AMBIGUOUS_LENGTH && /^[a-z]+$/i.test(text);
-    skill.spellings.push(text);
-    addPhrase(index, text, {
-      skill,
-      isAmbiguous: marker === '!' || isShort,
-      isGeneral: marker === '?',
-    });
-  }
+    const isAmbiguous = marker === '!' || SHORT_SPELLING.test(text);
+    return { text, skill, isAmbiguous, isGeneral: marker === '?' };
+  });
+  return skill;
+}
+
+export function listSkills(): Skill[] {
+  return Object.entries(SKILL_FIELDS).flatMap(([field, entriesByKind]) =>
+    KEYWORD_KINDS.flatMap((kind) => {
+      const entries = entriesByKind[kind];
+      return entries ? splitPhraseList(entries).map((entry) => parseSkill(entry, kind, field)) : [];
+    }),
+  );
 }
 
 export function buildSkillDictionary(): PhraseIndex<SkillSpelling> {
   const index: PhraseIndex<SkillSpelling> = new Map();
-  for (const [field, entriesByKind] of Object.entries(SKILL_FIELDS)) {
-    for (const kind of KEYWORD_KINDS) {
-      for (const entry of entriesByKind[kind]?.trim().split(/[,\n]\s*/) ?? []) {
-        addEntry(index, entry, { spellings: [], kind, field });
-      }
-    }
+  for (const { spellings } of listSkills()) {
+    for (const spelling of spellings) addPhrase(index, spelling.text, spelling);
   }
   return index;
 }
@@ -58,4 +68,11 @@ export function getSkillDictionary(): PhraseIndex<SkillSpelling> {
 export function findSkillSpelling(term: string): Phrase<SkillSpelling> | undefined {
   const phrases = getSkillDictionary().get(getPhraseKey(term));
   return phrases?.find((phrase) => phrase.text === term) ?? phrases?.[0];
+}
+
+/** The spellings that prove `skill`. A general one does not: "assessment" is not patient assessment. */
+export function listAliases(skill: Skill | undefined): string[] {
+  return (skill?.spellings ?? [])
+    .filter((spelling, index) => index === 0 || !spelling.isGeneral)
+    .map(({ text }) => text);
 }

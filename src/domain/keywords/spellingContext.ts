@@ -1,25 +1,21 @@
 import { createWordSet } from '@/utils/createWordSet';
 
-import type { TokenSpan } from './phraseIndex';
+import { isConjunction, type Phrase, type TokenSpan } from './phraseIndex';
 import type { Token } from './tokenizeText';
 
-const CONJUNCTIONS = createWordSet('and or');
-const WORDS_BEFORE_NAME = createWordSet(
-  'in with using advanced intermediate basic microsoft ms apache adobe current valid active',
-);
+const WORDS_BEFORE_NAME = createWordSet(`
+  in with using advanced intermediate basic microsoft ms apache adobe current valid active know knows
+`);
 const WORDS_AFTER_NAME = createWordSet(`
   skill experience proficiency knowledge expertise developer engineer programming spreadsheet
-  certification certified certificate license required preferred based
+  certification certified certificate license required preferred
 `);
 /** "Class C" and "Series C" are not the programming language. */
 const WORDS_BEFORE_LABEL = createWordSet(`
   class series category cat grade level type part plan schedule section vitamin hepatitis band
-  appendix building shift and/or
+  appendix building shift a b
 `);
-
-export function isConjunction(token: Token | undefined): boolean {
-  return token !== undefined && CONJUNCTIONS.has(token.key);
-}
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 
 function isDelimited(token: Token | undefined): boolean {
   return token === undefined || (token.separator !== 'space' && token.separator !== 'hyphen');
@@ -34,40 +30,70 @@ export function startsListItem(tokens: readonly Token[], { startIndex }: TokenSp
   return isDelimited(tokens[startIndex]) || isConjunction(tokens[startIndex - 1]);
 }
 
+/** The word that `span` follows after a space, with no punctuation between them. */
+function getPreviousWord(tokens: readonly Token[], { startIndex }: TokenSpan): Token | undefined {
+  return tokens[startIndex]?.separator === 'space' ? tokens[startIndex - 1] : undefined;
+}
+
+function hasCueBefore(tokens: readonly Token[], span: TokenSpan): boolean {
+  return WORDS_BEFORE_NAME.has(getPreviousWord(tokens, span)?.word ?? '');
+}
+
+function hasCueAfter(tokens: readonly Token[], { endIndex }: TokenSpan): boolean {
+  const next = tokens[endIndex];
+  return !isDelimited(next) && WORDS_AFTER_NAME.has(next?.key ?? '');
+}
+
+/** Without its capitals, a name needs a cue or a list: "use of excel and word", "python, go". */
+function isUncapitalizedName(tokens: readonly Token[], span: TokenSpan): boolean {
+  if (!endsListItem(tokens, span)) return hasCueBefore(tokens, span) && hasCueAfter(tokens, span);
+  return (
+    startsListItem(tokens, span) ||
+    hasCueBefore(tokens, span) ||
+    getPreviousWord(tokens, span)?.word === 'of'
+  );
+}
+
+/** A capital says nothing at the start of a sentence or inside a longer name: "Data Access Plan". */
+function isCapitalizedName(tokens: readonly Token[], span: TokenSpan, first: Token): boolean {
+  const next = tokens[span.endIndex];
+  const endsItem = endsListItem(tokens, span);
+  if (first.separator === 'hyphen') return false;
+  if (next?.separator === 'hyphen') return next.word === 'based';
+  if (hasCueBefore(tokens, span) || hasCueAfter(tokens, span)) return true;
+  if (first.text.length === 1) return endsItem && startsListItem(tokens, span);
+  if (first.separator === 'stop' || first.separator === 'colon') return endsItem;
+
+  const previous = getPreviousWord(tokens, span);
+  const followsName = previous?.separator !== 'stop' && CAPITALIZED_WORD.test(previous?.text ?? '');
+  return !followsName && (endsItem || !CAPITALIZED_WORD.test(next?.text ?? ''));
+}
+
 /**
  * Whether `span` names the skill `spelling` and is not the ordinary word with the same letters:
  * "written in Go" and "python, go", but not "Go the extra mile", "excel at" or "C-suite".
  */
-export function isUsedAsName(tokens: readonly Token[], span: TokenSpan, spelling: string): boolean {
+function isUsedAsName(tokens: readonly Token[], span: TokenSpan, spelling: string): boolean {
   const first = tokens[span.startIndex];
-  if (!first) return false;
-  const previous = first.separator === 'space' ? tokens[span.startIndex - 1] : undefined;
-  const next = tokens[span.endIndex];
-  const endsItem = endsListItem(tokens, span);
-  if (previous && WORDS_BEFORE_LABEL.has(previous.word)) return false;
-
-  const hasCueBefore = previous !== undefined && WORDS_BEFORE_NAME.has(previous.word);
-  const hasCueAfter = next !== undefined && !isDelimited(next) && WORDS_AFTER_NAME.has(next.key);
-  const isAcronym = spelling.length > 1 && spelling === spelling.toUpperCase();
-  const hasSameCapitals = spelling.startsWith(first.text) || first.text === `${spelling}s`;
-  if (!hasSameCapitals) {
-    const isWholeText = span.endIndex - span.startIndex === tokens.length;
-    const isBetweenDelimiters = isDelimited(first) && isDelimited(next);
-    if (isAcronym) return isWholeText;
-    return (
-      spelling.toLowerCase().startsWith(first.word) &&
-      (isBetweenDelimiters || (hasCueBefore && (endsItem || hasCueAfter)))
-    );
+  if (!first || WORDS_BEFORE_LABEL.has(getPreviousWord(tokens, span)?.word ?? '')) {
+    return first?.text === spelling && spelling.length > 1;
   }
-  if (isAcronym || hasCueAfter) return true;
-  if (first.separator === 'hyphen' || next?.separator === 'hyphen') return false;
-  if (spelling.length === 1) return hasCueBefore || (startsListItem(tokens, span) && endsItem);
-  if (first.separator === 'stop' || first.separator === 'colon') return endsItem;
-  // Between other capitalized words it is part of a longer name, such as "Data Access Policy".
-  const isInLongerName =
-    (previous !== undefined &&
-      previous.separator !== 'stop' &&
-      /^[A-Z][a-z]/.test(previous.text)) ||
-    (!endsItem && /^[A-Z][a-z]/.test(next?.text ?? ''));
-  return hasCueBefore || !isInLongerName;
+  const hasSameCapitals = spelling.startsWith(first.text);
+  if (/^[A-Z]{2}/.test(spelling)) {
+    const isWholeText = span.endIndex - span.startIndex === tokens.length;
+    return hasSameCapitals || isWholeText || first.text === `${spelling}s`;
+  }
+  if (hasSameCapitals) return isCapitalizedName(tokens, span, first);
+  return spelling.toLowerCase().startsWith(first.word) && isUncapitalizedName(tokens, span);
+}
+
+/** Whether the words of `span`, which have the keys of `spelling`, also have its meaning. */
+export function meansSpelling(
+  tokens: readonly Token[],
+  span: TokenSpan,
+  { text, value }: Phrase<{ isAmbiguous: boolean }>,
+): boolean {
+  // A key drops the final "s" that belongs to an acronym: "ACL" is not "ACLS".
+  if (text.endsWith('S') && !tokens[span.endIndex - 1]?.word.endsWith('s')) return false;
+  return !value.isAmbiguous || isUsedAsName(tokens, span, text);
 }

@@ -33,6 +33,11 @@ function simplifyWord(lowerCaseText: string): string {
     .replace('&', 'and');
 }
 
+/** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
+function isShortPlural(text: string): boolean {
+  return text.length === 3 && text[2] === 's' && /^[A-Z]{2}/.test(text);
+}
+
 function classifySeparator(gap: string, previousWord: string): Separator {
   if (gap === ' ' || gap === '') return 'space';
   if (gap === ', ') return 'comma';
@@ -62,7 +67,7 @@ export function tokenizeText(text: string): Token[] {
     tokens.push({
       text: tokenText,
       word,
-      key: normalizeWord(word),
+      key: isShortPlural(tokenText) ? word.slice(0, -1) : normalizeWord(word),
       start,
       end: previousEnd,
       separator,

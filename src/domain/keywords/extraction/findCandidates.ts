@@ -1,0 +1,70 @@
+import type { JobPosting } from '@/types/job.types';
+
+import { getPhraseKey } from '../phraseIndex';
+
+import { findContextMentions } from './findContextMentions';
+import { findEmployerNames, namesEmployer } from './findEmployerNames';
+import { findSkillMentions, type SkillsByField } from './findSkillMentions';
+import { groupMentions } from './groupMentions';
+import { getMentionKeys, type Mention } from './mention';
+import { scoreMentions, type ScoredMention } from './scoreMentions';
+import { isIgnoredZone, type PostingSentence } from './splitPosting';
+
+/** All the mentions of one term. */
+export interface Candidate {
+  mentions: Mention[];
+  bestMention: Mention;
+  score: number;
+}
+
+const MAX_REPETITION_POINTS = 2;
+const MAIN_FIELD_POINTS = 1;
+const OFF_FIELD_POINTS = -2.5;
+/** With this many skills, a field is one that the job belongs to. */
+const MIN_MAIN_FIELD_SIZE = 4;
+const UNIVERSAL_FIELDS = ['general', 'languages', 'administration'];
+/** A common word or a short acronym, which may have another meaning in another field. */
+const POLYSEMOUS_SPELLING = /^(?:[a-z]+|[A-Z]{2,3})$/;
+
+/** "Framing" is a skill among construction skills, and probably not among marketing skills. */
+function getFieldPoints({ skill, type, spelling }: Mention, skillsByField: SkillsByField): number {
+  if (!skill || UNIVERSAL_FIELDS.includes(skill.field)) return 0;
+  const fieldSize = skillsByField.get(skill.field)?.size ?? 0;
+  if (fieldSize >= MIN_MAIN_FIELD_SIZE) return MAIN_FIELD_POINTS;
+  const isAlone =
+    type === 'skill' ? fieldSize === 1 && POLYSEMOUS_SPELLING.test(spelling) : fieldSize === 0;
+  const hasMainField =
+    isAlone && [...skillsByField.values()].some(({ size }) => size >= MIN_MAIN_FIELD_SIZE);
+  return hasMainField ? OFF_FIELD_POINTS : 0;
+}
+
+function createCandidate(group: readonly ScoredMention[], skillsByField: SkillsByField): Candidate {
+  const best = group.reduce((left, right) => (right.score > left.score ? right : left));
+  const repetitionPoints = Math.min(MAX_REPETITION_POINTS, Math.log2(group.length));
+  return {
+    mentions: group.map(({ mention }) => mention),
+    bestMention: best.mention,
+    score: best.score + repetitionPoints + getFieldPoints(best.mention, skillsByField),
+  };
+}
+
+/** Every term of the posting that may be a keyword, with its score, in order of occurrence. */
+export function findCandidates(
+  sentences: readonly PostingSentence[],
+  { company, role = '' }: Pick<JobPosting, 'company' | 'role'>,
+): Candidate[] {
+  const employerNames = findEmployerNames(sentences, company);
+  const roleKey = getPhraseKey(role);
+  const namesRole = (mention: Mention): boolean =>
+    !mention.skill && getMentionKeys(mention).join('') === roleKey;
+
+  const skillsByField: SkillsByField = new Map();
+  const scoredMentions = sentences
+    .filter(({ zone }) => !isIgnoredZone(zone))
+    .flatMap((sentence) => {
+      const skillMentions = findSkillMentions(sentence, skillsByField);
+      return scoreMentions([...skillMentions, ...findContextMentions(sentence, skillMentions)]);
+    })
+    .filter(({ mention }) => !namesEmployer(mention, employerNames) && !namesRole(mention));
+  return groupMentions(scoredMentions).map((group) => createCandidate(group, skillsByField));
+}

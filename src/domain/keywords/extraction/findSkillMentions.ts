@@ -1,0 +1,85 @@
+import { findRewordedPhrase } from '../findRewordedPhrase';
+import { findPhrasesAt, type PhraseMatch } from '../phraseIndex';
+import { getSkillDictionary, type Skill, type SkillSpelling } from '../skillDictionary';
+import { meansSpelling } from '../spellingContext';
+
+import { getSpanText, type Mention } from './mention';
+import type { PostingSentence } from './splitPosting';
+
+/** The skills found so far in a posting, by their field of the dictionary. */
+export type SkillsByField = Map<string, Set<Skill>>;
+
+/** "GCP" is a cloud platform among software skills, and Good Clinical Practice in a laboratory. */
+function chooseSpelling(
+  spellings: SkillSpelling[],
+  text: string,
+  skillsByField: SkillsByField,
+): SkillSpelling | undefined {
+  const getFieldSize = ({ skill }: SkillSpelling): number =>
+    skillsByField.get(skill.field)?.size ?? 0;
+  return spellings.sort(
+    (left, right) =>
+      getFieldSize(right) - getFieldSize(left) ||
+      Number(right.text === text) - Number(left.text === text),
+  )[0];
+}
+
+function createMention(
+  match: PhraseMatch<SkillSpelling>,
+  sentence: PostingSentence,
+  skillsByField: SkillsByField,
+): Mention | undefined {
+  const text = getSpanText(sentence, match);
+  const spellings = match.phrases
+    .filter((phrase) => meansSpelling(sentence.tokens, match, phrase))
+    .map(({ value }) => value);
+  const spelling = chooseSpelling(spellings, text, skillsByField);
+  if (!spelling) return undefined;
+
+  const { skill, isGeneral, isAmbiguous } = spelling;
+  const lacksCapitals = isAmbiguous && !text.startsWith(spelling.text.slice(0, 2));
+  return {
+    startIndex: match.startIndex,
+    endIndex: match.endIndex,
+    sentence,
+    type: isGeneral || lacksCapitals ? 'generalSkill' : 'skill',
+    spelling: spelling.text,
+    kind: skill.kind,
+    skill,
+  };
+}
+
+function recordSkill({ type, skill }: Mention, skillsByField: SkillsByField): void {
+  if (type !== 'skill' || !skill) return;
+  skillsByField.set(skill.field, (skillsByField.get(skill.field) ?? new Set()).add(skill));
+}
+
+/**
+ * The dictionary skills in `sentence`, which are also added to `skillsByField`. The longest
+ * spelling at each position wins.
+ */
+export function findSkillMentions(
+  sentence: PostingSentence,
+  skillsByField: SkillsByField,
+): Mention[] {
+  const dictionary = getSkillDictionary();
+  const { tokens } = sentence;
+  const mentions: Mention[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const rewordedMatch = findRewordedPhrase(dictionary, tokens, index);
+    const reworded = rewordedMatch && createMention(rewordedMatch, sentence, skillsByField);
+    if (reworded?.type === 'skill') mentions.push({ ...reworded, type: 'rewordedSkill' });
+
+    const matches = findPhrasesAt(dictionary, tokens, index);
+    if (matches.length === 0) continue;
+    const mention = matches.reduce<Mention | undefined>(
+      (longest, match) => longest ?? createMention(match, sentence, skillsByField),
+      undefined,
+    );
+    if (!mention) continue;
+    mentions.push(mention);
+    recordSkill(mention, skillsByField);
+    index = mention.endIndex - 1;
+  }
+  return mentions;
+}
