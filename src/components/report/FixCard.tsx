@@ -77,12 +77,13 @@ function FixButton({ fix, onOpenField, onApplyEdit, onShowKeywords }: FixCardPro
 }
 
 export function FixCard(props: FixCardProps): ReactElement {
-  const { category, message, detail, locations, points } = props.fix;
+  const { category, message, detail, target, locations, points } = props.fix;
   // A fix that changes the user's words shows them before it is applied.
   const [isExpanded, setIsExpanded] = useState(locations.some(({ replacement }) => replacement));
   const hasManyLocations = locations.length > 1;
-  const hasEntryLocation = locations.some(({ target }) => 'sectionId' in target);
-  const showsLocations = hasManyLocations ? isExpanded : hasEntryLocation;
+  // Length concerns the whole resume, and the message of a fix names a top-level field itself.
+  const concernsOneEntry = category !== 'length' && 'sectionId' in target;
+  const showsLocations = hasManyLocations ? isExpanded : concernsOneEntry;
 
   return (
     <Card isFlush>

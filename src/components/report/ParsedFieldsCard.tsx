@@ -17,7 +17,7 @@ function ParsedValue({
   onOpenField,
 }: { field: ParsedField } & Pick<ParsedFieldsCardProps, 'onOpenField'>): ReactElement {
   const { label, value, status, target } = field;
-  if (status === 'notFound') {
+  if (status === 'absent') {
     return (
       <View style={[styles.value, styles.wrapping]}>
         <Badge label="Not found" tone="red" icon="alert-circle-outline" />
@@ -35,12 +35,12 @@ function ParsedValue({
   return (
     <View style={styles.value}>
       <AppText weight="medium" numberOfLines={3} style={styles.valueText}>
-        {value}
+        {value || '—'}
       </AppText>
       {status === 'correct' ? (
         <Icon name="check" size={20} tone="green" />
       ) : (
-        <Badge label="Misread" tone="orange" />
+        <Badge label={status === 'missed' ? 'Missed' : 'Misread'} tone="orange" />
       )}
     </View>
   );

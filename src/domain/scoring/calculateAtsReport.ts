@@ -5,6 +5,7 @@ import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
+import { collectResumeFacts } from './collectResumeFacts';
 import { evaluateResume, findJobMatch } from './evaluateResume';
 import { listFixes } from './listFixes';
 import type { ScoreReport } from './scoring.types';
@@ -16,7 +17,8 @@ export function calculateAtsReport(
   today = new Date(),
 ): ScoreReport {
   const match = findJobMatch(resume, job);
-  const evaluation = evaluateResume({ resume, template, today, match });
+  const facts = collectResumeFacts(resume);
+  const evaluation = evaluateResume({ resume, facts, template, today, match });
   const roleKeywords = match ? null : findRoleKeywords(resume);
   const keywordMatch = match ?? matchKeywords(resume, roleKeywords?.keywords ?? []);
   return {
@@ -27,6 +29,6 @@ export function calculateAtsReport(
     fixes: listFixes(evaluation, job ? getJobKeywords(job).active : []),
     jobMatch: match,
     keywordRole: roleKeywords?.role ?? null,
-    wordCount: evaluation.input.facts.wordCount,
+    wordCount: facts.wordCount,
   };
 }

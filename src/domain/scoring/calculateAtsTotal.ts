@@ -2,6 +2,7 @@ import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
+import { collectResumeFacts } from './collectResumeFacts';
 import { evaluateResume, findJobMatch } from './evaluateResume';
 
 /** The `total` of `calculateAtsReport`, without the cost of its fixes. */
@@ -11,5 +12,6 @@ export function calculateAtsTotal(
   job?: JobPosting | null,
   today = new Date(),
 ): number {
-  return evaluateResume({ resume, template, today, match: findJobMatch(resume, job) }).total;
+  const facts = collectResumeFacts(resume);
+  return evaluateResume({ resume, facts, template, today, match: findJobMatch(resume, job) }).total;
 }

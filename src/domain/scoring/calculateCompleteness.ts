@@ -14,7 +14,7 @@ import {
 import { isValidEmail, isValidPhone } from './contactValidation';
 import { containsResultNumber } from './containsResultNumber';
 import { createEntryLocation, createUndatedLocation } from './fixLocations';
-import { listProseFields } from './listProseFields';
+import { createBulletTarget } from './listProseFields';
 
 export interface CompletenessCheck {
   /** Names what the check looks for, such as "Phone number". */
@@ -36,18 +36,21 @@ function checkDates(entries: SectionEntry[]): CompletenessCheck {
   };
 }
 
+function getFirstBulletTarget(parent: SectionEntry): FieldTarget {
+  const [bullet] = parent.entry.bullets;
+  return bullet
+    ? createBulletTarget(parent, bullet.id)
+    : createEntryLocation(parent, 'bullets').target;
+}
+
 function checkResultNumber(entries: SectionEntry[]): CompletenessCheck {
   const workEntry = entries.find(({ section }) => WORK_SECTION_TYPES.includes(section.type));
-  const firstBullet = listProseFields('', workEntry ? [workEntry] : [])[0];
-  const emptyTarget = workEntry
-    ? createEntryLocation(workEntry, 'bullets').target
-    : EXPERIENCE_TARGET;
   return {
     label: 'A bullet with a number',
     passed: entries.some(({ entry }) =>
       entry.bullets.some(({ text }) => containsResultNumber(text)),
     ),
-    target: firstBullet?.target ?? emptyTarget,
+    target: workEntry ? getFirstBulletTarget(workEntry) : EXPERIENCE_TARGET,
   };
 }
 

@@ -23,11 +23,10 @@ function getMonthRange({ startDate, endDate }: Entry, currentMonthEnd: number): 
   return [{ start, end: Math.min(end, currentMonthEnd) }];
 }
 
-/** Whole years covered by the visible jobs up to `today`. Overlapping jobs count once. */
-export function calculateExperienceYears(resume: ResumeContent, today: Date): number {
+/** Whole years that `jobs` cover up to `today`. Overlapping jobs count once. */
+export function countCoveredYears(jobs: Entry[], today: Date): number {
   const currentMonthEnd = today.getFullYear() * MONTHS_PER_YEAR + today.getMonth() + 1;
-  const ranges = getVisibleSections(resume)
-    .flatMap((section) => (section.type === 'experience' ? section.entries : []))
+  const ranges = jobs
     .flatMap((entry) => getMonthRange(entry, currentMonthEnd))
     .filter(({ start, end }) => start < end)
     .sort((left, right) => left.start - right.start);
@@ -39,4 +38,12 @@ export function calculateExperienceYears(resume: ResumeContent, today: Date): nu
     coveredEnd = Math.max(coveredEnd, end);
   }
   return Math.floor(monthCount / MONTHS_PER_YEAR);
+}
+
+/** Whole years that the visible jobs of `resume` cover up to `today`. */
+export function calculateExperienceYears(resume: ResumeContent, today: Date): number {
+  const jobs = getVisibleSections(resume).flatMap((section) =>
+    section.type === 'experience' ? section.entries : [],
+  );
+  return countCoveredYears(jobs, today);
 }

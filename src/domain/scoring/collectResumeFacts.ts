@@ -17,6 +17,7 @@ export interface ResumeFacts {
   jobs: SectionEntry[];
   /** The summary and every bullet. */
   proseFields: ProseField[];
+  proseWordCount: number;
   skillNames: string[];
   /** False when the resume has neither a summary nor a section. */
   hasBody: boolean;
@@ -50,16 +51,20 @@ export function hasDate(entry: Entry): boolean {
   return entry.startDate !== null || entry.endDate !== null;
 }
 
-export function collectResumeFacts(resume: Resume): ResumeFacts {
+/** `previousFacts`, of an earlier version of `resume`, spares the analysis of unchanged text. */
+export function collectResumeFacts(resume: Resume, previousFacts?: ResumeFacts): ResumeFacts {
   const sections = getVisibleSections(resume);
   const entries = listEntries(sections);
+  const proseFields = listProseFields(resume.summary, entries, previousFacts?.proseFields);
+  const proseWordCount = proseFields.reduce((sum, { analysis }) => sum + analysis.wordCount, 0);
   return {
     sections,
     entries,
     jobs: entries.filter(({ section }) => section.type === 'experience'),
-    proseFields: listProseFields(resume.summary, entries),
+    proseFields,
+    proseWordCount,
     skillNames: listSkillNames(sections),
     hasBody: sections.length > 0 || resume.summary.trim() !== '',
-    wordCount: countResumeWords(resume, sections),
+    wordCount: countResumeWords(resume, sections, proseWordCount),
   };
 }

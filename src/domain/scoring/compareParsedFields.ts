@@ -6,9 +6,10 @@ import { listEntries, listSkillNames } from './collectResumeFacts';
 
 export interface ParsedField {
   label: string;
-  /** What the parser read. Empty when `status` is `notFound`. */
+  /** What the parser read. */
   value: string;
-  status: 'correct' | 'misread' | 'notFound';
+  /** `missed`: the resume has the field and the parser read nothing. `absent`: it has none. */
+  status: 'correct' | 'misread' | 'missed' | 'absent';
   target: FieldTarget;
 }
 
@@ -66,12 +67,18 @@ function removePunctuation(text: string): string {
     .replace(/[\s,;()|–-]/g, '');
 }
 
+function getStatus(expectedValue: string, parsedValue: string): ParsedField['status'] {
+  if (!expectedValue) return 'absent';
+  if (!parsedValue) return 'missed';
+  return removePunctuation(parsedValue) === removePunctuation(expectedValue)
+    ? 'correct'
+    : 'misread';
+}
+
 /** Compares the main fields that a parser read from the text of `resume` with what it holds. */
 export function compareParsedFields(resume: ResumeContent, parsed: ResumeContent): ParsedField[] {
   return FIELD_READERS.map(({ label, target, readValue }) => {
     const value = readValue(parsed).trim();
-    if (!value) return { label, target, value, status: 'notFound' };
-    const isCorrect = removePunctuation(value) === removePunctuation(readValue(resume));
-    return { label, target, value, status: isCorrect ? 'correct' : 'misread' };
+    return { label, target, value, status: getStatus(readValue(resume).trim(), value) };
   });
 }

@@ -3,6 +3,9 @@ import { findLeadingVerb } from '@/domain/writing/findLeadingVerb';
 const NUMBER_WORD_PATTERN =
   /\b(?:zero|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|(?:dozen|hundred|thousand|million|billion)s?|(?:doubl|tripl|quadrupl|halv)(?:ed|ing)|(?:two|three|four|five|ten)fold|twice|(?:by|in) (?:half|a third|a quarter)|a (?:third|quarter|fifth) of)\b(?![ -](?:sigma|factor|trust|way|dimensional|based)\b|\.js)/i;
 
+/** A percentage or a sum of money, which needs no context. */
+const PLAIN_AMOUNT_PATTERN = /\d%|[$€£]\d/;
+
 /** Digits with their separators, then any letters, percent sign or plus sign attached to them. */
 const NUMERAL_PATTERN = /(\d+(?:[.,:/]\d+)*)([a-z%+×]*)/gi;
 const CONTEXT_LENGTH = 24;
@@ -77,6 +80,7 @@ function isQuantity(numeral: Numeral, continuesName: boolean): boolean {
 
 /** True when `text` states an amount. Years and the numbers in product names do not count. */
 export function containsResultNumber(text: string): boolean {
+  if (PLAIN_AMOUNT_PATTERN.test(text)) return true;
   let previousEnd: number | null = null;
   for (const match of text.matchAll(NUMERAL_PATTERN)) {
     const [token, digits = '', suffix = ''] = match;

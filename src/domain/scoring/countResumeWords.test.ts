@@ -1,14 +1,13 @@
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
-import { getVisibleSections } from '@/domain/editing/resumeSections';
 import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
 import { renderResumeText } from '@/domain/rendering/renderResumeText';
 
-import { countResumeWords } from './countResumeWords';
+import { collectResumeFacts } from './collectResumeFacts';
 import { countWords } from './countWords';
 
 test('equals the word count of the plain-text export', () => {
-  expect(countResumeWords(ONE_PAGE_RESUME, getVisibleSections(ONE_PAGE_RESUME))).toBe(
+  expect(collectResumeFacts(ONE_PAGE_RESUME).wordCount).toBe(
     countWords(renderResumeText(buildResumeLayout(ONE_PAGE_RESUME))),
   );
 });

@@ -5,9 +5,8 @@ import type { Entry, ResumeContent, Section } from '@/types/resume.types';
 import { countWords } from './countWords';
 
 function getEntryText(entry: Entry): string {
-  const { title, org, location, extra, bullets } = entry;
-  const bulletText = bullets.map(({ text }) => text).join(' ');
-  return `${title} ${org} ${location} ${formatDateRange(entry)} ${Object.values(extra).join(' ')} ${bulletText}`;
+  const { title, org, location, extra } = entry;
+  return `${title} ${org} ${location} ${formatDateRange(entry)} ${Object.values(extra).join(' ')}`;
 }
 
 function getSectionText(section: Section): string {
@@ -20,11 +19,14 @@ function getSectionText(section: Section): string {
   return `${getSectionTitle(section)} ${texts.join(' ')}`;
 }
 
-/** Counts the header, the summary with its heading, and `visibleSections`. */
-export function countResumeWords(resume: ResumeContent, visibleSections: Section[]): number {
-  const { headline, contact, summary } = resume;
+/** Counts the header, the headings and `visibleSections`, and adds `proseWordCount`. */
+export function countResumeWords(
+  { headline, contact, summary }: ResumeContent,
+  visibleSections: Section[],
+  proseWordCount: number,
+): number {
   const { name, email, phone, location, links } = contact;
-  const summaryText = summary.trim() && `Summary ${summary}`;
-  const header = [name, headline, email, phone, location, ...links];
-  return countWords([...header, summaryText, ...visibleSections.map(getSectionText)].join(' '));
+  const summaryHeading = summary.trim() && 'Summary';
+  const texts = [name, headline, email, phone, location, ...links, summaryHeading];
+  return proseWordCount + countWords([...texts, ...visibleSections.map(getSectionText)].join(' '));
 }

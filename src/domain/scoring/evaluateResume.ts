@@ -3,7 +3,6 @@ import type { KeywordMatch } from '@/domain/keywords/matchKeywords';
 import type { JobPosting } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
-import { collectResumeFacts } from './collectResumeFacts';
 import {
   calculateWeightedTotal,
   findDeductions,
@@ -28,8 +27,7 @@ export function findJobMatch(
   return match && match.matched.length + match.missing.length > 0 ? match : null;
 }
 
-export function evaluateResume(subject: Omit<ScoringInput, 'facts'>): Evaluation {
-  const input = { ...subject, facts: collectResumeFacts(subject.resume) };
+export function evaluateResume(input: ScoringInput): Evaluation {
   const deductions = findDeductions(input);
   const categories = scoreCategories(deductions);
   const total = calculateWeightedTotal(categories, input.match !== null);

@@ -1,7 +1,9 @@
-import { findStuffedTerms } from './findStuffedTerms';
+import { findStuffedTerms, listLowerCaseWords } from './findStuffedTerms';
 
 function listTerms(text: string, wordCount: number, skillNames: string[] = []): string[] {
-  return findStuffedTerms(text, skillNames, wordCount).map(({ term }) => term);
+  return findStuffedTerms([listLowerCaseWords(text)], skillNames, wordCount).map(
+    ({ term }) => term,
+  );
 }
 
 test('flags a term that occurs more than 6 times', () => {

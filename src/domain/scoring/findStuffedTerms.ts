@@ -45,19 +45,21 @@ function isMeaningfulTerm(term: string): boolean {
   return !/^\d/.test(term) && !STOP_WORDS.has(term.replace(/['’.]/g, ''));
 }
 
-/** Finds the overused terms of `prose` and `skillNames`, most frequent first. */
+/** Finds the overused terms of `wordLists` and `skillNames`, most frequent first. */
 export function findStuffedTerms(
-  prose: string,
+  wordLists: string[][],
   skillNames: string[],
   wordCount: number,
 ): StuffedTerm[] {
   const maxCount = getMaxTermCount(wordCount);
   const countsByTerm = new Map<string, number>();
   const frequentTerms: string[] = [];
-  for (const term of listLowerCaseWords(prose).concat(skillNames.flatMap(listSkillTerms))) {
-    const count = (countsByTerm.get(term) ?? 0) + 1;
-    countsByTerm.set(term, count);
-    if (count === maxCount + 1) frequentTerms.push(term);
+  for (const terms of [...wordLists, ...skillNames.map(listSkillTerms)]) {
+    for (const term of terms) {
+      const count = (countsByTerm.get(term) ?? 0) + 1;
+      countsByTerm.set(term, count);
+      if (count === maxCount + 1) frequentTerms.push(term);
+    }
   }
   return frequentTerms
     .filter(isMeaningfulTerm)

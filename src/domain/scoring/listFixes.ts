@@ -5,6 +5,7 @@ import { matchKeywords } from '@/domain/keywords/matchKeywords';
 import type { JobKeyword } from '@/types/keyword.types';
 import { SCORE_CATEGORIES } from '@/types/report.types';
 
+import { collectResumeFacts } from './collectResumeFacts';
 import { evaluateResume, type Evaluation } from './evaluateResume';
 import { calculateWeightedTotal, scoreCategories } from './scoreCategories';
 import type { Issue, ScoreFix } from './scoring.types';
@@ -53,7 +54,8 @@ function verifyAutomaticEdit(
   const resume = trialEditor.produce(input.resume, fix.automaticEdit.apply);
   const isMatchStale = input.match !== null && changesKeywords(fix, keywords);
   const match = isMatchStale ? matchKeywords(resume, keywords) : input.match;
-  const points = evaluateResume({ ...input, resume, match }).total - total;
+  const facts = collectResumeFacts(resume, input.facts);
+  const points = evaluateResume({ ...input, resume, facts, match }).total - total;
   if (points >= 0) return { ...fix, points };
   const locations = fix.locations.map((location) => ({ ...location, replacement: undefined }));
   return { ...fix, locations, automaticEdit: undefined };

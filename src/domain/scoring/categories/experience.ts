@@ -1,8 +1,6 @@
-import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
 import { formatCount } from '@/utils/formatCount';
 
 import { WORK_SECTION_TYPES } from '../collectResumeFacts';
-import { containsResultNumber } from '../containsResultNumber';
 import { createProseLocation } from '../fixLocations';
 import type { ProseField } from '../listProseFields';
 import type { Deduction, Issue, ScoringInput } from '../scoring.types';
@@ -50,8 +48,8 @@ export function findExperienceDeductions({ facts }: ScoringInput): Deduction[] {
   );
   if (bullets.length === 0) return [{ issue: createNoBulletsIssue(facts), cap: 0 }];
 
-  const withoutVerb = bullets.filter(({ text }) => !startsWithActionVerb(text));
-  const withoutNumber = bullets.filter(({ text }) => !containsResultNumber(text));
+  const withoutVerb = bullets.filter(({ analysis }) => !analysis.hasActionVerb);
+  const withoutNumber = bullets.filter(({ analysis }) => !analysis.hasResultNumber);
   return [
     {
       issue: createNoActionVerbIssue(withoutVerb),

@@ -6,13 +6,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { formatShortList, quoteText } from '../adviceText';
 import type { ResumeFacts } from '../collectResumeFacts';
-import { countWords } from '../countWords';
-import {
-  findStuffedTerms,
-  getMaxTermCount,
-  listLowerCaseWords,
-  type StuffedTerm,
-} from '../findStuffedTerms';
+import { findStuffedTerms, getMaxTermCount, type StuffedTerm } from '../findStuffedTerms';
 import { createProseLocation, createSectionTypeLocation } from '../fixLocations';
 import type { ProseField } from '../listProseFields';
 import type { Advice, Deduction, ScoringInput } from '../scoring.types';
@@ -25,24 +19,24 @@ export const MAX_STUFFING_PENALTY = 30;
 export const MIN_PROSE_WORD_COUNT = 50;
 
 interface WeakField extends ProseField {
-  phrases: string[];
   /** Set when a safe rewrite removes every weak phrase of the field. */
   replacement?: string;
 }
 
-function findWeakField(field: ProseField): WeakField[] {
-  const phrases = findWeakPhrases(field.text).map(({ phrase }) => phrase);
-  if (phrases.length === 0) return [];
+function addReplacement(field: ProseField): WeakField {
   // A summary has no subject for a verb to agree with, so the user rewrites it.
-  if (!field.parent) return [{ ...field, phrases }];
+  if (!field.parent) return field;
   const isCurrentRole = usesPresentTense(field.parent.entry);
   const replacement = rewriteWeakPhrases(field.text, { isCurrentRole });
-  const isRewritten = findWeakPhrases(replacement).length === 0;
-  return [{ ...field, phrases, replacement: isRewritten ? replacement : undefined }];
+  return findWeakPhrases(replacement).length === 0 ? { ...field, replacement } : field;
+}
+
+function listWeakPhrases(fields: ProseField[]): string[] {
+  return fields.flatMap(({ analysis }) => analysis.weakPhrases);
 }
 
 function createWeakPhraseAdvice(fields: WeakField[], verb: string): Advice {
-  const phrases = fields.flatMap((field) => field.phrases);
+  const phrases = listWeakPhrases(fields);
   return {
     category: 'language',
     message: `${verb} ${formatCount(phrases.length, 'weak phrase')}`,
@@ -69,27 +63,27 @@ function createRewriteAdvice(fields: WeakField[]): Advice {
 }
 
 function findWeakPhraseDeductions({ proseFields }: ResumeFacts): Deduction[] {
-  const fields = proseFields.flatMap(findWeakField);
+  const fields = proseFields
+    .filter(({ analysis }) => analysis.weakPhrases.length > 0)
+    .map(addReplacement);
   const rewritable = fields.filter(({ replacement }) => replacement);
   const remaining = fields.filter(({ replacement }) => !replacement);
-  const getPenalty = (weakFields: WeakField[]): number =>
-    weakFields.flatMap(({ phrases }) => phrases).length * WEAK_PHRASE_PENALTY;
   return [
     {
       issue: { id: 'rewritableWeakPhrases', createAdvice: () => createRewriteAdvice(rewritable) },
-      points: getPenalty(rewritable),
+      points: listWeakPhrases(rewritable).length * WEAK_PHRASE_PENALTY,
     },
     {
       issue: { id: 'weakPhrases', createAdvice: () => createWeakPhraseAdvice(remaining, 'Reword') },
-      points: getPenalty(remaining),
+      points: listWeakPhrases(remaining).length * WEAK_PHRASE_PENALTY,
     },
   ].filter(({ points }) => points > 0);
 }
 
 function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice {
   const stuffedWords = new Set(terms.map(({ term }) => term));
-  const fields = facts.proseFields.filter(({ text }) =>
-    listLowerCaseWords(text).some((word) => stuffedWords.has(word)),
+  const fields = facts.proseFields.filter(({ analysis }) =>
+    analysis.lowerCaseWords.some((word) => stuffedWords.has(word)),
   );
   const counts = terms.map(({ term, count }) => `${quoteText(term)} ${count} times`);
   return {
@@ -103,8 +97,8 @@ function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice 
 
 /** Job titles, employers and places are facts that the user cannot reword, so they do not count. */
 function findStuffingDeductions(facts: ResumeFacts): Deduction[] {
-  const prose = facts.proseFields.map(({ text }) => text).join(' ');
-  const terms = findStuffedTerms(prose, facts.skillNames, facts.wordCount);
+  const wordLists = facts.proseFields.map(({ analysis }) => analysis.lowerCaseWords);
+  const terms = findStuffedTerms(wordLists, facts.skillNames, facts.wordCount);
   if (terms.length === 0) return [];
   return [
     {
@@ -115,11 +109,7 @@ function findStuffingDeductions(facts: ResumeFacts): Deduction[] {
 }
 
 function findLittleProseDeductions(facts: ResumeFacts): Deduction[] {
-  const { proseFields, wordCount } = facts;
-  const proseWordCount = proseFields.reduce(
-    (count, { text }) => (count < MIN_PROSE_WORD_COUNT ? count + countWords(text) : count),
-    0,
-  );
+  const { proseWordCount, wordCount } = facts;
   if (proseWordCount >= MIN_PROSE_WORD_COUNT) return [];
   const isTooShort = proseWordCount > 0 && wordCount < MIN_WORD_COUNT;
   const issue = isTooShort ? createTooShortIssue(facts) : createNoBulletsIssue(facts);

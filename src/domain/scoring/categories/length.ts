@@ -1,6 +1,6 @@
 import { formatCount } from '@/utils/formatCount';
 
-import { calculateExperienceYears } from '../calculateExperienceYears';
+import { countCoveredYears } from '../calculateExperienceYears';
 import type { ResumeFacts } from '../collectResumeFacts';
 import { createEntryLocation, SUMMARY_LOCATION } from '../fixLocations';
 import type { Deduction, Issue, ScoringInput } from '../scoring.types';
@@ -30,7 +30,7 @@ function createTooLongIssue(facts: ResumeFacts, maxWordCount: number): Issue {
 }
 
 /** Outside the range, the score falls by the percentage that the word count is under or over. */
-export function findLengthDeductions({ resume, facts, today }: ScoringInput): Deduction[] {
+export function findLengthDeductions({ facts, today }: ScoringInput): Deduction[] {
   const { wordCount, hasBody } = facts;
   if (!hasBody || wordCount < MIN_WORD_COUNT) {
     const cap = hasBody ? Math.floor((100 * wordCount) / MIN_WORD_COUNT) : 0;
@@ -38,7 +38,8 @@ export function findLengthDeductions({ resume, facts, today }: ScoringInput): De
   }
   if (wordCount <= MAX_WORD_COUNT) return [];
 
-  const isSenior = calculateExperienceYears(resume, today) >= SENIOR_EXPERIENCE_YEARS;
+  const jobs = facts.jobs.map(({ entry }) => entry);
+  const isSenior = countCoveredYears(jobs, today) >= SENIOR_EXPERIENCE_YEARS;
   const maxWordCount = isSenior ? SENIOR_MAX_WORD_COUNT : MAX_WORD_COUNT;
   if (wordCount <= maxWordCount) return [];
   const points = Math.ceil((100 * (wordCount - maxWordCount)) / maxWordCount);
