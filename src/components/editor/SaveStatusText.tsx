@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common';
 import { useStoreValue } from '@/hooks/useStores';
 
 const STATUS_LABELS = { saved: 'Saved on this device', saving: 'Saving…', failed: 'Not saved' };
 
+/** Below this width the header has no room for the whole of the saved label. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export function SaveStatusText(): ReactElement {
   const saveStatus = useStoreValue('recordStore', (state) => state.saveStatus);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   return (
     <AppText variant="caption" tone={saveStatus === 'failed' ? 'red' : 'neutral'}>
-      {STATUS_LABELS[saveStatus]}
+      {saveStatus === 'saved' && isNarrow ? 'Saved' : STATUS_LABELS[saveStatus]}
     </AppText>
   );
 }

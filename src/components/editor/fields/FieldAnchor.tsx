@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
@@ -7,9 +7,8 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useEditor, useViewValue } from '../scope/useEditor';
 import { focusField, revealFocusedField } from './fieldFocus';
+import { watchFieldPosition } from './watchFieldPosition';
 
-/** The time that nested sortable lists need to measure and position a changed item. */
-const LAYOUT_DELAY_MS = 200;
 const HIGHLIGHT_FADE_MS = 800;
 /** The space left above a field that is scrolled to, which keeps its card's header in view. */
 const SCROLL_MARGIN = 140;
@@ -38,7 +37,6 @@ export function FieldAnchor({
   const { colors } = useVitaeTheme();
   const isMotionReduced = useReducedMotion();
   const containerRef = useRef<View>(null);
-  const [highlightCount, setHighlightCount] = useState(0);
   const request = useViewValue(({ fieldRequest }) =>
     fieldRequest?.path === path ? fieldRequest : null,
   );
@@ -52,32 +50,23 @@ export function FieldAnchor({
     };
     focusField(elements, request.caretIndex);
 
-    function scrollToField(): void {
-      contentRef.current?.measureInWindow((_contentX, contentY) =>
-        elements.container?.measureInWindow((_fieldX, fieldY) =>
-          scrollViewRef.current?.scrollTo({
-            y: Math.max(0, fieldY - contentY - SCROLL_MARGIN),
-            animated: !isMotionReduced,
-          }),
-        ),
-      );
-      setHighlightCount((count) => count + 1);
-    }
-
-    const timeout = setTimeout(() => {
-      if (request.caretIndex === undefined) scrollToField();
-      else revealFocusedField(elements);
-      updateView({ fieldRequest: null });
-    }, LAYOUT_DELAY_MS);
-    return () => clearTimeout(timeout);
+    return watchFieldPosition(contentRef, containerRef, {
+      onChange(fieldY) {
+        if (request.caretIndex !== undefined) return revealFocusedField(elements);
+        elements.scrollView?.scrollTo({
+          y: Math.max(0, fieldY - SCROLL_MARGIN),
+          animated: !isMotionReduced,
+        });
+      },
+      onEnd: () => updateView({ fieldRequest: null }),
+    });
   }, [contentRef, inputRef, isMotionReduced, request, scrollViewRef, updateView]);
 
   return (
     <View ref={containerRef} collapsable={false} {...props}>
       {children}
-      {highlightCount > 0 && (
+      {request && request.caretIndex === undefined && (
         <Animated.View
-          key={highlightCount}
           style={[styles.highlight, { backgroundColor: colors.primaryContainer }, HIGHLIGHT_FADE]}
         />
       )}

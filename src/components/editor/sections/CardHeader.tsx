@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
   icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
