@@ -64,6 +64,18 @@ test('ignores a second export while one is running', async () => {
   expect(services.sharedFiles.map(({ format }) => format)).toEqual(['txt']);
 });
 
+test.each(['pdf', 'docx'] as const)(
+  'a %s export names a font that fails to load',
+  async (format) => {
+    const fonts = { loadFontFiles: () => Promise.reject(new Error('Failed to fetch')) };
+    const { resumeExportStore } = await createTestStores({}, { fonts });
+    await resumeExportStore.getState().startExport(buildRequest(format));
+    expect(resumeExportStore.getState().status).toMatchObject({
+      reason: 'The Inter font couldn’t be loaded.',
+    });
+  },
+);
+
 describe('when printing fails', () => {
   const print = {
     ...createFakePrintService(),

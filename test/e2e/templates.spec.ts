@@ -14,7 +14,8 @@ async function searchTemplates(page: Page, query: string) {
 test('acceptance 4: a two-column template has no ATS-safe badge and a design score of at most 50', async ({
   page,
 }) => {
-  await openApp(page, `/resumes/${ONE_PAGE_RESUME.id}/preview`, { resumes: [ONE_PAGE_RESUME] });
+  await openApp(page, `/resumes/${ONE_PAGE_RESUME.id}`, { resumes: [ONE_PAGE_RESUME] });
+  await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByRole('button', { name: 'Change template' }).click();
   await searchTemplates(page, 'mosaic');
   const tile = page.getByRole('button', { name: /^Mosaic/ });

@@ -33,7 +33,7 @@ export function ExportSheet({
   const job = useJob(jobId);
   const status = useStoreValue('resumeExportStore', (state) => state.status);
   const { startExport, resetExport } = useStoreActions('resumeExportStore');
-  const [typedName, setTypedName] = useState<string>();
+  const [typedName, setTypedName] = useState('');
   useEffect(() => resetExport, [resetExport]);
   if (!resume) return null;
 
@@ -43,7 +43,7 @@ export function ExportSheet({
   });
   const exportAs = (format: ExportFormat): void => {
     Keyboard.dismiss();
-    void startExport({ resume, format, letterText, baseName: typedName?.trim() || proposedName });
+    void startExport({ resume, format, letterText, baseName: typedName.trim() || proposedName });
   };
 
   return (
@@ -51,7 +51,7 @@ export function ExportSheet({
       <View style={styles.form}>
         <TextField
           label="File name"
-          value={typedName ?? proposedName}
+          defaultValue={proposedName}
           onChangeText={setTypedName}
           autoCorrect={false}
           returnKeyType="done"
@@ -66,7 +66,7 @@ export function ExportSheet({
             tone="red"
             action={{ label: 'Try again', onPress: () => exportAs(status.format) }}
           >
-            {`${EXPORT_FORMAT_OPTIONS[status.format].title} export failed: ${status.reason}`}
+            {`${EXPORT_FORMAT_OPTIONS[status.format].title} export failed. ${status.reason}`}
           </Notice>
         )}
       </View>

@@ -9,7 +9,7 @@ export interface ExportFormatOption {
   tone: Tone;
 }
 
-export const PRINT_DIALOG_DESCRIPTION = 'Opens the print dialog. Choose “Save as PDF”.';
+export const PRINT_DIALOG_DESCRIPTION = 'Choose “Save as PDF” in the print dialog.';
 
 export const EXPORT_FORMAT_OPTIONS: Record<ExportFormat, ExportFormatOption> = {
   pdf: {

@@ -99,14 +99,14 @@ describe('the export sheet', () => {
     await pressButton(/^PDF/);
     expect(screen.getByText('Preparing your file…')).toBeOnTheScreen();
     await advanceTime(1000);
-    expect(screen.getByText('PDF export failed: Disk full')).toBeOnTheScreen();
+    expect(screen.getByText('PDF export failed. Disk full')).toBeOnTheScreen();
   });
 });
 
 test('switching the template is one undo step that restores the style', async () => {
   const { recordStore, editorStore } = await renderApp('/templates/quill', SEED);
   const getResume = () => selectResume(recordStore.getState(), ONE_PAGE_RESUME.id);
-  await pressButton('Use for this resume');
+  await pressButton('Apply template');
   expect(getResume()).toMatchObject({ templateId: 'quill', sections: ONE_PAGE_RESUME.sections });
   await act(async () => editorStore.getState().undoEdit(ONE_PAGE_RESUME.id));
   expect(getResume()).toMatchObject({ templateId: 'meridian', style: ONE_PAGE_RESUME.style });

@@ -13,12 +13,13 @@ import {
   type ScreenProps,
 } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
-import { TEMPLATES } from '@/data/templates';
+import { DEFAULT_TEMPLATE_ID, TEMPLATES } from '@/data/templates';
 import {
   EMPTY_TEMPLATE_FILTER,
   filterTemplates,
   type TemplateFilter,
 } from '@/domain/exporting/filterTemplates';
+import { orderTemplates } from '@/domain/exporting/orderTemplates';
 import { useLayout } from '@/hooks/useLayout';
 import type { Template } from '@/types/template.types';
 
@@ -33,11 +34,6 @@ interface TemplateGalleryScreenProps extends Omit<ScreenProps, 'children' | 'act
   children?: ReactNode;
 }
 
-function listTemplates(firstTemplateId: string | undefined): Template[] {
-  const isFirst = (template: Template): boolean => template.id === firstTemplateId;
-  return [...TEMPLATES.filter(isFirst), ...TEMPLATES.filter((template) => !isFirst(template))];
-}
-
 export function TemplateGalleryScreen({
   selectedTemplateId,
   onPressTemplate,
@@ -45,7 +41,9 @@ export function TemplateGalleryScreen({
   ...screenProps
 }: TemplateGalleryScreenProps): ReactElement {
   const { isWide, screenMargin } = useLayout();
-  const [allTemplates] = useState(() => listTemplates(selectedTemplateId));
+  const [allTemplates] = useState(() =>
+    orderTemplates(TEMPLATES, selectedTemplateId ?? DEFAULT_TEMPLATE_ID),
+  );
   const [filter, setFilter] = useState(EMPTY_TEMPLATE_FILTER);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const templates = useMemo(() => filterTemplates(allTemplates, filter), [allTemplates, filter]);

@@ -52,7 +52,7 @@ export function TemplatePreviewActions({
         <Button label="New resume" variant="tonal" onPress={startResume} style={styles.action} />
       )}
       <Button
-        label={isChangingTemplate ? 'Use this template' : 'Use for this resume'}
+        label={isChangingTemplate ? 'Use this template' : 'Apply template'}
         onPress={() => applyTemplate(resume)}
         style={styles.action}
       />

@@ -26,6 +26,13 @@ export interface ExportRequest {
 
 type ExportServices = Pick<Services, 'fonts' | 'print' | 'fileStore' | 'share'>;
 
+/** Replaces a loader's error, such as "Failed to fetch", with one that names what is missing. */
+function explainLoadFailure<Value>(loadPromise: Promise<Value>, subject: string): Promise<Value> {
+  return loadPromise.catch((cause: unknown) => {
+    throw new Error(`${subject} couldn’t be loaded.`, { cause });
+  });
+}
+
 async function exportPdf(
   { fonts, print }: ExportServices,
   { resume, baseName, letterText }: ExportRequest,
@@ -34,7 +41,7 @@ async function exportPdf(
   const layout = buildResumeLayout(resume);
   const template = getTemplate(resume.templateId);
   const options = {
-    fontCss: await loadFontCss(fonts, style.font),
+    fontCss: await explainLoadFailure(loadFontCss(fonts, style.font), `The ${style.font} font`),
     canPaintMargins: print.canPaintMargins,
   };
   await print.exportPdf({
@@ -54,12 +61,18 @@ async function createDocx(
   // Compressing the fonts blocks the thread, so the progress indicator is painted first.
   await new Promise((resolve) => setTimeout(resolve, 0));
   // The docx library is large, so it loads on first use.
-  const { createCoverLetterDocx, createResumeDocx } = await import('./docxWriters');
+  const { createCoverLetterDocx, createResumeDocx } = await explainLoadFailure(
+    import('./docxWriters'),
+    'The Word exporter',
+  );
   const source = {
     layout: buildResumeLayout(resume),
     template: getTemplate(resume.templateId),
     style: resume.style,
-    fontFiles: await fonts.loadFontFiles(resume.style.font),
+    fontFiles: await explainLoadFailure(
+      fonts.loadFontFiles(resume.style.font),
+      `The ${resume.style.font} font`,
+    ),
   };
   return letterText === undefined
     ? createResumeDocx(source)

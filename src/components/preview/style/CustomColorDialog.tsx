@@ -21,8 +21,15 @@ export function CustomColorDialog({
 }: CustomColorDialogProps): ReactElement {
   const [text, setText] = useState(initialColor.toUpperCase());
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  // The field is uncontrolled, as in every dialog, so a swatch sets its text by remounting it.
+  const [fieldKey, setFieldKey] = useState(0);
   const color = parseHexColor(text);
   const submitColor = (): void => (color ? onConfirm(color) : setWasSubmitted(true));
+
+  function chooseSwatch(swatchColor: string): void {
+    setText(swatchColor);
+    setFieldKey(fieldKey + 1);
+  }
 
   return (
     <Dialog
@@ -38,7 +45,7 @@ export function CustomColorDialog({
             role="radio"
             aria-label={swatch.name}
             aria-checked={swatch.color === color}
-            onPress={() => setText(swatch.color)}
+            onPress={() => chooseSwatch(swatch.color)}
             style={styles.target}
           >
             <View style={[styles.swatch, { backgroundColor: swatch.color }]}>
@@ -51,7 +58,8 @@ export function CustomColorDialog({
         <View style={[styles.sample, { backgroundColor: color ?? initialColor }]} />
         <TextField
           label="Hex code"
-          value={text}
+          key={fieldKey}
+          defaultValue={text}
           onChangeText={setText}
           onSubmitEditing={submitColor}
           autoCapitalize="characters"
@@ -82,6 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   fieldRow: { flexDirection: 'row', gap: SPACING.md },
-  sample: { width: 52, height: 52, borderRadius: RADII.control },
+  sample: { marginTop: 6, width: 52, height: 52, borderRadius: RADII.control },
   field: { flex: 1 },
 });

@@ -87,5 +87,5 @@ export function FitToPageButton({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  message: { flexGrow: 1, flexBasis: 120 },
+  message: { flexGrow: 1, flexBasis: 150 },
 });
