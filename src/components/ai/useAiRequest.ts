@@ -4,7 +4,7 @@ import type { AiRequest } from '@/domain/writing/ai/createAiRequest';
 import { getAiEndpoint, hasAiConsent } from '@/domain/writing/ai/getAiEndpoint';
 import { useSettings } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
-import type { AiFailure } from '@/types/ai.types';
+import type { AiFailure, AiResult } from '@/types/ai.types';
 
 export type AiRequestState =
   | { status: 'idle' }
@@ -26,7 +26,7 @@ const IDLE: AiRequestState = { status: 'idle' };
  * `createInitialRequest` only when the tap that mounted the component was the AI action.
  */
 export function useAiRequest(
-  onReply: (text: string) => void,
+  onResult: (result: AiResult) => void,
   createInitialRequest?: () => AiRequest,
 ): AiRequestControls {
   const settings = useSettings();
@@ -40,9 +40,9 @@ export function useAiRequest(
     isAvailable && createInitialRequest ? createStartState(createInitialRequest()) : IDLE,
   );
 
-  const onReplyRef = useRef(onReply);
+  const onResultRef = useRef(onResult);
   useEffect(() => {
-    onReplyRef.current = onReply;
+    onResultRef.current = onResult;
   });
 
   useEffect(() => {
@@ -50,7 +50,7 @@ export function useAiRequest(
     const controller = new AbortController();
     void requestText(state.request, controller.signal).then((result) => {
       if (controller.signal.aborted) return;
-      if (result.status === 'success') onReplyRef.current(result.text);
+      onResultRef.current(result);
       setState(result.status === 'success' ? IDLE : { status: 'failed', failure: result.failure });
     });
     return () => controller.abort();

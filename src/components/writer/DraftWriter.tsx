@@ -92,7 +92,11 @@ function ApplySummaryButton({
 export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactElement {
   const controls = useDrafts(kind, resume, job);
   const { draft, isSaved } = controls;
-  const aiControls = useAiRequest((reply) => controls.addDraft(reply, 'ai'));
+  const aiControls = useAiRequest((result) => {
+    if (result.status === 'success') controls.addDraft(result.text, 'ai');
+    // The fallback is an offline draft, unless a fresh one is already on screen.
+    else if (isSaved || draft?.source === 'ai') controls.writeAgain();
+  });
   const hasCitableBullet = useMemo(
     () => rankEvidence(resume, []).some(({ clause }) => clause),
     [resume],
@@ -119,6 +123,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
   }
 
   const { text } = draft;
+  const previousDraft = controls.drafts[controls.drafts.indexOf(draft) - 1];
   const savedCaption = job ? 'Edits are saved to the job' : 'Kept until you close the app';
 
   return (
@@ -176,6 +181,9 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
           onChangeText={controls.saveText}
         />
 
+        {draft.source === 'ai' && previousDraft && (
+          <TextPanel label="Before: the previous draft">{previousDraft.text}</TextPanel>
+        )}
         {!hasCitableBullet && (
           <Notice icon="lightbulb-outline" action={{ label: 'Edit resume', onPress: openResume }}>
             Add bullets that say what you did, with a number where you can, then write again.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AiConsentSheet } from '@/components/ai/AiConsentSheet';
 import { AiRequestStatus } from '@/components/ai/AiRequestStatus';
@@ -28,6 +28,8 @@ import { SourceLabel } from './SourceLabel';
 import { useBulletRewrite, type BulletRewrite } from './useBulletRewrite';
 
 const MAX_ANSWER_LENGTH = 80;
+/** Below this width the two buttons share a row only without the icon. */
+const MIN_WIDTH_FOR_ICON = 340;
 const ADVICE_TONES = { error: 'red', hint: 'orange', praise: 'green' } as const;
 const SOURCE_OPTIONS = [
   { value: 'ai', label: 'AI suggestion' },
@@ -82,6 +84,7 @@ function RewriteSheet({
   isCurrentRole,
   onDismiss,
 }: RewriteSheetProps): ReactElement {
+  const { width } = useWindowDimensions();
   const { editResume } = useStoreActions('editorStore');
   const rewrite = useBulletRewrite(bulletText, resume, isCurrentRole);
   const { aiControls, text } = rewrite;
@@ -104,7 +107,7 @@ function RewriteSheet({
           <Button variant="text" label="Keep original" onPress={onDismiss} />
           <Button
             label="Use this bullet"
-            icon="check"
+            icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'check'}
             disabled={!isChanged || advice?.severity === 'error'}
             onPress={applyRewrite}
             style={styles.mainButton}

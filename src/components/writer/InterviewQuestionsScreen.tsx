@@ -62,7 +62,9 @@ function AiQuestions({ text, sourceText }: { text: string; sourceText: string })
 
 function InterviewQuestions({ resume, job }: { resume: Resume; job: Job }): ReactElement {
   const [aiText, setAiText] = useState('');
-  const aiControls = useAiRequest(setAiText);
+  const aiControls = useAiRequest((result) =>
+    setAiText(result.status === 'success' ? result.text : ''),
+  );
   const groups = listInterviewQuestions(resume, job);
   const source = aiText ? 'ai' : 'rules';
 

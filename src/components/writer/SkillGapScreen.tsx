@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -8,11 +8,13 @@ import {
   Button,
   Card,
   EmptyState,
+  IconButton,
   MeterBar,
   Notice,
   Screen,
 } from '@/components/common';
 import { openJobEditor } from '@/components/jobs/jobRoutes';
+import { AddKeywordDialog } from '@/components/match/AddKeywordDialog';
 import { KeywordText } from '@/components/match/KeywordText';
 import { SPACING } from '@/constants/designTokens';
 import {
@@ -22,6 +24,7 @@ import {
   type SkillGapGroup,
 } from '@/domain/writing/preparation/findSkillGap';
 import type { Job } from '@/types/job.types';
+import type { JobKeyword } from '@/types/keyword.types';
 import type { Resume } from '@/types/resume.types';
 
 import { getWriterHeader } from './getWriterHeader';
@@ -29,7 +32,13 @@ import { JobWriterRoute } from './JobWriterRoute';
 import { PreparationScreen } from './PreparationScreen';
 import { SourceLabel } from './SourceLabel';
 
-function MissingSkillsCard({ group }: { group: SkillGapGroup }): ReactElement {
+function MissingSkillsCard({
+  group,
+  onAdd,
+}: {
+  group: SkillGapGroup;
+  onAdd: (keyword: JobKeyword) => void;
+}): ReactElement {
   const { title, importance, keywords } = group;
   return (
     <Card
@@ -52,6 +61,12 @@ function MissingSkillsCard({ group }: { group: SkillGapGroup }): ReactElement {
               </AppText>
               <KeywordText text={`“${keyword.sentence}”`} keywords={[keyword]} />
             </View>
+            <IconButton
+              icon="plus"
+              tone="primary"
+              label={`Add ${keyword.term} to Skills`}
+              onPress={() => onAdd(keyword)}
+            />
           </View>
         </Fragment>
       ))}
@@ -60,6 +75,7 @@ function MissingSkillsCard({ group }: { group: SkillGapGroup }): ReactElement {
 }
 
 function SkillGapList({ resume, job }: { resume: Resume; job: Job }): ReactElement {
+  const [selectedKeyword, setSelectedKeyword] = useState<JobKeyword>();
   const gap = findSkillGap(resume, job);
   if (gap.keywordCount === 0) {
     return (
@@ -92,8 +108,16 @@ function SkillGapList({ resume, job }: { resume: Resume; job: Job }): ReactEleme
         </Notice>
       )}
       {gap.groups.map((group) => (
-        <MissingSkillsCard key={group.importance} group={group} />
+        <MissingSkillsCard key={group.importance} group={group} onAdd={setSelectedKeyword} />
       ))}
+      {selectedKeyword && (
+        <AddKeywordDialog
+          resumeId={resume.id}
+          jobId={job.id}
+          keyword={selectedKeyword}
+          onDismiss={() => setSelectedKeyword(undefined)}
+        />
+      )}
     </PreparationScreen>
   );
 }

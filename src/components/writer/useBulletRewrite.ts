@@ -34,8 +34,9 @@ export function useBulletRewrite(
   const [pickedVerb, selectVerb] = useState<string>();
   const [answer, setAnswer] = useState('');
   const aiControls = useAiRequest(
-    (reply) => {
-      setAiText(reply);
+    (result) => {
+      if (result.status === 'failure') return;
+      setAiText(result.text);
       // A late reply must not replace a rewrite that the user has started to adjust.
       if (!pickedVerb && !answer) setSource('ai');
     },

@@ -5,6 +5,7 @@ const sliceRanges = (text: string, ranges: TextRange[]) =>
 
 test.each([
   ['Cut costs 18% at 40 sites', 'Cut costs 18%', ['40']],
+  ['1. Why us?\n2. Why you?', '', []],
   ['Led 5 people', 'Led five people', []],
   ['Served 1,200 guests', 'Served 1200 guests', []],
   ['Grew sales 5%', 'Led 5 people', ['5%']],

@@ -9,8 +9,8 @@ const contact = {
   location: 'Valencia, Spain',
   links: ['https://inesw.es/'],
 };
-const DETAIL_PATTERN = /In[eé]s|INÉS|Will\b|example\.com|655|50.?01.?42|Valencia|LIC-9/;
-const bulletText = 'Inés answers on 655500142 or INES@example.com, see inesw.es';
+const DETAIL_PATTERN = /In[eé]s|INÉS|Will\b|example\.com|655|50.?01.?42|Valencia|LIC-9|@will/;
+const bulletText = 'Inés answers on 655500142 or INES@example.com, see inesw.es or @will';
 const entry = buildEntry({
   location: 'Valencia',
   extra: { credentialId: 'LIC-9' },

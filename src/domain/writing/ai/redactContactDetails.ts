@@ -43,11 +43,11 @@ function createDetailPattern({ name, email, phone, location, links }: Contact): 
 export function redactContactDetails(text: string, contact: Contact): Redaction {
   const details: string[] = [];
   const nameParts = contact.name.split(/\s+/);
-  const redactedText = text.replace(createDetailPattern(contact), (detail) => {
-    // For a person named Will, "will" is an ordinary word.
-    const isOrdinaryWord = nameParts.some(
-      (part) => part !== detail && part.toLowerCase() === detail,
-    );
+  const redactedText = text.replace(createDetailPattern(contact), (detail, offset: number) => {
+    // For a person named Will, "will" is an ordinary word, but "@will" is a handle.
+    const standsAlone = text[offset - 1] === ' ' && text[offset + detail.length] === ' ';
+    const isOrdinaryWord =
+      standsAlone && nameParts.some((part) => part !== detail && part.toLowerCase() === detail);
     if (isOrdinaryWord) return detail;
     if (!details.includes(detail)) details.push(detail);
     return `[PRIVATE_${details.indexOf(detail) + 1}]`;

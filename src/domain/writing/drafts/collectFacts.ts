@@ -65,7 +65,12 @@ function selectMatchedSkills(
   evidence: readonly Evidence[],
 ): JobKeyword[] {
   const listed = new Set(skills.flatMap(({ name }) => findKeywords(name, keywords)));
-  const shown = new Set(evidence.flatMap((item) => item.keywords));
+  // Having helped with something is not having the skill.
+  const shown = new Set(
+    evidence.flatMap(({ text, keywords: bulletKeywords }) =>
+      /^(?:help|assist)/i.test(text) ? [] : bulletKeywords,
+    ),
+  );
   const countSources = (keyword: JobKeyword): number =>
     (listed.has(keyword) ? 2 : 0) + (shown.has(keyword) ? 1 : 0);
   return keywords

@@ -41,14 +41,21 @@ export function cleanTitle(title: string): string {
   return (title.split(/\(|\[|\|| [-–—] /)[0] ?? '').trim().replace(/[,.:]$/, '');
 }
 
-/** Adds the article that a name such as "University of Leeds" needs inside a sentence. */
+/** `name` as it reads after "at": "the University of Leeds", and nothing for "Self-employed". */
 export function formatOrganization(name: string): string {
+  if (/^(?:self[ -]?employed|freelance|independent|various|n\/a|-)$/i.test(name.trim())) return '';
   return name
     .trim()
     .replace(
       /^(?=(?:University|College|Institute|School|Department|Ministry|City) (?:of|for) )/,
       'the ',
     );
+}
+
+export function isCareerBreak(title: string): boolean {
+  return /\b(?:career break|sabbatical|gap year|(?:parental|maternity|paternity|medical) leave$|unemployed)/i.test(
+    title,
+  );
 }
 
 function listTitleStems(title: string): string[] {
@@ -101,7 +108,9 @@ export function describePosition(
   targetRole: string,
   today: Date,
 ): Position | undefined {
-  const entries = listTitledEntries(resume, 'experience');
+  const entries = listTitledEntries(resume, 'experience').filter(
+    ({ title }) => !isCareerBreak(title),
+  );
   const position = entries.find((entry) => areTitlesRelated(entry.title, targetRole)) ?? entries[0];
   if (!position) return undefined;
   // Ten years of teaching do not make a first-year analyst an analyst with ten years of experience.

@@ -3,6 +3,7 @@ import type { WritingFacts } from './collectFacts';
 import {
   cleanTitle,
   formatOrganization,
+  isCareerBreak,
   type Education,
   type Position,
 } from './describeBackground';
@@ -85,6 +86,7 @@ function describeSetting({ entry, sectionType }: CitableEvidence, facts: Writing
   const [title, organization] = [cleanTitle(entry.title), formatOrganization(entry.org)];
   if (sectionType === 'education')
     return `During my studies${formatOptional(' at ', organization)}`;
+  if (isCareerBreak(title)) return 'During a career break';
   if (sectionType === 'volunteering')
     return `As a volunteer${formatOptional(' with ', organization)}`;
   if (sectionType === 'projects')

@@ -71,6 +71,20 @@ test('counts only the years in related positions', () => {
   );
 });
 
+test('does not present a career break as a position', () => {
+  const positions = [
+    buildEntry({ title: 'Career break', org: '', startDate: '2025-01', endDate: 'present' }),
+    buildEntry({
+      title: 'Illustrator',
+      org: 'Self-employed',
+      startDate: '2024-01',
+      endDate: '2024-12',
+    }),
+  ];
+  const resume = buildResume({ sections: [buildSection('experience', positions)] });
+  expect(writeLetter({ resume, job: buildJob() })).toContain('I have worked as an Illustrator.');
+});
+
 test('does not claim a certification that is in progress', () => {
   expect(writeLetter(WRITING_PAIRS.nurse)).not.toContain('CCRN');
 });

@@ -11,6 +11,7 @@ import type { Resume } from '@/types/resume.types';
 import { cleanTitle } from '../drafts/describeBackground';
 import { formatOptional, selectVariant } from '../drafts/phrasing';
 import { rankEvidence, type Evidence } from '../drafts/rankEvidence';
+import { addIndefiniteArticle } from '../formatText';
 import { sortRequiredFirst } from './findSkillGap';
 
 export interface InterviewQuestion {
@@ -59,6 +60,14 @@ function findNearestEvidence(
   return evidence[overlapCounts.indexOf(Math.max(...overlapCounts))];
 }
 
+function formatSkill(keyword: JobKeyword): string {
+  const skill = formatKeywordInSentence(keyword);
+  const isCountable =
+    keyword.kind === 'credential' &&
+    /(?:licen[cs]e|certificate|degree|diploma|card|check|permit)$/i.test(skill);
+  return isCountable ? addIndefiniteArticle(skill) : skill;
+}
+
 function createKeywordQuestions(
   keywords: readonly JobKeyword[],
   group: 'matched' | 'missing',
@@ -72,9 +81,7 @@ function createKeywordQuestions(
         item.keywords.some(({ term }) => term === keyword.term),
       );
       return {
-        question: selectVariant(questions, index).replace('{skill}', () =>
-          formatKeywordInSentence(keyword),
-        ),
+        question: selectVariant(questions, index).replace('{skill}', () => formatSkill(keyword)),
         advice,
         bullet: citeBullet(
           directEvidence ?? findNearestEvidence(keyword, evidence),
