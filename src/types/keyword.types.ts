@@ -24,5 +24,6 @@ export interface JobKeyword {
  *
  * - `!Go` is also an ordinary word, so it needs its capitals or a list around it.
  * - `?training` is too general to be a keyword unless the posting stresses it.
+ * - `~k8s` is slang, a verb or an adjective, so the entry's first spelling is shown for it.
  */
 export type SkillField = Partial<Record<KeywordKind, string>>;

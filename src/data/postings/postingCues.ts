@@ -4,8 +4,8 @@ export const POSTING_CUES = {
   boilerplate: `
     equal opportunity, equal employment, EEO employer, affirmative action employer, regard to race
     sexual orientation, gender identity, national origin, veteran status, protected veteran
-    protected by law, reasonable accommodation, qualified applicants, drug-free, drug screen
-    drug test, pre-employment, fair chance, criminal histories, participates in E-Verify
+    protected by law, reasonable accommodation, qualified applicants, drug-free, vaccinated
+    COVID vaccination, COVID-19 vaccination, fair chance, criminal histories, participates in E-Verify
     E-Verify employer, authorized to work, work authorization, visa sponsorship, eligible to work
     privacy notice, applicant privacy, unsolicited resumes, recruitment agencies, recruiting scams
     401k, 401(k), 403b, 403(b), paid time off, PTO, paid holidays, paid vacation, parental leave
@@ -18,7 +18,7 @@ export const POSTING_CUES = {
     salary range, pay range, pay rate, base salary, base pay, hourly rate, starting pay, per annum
     we offer, we provide, you will receive, you'll receive, paid training, training provided
     training is provided, to apply, apply now, apply today, apply online, your resume, your CV
-    your application, cover letter, follow us, visit our, visit us, learn more about, lbs, pounds`,
+    your application, cover letter, follow us, visit our, visit us, learn more about`,
   /** The employer describes itself. Counts only outside the duties and requirements. */
   company: `
     our mission, our vision, our values, our culture, our story, our company, our customers

@@ -9,6 +9,12 @@ export type PostingZone =
 
 /** Tested in order against a heading's lower-case words, without apostrophes. */
 export const HEADING_PATTERNS: readonly (readonly [PostingZone, RegExp])[] = [
+  // "Benefits administration:" and "Cost and schedule control:" introduce duties.
+  ['duties', /^(?!why|what|about).*\b(?:administration|management|control|therapy|planning)$/],
+  [
+    'requirements',
+    /\b(?:qualifications|skills|you offer)\b.*\b(?:physical|conditions|environment|us)\b/,
+  ],
   [
     'benefits',
     /\b(?:benefits?|perks|offers?|rewards|in it for you|in return|why (?:join|work|you|choose)|you(?:ll| will)? (?:get|receive|love)|equal|eeo|diversity|accommodations?|disclaimer|privacy|notice|to apply|application|(?:interview|hiring|recruitment) process|next steps|physical|work(?:ing)? (?:conditions|environment))\b/,
@@ -43,17 +49,19 @@ export const HEADING_PATTERNS: readonly (readonly [PostingZone, RegExp])[] = [
  * "Benefits administration" and "Excel skills" in their list.
  */
 export const HEADING_WORDS = createWordSet(`
-  abilities accommodation accommodations accountabilities additional advantageous application apply
-  assets attributes background basic benefit benefits better bonus bring candidate certification
-  certifications company compensation competencies conditions core credentials credit criteria culture
-  daily day demands description desirable desired details disclaimer diversity duties education eeo
-  employer employment environment equal equity essential essentials expect experience extra functions
-  general get good great haves hiring hours ideal impact inclusion information interview job join key
+  abilities accommodation accommodations accountabilities additional address advantageous
+  application apply assets attributes background basic benefit benefits better bonus bring candidate
+  category certification certifications classification company compensation competencies conditions
+  core credentials credit criteria culture daily date day demands department description desirable
+  desired details disclaimer diversity duration duties education educational eeo employer employment
+  environment equal equity essential essentials expect experience extra flsa functions general get
+  good great haves hiring hours id ideal impact inclusion information interview job join key
   knowledge licences licenses licensure life listed location look looking love main major makes
-  mandatory minimum mission need next nice notice offer opportunity optional overview pay perks person
-  personal physical plus pluses points position preferences preferred primary principal privacy
-  process professional profile purpose qualification qualifications range receive recruitment
-  required requirement requirements responsibilities responsibility return rewards role salary
-  schedule scope skills special specific specification stack stand statement steps story succeed
-  successful summary tasks team tech technical total type typical unique values whats work working
+  mandatory minimum mission need next nice notice offer opportunity optional overview pay perks
+  person personal physical plus pluses points position posted preferences preferred primary
+  principal privacy process professional profile purpose qualification qualifications range rate
+  receive recruitment reports required requirement requirements responsibilities responsibility
+  return rewards role salary schedule scope shift skills special specific specification stack stand
+  start statement status steps story succeed successful summary tasks team tech technical title
+  total travel type typical unique values wage whats work working
 `);

@@ -13,7 +13,7 @@ export const accounting: SkillField = {
     ?accounting|accounting principles, bookkeeping, accounts payable|AP|A/P
     accounts receivable|AR|A/R, account reconciliation|reconciliations|reconciling accounts
     bank reconciliation, balance sheet reconciliation, journal entries
-    month-end close|month-end closing|monthly close|month-end, year-end close|year-end closing
+    month-end close|month-end closing|monthly close|~month-end, year-end close|year-end closing
     quarter-end close, financial close, financial reporting|financial reports, management reporting
     statutory reporting|statutory accounts, SEC reporting|SEC filings, financial accounting
     management accounting|management accounts, cost accounting, fund accounting, project accounting

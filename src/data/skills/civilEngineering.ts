@@ -11,7 +11,7 @@ export const civilEngineering: SkillField = {
     IES VE, ENVI, ArcPy
   `,
   method: `
-    structural design, structural engineering, geotechnical engineering|geotechnical
+    structural design, structural engineering, geotechnical engineering|~geotechnical
     transportation engineering, traffic engineering, roadway design|highway design, bridge design
     foundation design, drainage design, site design|site planning, land development
     stormwater management|stormwater, erosion control, hydraulic modeling, land surveying|?surveying

@@ -8,7 +8,7 @@ export const cloudInfrastructure: SkillField = {
     Fargate, RDS|Amazon RDS, Amazon Aurora, SQS, SNS, Kinesis, CloudFront, CloudWatch
     CloudFormation|AWS CloudFormation, AWS CDK|CDK, Route 53, API Gateway, Step Functions
     EventBridge, VPC, AKS|Azure Kubernetes Service, Azure DevOps, Azure Functions
-    GKE|Google Kubernetes Engine, Cloud Run, Pub/Sub, Docker, Kubernetes|k8s, !Helm, Kustomize
+    GKE|Google Kubernetes Engine, Cloud Run, Pub/Sub, Docker, Kubernetes|~k8s, !Helm, Kustomize
     OpenShift, !Rancher, Podman, Istio, Linkerd, !Envoy, service mesh, Terraform, Terragrunt
     OpenTofu, Pulumi, !Bicep, ARM templates, Ansible, !Puppet, SaltStack, !Packer, !Vagrant
     HashiCorp Vault|!Vault, !Consul, Crossplane, Jenkins, GitHub Actions, GitLab CI|GitLab CI/CD
@@ -43,7 +43,7 @@ export const cloudInfrastructure: SkillField = {
     cloud-native, hybrid cloud, multi-cloud, observability, SLOs|service level objectives, SLIs
     IaaS, PaaS, ?containers, runbooks, error budgets, landing zones, bare metal, edge computing
     virtual machines|VMs, object storage, cloud networking, public cloud, private cloud
-    on-premises|on-prem
+    on-premises|~on-prem
   `,
   credential: `
     AWS Certified Solutions Architect|AWS Solutions Architect, AWS Certified Developer

@@ -4,7 +4,7 @@ export const general: SkillField = {
   tool: `
     Microsoft Office|MS Office|Microsoft Office Suite|MS Office Suite|Office Suite|MS Suite|Microsoft Suite
     Microsoft 365|Office 365|O365|M365|Microsoft Office 365, !Excel|Microsoft Excel|MS Excel
-    !Word|Microsoft Word|MS Word, PowerPoint|Microsoft PowerPoint|MS PowerPoint|Power Point
+    !Word|Microsoft Word|MS Word, PowerPoint|Microsoft PowerPoint|MS PowerPoint|~Power Point
     !Outlook|Microsoft Outlook|MS Outlook, Microsoft Teams|MS Teams|!Teams
     Microsoft Access|MS Access|!Access, OneNote, OneDrive, SharePoint|Microsoft SharePoint
     Visio|Microsoft Visio|MS Visio, Microsoft Publisher

@@ -8,7 +8,7 @@ export const healthAdministration: SkillField = {
   method: `
     medical billing, medical coding, revenue cycle management|revenue cycle|RCM
     insurance verification|eligibility verification|benefits verification
-    prior authorization|pre-authorization|prior auth, denial management|denials, claims submission
+    prior authorization|pre-authorization|~prior auth, denial management|denials, claims submission
     charge capture|charge entry, payment posting, patient scheduling, patient registration
     patient intake, patient check-in, referral management, credentialing, provider enrollment
     chart review|chart audits, clinical documentation improvement|CDI, health information management

@@ -36,7 +36,7 @@ export const hospitality: SkillField = {
     ?hospitality, food safety, food hygiene, HACCP, food and beverage|F&B, fine dining
     casual dining, quick service|QSR, front of house|FOH, back of house|BOH
     allergens|food allergies|allergen awareness, dietary restrictions, health codes
-    culinary arts|?culinary, cocktails, wine knowledge, ?guest experience, ?guest satisfaction
+    culinary arts|~?culinary, cocktails, wine knowledge, ?guest experience, ?guest satisfaction
     RevPAR, online travel agencies|OTAs, banquet event orders|BEOs, responsible alcohol service
     Forbes standards, ?menu knowledge, steps of service, par levels, prep lists, cross-contamination
     specialty coffee, craft beer, French cuisine, Italian cuisine, Asian cuisine, Mexican cuisine

@@ -14,7 +14,7 @@ export const insurance: SkillField = {
   `,
   domain: `
     property and casualty|P&C, commercial lines, personal lines, general liability
-    professional liability, workers' compensation|workers comp, reinsurance, annuities
+    professional liability, workers' compensation|~workers comp, reinsurance, annuities
     bodily injury, certificates of insurance, ACORD forms, Solvency II, IFRS 17, actuarial science
     surety bonds, ?insurance, commercial insurance, property insurance, auto insurance
     homeowners insurance, cyber insurance, excess and surplus lines, errors and omissions

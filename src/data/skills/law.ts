@@ -51,7 +51,7 @@ export const law: SkillField = {
     attorney-client privilege, legal aid, economic sanctions
   `,
   credential: `
-    Juris Doctor|JD, bar admission|admitted to the bar|bar membership|state bar
+    Juris Doctor|JD, bar admission|~admitted to the bar|bar membership|state bar
     paralegal certificate|paralegal certification|certified paralegal, patent bar
     practising certificate, CILEx, LPC qualification, SQE
   `,

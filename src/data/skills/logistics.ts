@@ -19,7 +19,7 @@ export const logistics: SkillField = {
     category management, supplier management|supplier relationship management
     supplier negotiation|vendor negotiation, supplier evaluation, spend analysis, ?expediting
     warehouse operations|warehousing, warehouse management, shipping and receiving, ?shipping
-    ?receiving, order picking|?picking, ?packing, picking and packing|pick and pack
+    ?receiving, order picking|?picking, ?packing, picking and packing|~pick and pack
     order fulfillment|?fulfillment, loading and unloading, material handling, palletizing, put-away
     replenishment|stock replenishment, cycle counting|cycle counts
     physical inventory|inventory counts|stocktaking|stock takes, stock control|stock management
@@ -49,7 +49,7 @@ export const logistics: SkillField = {
     MRO, supplier diversity, ?cost savings
   `,
   credential: `
-    forklift certification|forklift license|forklift certified, APICS, CPIM, CSCP, CLTD, CPSM
+    forklift certification|forklift license|~forklift certified, APICS, CPIM, CSCP, CLTD, CPSM
     CIPS|MCIPS, customs broker license
   `,
 };

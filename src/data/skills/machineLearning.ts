@@ -2,8 +2,8 @@ import type { SkillField } from '@/types/keyword.types';
 
 export const machineLearning: SkillField = {
   tool: `
-    TensorFlow, PyTorch, Keras, JAX, scikit-learn|sklearn, XGBoost, LightGBM, CatBoost, Hugging Face
-    spaCy, NLTK, OpenCV, LangChain, LangGraph, LlamaIndex, MLflow, Kubeflow
+    TensorFlow, PyTorch, Keras, JAX, scikit-learn|~sklearn, XGBoost, LightGBM, CatBoost
+    Hugging Face, spaCy, NLTK, OpenCV, LangChain, LangGraph, LlamaIndex, MLflow, Kubeflow
     SageMaker|Amazon SageMaker|AWS SageMaker, Vertex AI, Azure Machine Learning|Azure ML
     Amazon Bedrock|AWS Bedrock, Weights & Biases, ONNX, TensorRT, vLLM, Dask, Pinecone, Weaviate
     Milvus, FAISS, pgvector, vector databases, feature stores, OpenAI API, BERT, !YOLO, GPUs

@@ -29,11 +29,11 @@ export const marketing: SkillField = {
     marketing operations, marketing communications, ?marketing campaigns, campaign management
     campaign planning, campaign optimization, SEO|search engine optimization, technical SEO
     on-page SEO, local SEO, SEM|search engine marketing, PPC|pay-per-click, paid search, paid social
-    paid media|paid advertising, display advertising, programmatic advertising|?programmatic
+    paid media|paid advertising, display advertising, programmatic advertising|~?programmatic
     digital advertising, ?advertising, retargeting|remarketing, media planning, media buying
     ad operations, keyword research, link building, app store optimization|ASO
-    conversion rate optimization|CRO|conversion optimization, demand generation|demand gen
-    lead generation|lead gen, lead nurturing, lead scoring, customer acquisition|user acquisition
+    conversion rate optimization|CRO|conversion optimization, demand generation|~demand gen
+    lead generation|~lead gen, lead nurturing, lead scoring, customer acquisition|user acquisition
     customer retention|client retention
     segmentation|customer segmentation|audience segmentation|market segmentation, ?personalization
     ?attribution|marketing attribution|attribution modeling, marketing mix modeling, market research

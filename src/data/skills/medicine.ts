@@ -49,7 +49,7 @@ export const medicine: SkillField = {
     clinical guidelines, evidence-based medicine
   `,
   credential: `
-    board certification|board certified, medical license, DEA registration|DEA license|DEA
+    board certification|~board certified, medical license, DEA registration|DEA license|DEA
     Certified Medical Assistant|CMA, Registered Medical Assistant|RMA, CCMA, PA-C, NCCPA
     EMT|Emergency Medical Technician, paramedic certification, NREMT, ARRT, ARDMS|RDMS
     Registered Respiratory Therapist|RRT, Certified Surgical Technologist, CRCST, ASCP

@@ -17,7 +17,7 @@ export const nursing: SkillField = {
     physical assessment|physical examinations|physical exams, health assessments
     care planning|care plans|plan of care|plans of care, care coordination, care management
     case management, discharge planning, utilization review|utilization management, triage
-    telephone triage, medication administration|administering medications|administer medications
+    telephone triage, medication administration|administering medications|~administer medications
     medication management, medication reconciliation
     IV therapy|intravenous therapy|infusion therapy, IV insertion|cannulation, injections
     immunizations|vaccinations, blood transfusions, wound care, ostomy care, catheter care
@@ -50,10 +50,10 @@ export const nursing: SkillField = {
     acute care, intensive care|ICU|intensive care unit|critical care
     NICU|neonatal intensive care unit, PICU|pediatric intensive care unit
     PACU|post-anesthesia care unit, emergency department|emergency room|ER, emergency medicine
-    medical-surgical|med-surg, operating room, perioperative, post-operative care|post-op
-    pre-operative care|pre-op, step-down|progressive care, labor and delivery, postpartum
-    prenatal care|antenatal care, neonatal care|?neonatal, midwifery, pediatrics|?pediatric
-    geriatrics|?geriatric, oncology, cardiology, neurology, orthopedics|?orthopedic
+    medical-surgical|med-surg, operating room, perioperative, post-operative care|~post-op
+    pre-operative care|~pre-op, step-down|progressive care, labor and delivery, postpartum
+    prenatal care|antenatal care, neonatal care|~?neonatal, midwifery, pediatrics|~?pediatric
+    geriatrics|~?geriatric, oncology, cardiology, neurology, orthopedics|~?orthopedic
     obstetrics|OB/GYN, gynecology, women's health, primary care, urgent care, ambulatory care
     ?outpatient, ?inpatient, long-term care, skilled nursing, assisted living
     home health|home health care, home care|domiciliary care, hospice|hospice care, palliative care

@@ -6,7 +6,7 @@ export const safetyEnvironment: SkillField = {
     HelioScope, solar panels, inverters, wind turbines, gas turbines, steam turbines, !Petrel
   `,
   method: `
-    lockout/tagout|LOTO|lock out tag out, fall protection, confined space entry|confined spaces
+    lockout/tagout|LOTO|~lock out tag out, fall protection, confined space entry|confined spaces
     working at heights, manual handling, hazard analysis|hazard identification
     job safety analysis|JSA|job hazard analysis, safety audits, safety inspections, safety training
     safety management, incident investigation|accident investigation, toolbox talks, permit to work

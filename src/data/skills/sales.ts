@@ -14,7 +14,7 @@ export const sales: SkillField = {
     pharmaceutical sales, advertising sales, automotive sales, door-to-door sales|door-to-door
     telesales|telemarketing, outbound sales, inbound sales, full-cycle sales|full sales cycle
     consultative selling|consultative sales, solution selling|solution sales
-    value selling|value-based selling, social selling, upselling|upsell, cross-selling|cross-sell
+    value selling|value-based selling, social selling, upselling|~upsell, cross-selling|~cross-sell
     suggestive selling, prospecting, outbound prospecting, cold calling|cold calls
     cold emailing|cold outreach, lead qualification|qualifying leads, appointment setting
     discovery calls, product demonstrations|product demos|?demos, sales presentations

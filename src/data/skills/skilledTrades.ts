@@ -42,8 +42,8 @@ export const skilledTrades: SkillField = {
     National Electrical Code|NEC, NFPA 70E, NFPA, BS 7671|18th Edition, ?electrical codes
     plumbing codes, electrical systems, mechanical systems, schematics|electrical schematics
     wiring diagrams|electrical drawings|electrical diagrams, three-phase power|three-phase|3-phase
-    high voltage, medium voltage, hydraulics|hydraulic systems|?hydraulic
-    pneumatics|pneumatic systems|?pneumatic, refrigeration, air conditioning, ?ventilation
+    high voltage, medium voltage, hydraulics|hydraulic systems|~?hydraulic
+    pneumatics|pneumatic systems|~?pneumatic, refrigeration, air conditioning, ?ventilation
     hydronics, work orders, weld symbols, AWS D1.1, ?electrical, ?lighting, commercial electrical
     residential electrical, industrial electrical, commercial refrigeration, heating systems
     steam systems, chilled water systems, gas lines|gas piping, PEX, medical gas, AC/DC circuits

@@ -30,7 +30,7 @@ export const socialCare: SkillField = {
   domain: `
     mental health, behavioral health
     substance abuse|substance use disorders|substance use|?addiction
-    co-occurring disorders|dual diagnosis, trauma-informed care|trauma-informed, DSM-5
+    co-occurring disorders|dual diagnosis, trauma-informed care|~trauma-informed, DSM-5
     autism|autism spectrum disorder|ASD, ADHD, PTSD, eating disorders, developmental disabilities
     intellectual disabilities, learning disabilities, challenging behavior, child welfare
     child protection, foster care, domestic violence|domestic abuse, ?homelessness

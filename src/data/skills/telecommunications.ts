@@ -10,7 +10,7 @@ export const telecommunications: SkillField = {
     drive testing, tower climbing, site surveys, network planning, network optimization
   `,
   domain: `
-    telecommunications|telecom, fiber optics|fiber optic, 5G, LTE|4G, GSM, !SIP, DWDM, GPON, FTTH
+    telecommunications|telecom, fiber optics|~fiber optic, 5G, LTE|4G, GSM, !SIP, DWDM, GPON, FTTH
     DOCSIS, outside plant|OSP, RF|radio frequency, satellite communications|SATCOM
     unified communications, 3GPP, low voltage, network operations center|NOC
   `,

@@ -41,7 +41,7 @@ export const transportation: SkillField = {
     CDL|commercial driver's license, Class A CDL|CDL-A|CDL Class A, Class B CDL|CDL-B|CDL Class B
     hazmat endorsement, tanker endorsement, passenger endorsement, DOT medical card|DOT physical
     TWIC|TWIC card, HGV licence|HGV|LGV, Driver CPC, PCV licence
-    ASE certification|ASE|ASE certified, I-CAR, MOT tester, A&P license|Airframe and Powerplant|A&P
+    ASE certification|ASE|~ASE certified, I-CAR, MOT tester, A&P license|Airframe and Powerplant|A&P
     Airline Transport Pilot|ATPL, commercial pilot license, instrument rating, Part 107, STCW
     Merchant Mariner Credential, air brake endorsement, doubles and triples endorsement
     school bus endorsement, ADR licence, AZ license, Category C+E|C+E

@@ -2,13 +2,36 @@ import type { JobPosting } from '@/types/job.types';
 import type { JobKeyword } from '@/types/keyword.types';
 
 import { createKeyword } from './extraction/createKeyword';
-import { findCandidates } from './extraction/findCandidates';
+import { findCandidates, type Candidate } from './extraction/findCandidates';
 import { splitPosting } from './extraction/splitPosting';
 
 export type { JobKeyword };
 
 export const MAX_KEYWORD_COUNT = 30;
 const MIN_KEYWORD_SCORE = 5;
+/** A posting with fewer keywords is short or from a trade that the dictionary lacks. */
+const USUAL_KEYWORD_COUNT = 10;
+const MIN_FILLER_SCORE = 4;
+
+function isKeyword({ score, bestMention }: Candidate, rank: number): boolean {
+  const mayFill = rank < USUAL_KEYWORD_COUNT && !['word', 'acronym'].includes(bestMention.type);
+  return score >= (mayFill ? MIN_FILLER_SCORE : MIN_KEYWORD_SCORE);
+}
+
+/** "Polishing" adds nothing to "French polishing". */
+function isPartOfOther({ mentions }: Candidate, candidates: readonly Candidate[]): boolean {
+  return mentions.every(
+    ({ type, sentence, startIndex, endIndex }) =>
+      type === 'generalSkill' &&
+      candidates.some(
+        ({ bestMention: other }) =>
+          other.sentence === sentence &&
+          !other.skill &&
+          other.startIndex <= startIndex &&
+          other.endIndex >= endIndex,
+      ),
+  );
+}
 
 /**
  * The keywords of a job description, best first: dictionary skills before terms found from their
@@ -19,8 +42,9 @@ export function extractJobKeywords(
   names: Pick<JobPosting, 'company' | 'role'> = {},
 ): JobKeyword[] {
   return findCandidates(splitPosting(description), names)
-    .filter(({ score }) => score >= MIN_KEYWORD_SCORE)
     .sort((left, right) => right.score - left.score)
+    .filter(isKeyword)
+    .filter((candidate, _, candidates) => !isPartOfOther(candidate, candidates))
     .slice(0, MAX_KEYWORD_COUNT)
     .map((candidate) => {
       const keyword = createKeyword(candidate);

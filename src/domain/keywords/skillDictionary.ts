@@ -23,8 +23,11 @@ export interface SkillSpelling {
   isAmbiguous: boolean;
   /** The spelling is too general to be a keyword unless the posting stresses it. */
   isGeneral: boolean;
+  /** The spelling is slang, a verb or an adjective, and is never shown. */
+  isInformal: boolean;
 }
 
+const MARKERS = /^[!?~]+/;
 /** One or two letters need their capitals even without a marker: "R", "BI". */
 const SHORT_SPELLING = /^[A-Z][A-Za-z]?$/;
 
@@ -33,10 +36,14 @@ let dictionary: PhraseIndex<SkillSpelling> | undefined;
 function parseSkill(entry: string, kind: KeywordKind, field: string): Skill {
   const skill: Skill = { spellings: [], kind, field };
   skill.spellings = entry.split('|').map((source) => {
-    const marker = source[0];
-    const text = marker === '!' || marker === '?' ? source.slice(1) : source;
-    const isAmbiguous = marker === '!' || SHORT_SPELLING.test(text);
-    return { text, skill, isAmbiguous, isGeneral: marker === '?' };
+    const text = source.replace(MARKERS, '');
+    return {
+      text,
+      skill,
+      isAmbiguous: source.includes('!') || SHORT_SPELLING.test(text),
+      isGeneral: source.includes('?'),
+      isInformal: source.includes('~'),
+    };
   });
   return skill;
 }

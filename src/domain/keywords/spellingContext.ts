@@ -15,6 +15,7 @@ const WORDS_BEFORE_LABEL = createWordSet(`
   class series category cat grade level type part plan schedule section vitamin hepatitis band
   appendix building shift a b
 `);
+const ENDS_WITH_ACRONYM = /[A-Z]{2}$/;
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 
 function isDelimited(token: Token | undefined): boolean {
@@ -87,13 +88,19 @@ function isUsedAsName(tokens: readonly Token[], span: TokenSpan, spelling: strin
   return spelling.toLowerCase().startsWith(first.word) && isUncapitalizedName(tokens, span);
 }
 
+/** A key drops a final "s" even where it makes no plural: "ACL" is not "ACLS", nor "Leeds" "LEED". */
+function hasSameEnding(lastWord: string, spelling: string): boolean {
+  if (!ENDS_WITH_ACRONYM.test(spelling)) return true;
+  if (spelling.endsWith('S')) return /s$/i.test(lastWord);
+  return !lastWord.endsWith('s') || /[A-Z]['’]?s$/.test(lastWord);
+}
+
 /** Whether the words of `span`, which have the keys of `spelling`, also have its meaning. */
 export function meansSpelling(
   tokens: readonly Token[],
   span: TokenSpan,
   { text, value }: Phrase<{ isAmbiguous: boolean }>,
 ): boolean {
-  // A key drops the final "s" that belongs to an acronym: "ACL" is not "ACLS".
-  if (text.endsWith('S') && !tokens[span.endIndex - 1]?.word.endsWith('s')) return false;
+  if (!hasSameEnding(tokens[span.endIndex - 1]?.text ?? '', text)) return false;
   return !value.isAmbiguous || isUsedAsName(tokens, span, text);
 }

@@ -23,7 +23,8 @@ export interface Token {
 const TOKEN =
   /(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
 const SPECIAL_CHARACTER = /[^\da-z]/;
-const ABBREVIATIONS = new Set(['eg', 'ie', 'vs', 'incl', 'approx', 'min', 'sr', 'jr', 'st', 'us']);
+/** The full stop after "e.g", "B.S" or "incl" ends no sentence. */
+const ABBREVIATION = /^(?:(?:[a-z]{1,2}\.)+[a-z]|eg|ie|vs|incl|approx|min|sr|jr|st)$/i;
 
 function simplifyWord(lowerCaseText: string): string {
   if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
@@ -38,12 +39,12 @@ function isShortPlural(text: string): boolean {
   return text.length === 3 && text[2] === 's' && /^[A-Z]{2}/.test(text);
 }
 
-function classifySeparator(gap: string, previousWord: string): Separator {
+function classifySeparator(gap: string, previousText: string): Separator {
   if (gap === ' ' || gap === '') return 'space';
   if (gap === ', ') return 'comma';
   if (/^[-‐‑]$/.test(gap)) return 'hyphen';
   if (gap.includes('\n')) return 'stop';
-  if (/[.!?•●▪■◦·]/.test(gap) && !ABBREVIATIONS.has(previousWord)) return 'stop';
+  if (/[.!?•●▪■◦·]/.test(gap) && !ABBREVIATION.test(previousText)) return 'stop';
   if (/[([]/.test(gap)) return 'open';
   if (gap.includes(':')) return 'colon';
   if (/[,;|]/.test(gap)) return 'comma';
@@ -56,14 +57,14 @@ function classifySeparator(gap: string, previousWord: string): Separator {
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   let previousEnd = 0;
-  let previousWord = '';
+  let previousText = '';
   for (const tokenText of text.match(TOKEN) ?? []) {
     const start = text.indexOf(tokenText, previousEnd);
     const word = simplifyWord(tokenText.toLowerCase());
     const separator =
-      previousEnd === 0 ? 'stop' : classifySeparator(text.slice(previousEnd, start), previousWord);
+      previousEnd === 0 ? 'stop' : classifySeparator(text.slice(previousEnd, start), previousText);
     previousEnd = start + tokenText.length;
-    previousWord = word;
+    previousText = tokenText;
     tokens.push({
       text: tokenText,
       word,

@@ -22,18 +22,13 @@ function quoteSentence({ sentence: { line, tokens }, startIndex, endIndex }: Men
   ].join('');
 }
 
-/** The posting's own spelling, which its parser searches for, unless that is slang such as "k8s". */
+/** The posting's own spelling, which its parser searches for. Of several, the usual one. */
 function chooseSpelling({ mentions, bestMention }: Candidate): string {
   const usualSpelling = bestMention.skill?.spellings[0]?.text;
-  if (!usualSpelling) return bestMention.spelling;
-  const isUsed = mentions.some(
-    ({ spelling, type }) => spelling === usualSpelling && type !== 'rewordedSkill',
+  const usualMention = mentions.find(
+    ({ spelling, type }) => spelling === usualSpelling && type === 'skill',
   );
-  const isSlang =
-    /^[A-Z]/.test(usualSpelling) &&
-    bestMention.kind === 'tool' &&
-    /^[a-z\d]+$/.test(bestMention.spelling);
-  return isUsed || isSlang ? usualSpelling : bestMention.spelling;
+  return (usualMention ?? bestMention).spelling;
 }
 
 /** A duty that uses a tool does not make it required when the posting calls it a plus. */

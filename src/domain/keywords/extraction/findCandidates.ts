@@ -7,8 +7,9 @@ import { findEmployerNames, namesEmployer } from './findEmployerNames';
 import { findSkillMentions, type SkillsByField } from './findSkillMentions';
 import { groupMentions } from './groupMentions';
 import { getMentionKeys, type Mention } from './mention';
+import { isIgnoredZone } from './postingZones';
 import { scoreMentions, type ScoredMention } from './scoreMentions';
-import { isIgnoredZone, type PostingSentence } from './splitPosting';
+import type { PostingSentence } from './splitPosting';
 
 /** All the mentions of one term. */
 export interface Candidate {
@@ -18,7 +19,7 @@ export interface Candidate {
 }
 
 const MAX_REPETITION_POINTS = 2;
-const MAIN_FIELD_POINTS = 1;
+const MAIN_FIELD_POINTS = 2;
 const OFF_FIELD_POINTS = -2.5;
 /** With this many skills, a field is one that the job belongs to. */
 const MIN_MAIN_FIELD_SIZE = 4;

@@ -3,7 +3,7 @@ import type { KeywordKind } from '@/types/keyword.types';
 import type { TokenSpan } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
-import { getSpanText, type Mention, type MentionType } from './mention';
+import { getSpanText, isProperName, type Mention, type MentionType } from './mention';
 import { isAdjective, splitNounPhrases } from './splitNounPhrases';
 import type { PostingSentence } from './splitPosting';
 import { getWordClass, isSkillNoun, startsWithCapital, type WordClass } from './wordClasses';
@@ -14,16 +14,23 @@ const MAX_TERM_CHARACTER_COUNT = 48;
 const ACRONYM = /^[A-Z][A-Z\d&]{2,5}s?\+?$/;
 /** A capital or digit after the first letter, as in "NetDocs", "eClinical" and "S4". */
 const PRODUCT_NAME = /^[A-Za-z][a-z]*(?:[A-Z][a-z]|\d)/;
+const COMMON_NOUN_ENDING = /(?:ing|ion|ment|ity|er|s)$/;
 const CREDENTIAL_NOUN =
   /^(?:certification|certificate|certified|license|licensure|credential|card)$/;
 const TOOL_NOUN = /^(?:software|equipment|machine|system|tool|platform)$/;
 
-function isName(words: readonly Token[], { isCapitalized, tokens }: PostingSentence): boolean {
+function isName(words: readonly Token[], sentence: PostingSentence): boolean {
   const [first] = words;
   if (!first) return false;
-  if (words.length === 1 && PRODUCT_NAME.test(first.text)) return true;
-  const startsClause = first === tokens[0] || first.separator === 'colon';
-  return !isCapitalized && !startsClause && words.every(startsWithCapital);
+
+  const startsClause = first === sentence.tokens[0] || first.separator === 'colon';
+  if (startsClause || sentence.letterCase === 'upper' || !words.every(startsWithCapital))
+    return false;
+  // A list of names has only capitalized words too: "Word, Outlook, Worldox".
+  return (
+    sentence.letterCase === 'sentence' ||
+    (words.length === 1 && !COMMON_NOUN_ENDING.test(first.word))
+  );
 }
 
 function classifyPhrase(
@@ -39,6 +46,7 @@ function classifyPhrase(
   if (!last || !hasSpecificWord || lastClass === 'people' || classes.includes('commonName')) {
     return undefined;
   }
+  if (words.length === 1 && PRODUCT_NAME.test(last.text)) return 'productName';
   if (words.length <= MAX_NAME_LENGTH && isName(words, sentence)) return 'name';
   if (words.length > MAX_PHRASE_LENGTH || last.text.length <= 2) return undefined;
   if (words.length > 1 && isSkillNoun(last)) return 'skillPhrase';
@@ -55,13 +63,14 @@ function inferKind(
   const next = tokens[endIndex];
   const keys = [tokens[endIndex - 1]?.key ?? '', next?.separator === 'space' ? next.key : ''];
   if (keys.some((key) => CREDENTIAL_NOUN.test(key))) return 'credential';
-  if (type === 'name' || keys.some((key) => TOOL_NOUN.test(key))) return 'tool';
+  if (type === 'name' || type === 'productName' || keys.some((key) => TOOL_NOUN.test(key)))
+    return 'tool';
   return type === 'skillPhrase' ? 'method' : 'domain';
 }
 
 /** A common noun loses the capitals of a sentence's start or a title, and keeps an acronym's. */
 function formatSpelling(text: string, type: MentionType): string {
-  if (type === 'name' || type === 'acronym') return text;
+  if (isProperName(type)) return text;
   if (text === text.toUpperCase()) return text.toLowerCase();
   return text.replace(/\b[A-Z][a-z]+\b/g, (word) => word.toLowerCase());
 }
@@ -106,11 +115,12 @@ export function findContextMentions(
     const type = overlapsSkill(span, skillMentions)
       ? undefined
       : classifyPhrase(words, wordClasses, sentence);
-    const acronymOffset = sentence.isUpperCase
-      ? -1
-      : words.findIndex(
-          ({ text }, offset) => wordClasses[offset] === 'specific' && ACRONYM.test(text),
-        );
+    const acronymOffset =
+      sentence.letterCase === 'upper'
+        ? -1
+        : words.findIndex(
+            ({ text }, offset) => wordClasses[offset] === 'specific' && ACRONYM.test(text),
+          );
     if (acronymOffset < 0 || (type === 'name' && words.length > 1)) {
       return type && createMention(sentence, span, type);
     }

@@ -1,7 +1,8 @@
 import { tokenizeText, type Token } from '../tokenizeText';
 
-import { getMentionKeys, type Mention } from './mention';
-import { isIgnoredZone, type PostingSentence } from './splitPosting';
+import { getMentionKeys, isProperName, type Mention } from './mention';
+import { isIgnoredZone } from './postingZones';
+import type { PostingSentence } from './splitPosting';
 import { startsWithCapital } from './wordClasses';
 
 const VERBS_AFTER_EMPLOYER = /^(?:is|has|offers|provides|inc|llc|ltd)$/;
@@ -45,8 +46,7 @@ export function namesEmployer(mention: Mention, { ownKeys, blurbKeys }: Employer
   const isOwnKey = (key: string): boolean => ownKeys.has(key);
   if (mention.skill)
     return mention.kind === 'tool' && keys.every(isOwnKey) && /^[A-Z]/.test(mention.spelling);
-  const isName = mention.type === 'name' || mention.type === 'acronym';
-  return isName
+  return isProperName(mention.type)
     ? keys.some(isOwnKey) || keys.every((key) => blurbKeys.has(key))
     : keys.every(isOwnKey);
 }

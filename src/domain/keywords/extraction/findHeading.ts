@@ -6,7 +6,7 @@ import type { Token } from '../tokenizeText';
 export interface Heading {
   /** Undefined for a heading that says nothing about its section, such as "Accounting:". */
   zone: PostingZone | undefined;
-  /** The number of tokens that hold no keyword. */
+  /** The number of tokens at the start of the sentence that hold no keyword. */
   tokenCount: number;
   /** The heading is a label with text after it: "Location: Leeds". */
   isInline: boolean;
@@ -14,6 +14,8 @@ export interface Heading {
 
 const MAX_HEADING_LENGTH = 9;
 const MAX_LABEL_LENGTH = 5;
+const SECTION_NAME = /(?:Responsibilities|Duties|Qualifications|Requirements)$/;
+const OPEN_HEADING = /^(?:about|why|what|who|how|life at)\b/i;
 
 function hasOnlyHeadingWords(tokens: readonly Token[]): boolean {
   return tokens.every(
@@ -21,32 +23,34 @@ function hasOnlyHeadingWords(tokens: readonly Token[]): boolean {
   );
 }
 
-function classifyHeading(tokens: readonly Token[], isInline: boolean): Heading {
+function createHeading(tokens: readonly Token[], isInline: boolean): Heading {
   const text = tokens.map(({ word }) => word).join(' ');
   const zone = HEADING_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
-  // "Benefits administration:" and "Budget and schedule control:" introduce duties.
-  const isTopic =
-    (zone === 'benefits' || zone === 'details') &&
-    /administration|management|development|security|control|therapy|planning|support/.test(text);
-  if (isTopic) return { zone: undefined, tokenCount: 0, isInline };
   return { zone, tokenCount: zone && hasOnlyHeadingWords(tokens) ? tokens.length : 0, isInline };
 }
 
-/** The heading that the sentence `text` is or starts with. `isWholeLine` allows one without a colon. */
+/**
+ * The heading that the sentence `text` is or starts with. One without a colon must stand alone on
+ * a line that has no bullet.
+ */
 export function findHeading(
   text: string,
   tokens: readonly Token[],
-  isWholeLine: boolean,
+  standsAlone: boolean,
 ): Heading | undefined {
   const labelLength = tokens.findIndex((token) => token.separator === 'colon');
   if (labelLength > 0 && labelLength <= MAX_LABEL_LENGTH) {
-    return classifyHeading(tokens.slice(0, labelLength), true);
+    // "Offer negotiation: lead the…" is a duty with a label of its own.
+    const label = tokens.slice(0, labelLength);
+    return hasOnlyHeadingWords(label) || OPEN_HEADING.test(text)
+      ? createHeading(label, true)
+      : undefined;
   }
   if (tokens.length > MAX_HEADING_LENGTH) return undefined;
-  if (text.endsWith(':')) return classifyHeading(tokens, false);
-  if (!isWholeLine) return undefined;
-
-  const opensWithQuestionWord = /^(?:about|why|what|who|how|life at)\b/i.test(text);
-  const isHeading = hasOnlyHeadingWords(tokens) || (opensWithQuestionWord && !text.endsWith('.'));
-  return isHeading ? classifyHeading(tokens, false) : undefined;
+  const readsAsHeading = (): boolean =>
+    hasOnlyHeadingWords(tokens) ||
+    SECTION_NAME.test(text) ||
+    (OPEN_HEADING.test(text) && !text.endsWith('.'));
+  const isHeading = text.endsWith(':') || (standsAlone && readsAsHeading());
+  return isHeading ? createHeading(tokens, false) : undefined;
 }

@@ -1,10 +1,17 @@
+import { STOP_WORDS } from '@/data/stopWords';
+
 import { findRewordedPhrase } from '../findRewordedPhrase';
-import { findPhrasesAt, type PhraseMatch } from '../phraseIndex';
+import { findPhrasesAt, type PhraseMatch, type TokenSpan } from '../phraseIndex';
 import { getSkillDictionary, type Skill, type SkillSpelling } from '../skillDictionary';
-import { meansSpelling } from '../spellingContext';
+import { endsListItem, meansSpelling } from '../spellingContext';
+import type { Token } from '../tokenizeText';
 
 import { getSpanText, type Mention } from './mention';
 import type { PostingSentence } from './splitPosting';
+
+const WORD_AFTER_LANGUAGE =
+  /^(?:speak|langu|fluen|proficien|bilingual|skill|prefer|requir|desir|essential|help|strongly|highly|written|translat|teach)/;
+const PLURAL_WORD = /^[a-z]+s$/;
 
 /** The skills found so far in a posting, by their field of the dictionary. */
 export type SkillsByField = Map<string, Set<Skill>>;
@@ -24,6 +31,23 @@ function chooseSpelling(
   )[0];
 }
 
+/** "French polishing" and "Italian restaurant" ask for no language. */
+function namesLanguage(tokens: readonly Token[], span: TokenSpan): boolean {
+  const next = tokens[span.endIndex];
+  return (
+    !next ||
+    endsListItem(tokens, span) ||
+    STOP_WORDS.has(next.word) ||
+    WORD_AFTER_LANGUAGE.test(next.word)
+  );
+}
+
+/** A general word, a name without its capitals, or a modifier: "injection" in "injection molded". */
+function isWeakEvidence(spelling: SkillSpelling, text: string, endsItem: boolean): boolean {
+  if (spelling.isAmbiguous) return !text.startsWith(spelling.text.slice(0, 2));
+  return spelling.isGeneral || (!endsItem && PLURAL_WORD.test(spelling.text) && !/s$/i.test(text));
+}
+
 function createMention(
   match: PhraseMatch<SkillSpelling>,
   sentence: PostingSentence,
@@ -36,14 +60,16 @@ function createMention(
   const spelling = chooseSpelling(spellings, text, skillsByField);
   if (!spelling) return undefined;
 
-  const { skill, isGeneral, isAmbiguous } = spelling;
-  const lacksCapitals = isAmbiguous && !text.startsWith(spelling.text.slice(0, 2));
+  const { skill } = spelling;
+  if (skill.kind === 'language' && !namesLanguage(sentence.tokens, match)) return undefined;
   return {
     startIndex: match.startIndex,
     endIndex: match.endIndex,
     sentence,
-    type: isGeneral || lacksCapitals ? 'generalSkill' : 'skill',
-    spelling: spelling.text,
+    type: isWeakEvidence(spelling, text, endsListItem(sentence.tokens, match))
+      ? 'generalSkill'
+      : 'skill',
+    spelling: (spelling.isInformal ? skill.spellings[0] : spelling)?.text ?? text,
     kind: skill.kind,
     skill,
   };

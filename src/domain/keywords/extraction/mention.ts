@@ -14,6 +14,8 @@ export type MentionType =
   /** A general dictionary spelling, or a name without its capitals: "training", "excel". */
   | 'generalSkill'
   | 'acronym'
+  /** A word with a capital or digit inside it: "TimeSolv". */
+  | 'productName'
   /** Capitalized words in the middle of a sentence. */
   | 'name'
   /** A noun phrase that ends like a skill: "tariff analysis". */
@@ -38,4 +40,8 @@ export function getSpanText({ line, tokens }: PostingSentence, span: TokenSpan):
 
 export function getMentionKeys({ sentence, startIndex, endIndex }: Mention): string[] {
   return sentence.tokens.slice(startIndex, endIndex).map(({ key }) => key);
+}
+
+export function isProperName(type: MentionType): boolean {
+  return type === 'name' || type === 'productName' || type === 'acronym';
 }

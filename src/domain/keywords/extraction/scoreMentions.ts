@@ -7,7 +7,9 @@ import {
   namesColleagues,
   precedesSkillNoun,
 } from './mentionContext';
+import { hasCue } from './postingCues';
 import { isAdjective } from './splitNounPhrases';
+import type { PostingSentence } from './splitPosting';
 
 export interface ScoredMention {
   mention: Mention;
@@ -16,7 +18,8 @@ export interface ScoredMention {
 
 const TYPE_POINTS: Record<MentionType, number> = {
   skill: 6,
-  rewordedSkill: 2,
+  rewordedSkill: 1,
+  productName: 4,
   acronym: 3,
   skillPhrase: 3,
   generalSkill: 2,
@@ -24,7 +27,7 @@ const TYPE_POINTS: Record<MentionType, number> = {
   phrase: 2,
   word: 0,
 };
-/** Under a heading for duties, requirements or nice-to-haves. */
+/** Under a heading for duties or requirements, or in a sentence about the job. */
 const SECTION_POINTS = 1;
 const SKILL_CUE_POINTS = 2;
 const EXAMPLE_CUE_POINTS = 1;
@@ -46,6 +49,10 @@ function isMereAdjective(mention: Mention): boolean {
     !isListItem(mention) &&
     !precedesSkillNoun(mention)
   );
+}
+
+function isAboutJob({ zone, cues }: PostingSentence): boolean {
+  return zone !== 'overview' || hasCue(cues, 'role');
 }
 
 function getCuePoints(mention: Mention): number {
@@ -71,7 +78,7 @@ export function scoreMentions(mentions: readonly Mention[]): ScoredMention[] {
       mention,
       score:
         TYPE_POINTS[mention.type] +
-        (mention.sentence.zone === 'overview' ? 0 : SECTION_POINTS) +
+        (isAboutJob(mention.sentence) ? SECTION_POINTS : 0) +
         getCuePoints(mention) +
         getListPoints(mention, ordered[index - 1], ordered[index + 1]),
     }));

@@ -2,8 +2,9 @@ import type { PostingZone } from '@/data/postings/postingHeadings';
 
 import { tokenizeText, type Token } from '../tokenizeText';
 
-import { findHeading, type Heading } from './findHeading';
+import { findHeading } from './findHeading';
 import { findCues, hasCue, type CueSpan } from './postingCues';
+import { getSectionZone, getSentenceZone } from './postingZones';
 import { splitPostingLines } from './splitPostingLines';
 
 export interface PostingSentence {
@@ -12,18 +13,13 @@ export interface PostingSentence {
   tokens: Token[];
   cues: CueSpan[];
   zone: PostingZone;
-  /** The sentence is in capitals or title case, so its capitals mark no names. */
-  isCapitalized: boolean;
-  /** The sentence is in capitals, so they mark no acronyms either. */
-  isUpperCase: boolean;
+  /** In title case a capital marks no name, and in upper case no acronym either. */
+  letterCase: 'sentence' | 'title' | 'upper';
 }
 
-const MIN_CAPITALIZED_WORD_COUNT = 2;
-const ENDS_WITH_COLON = /^\s*:/;
-
-export function isIgnoredZone(zone: PostingZone): boolean {
-  return zone === 'company' || zone === 'benefits' || zone === 'details';
-}
+const BULLET = /^[-–—•●▪■◦·*+>]/;
+const FIRST_PERSON_WORDS = new Set(['we', 'weve', 'our', 'us']);
+const MIN_CONTENT_WORD_LENGTH = 4;
 
 function splitSentences(tokens: readonly Token[]): Token[][] {
   const sentences: Token[][] = [];
@@ -34,40 +30,61 @@ function splitSentences(tokens: readonly Token[]): Token[][] {
   return sentences;
 }
 
+/** The text of `tokens` with the punctuation mark after it. */
 function getSentenceText(line: string, tokens: readonly Token[]): string {
   const end = tokens[tokens.length - 1]?.end ?? 0;
-  const punctuation = ENDS_WITH_COLON.test(line.slice(end, end + 2)) ? ':' : (line[end] ?? '');
-  return line.slice(tokens[0]?.start, end) + punctuation;
+  const following = line.slice(end, end + 2);
+  return line.slice(tokens[0]?.start, end) + (following.includes(':') ? ':' : following.charAt(0));
 }
 
-function isCapitalized(tokens: readonly Token[]): boolean {
-  const isLongWord = ({ text }: Token): boolean => text.length > 3;
-  return (
-    !tokens.some((token) => token.text === token.word && isLongWord(token)) &&
-    tokens.filter(isLongWord).length >= MIN_CAPITALIZED_WORD_COUNT
+function getLetterCase(
+  sentenceText: string,
+  tokens: readonly Token[],
+): PostingSentence['letterCase'] {
+  if (
+    tokens.some(
+      ({ text, word }) => text === word && word.length >= MIN_CONTENT_WORD_LENGTH && word >= 'a',
+    )
+  ) {
+    return 'sentence';
+  }
+  return /[a-z]/.test(sentenceText) ? 'title' : 'upper';
+}
+
+function isInJobSection({ zone }: PostingSentence): boolean {
+  return zone === 'duties' || zone === 'requirements';
+}
+
+/**
+ * What a posting with sections says about "us" before it turns to the job is its blurb. A text that
+ * never turns to the job, such as a note of two lines, has no blurb.
+ */
+function markBlurb(sentences: PostingSentence[]): PostingSentence[] {
+  const jobStartIndex = sentences.findIndex(
+    (sentence) => isInJobSection(sentence) || hasCue(sentence.cues, 'role'),
   );
-}
-
-/** The zone of the section after `heading`. A label such as "Salary:" does not end a section. */
-function getSectionZone(heading: Heading, currentZone: PostingZone): PostingZone {
-  if (!heading.zone)
-    return currentZone === 'company' && !heading.isInline ? 'overview' : currentZone;
-  if (!heading.isInline) return heading.zone;
-  if (currentZone === 'preferred' && heading.tokenCount <= 1) return currentZone;
-  return isIgnoredZone(heading.zone) || heading.zone === 'preferred' ? currentZone : heading.zone;
-}
-
-/** A sentence's own words overrule its section: benefits and legal text turn up anywhere. */
-function getSentenceZone(cues: readonly CueSpan[], sectionZone: PostingZone): PostingZone {
-  const asksForSkills = hasCue(cues, 'skillList');
-  if (hasCue(cues, 'boilerplate') && !(asksForSkills && !isIgnoredZone(sectionZone))) {
-    return 'benefits';
+  if (jobStartIndex < 0) {
+    return sentences.map((sentence) =>
+      hasCue(sentence.cues, 'company') && !hasCue(sentence.cues, 'boilerplate')
+        ? { ...sentence, zone: 'overview' }
+        : sentence,
+    );
   }
-  if (hasCue(cues, 'role')) {
-    if (sectionZone === 'benefits') return asksForSkills ? 'overview' : sectionZone;
-    return isIgnoredZone(sectionZone) ? 'overview' : sectionZone;
-  }
-  return sectionZone === 'overview' && hasCue(cues, 'company') ? 'company' : sectionZone;
+  if (!sentences.some(isInJobSection)) return sentences;
+  const blurbLines = new Set(
+    sentences
+      .slice(0, jobStartIndex)
+      .filter(
+        ({ zone, tokens }) =>
+          zone === 'company' || tokens.some(({ word }) => FIRST_PERSON_WORDS.has(word)),
+      )
+      .map(({ line }) => line),
+  );
+  return sentences.map((sentence, index) =>
+    index < jobStartIndex && blurbLines.has(sentence.line)
+      ? { ...sentence, zone: 'company' }
+      : sentence,
+  );
 }
 
 /** Splits a posting into sentences and gives each its zone. Headings are left out. */
@@ -76,32 +93,24 @@ export function splitPosting(description: string): PostingSentence[] {
   let sectionZone: PostingZone = 'overview';
   for (const line of splitPostingLines(description)) {
     const tokenLists = splitSentences(tokenizeText(line));
+    const standsAlone = tokenLists.length === 1 && !BULLET.test(line);
     let labelZone: PostingZone | undefined;
     for (const allTokens of tokenLists) {
       const text = getSentenceText(line, allTokens);
-      const heading = findHeading(text, allTokens, tokenLists.length === 1);
+      const heading = findHeading(text, allTokens, standsAlone);
       if (heading) {
         sectionZone = getSectionZone(heading, sectionZone);
-        const keepsPreferred = sectionZone === 'preferred' && heading.zone === 'requirements';
-        labelZone = keepsPreferred ? undefined : heading.zone;
+        labelZone = heading.zone === 'requirements' ? undefined : heading.zone;
       }
       const tokens = heading ? allTokens.slice(heading.tokenCount) : allTokens;
       if (tokens.length === 0) continue;
       const cues = findCues(tokens);
-      const zone = getSentenceZone(cues, labelZone ?? sectionZone);
+      const zone = getSentenceZone(tokens, cues, labelZone ?? sectionZone);
       // The blurb or the list of facts often runs into the job's description without a heading.
-      if (zone === 'overview' && sectionZone !== 'benefits' && isIgnoredZone(sectionZone)) {
+      if (zone === 'overview' && (sectionZone === 'company' || sectionZone === 'details'))
         sectionZone = zone;
-      }
-      sentences.push({
-        line,
-        tokens,
-        cues,
-        zone,
-        isCapitalized: isCapitalized(tokens),
-        isUpperCase: !/[a-z]/.test(text),
-      });
+      sentences.push({ line, tokens, cues, zone, letterCase: getLetterCase(text, tokens) });
     }
   }
-  return sentences;
+  return markBlurb(sentences);
 }

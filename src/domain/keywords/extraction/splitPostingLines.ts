@@ -13,9 +13,12 @@ const ENTITY_TEXTS: Record<string, string | undefined> = {
   mdash: '–',
 };
 const LINK = /https?:\/\/\S+|www\.\S+|@\S+|\B#[A-Za-z]\S+/g;
-/** Copying from a web page can drop the break between list items: "in PythonExperience with". */
-const LOST_LINE_BREAK =
-  /([a-z)])(Experience|Ability|Strong|Excellent|Knowledge|Proficien|Familiar|Understanding|Must|Bachelor|Minimum|Preferred|Require|Responsib|Qualifications|Benefits)/g;
+const JOINED_WORDS = /[a-z\d)](?=[A-Z][a-z]{2})/g;
+const FIRST_WORD_OF_ITEM =
+  /^(?:Experience|Ability|Strong|Excellent|Knowledge|Proficien|Familiar|Understanding|Must|Bachelor|Minimum|Preferred|Require|Responsib|Qualifications|Benefits|(?:Perform|Work|Develop|Manage|Support|Maintain|Ensure|Assist|Provide|Collaborate) )/;
+const LOWER_CASE_WORD_END = /\s[a-z]{4,}$/;
+const CONTEXT_LENGTH = 20;
+
 const MIN_WRAPPED_LINE_LENGTH = 55;
 
 function removeMarkup(text: string): string {
@@ -26,9 +29,20 @@ function removeMarkup(text: string): string {
     .replace(/\*\*|[\u00AD\u200B]/g, '');
 }
 
+/** Copying from a web page can drop the break between list items: "in PythonExperience with". */
+function restoreLineBreaks(text: string): string {
+  return text.replace(JOINED_WORDS, (character: string, offset: number) => {
+    const end = offset + 1;
+    const isBreak =
+      FIRST_WORD_OF_ITEM.test(text.slice(end, end + CONTEXT_LENGTH)) ||
+      LOWER_CASE_WORD_END.test(text.slice(Math.max(0, end - CONTEXT_LENGTH), end));
+    return isBreak ? `${character}\n` : character;
+  });
+}
+
 /** The non-empty lines of a pasted posting, without markup and links, and with wraps joined. */
 export function splitPostingLines(description: string): string[] {
-  const text = removeMarkup(description).replace(LINK, '').replace(LOST_LINE_BREAK, '$1\n$2');
+  const text = restoreLineBreaks(removeMarkup(description).replace(LINK, ''));
   const lines: string[] = [];
   let previousLine = '';
   for (const line of text.split(/\r\n?|\n/).map((rawLine) => rawLine.trim())) {
