@@ -1,4 +1,4 @@
-import { getContrast, mix, toHex } from 'color2k';
+import { getContrast, getLuminance, mix, toHex } from 'color2k';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIX_STEP = 0.04;
@@ -43,11 +43,12 @@ function ensureContrast(
 
 function createLightSurface(accent: string, background: string): SurfaceColors {
   const tint = mixColors(background, accent, 0.1);
+  const darkestFill = getLuminance(tint) < getLuminance(background) ? tint : background;
   return {
     background,
     text: INK,
-    muted: ensureContrast('#555a64', BLACK, tint),
-    accent: ensureContrast(accent, BLACK, tint),
+    muted: ensureContrast('#555a64', BLACK, darkestFill),
+    accent: ensureContrast(accent, BLACK, darkestFill),
     onAccent: WHITE,
     tint,
     highlight: mixColors(background, accent, 0.24),

@@ -18,6 +18,8 @@ export interface PdfContent {
 }
 
 const PIXELS_PER_POINT = 4 / 3;
+/** Text further apart on one baseline belongs to another column, and starts a new line. */
+const MIN_COLUMN_GAP = 40;
 
 /** `disableNormalization` keeps the ligature characters that pdfjs expands by default. */
 export async function readWithPdfjs(
@@ -36,7 +38,7 @@ export async function readWithPdfjs(
     let currentLine: PdfLine | undefined;
     for (const item of items.filter((candidate) => 'str' in candidate)) {
       const left = item.transform[4] * PIXELS_PER_POINT;
-      if (!currentLine && item.str.trim()) {
+      if (item.str.trim() && (!currentLine || left - currentLine.right > MIN_COLUMN_GAP)) {
         const baseline = (height - item.transform[5]) * PIXELS_PER_POINT;
         currentLine = { text: '', left, right: left, baseline };
         lines.push(currentLine);

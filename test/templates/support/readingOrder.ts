@@ -3,6 +3,9 @@ import { getSectionTitle, isSkillSection } from '@/domain/editing/resumeSections
 import type { Resume, Section } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
+/** The footer repeats the name, and must not stand in for the name in the header. */
+const PAGE_FOOTER_PATTERN = /^.* – Page \d+ of \d+$/gm;
+
 /** Fields that follow the previous step and precede the next, in any order among themselves. */
 type ReadingStep = string[];
 
@@ -46,8 +49,9 @@ function createFieldPattern(field: string): RegExp {
   return new RegExp(source, 'g');
 }
 
-/** The fields that `text` lacks, holds in pieces, or holds out of order. */
-export function findMisreadFields(text: string, steps: ReadingStep[]): string[] {
+/** The fields that `extractedText` lacks, holds in pieces, or holds out of order. */
+export function findMisreadFields(extractedText: string, steps: ReadingStep[]): string[] {
+  const text = extractedText.replace(PAGE_FOOTER_PATTERN, '');
   const misreadFields: string[] = [];
   let stepStart = 0;
   for (const step of steps) {

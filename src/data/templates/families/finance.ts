@@ -34,8 +34,10 @@ export const FINANCE_TEMPLATES = defineFamily(
         nameColor: 'accent',
         headingColor: 'accent',
         heading: 'ruleBelow',
+        headingText: 'large',
         headline: 'italic',
         skills: 'separated',
+        boldNumbers: true,
       },
     },
     {

@@ -12,7 +12,7 @@ export const HEALTHCARE_TEMPLATES = defineFamily(
     {
       name: 'Harbor',
       style: { accent: '#00695C', font: 'Inter', sizePt: 9.5 },
-      traits: { header: 'band', entry: 'oneLine' },
+      traits: { header: 'band', entry: 'oneLine', heading: 'thickRuleBelow', skills: 'separated' },
     },
     {
       name: 'Remedy',

@@ -16,5 +16,10 @@ export function declareFontSize(fontSize: number, lineHeightRatio: number): stri
   return `font-size:${fontSize.toFixed(2)}px;line-height:${Math.round(fontSize * lineHeightRatio)}px`;
 }
 
+/** Quotes one line of user text, so that it can end neither the string nor the `<style>` element. */
+export function quoteCssString(text: string): string {
+  return `"${text.replace(/["\\<]/g, (character) => `\\${character.charCodeAt(0).toString(16)} `)}"`;
+}
+
 /** Extractors read a wider letter spacing as spaces between the letters. */
 export const CAPITALS = 'text-transform:uppercase;letter-spacing:.05em';

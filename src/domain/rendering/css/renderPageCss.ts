@@ -1,7 +1,7 @@
 import type { ResumeLayout } from '@/types/layout.types';
 
 import type { Design } from '../createDesign';
-import { declareRule } from './cssHelpers';
+import { declareRule, quoteCssString } from './cssHelpers';
 import { getPageBackgrounds } from './pageBackgrounds';
 
 /**
@@ -27,6 +27,7 @@ function renderEdgeFallbackCss({ traits, page, canPaintMargins }: Design): strin
 /**
  * Numbers the pages that have right-aligned dates. Without text below it at the right margin,
  * pdftotext takes a page's last date for a second column and moves it to the end of the page.
+ * Chromium stores this footer before the page's content, so it starts with the person's name.
  */
 function renderPageNumberCss(design: Design, layout: ResumeLayout): string {
   const { traits, page, palette, font, canPaintMargins } = design;
@@ -34,13 +35,17 @@ function renderPageNumberCss(design: Design, layout: ResumeLayout): string {
     (section) => section.kind === 'entries' && section.entries.some((entry) => entry.dates),
   );
   if (!canPaintMargins || traits.sidebar || traits.dates !== 'right' || !hasDates) return '';
-  const declarations = `padding:6px ${page.marginX}px 0 0;font:10px/14px "${font.family}",${font.category};font-kerning:none;color:${palette.paper.muted};text-align:right`;
+  const prefix = quoteCssString(layout.name ? `${layout.name} – Page ` : 'Page ');
+  const declarations = `padding:6px ${page.marginX}px 0 0;font:10px/14px "${font.family}",${font.category};font-kerning:none;font-variant-ligatures:none;white-space:nowrap;color:${palette.paper.muted};text-align:right`;
   return `
-@page{@bottom-right{content:"Page " counter(page) " of " counter(pages);vertical-align:top;${declarations}}}
-.sheet::after{content:"Page " attr(data-page-number) " of " attr(data-page-count);display:block;${declarations}}`;
+@page{@bottom-right{content:${prefix} counter(page) " of " counter(pages);vertical-align:top;${declarations}}}
+.sheet::after{content:${prefix} attr(data-page-number) " of " attr(data-page-count);display:block;${declarations}}`;
 }
 
-/** `@page` describes the printed page, and `.sheet` with `.flow` the same page in the preview. */
+/**
+ * `@page` describes the printed page, and `.sheet` with `.flow` the same page in the preview.
+ * Layout containment keeps a last line whose font is taller than its line from adding a blank page.
+ */
 export function renderPageCss(design: Design, layout: ResumeLayout): string {
   const { paper, width, height, marginX, marginY } = design.page;
   return `
@@ -48,7 +53,7 @@ html{-webkit-print-color-adjust:exact;print-color-adjust:exact}
 @page{size:${paper};margin:${marginY}px 0}
 .sheet{box-sizing:border-box;width:${width}px;height:${height}px;padding:${marginY}px 0;overflow:hidden;overflow:clip}
 .flow{height:${height - 2 * marginY}px;column-width:${width}px;column-gap:0;column-fill:auto}
-.page{width:${width}px}
+.page{width:${width}px;contain:layout}
 .main{padding:0 ${marginX}px}
 ${renderBackgroundCss(design)}
 ${renderEdgeFallbackCss(design)}
