@@ -94,7 +94,10 @@ captureScreen('job-note', { path: jobPath, seed, prepare: clickButtons('Add note
 captureScreen('job-date-picker', {
   path: jobPath,
   seed,
-  prepare: clickButtons(/Follow up today/, 'Choose a date'),
+  async prepare(page) {
+    await clickButtons(/Follow up today/, 'Choose a date')(page);
+    await page.getByText('Follow up on', { exact: true }).waitFor();
+  },
 });
 captureScreen('job-sent-resume', { path: `${jobPath}/sent-resume`, seed });
 captureScreen('analytics-empty', { path: '/analytics' });

@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionMenu, Button, Card, getScoreTone } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import { ActionMenu, Card, Chip, getScoreTone } from '@/components/common';
 import { getTemplate } from '@/data/templates';
 import { getResumeTitle } from '@/domain/library/resumeList';
 import { CATEGORY_LABELS } from '@/domain/scoring/categoryLabels';
@@ -53,14 +52,7 @@ export function ScoreBreakdownCard({
         onPress: () => setSelectedId(option.id),
       }))}
       renderAnchor={(openMenu) => (
-        <Button
-          variant="text"
-          isCompact
-          label={getResumeTitle(resume)}
-          trailingIcon="menu-down"
-          onPress={openMenu}
-          style={styles.menuButton}
-        />
+        <Chip label={getResumeTitle(resume)} trailingIcon="menu-down" onPress={openMenu} />
       )}
     />
   );
@@ -83,6 +75,5 @@ export function ScoreBreakdownCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, gap: 0 },
-  menuButton: { marginHorizontal: -SPACING.md },
+  card: { paddingTop: 2, gap: 0 },
 });

@@ -1,6 +1,5 @@
 import type { Job } from '@/types/job.types';
-
-import { foldText } from './foldText';
+import { foldText } from '@/utils/matchesQuery';
 
 type JobIdentity = Pick<Job, 'role' | 'company' | 'description' | 'url'>;
 

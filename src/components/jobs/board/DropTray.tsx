@@ -36,7 +36,7 @@ export function DropTray({ sourceStage }: { sourceStage: JobStage }): ReactEleme
             <AppText
               variant="caption"
               weight="semibold"
-              tone={isActive ? 'primary' : 'default'}
+
               maxFontSizeMultiplier={1.2}
             >
               {STAGE_LABELS[stage]}

@@ -1,31 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { RADII, SHADOWS } from '@/constants/designTokens';
+import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useBoard, useDragState } from './BoardContext';
+import { DROP_TRAY_HEIGHT } from './boardGeometry';
 import type { DraggedCard } from './dragStore';
 import { JobCardContent } from './JobCardContent';
 
 /** The copy of the dragged card that follows the pointer. */
 export function FloatingCard({ card }: { card: DraggedCard }): ReactElement {
   const { colors } = useVitaeTheme();
-  const { cardWidth, dragOffset } = useBoard();
+  const { layout, cardWidth, dragOffset } = useBoard();
   const frame = useDragState((state) => state.boardFrame);
   const rotate = useReducedMotion() ? '0deg' : '-2deg';
-  const motion = useAnimatedStyle(() => ({
-    transform: [{ translateX: dragOffset.get().x }, { translateY: dragOffset.get().y }, { rotate }],
-  }));
+  const [height, setHeight] = useState(0);
   const position = {
     left: card.origin.x - frame.x,
     top: card.origin.y - frame.y,
     width: cardWidth,
   };
+  // The card stops at the tray, so that it does not hide the drop targets.
+  const maxBottom =
+    layout === 'pages' ? frame.height - DROP_TRAY_HEIGHT + SPACING.lg : frame.height;
+  const maxOffsetY = maxBottom - position.top - height;
+  const motion = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: dragOffset.get().x },
+      { translateY: Math.min(dragOffset.get().y, maxOffsetY) },
+      { rotate },
+    ],
+  }));
 
   return (
-    <Animated.View aria-hidden style={[styles.card, position, motion]}>
+    <Animated.View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.card, position, motion]}
+    >
       <JobCardContent {...card} />
       <View style={[styles.outline, { borderColor: colors.primary }]} />
     </Animated.View>

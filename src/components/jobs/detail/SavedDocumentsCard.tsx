@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, ListRow } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
-import { DOCUMENT_KINDS } from '@/data/writing/documentKinds';
+import { DOCUMENT_KINDS, SOURCE_LABELS } from '@/data/writing/documentKinds';
 import { formatCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates';
 import { listActiveRecords } from '@/domain/records/recordSets';
 import { useFocusedRecords } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
-import type { DocumentSource } from '@/types/document.types';
 
 import { openJobDocument } from '../jobRoutes';
 import { useToday } from '../useToday';
 import { DOCUMENT_ICONS } from './documentIcons';
-
-const SOURCE_LABELS: Record<DocumentSource, string> = { rules: 'Offline rules', ai: 'AI endpoint' };
 
 export function SavedDocumentsCard({ jobId }: { jobId: string }): ReactElement | null {
   const today = useToday();

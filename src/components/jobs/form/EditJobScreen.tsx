@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { MissingRecordScreen } from '@/components/common';
 import { createJobFormValues, type JobFormValues } from '@/domain/tracking/jobFormSchema';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useStoreActions } from '@/hooks/useStores';
 import type { Job } from '@/types/job.types';
 
@@ -17,6 +18,7 @@ export function EditJobScreen(): ReactElement {
 function EditJobForm({ job }: { job: Job }): ReactElement {
   const [defaultValues] = useState(() => createJobFormValues(job));
   const form = useJobForm(defaultValues);
+  const goBack = useGoBack('/jobs');
   const { updateJob } = useStoreActions('jobTrackerStore');
 
   /** Saves only the edited fields, so that a change from another tab or device is kept. */
@@ -28,5 +30,13 @@ function EditJobForm({ job }: { job: Job }): ReactElement {
     return true;
   }
 
-  return <JobFormScreen title="Edit job" submitLabel="Save" form={form} onSubmit={saveJob} />;
+  return (
+    <JobFormScreen
+      title="Edit job"
+      submitLabel="Save"
+      form={form}
+      onSubmit={saveJob}
+      onSaved={goBack}
+    />
+  );
 }

@@ -9,7 +9,6 @@ import {
   ScreenScroll,
 } from '@/components/common';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
-import { useGoBack } from '@/hooks/useGoBack';
 
 import { PostingFields } from './PostingFields';
 import type { JobForm } from './useJobForm';
@@ -18,8 +17,10 @@ interface JobFormScreenProps {
   title: string;
   submitLabel: string;
   form: JobForm;
-  /** Returns whether the values were saved. The screen then closes. */
+  /** Returns whether the values were saved. */
   onSubmit: (values: JobFormValues) => boolean;
+  /** Closes the screen. */
+  onSaved: () => void;
   notices?: ReactElement;
   /** Drawn between the posting's fields and the optional ones. */
   children?: ReactElement;
@@ -30,12 +31,13 @@ export function JobFormScreen({
   submitLabel,
   form,
   onSubmit,
+  onSaved,
   notices,
   children,
 }: JobFormScreenProps): ReactElement {
   const { control, isDirty, handleSubmit } = form;
   const [isSaved, setIsSaved] = useState(false);
-  const closeScreen = useEffectEvent(useGoBack('/jobs'));
+  const closeScreen = useEffectEvent(onSaved);
 
   // The screen closes after the render that turns the guard off.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { sortResumes } from '@/domain/library/resumeList';
@@ -40,6 +40,7 @@ export function NewJobScreen(): ReactElement {
       submitLabel="Add job"
       form={form}
       onSubmit={saveJob}
+      onSaved={() => router.dismissTo('/jobs')}
       notices={
         <NewJobNotices
           control={form.control}

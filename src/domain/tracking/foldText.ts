@@ -1,7 +1,0 @@
-/** Lower-cases `text` and removes its diacritics, so that "muller" equals "Müller". */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
