@@ -1,15 +1,16 @@
-import { hasCompleteSkill, parseSkillInput } from './parseSkillInput';
+import { findCompletedSkillText, parseSkillInput } from './parseSkillInput';
 
 test.each([
-  ['SQL', false],
-  ['SQL,', true],
-  ['SQL\n', true],
-  ['SQL, Python', true],
-  ['Excel (pivot tables,', false],
-  ['Excel (pivot tables, macros', false],
-  ['UI/UX', false],
-])('hasCompleteSkill(%j) is %s', (text, expected) => {
-  expect(hasCompleteSkill(text)).toBe(expected);
+  ['SQ', 'SQL', undefined],
+  ['SQL', 'SQL,', 'SQL,'],
+  ['SQL', 'SQL\n', 'SQL'],
+  ['Python', 'Pyt\nhon', 'Python'],
+  ['', 'SQL, Python', 'SQL, Python'],
+  ['', 'SQL\nPython', 'SQL\nPython'],
+  ['Excel (pivot tables', 'Excel (pivot tables,', undefined],
+  ['SQL | ', 'SQL | P', undefined],
+])('the change from %j to %j completes %j', (previousText, text, expectedText) => {
+  expect(findCompletedSkillText(previousText, text)).toBe(expectedText);
 });
 
 test('splits a list outside brackets only', () => {

@@ -4,11 +4,15 @@ import type { SkillSectionType } from '@/types/resume.types';
 
 const GROUP_LABEL_PATTERN = /^([^:,]{1,45}): (.+)$/;
 
-/** Whether `text` holds a separator outside brackets, so that typing on would start another skill. */
-export function hasCompleteSkill(text: string): boolean {
-  const hasOpenBracket = text.lastIndexOf('(') > text.lastIndexOf(')');
-  if (text.includes('\n')) return true;
-  return !hasOpenBracket && (/[,;]$/.test(text) || splitSkillList(text).length > 1);
+/**
+ * Interprets the change of the skill input from `previousText` to `text`. Returns the text to add
+ * after Enter, a final comma outside brackets or the paste of a list, and otherwise `undefined`.
+ */
+export function findCompletedSkillText(previousText: string, text: string): string | undefined {
+  if (text.includes('\n')) return text.replace('\n', '') === previousText ? previousText : text;
+  if (text.lastIndexOf('(') > text.lastIndexOf(')')) return undefined;
+  const isPastedList = text.length > previousText.length + 1 && splitSkillList(text).length > 1;
+  return isPastedList || /[,;]$/.test(text) ? text : undefined;
 }
 
 /** Reads "SQL, Python (Advanced)". In a skills section, "Databases: SQL, Redis" names a group. */

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { SKILL_FORMS } from '@/data/entryForms';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
-import { hasCompleteSkill, parseSkillInput } from '@/domain/editing/parseSkillInput';
+import { findCompletedSkillText, parseSkillInput } from '@/domain/editing/parseSkillInput';
 import { addSkills } from '@/domain/editing/skillEdits';
 import { joinList } from '@/domain/writing/formatText';
 import { useServices, useStoreActions } from '@/hooks/useStores';
@@ -41,8 +41,9 @@ export function SkillInput({
 
   function handleChange(newText: string): void {
     if (duplicateNames.length > 0) setDuplicateNames([]);
-    if (hasCompleteSkill(newText)) submitText(newText);
-    else setText(newText);
+    const completedText = findCompletedSkillText(text, newText);
+    if (completedText === undefined) setText(newText);
+    else submitText(completedText);
   }
 
   const submitPendingText = useEffectEvent(() => submitText(text));
