@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'pdfjs-dist',
   '@kayahr/text-encoding',
+  'immer',
   '@shopify/flash-list',
 ];
 

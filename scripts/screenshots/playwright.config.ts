@@ -6,5 +6,10 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   outputDir: '../../test-results/screenshots',
-  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    ...baseConfig.use,
+    contextOptions: { reducedMotion: 'reduce' },
+    // Scale emulation does not reach the preview's sandboxed iframe.
+    launchOptions: { ...baseConfig.use?.launchOptions, args: ['--force-device-scale-factor=2'] },
+  },
 });

@@ -4,7 +4,6 @@ import { createBackup, createRestoredRecords } from '@/domain/backup/backupRecor
 import { MAX_BACKUP_BYTES, parseBackup, type BackupParseResult } from '@/domain/backup/parseBackup';
 import { toCalendarDate } from '@/domain/dates/calendarDates';
 import { createEmptyRecordSet } from '@/domain/records/recordSets';
-import { decodeText } from '@/services/documents/decodeText';
 import type { PickedFile } from '@/services/files/files.types';
 import { saveAndShareFile } from '@/services/share/saveAndShareFile';
 import type { Backup } from '@/types/backup.types';
@@ -51,9 +50,9 @@ export function createBackupStore({
 
   async function readBackup(file: PickedFile): Promise<BackupParseResult> {
     try {
-      return file.size > MAX_BACKUP_BYTES
-        ? { problem: 'tooLarge' }
-        : parseBackup(decodeText(await fileStore.read(file)));
+      if (file.size > MAX_BACKUP_BYTES) return { problem: 'tooLarge' };
+      const { decodeText } = await import('@/services/documents/decodeText');
+      return parseBackup(decodeText(await fileStore.read(file)));
     } finally {
       await fileStore.remove(file);
     }

@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface OverlayState {
-  /** While it is above 0, the screens underneath are hidden from screen readers. */
-  openOverlayCount: number;
+  /** The open sheets, dialogs and menus, topmost last. Screen readers get only the topmost. */
+  overlayIds: string[];
   /** Returns the function that unregisters the overlay. */
-  registerOverlay: () => () => void;
+  registerOverlay: (overlayId: string) => () => void;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>((set, get) => ({
-    openOverlayCount: 0,
-    registerOverlay() {
-      set({ openOverlayCount: get().openOverlayCount + 1 });
-      return () => set({ openOverlayCount: get().openOverlayCount - 1 });
+    overlayIds: [],
+    registerOverlay(overlayId) {
+      set({ overlayIds: [...get().overlayIds, overlayId] });
+      return () => set({ overlayIds: get().overlayIds.filter((id) => id !== overlayId) });
     },
   }));
 }

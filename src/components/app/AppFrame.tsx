@@ -14,7 +14,7 @@ import { SnackbarHost } from './SnackbarHost';
 /** The navigator, with the parts that stay on screen beside every route. */
 export function AppFrame(): ReactElement {
   const { isWide } = useLayout();
-  const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.openOverlayCount > 0);
+  const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.overlayIds.length > 0);
   useFollowUpSchedule();
   useUnloadWarning(useStoreValue('recordStore', (state) => state.saveStatus === 'failed'));
 

@@ -2,21 +2,19 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useStoreActions } from '@/hooks/useStores';
-
 import type { OverlayHostProps } from './overlay.types';
+import { useOverlayRegistration } from './useOverlayRegistration';
 
 /**
  * Draws above the whole app while mounted. It is a portal and not a native modal, because iOS
  * cannot present a dialog or the share sheet while another modal is closing.
  */
 export function OverlayHost({ onDismiss, children }: OverlayHostProps): ReactElement {
-  const { registerOverlay } = useStoreActions('overlayStore');
+  const { isCovered } = useOverlayRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
-    return registerOverlay();
-  }, [registerOverlay]);
+  }, []);
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
@@ -31,7 +29,12 @@ export function OverlayHost({ onDismiss, children }: OverlayHostProps): ReactEle
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>
