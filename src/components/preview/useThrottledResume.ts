@@ -5,7 +5,7 @@ import { selectResume } from '@/store/recordSelectors';
 import type { Resume } from '@/types/resume.types';
 
 /** Leaves time to lay out the page within 150 ms of a keystroke. */
-const UPDATE_DELAY_MS = 80;
+const UPDATE_DELAY_MS = 50;
 
 /** Like `useResume`, but re-renders after a delay, so a keystroke paints its own field first. */
 export function useThrottledResume(resumeId: string): Resume | undefined {

@@ -11,32 +11,35 @@ import type { ResumeStyle } from '@/types/resume.types';
 import type { PagePreview } from '../usePagePreview';
 
 interface FitResult {
-  /** The message is shown only while the resume has this style. */
+  /** The message is shown only while the resume has this style and page count. */
   style: ResumeStyle;
+  pageCount: number | null;
   message: string;
   tone: TextTone;
 }
 
 interface FitToPageButtonProps {
   style: ResumeStyle;
-  countPages: PagePreview['countPages'];
+  preview: PagePreview;
   onChange: (changes: Partial<ResumeStyle>) => void;
 }
 
 export function FitToPageButton({
   style,
-  countPages,
+  preview: { countPages, pageCount },
   onChange,
 }: FitToPageButtonProps): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
   const [result, setResult] = useState<FitResult>();
-  const shownResult = result && isEqual(result.style, style) ? result : undefined;
+  const shownResult =
+    result?.pageCount === pageCount && isEqual(result.style, style) ? result : undefined;
 
   async function fitToPage(): Promise<FitResult> {
     const fittedStyle = await findOnePageStyle(style, countPages);
     if (!fittedStyle) {
       return {
         style,
+        pageCount,
         tone: 'orange',
         message: `Too long for one page, even at ${MIN_TEXT_SIZE_PT} pt. Shorten or hide some entries.`,
       };
@@ -45,6 +48,7 @@ export function FitToPageButton({
     onChange({ sizePt, spacing });
     return {
       style: fittedStyle,
+      pageCount: 1,
       tone: 'green',
       message: `Fits at ${sizePt} pt with ${spacing} spacing.`,
     };
@@ -55,6 +59,7 @@ export function FitToPageButton({
     setResult(
       await fitToPage().catch((): FitResult => ({
         style,
+        pageCount,
         tone: 'red',
         message: 'The preview isn’t ready. Try again.',
       })),

@@ -47,7 +47,7 @@ export function StyleControls({
           onChange={(paper) => editStyle({ paper })}
         />
       </SettingRow>
-      <FitToPageButton style={style} countPages={preview.countPages} onChange={editStyle} />
+      <FitToPageButton style={style} preview={preview} onChange={editStyle} />
     </View>
   );
 }
