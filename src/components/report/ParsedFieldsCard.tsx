@@ -34,9 +34,11 @@ function ParsedValue({
   }
   return (
     <View style={styles.value}>
-      <AppText weight="medium" numberOfLines={3} style={styles.valueText}>
-        {value || '—'}
-      </AppText>
+      <View style={styles.valueText}>
+        <AppText weight="medium" numberOfLines={3}>
+          {value || '—'}
+        </AppText>
+      </View>
       {status === 'correct' ? (
         <Icon name="check" size={20} tone="green" />
       ) : (

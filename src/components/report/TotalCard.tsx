@@ -5,9 +5,13 @@ import { AppText, Button, getScoreTone, ScoreRing } from '@/components/common';
 import { getScoreBand, SCORE_BAND_LABELS } from '@/domain/scoring/getScoreBand';
 import type { ScoreReport } from '@/domain/scoring/scoring.types';
 import { summarizeReport } from '@/domain/scoring/summarizeReport';
+import { useLayout } from '@/hooks/useLayout';
 import { formatCount } from '@/utils/formatCount';
 
 import { SummaryCard } from './SummaryCard';
+
+/** On a narrower screen the button's icon would make its label wrap. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface TotalCardProps {
   report: ScoreReport;
@@ -17,6 +21,7 @@ interface TotalCardProps {
 
 export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement {
   const { total, fixes } = report;
+  const { contentWidth } = useLayout();
   return (
     <SummaryCard
       ring={
@@ -36,7 +41,7 @@ export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement
         <Button
           isCompact
           label={`See ${formatCount(fixes.length, 'fix', 'fixes')}`}
-          trailingIcon="arrow-right"
+          trailingIcon={contentWidth >= MIN_WIDTH_FOR_ICON ? 'arrow-right' : undefined}
           onPress={onShowFixes}
           style={styles.button}
         />

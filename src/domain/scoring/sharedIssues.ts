@@ -53,7 +53,7 @@ export function createTooShortIssue({ wordCount, entries, jobs }: ResumeFacts): 
     createAdvice: () => ({
       category: 'length',
       message: `Write about ${missingWordCount} more words`,
-      detail: `You have ${formatCount(wordCount, 'word')}; ${MIN_WORD_COUNT} or more works best`,
+      detail: `You have ${formatCount(wordCount, 'word')}; ${MIN_WORD_COUNT} or more works best. Add bullets with results.`,
       locations: [
         firstEntry
           ? createEntryLocation(firstEntry, 'bullets')
