@@ -5,8 +5,8 @@ import { DEFAULT_TEMPLATE_ID, getTemplate } from '@/data/templates';
 import { createDefaultStyle } from '@/domain/editing/defaultStyle';
 import { createResume } from '@/domain/editing/resumeFactories';
 import { createImportTitle } from '@/domain/parsing/createImportTitle';
-import { ImportError } from '@/domain/parsing/ImportError';
-import { assertImportableSize, importResumeFile } from '@/services/documents/importResume';
+import { ImportError, assertImportableSize } from '@/domain/parsing/ImportError';
+import { importResumeFile } from '@/services/documents/importResume';
 import type { Resume } from '@/types/resume.types';
 
 function rejectUnreadableFile(cause: unknown): never {

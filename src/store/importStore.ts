@@ -5,14 +5,16 @@ import { DEFAULT_TEMPLATE_ID, getTemplate } from '@/data/templates';
 import { createDefaultStyle } from '@/domain/editing/defaultStyle';
 import { createResume } from '@/domain/editing/resumeFactories';
 import { createImportTitle } from '@/domain/parsing/createImportTitle';
-import { ImportError, type ImportFailure } from '@/domain/parsing/ImportError';
+import {
+  ImportError,
+  type ImportFailure,
+  assertImportableSize,
+  rejectMissingReader,
+} from '@/domain/parsing/ImportError';
 import { type NotePlacement, placeNote } from '@/domain/parsing/notePlacement';
 import type { ResumeDraft } from '@/domain/parsing/resumeDraft';
-import {
-  assertImportableSize,
-  importResumeFile,
-  importResumeText,
-} from '@/services/documents/importResume';
+
+import type { ReadOptions } from '@/services/documents/readOptions';
 import type { PickedFile } from '@/services/files/files.types';
 import type { Resume, ResumeContent } from '@/types/resume.types';
 
@@ -38,7 +40,7 @@ interface ImportData {
 
 export interface ImportState extends ImportData {
   importFile: (file: PickedFile) => Promise<void>;
-  importText: (text: string) => void;
+  importText: (text: string) => Promise<void>;
   /** Stops a running import and drops the review. */
   cancelImport: () => void;
   editReview: (applyEdit: (draft: Resume) => void) => void;
@@ -53,6 +55,10 @@ const IDLE: ImportData = { sourceName: '', progress: null, failure: null, review
 
 export function countUnplacedNotes({ notes, placements }: ImportReview): number {
   return notes.filter(({ id }) => !placements[id]).length;
+}
+
+function loadImporter(): Promise<typeof import('@/services/documents/importResume')> {
+  return import('@/services/documents/importResume').catch(rejectMissingReader);
 }
 
 function getFailure(error: unknown): ImportFailure {
@@ -90,42 +96,43 @@ export function createImportStore({
         });
     }
 
+    async function runImport(
+      sourceName: string,
+      readDraft: (options: ReadOptions) => Promise<ResumeDraft>,
+    ): Promise<void> {
+      abortController.abort();
+      abortController = new AbortController();
+      const { signal } = abortController;
+      const setUnlessAborted = (data: Partial<ImportData>): void => {
+        if (!signal.aborted) set(data);
+      };
+      set({ ...IDLE, sourceName, progress: 0 });
+      try {
+        const draft = await readDraft({
+          createId,
+          signal,
+          onProgress: (progress) => setUnlessAborted({ progress }),
+        });
+        setUnlessAborted({ progress: null, review: createReview(draft) });
+      } catch (error) {
+        setUnlessAborted({ progress: null, failure: getFailure(error) });
+      }
+    }
+
     return {
       ...IDLE,
       async importFile(file) {
-        abortController.abort();
-        abortController = new AbortController();
-        const { signal } = abortController;
-        const setUnlessAborted = (data: Partial<ImportData>): void => {
-          if (!signal.aborted) set(data);
-        };
-        set({ ...IDLE, sourceName: file.name, progress: 0 });
-        try {
+        await runImport(file.name, async (options) => {
           assertImportableSize(file.size);
-          const onProgress = (progress: number): void => setUnlessAborted({ progress });
-          const draft = await importResumeFile(await fileStore.read(file), {
-            createId,
-            signal,
-            onProgress,
-          });
-          setUnlessAborted({ progress: null, review: createReview(draft) });
-        } catch (error) {
-          setUnlessAborted({ progress: null, failure: getFailure(error) });
-        }
+          return (await loadImporter()).importResumeFile(await fileStore.read(file), options);
+        });
         // The picker's copy is in the cache directory, which the system clears if this fails.
         await fileStore.remove(file).catch(() => undefined);
       },
-      importText(text) {
-        try {
-          set({
-            ...IDLE,
-            sourceName: PASTED_TEXT_NAME,
-            review: createReview(importResumeText(text, createId)),
-          });
-        } catch (error) {
-          set({ ...IDLE, sourceName: PASTED_TEXT_NAME, failure: getFailure(error) });
-        }
-      },
+      importText: (text) =>
+        runImport(PASTED_TEXT_NAME, async () =>
+          (await loadImporter()).importResumeText(text, createId),
+        ),
       cancelImport() {
         abortController.abort();
         set(IDLE);

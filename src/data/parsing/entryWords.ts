@@ -50,13 +50,13 @@ export const SCHOOL_WORDS = `
   university universities college school institute academy polytechnic conservatory conservatoire
   seminary faculty campus lycée gymnasium universität universidad universidade université università
   universiteit universitat uniwersytet hochschule fachhochschule hogeschool école escuela instituto
-  institut politecnico politécnica vidyalaya tafe mit ucla ucl eth epfl iit nit nyu lse caltech uc tu
+  institut politechnika politecnico politécnica vidyalaya tafe mit ucla ucl eth epfl iit nit nyu lse caltech uc tu
 `;
 
 export const DEGREE_WORDS = `
   bachelor bachelors master masters doctor doctorate doctoral associate associates diploma degree
   certificate certification baccalaureate baccalauréat abitur licenciatura licence grado laurea diplom
-  diplôme máster apprenticeship major minor gcse gcses levels level highers matriculation undergraduate
+  diplôme magister licencjat máster apprenticeship major minor gcse gcses levels level highers matriculation undergraduate
   postgraduate
 `;
 

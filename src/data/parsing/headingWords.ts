@@ -41,7 +41,7 @@ export const HEADING_NOUNS: Record<HeadingType, string> = {
   awards:
     'awards award honors honours achievements accomplishments recognition recognitions scholarships distinctions prizes fellowships',
   volunteering: 'volunteering volunteer voluntary volunteerism',
-  publications: 'publications publication papers articles books',
+  publications: 'publications publication papers proceedings articles books',
   skills:
     'skills skill skillset competencies competences expertise technologies proficiencies strengths tools software abilities capabilities toolbox specialties specialities',
   languages: 'languages language',

@@ -56,3 +56,12 @@ export class ImportError extends Error {
     this.failure = failure;
   }
 }
+
+export function assertImportableSize(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_FILE_SIZE) throw new ImportError('tooLarge');
+}
+
+/** Handles the failure of an `import()`, which on the web is a network request. */
+export function rejectMissingReader(cause: unknown): never {
+  throw new ImportError('readerUnavailable', { cause });
+}

@@ -82,3 +82,9 @@ export function classifyHeading(text: string): HeadingMatch | null {
   );
   return type ? { type, isExact: words.every(isHeadingWord) } : null;
 }
+
+/** True for an exact heading, and for a part of one such as "Professional". */
+export function hasOnlyHeadingWords(text: string): boolean {
+  const words = listWords(text);
+  return words.length > 0 && (words.every(isHeadingWord) || PHRASE_TYPES.has(words.join('')));
+}

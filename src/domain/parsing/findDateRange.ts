@@ -90,3 +90,12 @@ export function isDateText(text: string): boolean {
   if (!match) return parseResumeDate(text) === 'present';
   return trimSeparators(text.slice(0, match.start) + text.slice(match.end)) === '';
 }
+
+/** True when a line that ends in `text` broke inside a date or a date range that `nextText` finishes. */
+export function completesDate(text: string, nextText: string): boolean {
+  const tail = text.slice(-40);
+  const match = /^.{0,12}(?:\d|present|current|now)/i.test(nextText)
+    ? findDateRange(`${tail} ${nextText.slice(0, 40)}`)
+    : null;
+  return match !== null && match.start < tail.length && match.end > tail.length + 1;
+}

@@ -2,6 +2,7 @@ import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
 
 import { addNote, addSectionContent } from './addSectionContent';
+import { type ParsedHeader, parseContact } from './contact/parseContact';
 import { containsContactDetail, findEmail } from './contactPatterns';
 import { type DocumentLine, type Paragraph, getLineText } from './documentLine';
 import { hasHeaderDate } from './entries/hasHeaderDate';
@@ -9,19 +10,18 @@ import { isProse } from './entries/isProse';
 import { type LineSection, groupIntoSections } from './groupIntoSections';
 import { convertTextToLines } from './lines/convertTextToLines';
 import { joinWrappedHeadings } from './lines/joinWrappedHeadings';
-import { findWrapStyle, joinWrappedLines } from './lines/joinWrappedLines';
+import { joinWrappedLines } from './lines/joinWrappedLines';
 import { extractListMarkers } from './lines/listMarkers';
-import { type ParsedHeader, parseContact } from './parseContact';
+import { moveWrappedSeparators } from './lines/moveWrappedSeparators';
+import { findWrapStyle } from './lines/wrapStyle';
 import type { ResumeDraft } from './resumeDraft';
 
 /** A header longer than this is followed by body text that has no heading. */
 const MAX_HEADER_LINE_COUNT = 25;
 
 export function convertTextToParagraphs(text: string): Paragraph[] {
-  return joinWrappedLines(convertTextToLines(text).flatMap(extractListMarkers), {
-    lineDistance: 0,
-    isHyphenated: false,
-  });
+  const lines = convertTextToLines(text).flatMap(extractListMarkers);
+  return joinWrappedLines(lines, findWrapStyle(lines));
 }
 
 /** Splits the lines above the first heading where entries without a heading begin. */
@@ -72,7 +72,9 @@ export function parseResumeLines(
   documentLines: readonly DocumentLine[],
   createId: () => string,
 ): ResumeDraft {
-  const lines = joinWrappedHeadings(documentLines.flatMap(extractListMarkers));
+  const lines = joinWrappedHeadings(
+    moveWrappedSeparators(documentLines).flatMap(extractListMarkers),
+  );
   const wrapStyle = findWrapStyle(lines);
   const sections = groupIntoSections(lines);
   const getLines = (type: LineSection['type']): DocumentLine[] =>
@@ -82,8 +84,7 @@ export function parseResumeLines(
   const contactLines = getLines('contact');
   const hasEmail = [...headerLines, ...contactLines].some((line) => findEmail(getLineText(line)));
   const header = parseContact(
-    headerLines,
-    hasEmail ? contactLines : [...contactLines, ...takeStrayContactLines(bodySections)],
+    [...headerLines, ...contactLines, ...(hasEmail ? [] : takeStrayContactLines(bodySections))],
     wrapStyle,
   );
 
@@ -101,7 +102,10 @@ export function parseResumeLines(
   addNote(draft, '', convertTextToParagraphs(header.leftovers.join('\n\n')), createId);
   addNote(draft, '', joinWrappedLines(untitledLines, wrapStyle), createId);
   for (const { type, heading, lines: sectionLines } of bodySections) {
-    const paragraphs = joinWrappedLines(sectionLines, wrapStyle);
+    const paragraphs = joinWrappedLines(sectionLines, {
+      ...wrapStyle,
+      isRunningText: type === 'summary',
+    });
     if (type === 'unknown' || type === 'header' || type === 'contact')
       addNote(draft, heading, paragraphs, createId);
     else addSectionContent(draft, { type, heading, paragraphs }, createId);

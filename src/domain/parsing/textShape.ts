@@ -49,12 +49,16 @@ export function trimSeparators(text: string): string {
   return text.slice(start, end);
 }
 
+/** Overwrites bracketed text, keeping its length, so that a search skips it. */
+export function maskBrackets(text: string): string {
+  return text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
+}
+
 /** Splits at each match of the global `separator` that is outside brackets. Omits blank parts. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
-  const masked = text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
   const parts: string[] = [];
   let start = 0;
-  for (const match of masked.matchAll(separator)) {
+  for (const match of maskBrackets(text).matchAll(separator)) {
     parts.push(text.slice(start, match.index));
     start = match.index + match[0].length;
   }

@@ -1,7 +1,8 @@
 import { type DocumentLine, getLineText } from '@/domain/parsing/documentLine';
 import {
   ImportError,
-  MAX_IMPORT_FILE_SIZE,
+  assertImportableSize,
+  rejectMissingReader,
   MAX_IMPORT_TEXT_LENGTH,
 } from '@/domain/parsing/ImportError';
 import { isJsonText, parseResumeJson } from '@/domain/parsing/json/parseResumeJson';
@@ -10,16 +11,13 @@ import { parseResumeLines } from '@/domain/parsing/parseResumeLines';
 import { parseResumeText } from '@/domain/parsing/parseResumeText';
 import type { ResumeDraft } from '@/domain/parsing/resumeDraft';
 
+import { decodeText } from './decodeText';
 import { detectFileFormat } from './detectFileFormat';
 import { type Checkpoint, type ReadOptions, createCheckpoint } from './readOptions';
 
 /** A scan may carry a few words of real text, such as a scanner app's watermark. */
 const MIN_PDF_LETTER_COUNT = 8;
 const SCANNER_MARK_PATTERN = /^scanned (?:by|with) /i;
-
-function rejectMissingReader(cause: unknown): never {
-  throw new ImportError('readerUnavailable', { cause });
-}
 
 async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<DocumentLine[]> {
   const { readPdfPages } = await import('./readPdfPages').catch(rejectMissingReader);
@@ -42,10 +40,6 @@ async function readWordLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise
   return lines;
 }
 
-export function assertImportableSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_FILE_SIZE) throw new ImportError('tooLarge');
-}
-
 /** Imports plain text, Markdown or JSON. Throws `ImportError` when it cannot be read. */
 export function importResumeText(text: string, createId: () => string): ResumeDraft {
   if (!text.trim()) throw new ImportError('empty');
@@ -62,7 +56,6 @@ export async function importResumeFile(
   assertImportableSize(bytes.length);
   const format = detectFileFormat(bytes);
   if (format === 'text') {
-    const { decodeText } = await import('./decodeText').catch(rejectMissingReader);
     return importResumeText(decodeText(bytes), options.createId);
   }
   const checkpoint = createCheckpoint(options);

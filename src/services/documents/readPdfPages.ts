@@ -1,6 +1,8 @@
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import {
+  AnnotationMode,
+  OPS,
   type PDFPageProxy,
   Util,
   VerbosityLevel,
@@ -9,8 +11,22 @@ import {
 
 import { ImportError, MAX_IMPORT_PAGE_COUNT } from '@/domain/parsing/ImportError';
 import type { PageLink, PositionedPage, TextFragment } from '@/domain/parsing/layout/pageLayout';
+import { hasLostWordSpaces, restoreWordSpaces } from '@/domain/parsing/layout/restoreWordSpaces';
 
 import type { Checkpoint } from './readOptions';
+
+/** The characters that the page draws. Unlike `getTextContent`, it adds no space between spaced letters. */
+async function readDrawnText(page: PDFPageProxy): Promise<string> {
+  const { fnArray, argsArray } = await page.getOperatorList({
+    annotationMode: AnnotationMode.DISABLE,
+  });
+  return fnArray
+    .flatMap((operator, index): ({ unicode: string } | number)[] =>
+      operator === OPS.showText ? argsArray[index][0] : [],
+    )
+    .map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode))
+    .join('');
+}
 
 async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
   const viewport = page.getViewport({ scale: 1 });
@@ -37,7 +53,14 @@ async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
       return url ? [{ url, left, top, right, bottom }] : [];
     },
   );
-  return { width: viewport.width, height: viewport.height, fragments, links };
+  // Reading the drawn text doubles the page's cost, so it is done only for a name or a headline.
+  const needsDrawnText = page.pageNumber === 1 && fragments.some(hasLostWordSpaces);
+  return {
+    width: viewport.width,
+    height: viewport.height,
+    fragments: needsDrawnText ? restoreWordSpaces(fragments, await readDrawnText(page)) : fragments,
+    links,
+  };
 }
 
 /** Extracts the positioned text and the links of every page. */
@@ -50,6 +73,9 @@ export async function readPdfPages(
     data: new Uint8Array(bytes),
     isEvalSupported: false,
     useSystemFonts: false,
+    disableFontFace: true,
+    // Pictures above one pixel are skipped instead of decoded.
+    maxImageSize: 1,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {

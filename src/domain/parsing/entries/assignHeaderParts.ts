@@ -1,15 +1,10 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
 import { hasPlaceNameShape } from '../locations';
-import { trimSeparators } from '../textShape';
-import {
-  getDegreeScore,
-  getOrganizationScore,
-  getSchoolScore,
-  getTitleScore,
-  isLegalForm,
-} from './fieldScores';
+import { getSchoolScore, getTitleScore } from './fieldScores';
+import { hasReversibleNames } from './sectionShape';
 import type { HeaderPart } from './splitHeaderFields';
+import { getTitleEvidence, splitNamePair } from './splitNamePair';
 
 export interface HeaderNames {
   title: string;
@@ -19,120 +14,83 @@ export interface HeaderNames {
   remarks: string[];
   /** Positive when the words suggest that the title comes first, negative for the organisation. */
   orderEvidence: number;
-  /** The line of the header that names the organisation. */
+  /** The line of the header that names the organisation, or -1. */
   orgLineIndex: number;
 }
 
-/** Separators inside one part, and how surely each divides a title from an organisation. */
-const INNER_SEPARATORS: readonly (readonly [RegExp, number])[] = [
-  [/ (?:at|@) /g, 2.5],
-  [/ (?:[–—-]|--) |—/g, 2],
-  [/: | from | \/ /g, 1],
-  [/, /g, 0.5],
-];
-const FACE_CHANGE_WEIGHT = 1.5;
-const EMPLOYMENT_TYPE_PATTERN =
-  /^\(?(?:(?:full|part)[ -]time|contract|permanent|temporary|seasonal|internship)\)?$/i;
-
-/** Positive for a title, negative for an organisation. */
-export function getTitleEvidence(text: string, type: DetailSectionType): number {
-  if (type === 'education')
-    return (
-      getDegreeScore(text) -
-      getSchoolScore(text) -
-      (getDegreeScore(text) ? 0 : getOrganizationScore(text) / 2)
-    );
-  const titleScore =
-    type === 'experience' || type === 'volunteering' || type === 'custom' ? getTitleScore(text) : 0;
-  return titleScore - getOrganizationScore(text);
+interface NameChoice {
+  titlePart?: HeaderPart;
+  orgPart?: HeaderPart;
+  orderEvidence: number;
 }
 
-/** Splits a part that holds both names at the separator that tells them apart best. */
+const LABEL_EVIDENCE = 9;
+/** Each step away from the start of the header costs this much evidence. */
+const POSITION_COST = 0.4;
+const MAX_CANDIDATE_COUNT = 5;
+const BARE_DEGREE_PATTERN = /^(?:\S+|(?:bachelor|master|doctor|associate)\S* (?:of \S+|degree))$/i;
+const HONORS_PATTERN = /\d|hono|laude|class|distinction|merit|dean/i;
+
 function splitPart(part: HeaderPart, type: DetailSectionType): HeaderPart[] {
-  const { text, leadLength } = part;
-  const isPosition = type === 'experience' || type === 'volunteering' || type === 'education';
-  const masked = text.replace(/\([^()]*\)/g, (group) => '_'.repeat(group.length));
-  const cuts = INNER_SEPARATORS.flatMap(([pattern, weight]) =>
-    [...masked.matchAll(pattern)].map((match) => ({
-      start: match.index,
-      end: match.index + match[0].length,
-      weight,
-    })),
-  );
-  if (leadLength > 0 && leadLength < text.length) {
-    const cut = cuts.find(({ start, end }) => start - 1 <= leadLength && leadLength <= end);
-    if (cut) cut.weight += FACE_CHANGE_WEIGHT;
-    else cuts.push({ start: leadLength, end: leadLength, weight: FACE_CHANGE_WEIGHT });
-  }
-  const [best] = cuts
-    .map(({ start, end, weight }) => {
-      const [left, right] = [trimSeparators(text.slice(0, start)), trimSeparators(text.slice(end))];
-      const [leftEvidence, rightEvidence] = [
-        getTitleEvidence(left, type),
-        getTitleEvidence(right, type),
-      ];
-      const isOneName =
-        isLegalForm(right.split(/,| [–—-] /)[0] ?? '') ||
-        (!isPosition &&
-          (/[:/]/.test(text.slice(start, end)) ||
-            /^\p{Ll}/u.test(right) ||
-            (weight < 1 && type !== 'certifications' && type !== 'awards'))) ||
-        (type === 'education' &&
-          Math.min(leftEvidence, rightEvidence) >= 0 &&
-          getSchoolScore(text) === 0 &&
-          weight < 2 &&
-          !/^[A-Z]{2,6}$/.test(right) &&
-          !/ in | of /.test(left)) ||
-        (type === 'education' &&
-          Math.max(leftEvidence, rightEvidence) <= 0 &&
-          getDegreeScore(text) === 0 &&
-          leftEvidence < 0 &&
-          weight < 2);
-      // Of equal cuts, the one next to the school keeps the subject with its degree.
-      const schoolLength =
-        type === 'education' ? (leftEvidence < rightEvidence ? left : right).length : 0;
-      return {
-        left,
-        right,
-        score: isOneName
-          ? -1
-          : weight + Math.abs(leftEvidence - rightEvidence) * 1.5 - schoolLength / 1000,
-      };
-    })
-    .filter(({ left, right, score }) => left && right && score > 0)
-    .sort((first, second) => second.score - first.score);
-  return best
-    ? [best.left, best.right].map((partText) => ({ ...part, text: partText, leadLength: 0 }))
-    : [part];
+  return splitNamePair(part.text, part.leadLength, type).map((text) => ({
+    ...part,
+    text,
+    leadLength: 0,
+  }));
 }
 
 function holdsBothNames(part: HeaderPart, type: DetailSectionType): boolean {
+  const [beforeAt = '', afterAt] = part.text.split(/ (?:at|@) /);
+  if (afterAt && getTitleScore(beforeAt) > 1) return true;
   const evidences = splitPart(part, type).map(({ text }) => getTitleEvidence(text, type));
-  return Math.max(...evidences) > 0 && Math.min(...evidences) < 0;
+  return Math.max(...evidences) > 1 && Math.min(...evidences) < (type === 'education' ? 0 : -2);
 }
 
-/** Splits the part that holds both names, unless another part already supplies the second name. */
+/** Splits the part that holds both names, unless another part names the organisation. */
 function listNameParts(parts: readonly HeaderPart[], type: DetailSectionType): HeaderPart[] {
-  const [onlyPart] = parts;
-  if (onlyPart && parts.length === 1) return splitPart(onlyPart, type);
-  const combinedPart = parts.find(
-    (part) =>
-      holdsBothNames(part, type) ||
-      (/ (?:at|@) /.test(part.text) && getTitleScore(part.text.split(/ (?:at|@) /)[0] ?? '') > 1),
-  );
-  const isSuppliedElsewhere = parts.some(
+  const combinedPart =
+    parts.length === 1 ? parts[0] : parts.find((part) => holdsBothNames(part, type));
+  const hasOtherOrganization = parts.some(
     (part) => part !== combinedPart && getTitleEvidence(part.text, type) < 0,
   );
-  if (
-    isSuppliedElsewhere ||
-    (type !== 'education' &&
-      !/ (?:at|@) /.test(combinedPart?.text ?? '') &&
-      !parts.some((part) =>
-        splitPart(part, type).some(({ text }) => getOrganizationScore(text) > 2),
-      ))
-  )
-    return [...parts];
-  return parts.flatMap((part) => (part === combinedPart ? splitPart(part, type) : [part]));
+  return parts.flatMap((part) =>
+    part === combinedPart && !hasOtherOrganization ? splitPart(part, type) : [part],
+  );
+}
+
+function chooseNames(
+  parts: readonly HeaderPart[],
+  type: DetailSectionType,
+  orderBias: number,
+): NameChoice {
+  const [firstPart, secondPart] = parts;
+  const evidences = parts.slice(0, MAX_CANDIDATE_COUNT).map(({ text, labeledField }) => {
+    if (labeledField) return labeledField === 'title' ? LABEL_EVIDENCE : -LABEL_EVIDENCE;
+    return hasReversibleNames(type) ? getTitleEvidence(text, type) : 0;
+  });
+  if (!secondPart) {
+    const isOrganization = (evidences[0] ?? 0) + Math.sign(orderBias) / 4 < 0;
+    return { [isOrganization ? 'orgPart' : 'titlePart']: firstPart, orderEvidence: 0 };
+  }
+  const [best] = evidences
+    .flatMap((titleEvidence, titleIndex) =>
+      evidences.map((orgEvidence, orgIndex) => {
+        const order = Math.sign(orgIndex - titleIndex);
+        const evidence = titleEvidence - orgEvidence;
+        const score =
+          order === 0
+            ? -Infinity
+            : evidence + order * orderBias - (titleIndex + orgIndex) * POSITION_COST;
+        return {
+          titlePart: parts[titleIndex],
+          orgPart: parts[orgIndex],
+          orderEvidence: evidence * order,
+          score,
+        };
+      }),
+    )
+    .sort((first, second) => second.score - first.score);
+  return best ?? { orderEvidence: 0 };
 }
 
 /**
@@ -144,55 +102,25 @@ export function assignHeaderParts(
   type: DetailSectionType,
   orderBias: number,
 ): HeaderNames {
-  const allParts = listNameParts(
-    headerParts.filter(({ text }, index) => index === 0 || !EMPLOYMENT_TYPE_PATTERN.test(text)),
-    type,
-  );
-  const evidences = allParts.map(({ text, labeledField }) =>
-    labeledField ? (labeledField === 'title' ? 9 : -9) : getTitleEvidence(text, type),
-  );
-  const isPosition = type === 'experience' || type === 'volunteering' || type === 'education';
-
-  let best = { titleIndex: 0, orgIndex: -1, score: -Infinity, evidence: 0 };
-  if (allParts.length === 1 && isPosition && (evidences[0] ?? 0) + Math.sign(orderBias) / 4 < 0)
-    best = { ...best, titleIndex: -1, orgIndex: 0 };
-  evidences.slice(0, 5).forEach((titleEvidence, titleIndex, candidates) => {
-    candidates.forEach((orgEvidence, orgIndex) => {
-      const order = Math.sign(orgIndex - titleIndex);
-      const evidence = isPosition ? titleEvidence - orgEvidence : 0;
-      const score = evidence + order * orderBias - (titleIndex + orgIndex) * 0.4;
-      if (order !== 0 && score > best.score)
-        best = { titleIndex, orgIndex, score, evidence: evidence * order };
-    });
-  });
-
-  let title = allParts[best.titleIndex]?.text ?? '';
-  const others = allParts
-    .filter((_, index) => index !== best.titleIndex && index !== best.orgIndex)
+  const parts = listNameParts(headerParts, type);
+  const { titlePart, orgPart, orderEvidence } = chooseNames(parts, type, orderBias);
+  const title = titlePart?.text ?? '';
+  const others = parts
+    .filter((part) => part !== titlePart && part !== orgPart)
     .map(({ text }) => text);
-  // A subject on a line of its own completes a bare degree.
-  const subjectIndex =
-    type === 'education' &&
-    !/ in |, /.test(title) &&
-    /^(?:\S+|(?:bachelor|master|doctor|associate)\S* (?:of \S+|degree))$/i.test(title)
-      ? others.findIndex((text) => !/\d|hono|laude|class/i.test(text) && getSchoolScore(text) === 0)
-      : -1;
-  if (subjectIndex >= 0) title = `${title}, ${others.splice(subjectIndex, 1).join('')}`;
-  const locationIndex = others.findIndex(
-    (text) => hasPlaceNameShape(text) && !/hono|laude|class|distinction|merit|dean/i.test(text),
+  const candidates = others.filter(
+    (text) => !HONORS_PATTERN.test(text) && getSchoolScore(text) === 0,
   );
+  // A subject that stands apart completes a bare degree.
+  const subject =
+    type === 'education' && BARE_DEGREE_PATTERN.test(title) ? candidates.shift() : undefined;
+  const location = candidates.find(hasPlaceNameShape);
   return {
-    title,
-    org: allParts[best.orgIndex]?.text ?? '',
-    location: locationIndex < 0 ? '' : others.splice(locationIndex, 1).join(''),
-    remarks: [
-      ...others,
-      ...headerParts
-        .slice(1)
-        .map(({ text }) => text)
-        .filter((text) => EMPLOYMENT_TYPE_PATTERN.test(text)),
-    ],
-    orderEvidence: best.evidence,
-    orgLineIndex: allParts[best.orgIndex]?.lineIndex ?? -1,
+    title: subject ? `${title}, ${subject}` : title,
+    org: orgPart?.text ?? '',
+    location: location ?? '',
+    remarks: others.filter((text) => text !== subject && text !== location),
+    orderEvidence,
+    orgLineIndex: orgPart?.lineIndex ?? -1,
   };
 }

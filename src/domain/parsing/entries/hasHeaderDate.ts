@@ -9,6 +9,6 @@ export function hasHeaderDate(text: string): boolean {
   if (/\t$/.test(before) || /^\t/.test(after)) return true;
   const isSetApart =
     (before === '' || /^(?:$|\s?[,|·•:–—)-])/.test(after)) &&
-    !/\b(?:in|of|by|for|during) $/.test(before);
+    !/\b(?:in|of|by|for|during|and|\d{4},) $/.test(before);
   return isSetApart && !isProse(`${before}${after}`.trim());
 }

@@ -1,3 +1,5 @@
+import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
+
 import { isConnector, splitAtSpaces } from '../textShape';
 import { getDegreeScore, getTitleScore } from './fieldScores';
 
@@ -6,25 +8,39 @@ export const MAX_HEADER_LENGTH = 220;
 const ADJECTIVE_PATTERN =
   /^(?:certified|licensed|registered|advanced|united|applied|chartered|embedded|distributed|distinguished|associated|allied|integrated|self-employed|qualified|enrolled|skilled|expected|graduated|issued|mixed)$/i;
 const PAST_TENSE_PATTERN =
-  /^(?:\p{L}[\p{L}-]{2,}ed|led|ran|built|cut|grew|won|made|wrote|drove|taught|kept|set|sold|took|held|oversaw|brought|responsible)$/iu;
+  /^(?:\p{L}[\p{L}-]{2,}ed|led|ran|built|cut|grew|won|made|wrote|drove|taught|kept|sold|took|held|oversaw|brought|responsible)$/iu;
+const MIN_SENTENCE_WORD_COUNT = 3;
+const MAX_TITLE_WORD_COUNT = 5;
+const MIN_LOWER_CASE_SHARE = 0.3;
+
+/** "Senior customer service adviser, Acme" is a title in sentence case. */
+function startsWithTitle(text: string): boolean {
+  const firstPhrase = text.split(/[,|\t(]| (?:at|[–—-]) /)[0] ?? '';
+  return (
+    splitAtSpaces(firstPhrase).length <= MAX_TITLE_WORD_COUNT &&
+    (getTitleScore(firstPhrase) > 1 || getDegreeScore(firstPhrase) > 2)
+  );
+}
 
 /** True for a sentence or a description, false for names, titles, places and dates. */
 export function isProse(text: string): boolean {
   if (text.length > MAX_HEADER_LENGTH) return true;
   const words = splitAtSpaces(text);
   const [firstWord = ''] = words;
+  if (words.length < MIN_SENTENCE_WORD_COUNT) return false;
   const lowerCaseCount = words.filter(
     (word) => /^\p{Ll}[\p{Ll}'’-]*[,.;:]?$/u.test(word) && !isConnector(word),
   ).length;
-  const startsWithVerb = PAST_TENSE_PATTERN.test(firstWord) && !ADJECTIVE_PATTERN.test(firstWord);
-  if (startsWithVerb && words.length >= 3)
+  const isAdjective = ADJECTIVE_PATTERN.test(firstWord);
+  if (PAST_TENSE_PATTERN.test(firstWord) && !isAdjective) {
     return lowerCaseCount > 0 || words.slice(1).some(isConnector) || text.endsWith('.');
-  if (/[.!?]$/.test(text) && lowerCaseCount > 0 && words.length >= 3) return true;
+  }
+  if (lowerCaseCount === 0) return false;
+  if (/[.!?]$/.test(text)) return true;
 
-  // "Senior customer service adviser, Acme" is a title in sentence case.
-  const firstPhrase = text.split(/[,|\t(]| (?:at|[–—-]) /)[0] ?? '';
-  const isTitle =
-    splitAtSpaces(firstPhrase).length <= 5 &&
-    (getTitleScore(firstPhrase) > 1 || getDegreeScore(firstPhrase) > 2);
-  return lowerCaseCount >= (isTitle ? 6 : 3) && lowerCaseCount >= words.length * 0.3;
+  const isLowerCase = lowerCaseCount >= words.length * MIN_LOWER_CASE_SHARE;
+  if (startsWithTitle(text)) return isLowerCase && lowerCaseCount > MAX_TITLE_WORD_COUNT;
+  const startsWithVerb =
+    !isAdjective && /^\S+ [\p{Ll}\d]/u.test(text) && startsWithActionVerb(text);
+  return startsWithVerb || (isLowerCase && lowerCaseCount >= MIN_SENTENCE_WORD_COUNT);
 }

@@ -1,3 +1,4 @@
+import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
 import { createEntry } from '@/domain/editing/resumeFactories';
 import type { DetailSectionType, Entry } from '@/types/resume.types';
 
@@ -5,55 +6,71 @@ import type { Paragraph } from '../documentLine';
 import { collapseSpaces } from '../textShape';
 import { assignHeaderParts } from './assignHeaderParts';
 import { groupIntoEntries } from './groupIntoEntries';
-import { splitHeaderFields } from './splitHeaderFields';
+import { hasReversibleNames } from './sectionShape';
+import { type HeaderFields, splitHeaderFields } from './splitHeaderFields';
+import { takeUnknownTown } from './takeLocation';
 
 export interface ParsedEntry {
   entry: Entry;
   /** Neither the words nor the other entries show which name is the title. */
   isOrderDoubtful: boolean;
-  /** The organisation stands on the header's first line, above the title. */
+  /** The organisation stands on a line of its own above the title. */
   isUnderEmployerLine: boolean;
 }
 
 const DEFAULT_ORDER_BIAS = 0.25;
+/** Lower than the evidence of one clear word, so that an entry in the other order is still read right. */
 const MAX_ORDER_BIAS = 1.25;
+const WITHOUT_EMPLOYER_PATTERN = /freelanc|self-employed|independent|career break/i;
+
+/** Merges a role into the line above it that names only its organisation. */
+function mergeWithParent(parent: Entry, entry: Entry): Entry {
+  const dates = entry.endDate === null ? parent : entry;
+  return {
+    ...entry,
+    startDate: dates.startDate,
+    endDate: dates.endDate,
+    bullets: [...parent.bullets, ...entry.bullets],
+    extra: { ...parent.extra, ...entry.extra },
+  };
+}
 
 /** Gives each role that is listed under one employer or school that organisation's name. */
 function inheritOrganizations(parsedEntries: readonly ParsedEntry[]): ParsedEntry[] {
   const results: ParsedEntry[] = [];
   for (const parsed of parsedEntries) {
-    const previous = results[results.length - 1];
     const { entry } = parsed;
-    const isParent = previous && !previous.entry.title && previous.entry.org !== '';
-    if (
-      !previous ||
-      entry.org ||
-      !entry.title ||
-      !(isParent || previous.isUnderEmployerLine) ||
-      /freelanc|self-employed|independent|career break/i.test(entry.title)
-    ) {
+    const previous = results[results.length - 1];
+    const isAfterParent = previous?.entry.title === '' && previous.entry.org !== '';
+    const needsOrganization =
+      entry.title !== '' && entry.org === '' && !WITHOUT_EMPLOYER_PATTERN.test(entry.title);
+    if (!previous || !needsOrganization || !(isAfterParent || previous.isUnderEmployerLine)) {
       results.push(parsed);
       continue;
     }
-    const parent = previous.entry;
-    const hasDates = entry.endDate !== null;
-    if (isParent) results.pop();
+    const { org, location } = previous.entry;
+    const role = { ...entry, org, location: entry.location || location };
+    if (isAfterParent) results.pop();
     results.push({
       ...parsed,
+      entry: isAfterParent ? mergeWithParent(previous.entry, role) : role,
       isUnderEmployerLine: true,
-      entry: {
-        ...entry,
-        org: parent.org,
-        location: entry.location || parent.location,
-        ...(isParent && {
-          bullets: [...parent.bullets, ...entry.bullets],
-          extra: { ...parent.extra, ...entry.extra },
-        }),
-        ...(isParent && !hasDates && { startDate: parent.startDate, endDate: parent.endDate }),
-      },
     });
   }
   return results;
+}
+
+function completeLocations(
+  allFields: readonly HeaderFields[],
+  type: DetailSectionType,
+): HeaderFields[] {
+  const locationCount = allFields.filter(({ location }) => location).length;
+  const expectsLocation = hasReversibleNames(type) && locationCount * 2 >= allFields.length;
+  return allFields.map((fields) =>
+    expectsLocation && !fields.location
+      ? { ...fields, ...takeUnknownTown(fields.parts, type) }
+      : fields,
+  );
 }
 
 /** Reads the entries of one section. */
@@ -62,47 +79,43 @@ export function parseEntries(
   type: DetailSectionType,
   createId: () => string,
 ): ParsedEntry[] {
-  const blocks = groupIntoEntries(paragraphs, type).map((block) => ({
-    ...block,
-    fields: splitHeaderFields(block.header, type),
-  }));
-  const sectionEvidence = blocks.reduce(
-    (sum, { fields }) =>
-      sum + assignHeaderParts(fields.parts, type, DEFAULT_ORDER_BIAS).orderEvidence,
+  const blocks = groupIntoEntries(paragraphs, type);
+  const allFields = completeLocations(
+    blocks.map(({ header }) => splitHeaderFields(header, type)),
+    type,
+  );
+  const sectionEvidence = allFields.reduce(
+    (sum, { parts }) => sum + assignHeaderParts(parts, type, DEFAULT_ORDER_BIAS).orderEvidence,
     0,
   );
   const orderBias =
     Math.max(-MAX_ORDER_BIAS, Math.min(MAX_ORDER_BIAS, sectionEvidence)) || DEFAULT_ORDER_BIAS;
 
-  const parsedEntries = blocks.map(({ header, body, fields }): ParsedEntry => {
-    const { parts, ...values } = fields;
-    const names = assignHeaderParts(parts, type, orderBias);
-    const remarks = [
-      ...(values.location && names.location ? [names.location] : []),
-      ...names.remarks,
-    ];
-    const [link] = header.flatMap(({ links }) => links).filter((url) => /^https?:/i.test(url));
-    const hasUrlField = type === 'projects' || type === 'certifications' || type === 'publications';
-    return {
-      entry: {
-        ...createEntry(createId()),
-        ...values,
-        extra: link && hasUrlField ? { url: link, ...values.extra } : values.extra,
-        title: names.title,
-        org: names.org,
-        location: values.location || names.location,
-        bullets: [...remarks, ...body.map(({ text }) => collapseSpaces(text))].map((text) => ({
-          id: createId(),
-          text,
-        })),
-      },
-      isOrderDoubtful: names.org !== '' && Math.abs(names.orderEvidence + sectionEvidence) < 1,
-      isUnderEmployerLine:
-        names.orgLineIndex === 0 &&
-        header.length > 1 &&
-        parts.filter(({ lineIndex }) => lineIndex === 0).length === 1,
-    };
-  });
-  const hasRoles = type === 'experience' || type === 'volunteering' || type === 'education';
-  return hasRoles ? inheritOrganizations(parsedEntries) : parsedEntries;
+  const parsedEntries = allFields.map(
+    ({ parts, remarks, location, extra, ...dates }, index): ParsedEntry => {
+      const { header = [], body = [] } = blocks[index] ?? {};
+      const names = assignHeaderParts(parts, type, orderBias);
+      const url = header.flatMap(({ links }) => links).find((link) => /^https?:/i.test(link));
+      const bulletTexts = [
+        location && names.location,
+        ...names.remarks,
+        ...remarks,
+        ...body.map(({ text }) => collapseSpaces(text)),
+      ];
+      return {
+        entry: {
+          ...createEntry(createId()),
+          ...dates,
+          title: names.title,
+          org: names.org,
+          location: location || names.location,
+          extra: url && EXTRA_FIELD_KEYS[type].includes('url') ? { url, ...extra } : extra,
+          bullets: bulletTexts.filter(Boolean).map((text) => ({ id: createId(), text })),
+        },
+        isOrderDoubtful: names.org !== '' && Math.abs(names.orderEvidence + sectionEvidence) < 1,
+        isUnderEmployerLine: names.orgLineIndex === 0 && (parts[1]?.lineIndex ?? 0) > 0,
+      };
+    },
+  );
+  return hasReversibleNames(type) ? inheritOrganizations(parsedEntries) : parsedEntries;
 }

@@ -3,11 +3,9 @@ import type { DetailSectionType, Entry } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
 import { type DateRangeMatch, findDateRange } from '../findDateRange';
-import { countLocationParts, isLocation } from '../locations';
 import { splitOutsideBrackets, trimSeparators } from '../textShape';
-import { findEntryDetail } from './entryDetails';
-import { getDegreeScore, getOrganizationScore, getTitleScore } from './fieldScores';
-import { FIELD_LABEL_PATTERN } from './groupIntoEntries';
+import { FIELD_LABEL_PATTERN, findEntryDetail } from './entryDetails';
+import { type LocatedParts, takeLocation } from './takeLocation';
 
 /** Text of a header that is neither a date, a location nor a detail. */
 export interface HeaderPart {
@@ -19,76 +17,77 @@ export interface HeaderPart {
   leadLength: number;
 }
 
-export interface HeaderFields extends Pick<Entry, 'startDate' | 'endDate' | 'location' | 'extra'> {
-  parts: HeaderPart[];
+export interface HeaderFields extends LocatedParts, Pick<Entry, 'startDate' | 'endDate' | 'extra'> {
+  /** Parts that name nothing, such as "Full-time". */
+  remarks: string[];
 }
 
-const FIELD_SEPARATOR_PATTERN = /\t|\s?\|\s?|\s[·•∙⋅◦▪◆♦]\s?|\s\/\/\s/g;
+interface HeaderDate extends DateRangeMatch {
+  lineIndex: number;
+}
+
+const FIELD_SEPARATOR_PATTERN =
+  /\t|\s?\|\s?|\s[·•∙⋅◦▪◆♦](?:\s|$)|\s\/\/\s|, (?=expected|anticipated|graduat)/gi;
 const TITLE_LABEL_PATTERN = /^(?:role|position|job title|title|designation|degree|project)/i;
+const REMARK_PATTERN =
+  /^\(?(?:(?:full|part)[ -]time|contract|permanent|temporary|seasonal|internship|(?:expected|anticipated|graduat)\D*\d+)\)?$/i;
+const AUTHOR_LIST_PATTERN = /^\p{Lu}[\p{L}'’-]+,? \p{Lu}\./u;
 
-/** The header's date: its first range, or else its first single date. */
-function findHeaderDate(
-  texts: readonly string[],
-): { lineIndex: number; date: DateRangeMatch } | undefined {
-  const dates = texts.flatMap((text, lineIndex) => {
-    // A cell that is a date outranks a year inside a name.
-    const cellStart = text.lastIndexOf('\t') + 1;
-    const cellDate = cellStart > 0 ? findDateRange(text.slice(cellStart)) : null;
-    const date = cellDate
-      ? { ...cellDate, start: cellDate.start + cellStart, end: cellDate.end + cellStart }
-      : findDateRange(text);
-    return date ? [{ lineIndex, date }] : [];
-  });
-  const standsAlone = ({ lineIndex, date }: (typeof dates)[number]): boolean =>
-    /(?:^|[\t|·•] ?)$/.test(texts[lineIndex]?.slice(0, date.start) ?? '');
-  return dates.find(({ date }) => date.isRange) ?? dates.find(standsAlone) ?? dates[0];
+/** A last cell that is a date outranks a year inside a name. */
+function findLineDate(text: string): DateRangeMatch | null {
+  const cellStart = text.lastIndexOf('\t') + 1;
+  const date = cellStart > 0 ? findDateRange(text.slice(cellStart)) : null;
+  return date
+    ? { ...date, start: date.start + cellStart, end: date.end + cellStart }
+    : findDateRange(text);
 }
 
-/** Closes the brackets that the removal of a date or a detail left open. */
+/** The header's first date range, or else the first date that is a field of its own, or else any. */
+function findHeaderDate(texts: readonly string[]): HeaderDate | undefined {
+  const dates = texts.flatMap((text, lineIndex) => {
+    const date = findLineDate(text);
+    return date ? [{ ...date, lineIndex }] : [];
+  });
+  const standsAlone = ({ lineIndex, start }: HeaderDate): boolean =>
+    /(?:^|[\t|·•] ?)$/.test(texts[lineIndex]?.slice(Math.max(0, start - 3), start) ?? '');
+  return dates.find(({ isRange }) => isRange) ?? dates.find(standsAlone) ?? dates[0];
+}
+
+/** Replaces a range of `text` by a cell break. Inside brackets, it joins what is left instead. */
 function removeRange(text: string, start: number, end: number): string {
   const [before, after] = [text.slice(0, start), text.slice(end)];
-  if (before.lastIndexOf('(') > before.lastIndexOf(')')) {
-    return `${trimSeparators(before)}${trimSeparators(after)}`.replace(/ ?\(\)/, '');
-  }
-  return `${before}\t${after.replace(/^\./, '')}`;
+  if (before.lastIndexOf('(') <= before.lastIndexOf(')'))
+    return `${before}\t${after.replace(/^\./, '')}`;
+  const separator = /\($/.test(before) || /^\)/.test(after) ? '' : ', ';
+  return `${trimSeparators(before)}${separator}${trimSeparators(after)}`.replace(/ ?\(\)/, '');
 }
 
-/** Splits "Acme, Austin, TX", "Acme – Austin, TX" and "Acme (Remote)" into name and location. */
-function splitTrailingLocation(text: string): [string, string] {
-  const bracketed = /^(.+) \(([^()]+)\)$/.exec(text);
-  if (bracketed?.[1] && bracketed[2] && isLocation(bracketed[2]) && !isLocation(text))
-    return [bracketed[1], bracketed[2]];
-  const pieces = text.split(/(, | [–—-] )/);
-  const locationPartCount = countLocationParts(pieces.filter((_, index) => index % 2 === 0));
-  let nameEnd = Math.max(0, pieces.length - locationPartCount * 2);
-  // A location does not reach back across a dash.
-  pieces.forEach((piece, index) => {
-    if (index > nameEnd && index % 2 === 1 && piece !== ', ' && !/remote|hybrid|site/i.test(text))
-      nameEnd = index;
-  });
-  if (locationPartCount === 0) return [text, ''];
-  return [pieces.slice(0, nameEnd).join(''), trimSeparators(pieces.slice(nameEnd).join(''))];
+/** Moves the details that `type` has fields for into `extra`, and returns the rest of `text`. */
+function takeDetails(
+  text: string,
+  type: DetailSectionType,
+  extra: Entry['extra'],
+  isFirstLine: boolean,
+): string {
+  return [...EXTRA_FIELD_KEYS[type]].reverse().reduce((remainingText, key) => {
+    const detail = extra[key] ? null : findEntryDetail(remainingText, key);
+    const start = remainingText.indexOf(detail?.source ?? '');
+    // A project may be named after its domain.
+    const isName = key === 'url' && isFirstLine && start === 0 && !detail?.source.includes('/');
+    if (!detail || isName) return remainingText;
+    extra[key] = detail.value;
+    return removeRange(remainingText, start, start + detail.source.length);
+  }, text);
 }
 
-/** "Globex, Germany" has the shape of a town and its country. It names the employer if nothing else does. */
-function recoverOrganization(fields: HeaderFields): HeaderFields {
-  const [name = '', ...regions] = fields.location.split(', ');
-  const [onlyPart, secondPart] = fields.parts;
-  const isUnknownTown =
-    regions.length > 0 &&
-    !isLocation(name) &&
-    !/^[A-Z]{2,3}\b/.test(regions[0]?.replace(/^U(?:K|SA?)$/, '') ?? '');
-  const isOnlyTitle =
-    onlyPart &&
-    !secondPart &&
-    getTitleScore(onlyPart.text) + getDegreeScore(onlyPart.text) >
-      getOrganizationScore(onlyPart.text) &&
-    !/,| (?:at|@|[–—-]) /.test(onlyPart.text);
-  if (!isUnknownTown || !isOnlyTitle) return fields;
+function createPart(text: string, paragraph: Paragraph | undefined, lineIndex: number): HeaderPart {
+  const label = FIELD_LABEL_PATTERN.exec(`${text} `)?.[0] ?? '';
+  const labeledField = TITLE_LABEL_PATTERN.test(label) ? 'title' : 'org';
   return {
-    ...fields,
-    location: regions.join(', '),
-    parts: [onlyPart, { text: name, lineIndex: onlyPart.lineIndex, leadLength: 0 }],
+    text: trimSeparators(text.slice(label.length)),
+    lineIndex,
+    leadLength: !label && paragraph?.text.startsWith(text) ? paragraph.leadLength : 0,
+    ...(label && !/^location/i.test(label) && { labeledField }),
   };
 }
 
@@ -98,63 +97,34 @@ export function splitHeaderFields(
   type: DetailSectionType,
 ): HeaderFields {
   const extra: Entry['extra'] = {};
-  const texts = header.map(({ text }) =>
-    EXTRA_FIELD_KEYS[type].reduce((remainingText, key) => {
-      const detail = extra[key] ? null : findEntryDetail(remainingText, key);
-      if (
-        !detail ||
-        (key === 'url' &&
-          remainingText === text &&
-          text.startsWith(detail.source) &&
-          header[0]?.text === text &&
-          !detail.source.includes('/'))
-      )
-        return remainingText;
-      extra[key] = detail.value;
-      const start = remainingText.indexOf(detail.source);
-      return removeRange(remainingText, start, start + detail.source.length);
-    }, text),
-  );
-  const headerDate = findHeaderDate(texts);
-  if (headerDate) {
-    const { lineIndex, date } = headerDate;
-    texts[lineIndex] = removeRange(texts[lineIndex] ?? '', date.start, date.end);
-  }
-
-  let location = '';
+  const texts = header.map(({ text }, index) => takeDetails(text, type, extra, index === 0));
+  const date = findHeaderDate(texts);
+  if (date) texts[date.lineIndex] = removeRange(texts[date.lineIndex] ?? '', date.start, date.end);
   const parts = texts
-    .flatMap((text, lineIndex) =>
-      splitOutsideBrackets(text, FIELD_SEPARATOR_PATTERN).map((partText): HeaderPart => {
-        const label = FIELD_LABEL_PATTERN.exec(`${partText} `)?.[0] ?? '';
-        const isLineStart = header[lineIndex]?.text.startsWith(partText) === true;
-        return {
-          text: trimSeparators(partText.slice(label.length)),
-          lineIndex,
-          leadLength: isLineStart && !label ? (header[lineIndex]?.leadLength ?? 0) : 0,
-          ...(label &&
-            !/^location/i.test(label) && {
-              labeledField: TITLE_LABEL_PATTERN.test(label) ? 'title' : 'org',
-            }),
-        };
-      }),
+    .flatMap((text, index) =>
+      splitOutsideBrackets(text, FIELD_SEPARATOR_PATTERN).map((partText) =>
+        createPart(partText, header[index], index),
+      ),
     )
     .filter((part) => part.text);
 
-  // A part that is wholly a location outranks the end of a name such as "University of California, Berkeley".
-  const locationPart = parts.filter((part) => isLocation(part.text) && parts.length > 1).pop();
-  if (locationPart) {
-    location = locationPart.text;
-    locationPart.text = '';
-  }
-  for (const part of type === 'publications' ? [] : [...parts].reverse()) {
-    if (location) break;
-    [part.text, location] = splitTrailingLocation(part.text);
-  }
-  return recoverOrganization({
-    startDate: headerDate?.date.startDate ?? null,
-    endDate: headerDate?.date.endDate ?? null,
-    location,
+  // A citation starts with its authors: "Ruiz, A. (2021). Title."
+  const hasLeadingAuthors =
+    type === 'publications' &&
+    !extra.authors &&
+    parts.length > 1 &&
+    AUTHOR_LIST_PATTERN.test(parts[0]?.text ?? '');
+  if (hasLeadingAuthors) extra.authors = parts.shift()?.text ?? '';
+  const isRemark = ({ text }: HeaderPart, index: number): boolean =>
+    index > 0 && REMARK_PATTERN.test(text);
+  return {
+    ...takeLocation(
+      parts.filter((part, index) => !isRemark(part, index)),
+      type,
+    ),
+    startDate: date?.startDate ?? null,
+    endDate: date?.endDate ?? null,
     extra,
-    parts: parts.filter((part) => part.text),
-  });
+    remarks: parts.filter(isRemark).map(({ text }) => text),
+  };
 }

@@ -1,46 +1,37 @@
-import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
-import type { DetailSectionType } from '@/types/resume.types';
-
-import { type Paragraph, getStyleKey } from '../documentLine';
+import type { Paragraph } from '../documentLine';
 import { findDateRange, isDateText } from '../findDateRange';
-import { isLocation } from '../locations';
 import { splitIntoRuns, trimSeparators } from '../textShape';
-import { findEntryDetail } from './entryDetails';
+import { isDetailLine } from './entryDetails';
 import { getDegreeScore, getSchoolScore } from './fieldScores';
 import { hasHeaderDate } from './hasHeaderDate';
+import { type SectionShape, hasLeadStyle, hasReversibleNames } from './sectionShape';
 
-type Header = Paragraph[];
+type Header = readonly Paragraph[];
 
 /** Entries are set apart by at least this many font sizes more than the lines within one. */
 const MIN_ENTRY_SPACING = 0.3;
+const MAX_HEADER_PARAGRAPH_COUNT = 8;
+const MAX_STACKED_LINE_COUNT = 3;
 
-/** True for a line that holds only a date, a location or a detail, and so cannot start an entry. */
-export function isDetailLine(text: string, type: DetailSectionType): boolean {
-  return text
-    .split(/\t| [|·•] /)
-    .every(
-      (part) =>
-        isDateText(part) ||
-        isLocation(part) ||
-        EXTRA_FIELD_KEYS[type].some((key) => findEntryDetail(part, key)?.source === part),
-    );
+function countDates(header: Header): number {
+  return header.filter(({ text }) => hasHeaderDate(text)).length;
 }
 
 /** Splits a header that has several dates. Each date is as far from its entry's start as the first. */
-function splitAtDates(header: Header): Header[] {
+function splitAtDates(header: Header): Paragraph[][] {
   const dateIndexes = header.flatMap(({ text }, index) => (hasHeaderDate(text) ? [index] : []));
   const [firstDateIndex = 0] = dateIndexes;
-  const startIndexes = new Set(
+  const starts = new Set(
     dateIndexes
       .slice(1)
-      .map((index, order) => Math.max(index - firstDateIndex, (dateIndexes[order] ?? 0) + 1)),
+      .map(
+        (index, order) => header[Math.max(index - firstDateIndex, (dateIndexes[order] ?? 0) + 1)],
+      ),
   );
-  return splitIntoRuns([...header.entries()], ([index]) => startIndexes.has(index)).map((run) =>
-    run.map(([, paragraph]) => paragraph),
-  );
+  return splitIntoRuns(header, (paragraph) => starts.has(paragraph));
 }
 
-function splitAtSpacing(header: Header): Header[] {
+function splitAtSpacing(header: Header): Paragraph[][] {
   const minSpacing = header
     .slice(1)
     .reduce((spacing, { spaceBefore }) => Math.min(spacing, spaceBefore ?? Infinity), Infinity);
@@ -50,73 +41,83 @@ function splitAtSpacing(header: Header): Header[] {
   );
 }
 
-function splitAtRepeatedDegree(header: Header): Header[] {
-  const isDegree = ({ text }: Paragraph): boolean =>
-    getDegreeScore(text) > 2 && !/^(?:major|minor)/i.test(text);
-  const isSchool = ({ text }: Paragraph): boolean =>
-    getSchoolScore(text) > 0 && !/^(?:faculty|school of|college of|high school d)/i.test(text);
-  return splitIntoRuns(
-    header,
-    (paragraph, _, run) =>
-      (isDegree(paragraph) && run.some(isDegree)) ||
-      (isSchool(paragraph) && !isDegree(paragraph) && run.some(isSchool) && run.some(isDegree)),
+/** Prefers the spacing, when it leaves each entry a date. */
+function splitDatedEntries(header: Header): Paragraph[][] {
+  const spacedHeaders = splitAtSpacing(header);
+  return (spacedHeaders.every((part) => countDates(part) > 0) ? spacedHeaders : [header]).flatMap(
+    splitAtDates,
+  );
+}
+
+function isDegree({ text }: Paragraph): boolean {
+  return getDegreeScore(text) > 2 && !/^(?:major|minor)/i.test(text);
+}
+
+function isSchool({ text }: Paragraph): boolean {
+  return getSchoolScore(text) > 0 && !/^(?:faculty|school of|college of|high school d)/i.test(text);
+}
+
+/** A dated line such as "Dean's List 2015–2017" names no degree or school, and stays with its entry. */
+function splitEducation(header: Header, shape: SectionShape): Paragraph[][] {
+  const namesEntry = (part: Header): boolean =>
+    part.some(
+      (paragraph) => isDegree(paragraph) || isSchool(paragraph) || hasLeadStyle(paragraph, shape),
+    ) || part.length > 1;
+  const headers = header[0]?.isListItem ? [[...header]] : splitDatedEntries(header);
+  return splitIntoRuns(headers, namesEntry).flatMap((parts) =>
+    splitIntoRuns(
+      parts.flat(),
+      (paragraph, _, run) =>
+        run.length >= MAX_HEADER_PARAGRAPH_COUNT ||
+        (run.some(isDegree) &&
+          (isDegree(paragraph) || (isSchool(paragraph) && run.some(isSchool)))),
+    ),
   );
 }
 
 function hasSecondField({ text }: Paragraph): boolean {
-  const date = findDateRange(text);
-  return /[|·•,–—\t]| - /.test(trimSeparators(date ? text.slice(0, date.start) : text));
+  return /[|·•,–—\t]| - /.test(trimSeparators(text.slice(0, findDateRange(text)?.start)));
+}
+
+function splitPositions(header: Header): Paragraph[][] {
+  const isOnePerLine =
+    header.length > 2 && countDates(header) === 0 && header.every(hasSecondField);
+  return isOnePerLine ? header.map((paragraph) => [paragraph]) : splitDatedEntries(header);
+}
+
+/** Splits entries such as certificates in plain text, where each line is an entry unless the layout says otherwise. */
+function splitPlainEntries(header: Header, shape: SectionShape): Paragraph[][] {
+  const [first] = header;
+  const spacedHeaders = splitAtSpacing(header);
+  if (spacedHeaders.length > 1) return spacedHeaders.flatMap(splitAtDates);
+  const lineCount = header.length / countDates(header);
+  const isStacked =
+    first &&
+    Number.isInteger(lineCount) &&
+    lineCount <= MAX_STACKED_LINE_COUNT &&
+    (!hasSecondField(first) || isDetailLine(header[1]?.text ?? '', shape.type));
+  if (isStacked) return splitAtDates(header);
+  return splitIntoRuns(
+    header,
+    ({ text }, previous) =>
+      !isDetailLine(text, shape.type) && !(previous === first && isDateText(previous.text)),
+  );
 }
 
 /** Splits consecutive header paragraphs, which have no description between them, into entries. */
-export function splitHeaderRun(
-  run: Header,
-  type: DetailSectionType,
-  leadStyle: string | null,
-): Header[] {
-  const [first] = run;
-  if (!first) return [];
+export function splitHeaderRun(run: Header, shape: SectionShape): Paragraph[][] {
+  const { type } = shape;
   const isLead = (paragraph: Paragraph): boolean =>
-    getStyleKey(paragraph) === leadStyle && !isDetailLine(paragraph.text, type);
-  const styledHeaders = splitIntoRuns(
-    run,
-    (paragraph, previous, header) =>
-      paragraph.isListItem ||
-      (isLead(paragraph) &&
-        header.some(isLead) &&
-        (!isLead(previous) ||
-          (type !== 'experience' && type !== 'education' && type !== 'volunteering'))),
-  );
-  const isSplitByStyle = first.isListItem || leadStyle !== null;
-
-  return styledHeaders.flatMap((header) => {
-    const dateCount = header.filter(({ text }) => hasHeaderDate(text)).length;
-    const spacedHeaders = splitAtSpacing(header);
-    const isPosition = type === 'experience' || type === 'volunteering';
-    if (isPosition || type === 'education') {
-      const hasOwnDates =
-        spacedHeaders.length > 1 &&
-        spacedHeaders.every((part) => part.some(({ text }) => hasHeaderDate(text)));
-      const headers = (hasOwnDates ? spacedHeaders : [header]).flatMap(splitAtDates);
-      if (type === 'education') return headers.flatMap(splitAtRepeatedDegree);
-      return dateCount === 0 && header.every(hasSecondField) && header.length > 2
-        ? header.map((paragraph) => [paragraph])
-        : headers;
-    }
-    if (isSplitByStyle) return splitAtDates(header);
-    if (spacedHeaders.length > 1) return spacedHeaders.flatMap(splitAtDates);
-    // In plain text, a name above a dated line is one entry; otherwise each line is one.
-    const isStacked =
-      dateCount > 0 &&
-      header.length % dateCount === 0 &&
-      !header.some((paragraph) => paragraph === first && hasHeaderDate(paragraph.text)) &&
-      !hasSecondField(first) &&
-      header.length / dateCount <= 3;
-    if (isStacked) return splitAtDates(header);
-    return splitIntoRuns(
-      header,
-      ({ text }, previous) =>
-        !isDetailLine(text, type) && !(isDateText(previous.text) && previous === first),
-    );
+    hasLeadStyle(paragraph, shape) && !isDetailLine(paragraph.text, type);
+  // An employer and a title may both be bold, one above the other.
+  const startsEntry = (paragraph: Paragraph, previous: Paragraph, header: Header): boolean =>
+    paragraph.isListItem ||
+    (isLead(paragraph) && header.some(isLead) && !(isLead(previous) && hasReversibleNames(type)));
+  return splitIntoRuns(run, startsEntry).flatMap((header) => {
+    if (type === 'education') return splitEducation(header, shape);
+    if (hasReversibleNames(type)) return splitPositions(header);
+    return shape.isList || shape.leadStyle !== null
+      ? splitAtDates(header)
+      : splitPlainEntries(header, shape);
   });
 }

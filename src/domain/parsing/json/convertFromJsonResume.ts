@@ -95,6 +95,9 @@ export function convertFromJsonResume(resume: JsonResume, createId: () => string
     ...(title && { title }),
     entries: items.map((item) => convertEntry(item, type, createId)),
   });
+  // The format has no custom section, so the app exports one as projects whose `type` is its heading.
+  const isCustom = ({ type }: JsonResumeItem): boolean => /^\p{Lu}/u.test(type);
+  const customTitles = [...new Set(resume.projects.filter(isCustom).map(({ type }) => type))];
   const sections = [
     createDetailSection('experience', resume.work),
     createDetailSection('education', resume.education),
@@ -104,11 +107,21 @@ export function convertFromJsonResume(resume: JsonResume, createId: () => string
       collapsed: false,
       entries: resume[type].flatMap((item) => convertSkills(item, createId)),
     })),
-    createDetailSection('projects', resume.projects),
+    createDetailSection(
+      'projects',
+      resume.projects.filter((item) => !isCustom(item)),
+    ),
     createDetailSection('certifications', resume.certificates),
     createDetailSection('awards', resume.awards),
     createDetailSection('volunteering', resume.volunteer),
     createDetailSection('publications', resume.publications),
+    ...customTitles.map((title) =>
+      createDetailSection(
+        'custom',
+        resume.projects.filter(({ type }) => type === title),
+        title,
+      ),
+    ),
     createDetailSection('custom', resume.interests, 'Interests'),
     createDetailSection('custom', resume.references, 'References'),
   ].filter((section) => section.entries.length > 0);

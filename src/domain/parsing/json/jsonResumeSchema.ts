@@ -27,6 +27,7 @@ const itemSchema = z.object({
   organization: textSchema,
   institution: textSchema,
   entity: textSchema,
+  type: textSchema,
   issuer: textSchema,
   awarder: textSchema,
   publisher: textSchema,

@@ -1,24 +1,49 @@
-import type { DocumentLine } from '../documentLine';
+import type { DocumentLine, TextCell } from '../documentLine';
 import { isDateText } from '../findDateRange';
-import { buildRows } from './buildSegments';
+import { buildRows } from './buildRows';
 import { groupFontsIntoFaces } from './groupFontsIntoFaces';
 import { mergeGutter } from './mergeGutter';
 import { type TextBlock, orderColumns } from './orderColumns';
 import type { PositionedPage, Row } from './pageLayout';
 import { removePageFurniture } from './removePageFurniture';
 
-/** A page whose text ends short of this share of the mirrored margin has no line that wrapped. */
-const MIN_FILLED_SHARE = 0.85;
+/** A block whose text fills less than this share of its width has no line that wrapped. */
+const MIN_FILLED_SHARE = 0.72;
+const MIN_JUSTIFIED_ROW_COUNT = 3;
+const MIN_JUSTIFIED_WORD_COUNT = 3;
+const POSITION_TOLERANCE = 1;
 
-function findRightEdge({ rows, pageWidth }: TextBlock): number {
+function findRightEdge({ rows, rightLimit }: TextBlock): number {
   const segments = rows.flat();
   const textRight = segments.reduce((right, segment) => Math.max(right, segment.right), 0);
   const textLeft = segments.reduce((left, segment) => Math.min(left, segment.left), textRight);
-  const mirroredMargin = (pageWidth ?? 0) - textLeft;
-  return textRight < mirroredMargin * MIN_FILLED_SHARE ? mirroredMargin : textRight;
+  return textRight - textLeft < (rightLimit - textLeft) * MIN_FILLED_SHARE ? rightLimit : textRight;
 }
 
-function convertRow(row: Row, previousRow: Row | undefined, rightEdge: number): DocumentLine {
+function endsAt(cells: readonly TextCell[], edge: number): boolean {
+  return edge - (cells[cells.length - 1]?.right ?? 0) < POSITION_TOLERANCE;
+}
+
+/** Justification can stretch the spaces of a line until its words look like cells. */
+function joinStretchedWords(cells: TextCell[]): TextCell[] {
+  const wordIndex = cells.map(({ text }) => text.includes(' ')).lastIndexOf(true) + 1;
+  const words = cells.slice(wordIndex);
+  const gaps = words.slice(1).map((word, index) => word.left - (words[index]?.right ?? 0));
+  const [first] = words;
+  if (
+    !first ||
+    words.length < MIN_JUSTIFIED_WORD_COUNT ||
+    Math.max(...gaps) > Math.min(...gaps) * 1.5
+  )
+    return cells;
+  const text = words.map((word) => word.text).join(' ');
+  return [
+    ...cells.slice(0, wordIndex),
+    { text, left: first.left, right: words[words.length - 1]?.right ?? first.right },
+  ];
+}
+
+function convertRow(row: Row, previousRow: Row | undefined): Omit<DocumentLine, 'rightEdge'> {
   // A date in the gutter says nothing about the style of its entry.
   const main = row[1] && isDateText(row[0].text) ? row[1] : row[0];
   const previousBaseline = previousRow?.reduce(
@@ -32,23 +57,26 @@ function convertRow(row: Row, previousRow: Row | undefined, rightEdge: number): 
     leadLength: main === row[0] ? main.leadLength : 0,
     spaceBefore:
       previousBaseline === undefined ? null : (main.baseline - previousBaseline) / main.size,
-    secondCellStyle: row.slice(1).find((segment) => !isDateText(segment.text)),
-    rightEdge,
+    secondCellStyle: row.slice(1).find((segment) => !isDateText(segment.text)) ?? row[1],
     links: row.flatMap((segment) => segment.links),
   };
+}
+
+function convertBlock(block: TextBlock): DocumentLine[] {
+  const rightEdge = findRightEdge(block);
+  const isJustified =
+    block.rows.filter((row) => endsAt(row, rightEdge)).length >= MIN_JUSTIFIED_ROW_COUNT;
+  return mergeGutter(block.rows, rightEdge).map((row, index, rows) => {
+    const line = convertRow(row, rows[index - 1]);
+    const cells =
+      isJustified && endsAt(row, rightEdge) ? joinStretchedWords(line.cells) : line.cells;
+    return { ...line, cells, rightEdge, startsColumn: index === 0 && block.startsColumn };
+  });
 }
 
 /** Turns positioned text into lines in reading order, without page headers, footers and icons. */
 export function convertPagesToLines(pages: readonly PositionedPage[]): DocumentLine[] {
   const getFace = groupFontsIntoFaces(pages.flatMap((page) => page.fragments));
-  const pageRows = removePageFurniture(
-    pages.map((page) => ({ ...page, rows: buildRows(page, getFace) })),
-  );
-  return orderColumns(pageRows).flatMap((block) => {
-    const rightEdge = findRightEdge(block);
-    return mergeGutter(block.rows).map((row, index, rows) => ({
-      ...convertRow(row, rows[index - 1], rightEdge),
-      startsColumn: index === 0 && block.startsColumn,
-    }));
-  });
+  const pageRows = pages.map((page) => ({ ...page, rows: buildRows(page, getFace) }));
+  return orderColumns(removePageFurniture(pageRows)).flatMap(convertBlock);
 }

@@ -1,9 +1,7 @@
-import { classifyHeading } from '../classifyHeading';
-import { containsContactDetail } from '../contactPatterns';
-import { isDateText } from '../findDateRange';
-import { isLocation } from '../locations';
 import { splitIntoRuns } from '../textShape';
-import type { Row, Segment } from './pageLayout';
+import { areColumns } from './areColumns';
+import type { Row } from './pageLayout';
+import { getSegmentKind, isHeadingSegment } from './segmentKind';
 
 /** Consecutive rows that a vertical gap divides into two independent columns. */
 export interface ColumnBand {
@@ -13,47 +11,25 @@ export interface ColumnBand {
   endIndex: number;
 }
 
+export type Side = 'left' | 'right';
+
 const POSITION_TOLERANCE = 2;
-const MIN_BAND_ROW_COUNT = 3;
-const MIN_UNTITLED_ROW_COUNT = 8;
+const MIN_COLUMN_WIDTH = 50;
+const MIN_BAND_ROW_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 12;
 
-const headingCache = new WeakMap<Segment, boolean>();
-
-export function isHeadingSegment(segment: Segment): boolean {
-  const isHeading =
-    headingCache.get(segment) ??
-    (classifyHeading(segment.text)?.isExact === true &&
-      !/^\p{Ll}.*[.,]$|[.,]$/u.test(segment.text));
-  headingCache.set(segment, isHeading);
-  return isHeading;
-}
-
-/** Dates and locations beside an entry belong to its row, not to a column of their own. */
-function isEntryDetail({ text }: Segment): boolean {
-  return text.length < 50 && (isDateText(text) || isLocation(text));
-}
-
-/** The left edges that several segments share, most shared first. */
+/** The left edges of headings and those that several segments share, most shared first. */
 function listCandidateBoundaries(rows: readonly Row[]): number[] {
-  const edges = rows.flatMap((row) => row.map((segment) => segment.left)).sort((a, b) => a - b);
-  return splitIntoRuns(edges, (edge, previous) => edge - previous > POSITION_TOLERANCE)
-    .slice(1)
-    .map((run) => ({ boundary: run[0] - POSITION_TOLERANCE / 2, count: run.length }))
-    .filter(
-      ({ boundary, count }) =>
-        count > 1 ||
-        rows.some((row) =>
-          row.some(
-            (segment) =>
-              Math.abs(segment.left - boundary) < POSITION_TOLERANCE && isHeadingSegment(segment),
-          ),
-        ),
-    )
-    .filter(({ boundary }) => boundary > (edges[0] ?? 0) + 50)
-    .sort((left, right) => right.count - left.count)
+  const segments = rows.flat().sort((first, second) => first.left - second.left);
+  const minBoundary = (segments[0]?.left ?? 0) + MIN_COLUMN_WIDTH;
+  return splitIntoRuns(
+    segments,
+    (segment, previous) => segment.left - previous.left > POSITION_TOLERANCE,
+  )
+    .filter((run) => run[0].left > minBoundary && (run.length > 1 || isHeadingSegment(run[0])))
+    .sort((first, second) => second.length - first.length)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ boundary }) => boundary);
+    .map(([first]) => first.left - POSITION_TOLERANCE / 2);
 }
 
 export function crossesBoundary(row: Row, boundary: number): boolean {
@@ -61,99 +37,64 @@ export function crossesBoundary(row: Row, boundary: number): boolean {
 }
 
 /** The part of each row on one side of `boundary`. */
-export function takeSide(rows: readonly Row[], boundary: number, side: 'left' | 'right'): Row[] {
+export function takeSide(rows: readonly Row[], boundary: number, side: Side): Row[] {
   return rows.flatMap((row): Row[] => {
-    const [first, ...rest] = row.filter((segment) => segment.left < boundary === (side === 'left'));
+    const [first, ...rest] = row.filter(
+      ({ left }) => (left < boundary ? 'left' : 'right') === side,
+    );
     return first ? [[first, ...rest]] : [];
   });
 }
 
-/** Headings that stand alone in their row and have other text below them. */
-function listColumnHeadings(rows: readonly Row[]): Segment[] {
-  const isHeadingRow = (row?: Row): boolean => row?.length === 1 && isHeadingSegment(row[0]);
-  return rows
-    .filter((row, index) => isHeadingRow(row) && rows[index + 1] && !isHeadingRow(rows[index + 1]))
-    .map(([heading]) => heading);
+function hasOnlyEntryDetails(rows: readonly Row[]): boolean {
+  return rows.every(([first]) => getSegmentKind(first) === 'entryDetail');
 }
 
-function isIndependent(rows: readonly Row[]): boolean {
-  const contentCount = rows.filter(
-    ([first]) => !isHeadingSegment(first) && !isEntryDetail(first),
-  ).length;
-  return contentCount >= rows.length * 0.4;
-}
+/** Gives the full-width sections above and below the columns their own last and first rows back. */
+function trimBand(
+  rows: readonly Row[],
+  { boundary, startIndex, endIndex }: ColumnBand,
+): ColumnBand {
+  const bandRows = rows.slice(startIndex, endIndex);
+  const takeRightSide = (start: number, end?: number): Row[] =>
+    takeSide(bandRows.slice(start, end), boundary, 'right');
 
-function areColumns(leftRows: Row[], rightRows: Row[], continuesColumns: boolean): boolean {
-  if (leftRows.length === 0 || rightRows.length === 0) return false;
-  const [leftHeadings, rightHeadings] = [
-    listColumnHeadings(leftRows),
-    listColumnHeadings(rightRows),
-  ];
-  const isSameLevel = (left: Segment, right: Segment): boolean =>
-    Math.abs(left.size - right.size) < 0.3 && left.face === right.face;
-  if (leftHeadings.some((left) => rightHeadings.some((right) => isSameLevel(left, right))))
-    return true;
-  if (!isIndependent(leftRows) || !isIndependent(rightRows)) return false;
-  if (continuesColumns || Math.min(leftHeadings.length, rightHeadings.length) > 1) return true;
-
-  // A sidebar without headings: contact details, or lines that ignore the other side's baselines.
-  const [shortRows, longRows] =
-    leftRows.length < rightRows.length ? [leftRows, rightRows] : [rightRows, leftRows];
-  if (longRows.length < MIN_UNTITLED_ROW_COUNT || listColumnHeadings(longRows).length === 0)
-    return false;
-  if (longRows === rightRows && leftRows.some(([first]) => containsContactDetail(first.text)))
-    return true;
-  const baselines = new Set(longRows.map(([first]) => Math.round(first.baseline)));
-  const alignedCount = shortRows.filter(([{ baseline }]) =>
-    [-1, 0, 1].some((offset) => baselines.has(Math.round(baseline) + offset)),
-  ).length;
-  return shortRows.length >= MIN_BAND_ROW_COUNT && alignedCount < shortRows.length / 2;
-}
-
-/** Gives the full-width sections above and below the columns their own first and last rows back. */
-function trimBand(rows: readonly Row[], band: ColumnBand): ColumnBand {
-  const { boundary } = band;
-  const bandRows = rows.slice(band.startIndex, band.endIndex);
-  const hasRightSide = (row: Row): boolean => row.some((segment) => segment.left >= boundary);
-  const rightHeadingIndex = bandRows.findIndex((row) =>
-    row.some((segment) => segment.left >= boundary && isHeadingSegment(segment)),
+  const firstHeadingIndex = Math.max(
+    0,
+    bandRows.findIndex((row) =>
+      row.some((segment) => segment.left >= boundary && isHeadingSegment(segment)),
+    ),
   );
-  const rowsAboveHeading = takeSide(
-    bandRows.slice(0, Math.max(0, rightHeadingIndex)),
-    boundary,
-    'right',
-  );
+  const rowsAboveHeading = takeRightSide(0, firstHeadingIndex);
   const followsSection =
-    rows.slice(0, band.startIndex).some(([first]) => isHeadingSegment(first)) ||
-    (rowsAboveHeading.length > 0 && rowsAboveHeading.every(([first]) => isEntryDetail(first)));
-  const startIndex = band.startIndex + (followsSection ? Math.max(0, rightHeadingIndex) : 0);
+    rows.slice(0, startIndex).some(([first]) => isHeadingSegment(first)) ||
+    (rowsAboveHeading.length > 0 && hasOnlyEntryDetails(rowsAboveHeading));
 
   const lastHeadingIndex = bandRows.map(([first]) => isHeadingSegment(first)).lastIndexOf(true);
-  const rowsAfterHeading = takeSide(bandRows.slice(lastHeadingIndex), boundary, 'right');
-  const startsFullWidthSection =
-    band.endIndex < rows.length &&
+  const precedesSection =
+    endIndex < rows.length &&
     lastHeadingIndex > 0 &&
-    !bandRows.slice(lastHeadingIndex, lastHeadingIndex + 1).some(hasRightSide) &&
-    rowsAfterHeading.every(([first]) => isEntryDetail(first));
+    takeRightSide(lastHeadingIndex, lastHeadingIndex + 1).length === 0 &&
+    hasOnlyEntryDetails(takeRightSide(lastHeadingIndex));
   return {
     boundary,
-    startIndex,
-    endIndex: startsFullWidthSection ? band.startIndex + lastHeadingIndex : band.endIndex,
+    startIndex: startIndex + (followsSection ? firstHeadingIndex : 0),
+    endIndex: precedesSection ? startIndex + lastHeadingIndex : endIndex,
   };
 }
 
 function listBands(rows: readonly Row[], boundary: number): ColumnBand[] {
   const freeIndexes = rows.flatMap((row, index) => (crossesBoundary(row, boundary) ? [] : [index]));
   return splitIntoRuns(freeIndexes, (index, previous) => index > previous + 1)
-    .filter((run) => run.length >= MIN_BAND_ROW_COUNT - 1)
+    .filter((run) => run.length >= MIN_BAND_ROW_COUNT)
     .map((run) => ({ boundary, startIndex: run[0], endIndex: run[0] + run.length }));
 }
 
-/**
- * Finds the tallest band of two columns. A gap alone is not enough, because gutters of dates and
- * headings leave one too: each side must have content that does not depend on the other.
- * `previousBoundary` is the boundary on the previous page, whose columns may continue here.
- */
+function getRowCount({ startIndex, endIndex }: ColumnBand): number {
+  return endIndex - startIndex;
+}
+
+/** Finds the tallest band. The columns of the previous page, split at `previousBoundary`, may continue. */
 export function findColumnBand(rows: readonly Row[], previousBoundary?: number): ColumnBand | null {
   const isBand = (band: ColumnBand): boolean => {
     const bandRows = rows.slice(band.startIndex, band.endIndex);
@@ -163,11 +104,11 @@ export function findColumnBand(rows: readonly Row[], previousBoundary?: number):
       band.boundary === previousBoundary && bandRows.length > rows.length / 2,
     );
   };
-  const getRowCount = (band: ColumnBand): number => band.endIndex - band.startIndex;
   const band = [...(previousBoundary ? [previousBoundary] : []), ...listCandidateBoundaries(rows)]
     .flatMap((boundary) => listBands(rows, boundary))
-    .sort((left, right) => getRowCount(right) - getRowCount(left))
+    .sort((first, second) => getRowCount(second) - getRowCount(first))
     .find(isBand);
-  const trimmedBand = band && trimBand(rows, band);
-  return trimmedBand && getRowCount(trimmedBand) > 0 ? trimmedBand : null;
+  if (!band) return null;
+  const trimmedBand = band.boundary === previousBoundary ? band : trimBand(rows, band);
+  return getRowCount(trimmedBand) > 0 ? trimmedBand : null;
 }

@@ -1,48 +1,53 @@
 import { classifyHeading } from '../classifyHeading';
-import { findDateRange } from '../findDateRange';
-import { findMostCommon } from '../textShape';
-import { crossesBoundary, isHeadingSegment } from './findColumnBand';
+import { completesDate, findDateRange } from '../findDateRange';
 import type { Row, Segment } from './pageLayout';
+import { getSegmentKind } from './segmentKind';
 
-const MIN_GUTTER_WIDTH = 40;
-/** Lines of one gutter label are at most this many font sizes apart. */
-const MAX_LABEL_LINE_DISTANCE = 1.9;
-const OPEN_RANGE_PATTERN = /\d ?(?:[-–—]|to)$/;
-
-/** The position where the body starts, when dates or headings hang to the left of it. */
-function findGutterBoundary(rows: readonly Row[]): number | null {
-  const bodyLeft = findMostCommon(
-    rows.flatMap(([first, second]) =>
-      second && second.left - first.left > MIN_GUTTER_WIDTH
-        ? [[Math.round(second.left), 1] as const]
-        : [],
-    ),
-  );
-  if (bodyLeft === undefined) return null;
-  const boundary = bodyLeft - 2;
-  const bodyOnlyCount = rows.filter(([first]) => first.left >= boundary).length;
-  const crossingCount = rows.filter((row) => crossesBoundary(row, boundary)).length;
-  return bodyOnlyCount > crossingCount ? boundary : null;
+/** The first row of a label in the left gutter, and the label's latest line. */
+interface GutterLabel {
+  row: Row;
+  bodyLeft: number;
+  lastLine: Segment;
 }
 
-function isDirectlyBelow(segment: Segment, above: Segment): boolean {
-  return (
-    segment.baseline - above.baseline < MAX_LABEL_LINE_DISTANCE * Math.max(segment.size, above.size)
-  );
+const MAX_GUTTER_SHARE = 0.42;
+/** Lines of one label are at most this many font sizes apart. */
+const MAX_LABEL_LINE_DISTANCE = 1.9;
+const BODY_LOOKAHEAD_ROW_COUNT = 4;
+const POSITION_TOLERANCE = 2;
+
+function isHeadingText(segment: Segment): boolean {
+  return getSegmentKind(segment).startsWith('heading');
 }
 
 function isWrappedLabel(label: Segment, next: Segment): boolean {
-  if (OPEN_RANGE_PATTERN.test(label.text) || /^(?:[-–—]|to )/.test(next.text)) return true;
-  const joinedText = `${label.text} ${next.text}`;
-  if (
-    findDateRange(joinedText)?.end === joinedText.length &&
-    findDateRange(joinedText)?.start === 0
-  )
-    return true;
+  const isWrappedHeading =
+    label.face === next.face && classifyHeading(`${label.text} ${next.text}`)?.isExact === true;
+  return isWrappedHeading || completesDate(label.text, next.text);
+}
+
+/** A gutter holds an entry's date together with its location or employer. */
+function completesEntryLabel(
+  { row }: GutterLabel,
+  next: Segment,
+  laterRows: readonly Row[],
+): boolean {
+  const hasDate = row.some((segment) => findDateRange(segment.text));
+  const hasBodyBelow = laterRows.some(
+    ([first]) => first.left >= (row[1]?.left ?? 0) - POSITION_TOLERANCE,
+  );
   return (
-    label.face === next.face &&
-    classifyHeading(joinedText)?.isExact === true &&
-    !(isHeadingSegment(label) && isHeadingSegment(next))
+    hasBodyBelow &&
+    !isHeadingText(row[0]) &&
+    !isHeadingText(next) &&
+    hasDate !== Boolean(findDateRange(next.text))
+  );
+}
+
+function isBelowLabel({ bodyLeft, lastLine }: GutterLabel, segment: Segment): boolean {
+  return (
+    segment.right < bodyLeft &&
+    segment.baseline - lastLine.baseline < MAX_LABEL_LINE_DISTANCE * lastLine.size
   );
 }
 
@@ -50,31 +55,28 @@ function isWrappedLabel(label: Segment, next: Segment): boolean {
  * Text in a left gutter wraps independently of the body beside it. This moves each further line of
  * a gutter label up to the label's first row, so that it does not interrupt the body's sentences.
  */
-export function mergeGutter(rows: readonly Row[]): Row[] {
-  const boundary = findGutterBoundary(rows);
+export function mergeGutter(rows: readonly Row[], rightEdge: number): Row[] {
   const mergedRows: Row[] = [];
-  let label: { row: Row; lastLine: Segment } | null = null;
-  for (const sourceRow of rows) {
-    const row: Row = [...sourceRow];
-    const [first, second, ...rest] = row;
-    const isInGutter = boundary !== null && first.right < boundary;
-    if (isInGutter && label && isDirectlyBelow(first, label.lastLine)) {
-      const [labelStart] = label.row;
-      const isWrapped = isWrappedLabel(labelStart, first);
-      const hasDate = label.row.some((segment) => findDateRange(segment.text));
-      const addsDetail =
-        !isHeadingSegment(labelStart) &&
-        !isHeadingSegment(first) &&
-        hasDate !== Boolean(findDateRange(first.text));
-      if (isWrapped || addsDetail) {
-        if (isWrapped) label.row[0] = { ...labelStart, text: `${labelStart.text} ${first.text}` };
+  let label: GutterLabel | null = null;
+  for (const [index, [first, second, ...rest]] of rows.entries()) {
+    if (label && isBelowLabel(label, first)) {
+      const isWrapped = isWrappedLabel(label.row[0], first);
+      if (
+        isWrapped ||
+        completesEntryLabel(label, first, rows.slice(index + 1, index + BODY_LOOKAHEAD_ROW_COUNT))
+      ) {
+        if (isWrapped)
+          label.row[0] = { ...label.row[0], text: `${label.row[0].text} ${first.text}` };
         else label.row.push(first);
         label.lastLine = first;
         if (second) mergedRows.push([second, ...rest]);
         continue;
       }
     }
-    if (isInGutter) label = { row, lastLine: first };
+    const row: Row = second ? [first, second, ...rest] : [first];
+    if (second && second.left - first.left < MAX_GUTTER_SHARE * (rightEdge - first.left)) {
+      label = { row, bodyLeft: second.left, lastLine: first };
+    }
     mergedRows.push(row);
   }
   return mergedRows;

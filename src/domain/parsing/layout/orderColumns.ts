@@ -1,47 +1,55 @@
-import { groupIntoRows } from './buildSegments';
-import { crossesBoundary, findColumnBand, isHeadingSegment, takeSide } from './findColumnBand';
-import type { Row } from './pageLayout';
-import type { PageRows } from './removePageFurniture';
+import { groupIntoRows } from './buildRows';
+import {
+  type ColumnBand,
+  type Side,
+  crossesBoundary,
+  findColumnBand,
+  takeSide,
+} from './findColumnBand';
+import type { PageRows, Row } from './pageLayout';
+import { isHeadingSegment } from './segmentKind';
 
 /** Rows of one page that are read from top to bottom. */
 export interface TextBlock {
   rows: Row[];
-  /** The page width when the block spans the page, else null. */
-  pageWidth: number | null;
+  /** The position that the block's text could reach: the next column, or the page margin. */
+  rightLimit: number;
   /** The block is a column that starts beside or just below the name. */
   startsColumn?: boolean;
 }
 
-/** Columns that may continue on the next page. Each is a list of blocks, one for each page. */
-interface OpenColumns {
+/** Columns that may continue on the next page. Each is a list of blocks from all its pages. */
+interface OpenColumns extends Record<Side, TextBlock[]> {
   boundary: number;
-  left: TextBlock[];
-  right: TextBlock[];
-  mainSide: 'left' | 'right';
+  mainSide: Side;
 }
 
-/** The narrow column is aligned again, since the other column's baselines shaped its rows. */
-function takeColumn(rows: readonly Row[], boundary: number, side: 'left' | 'right'): Row[] {
-  return groupIntoRows(takeSide(rows, boundary, side).flat());
+const USUAL_COLUMN_GAP = 18;
+const MAX_SIDEBAR_SHARE = 0.45;
+
+/** The rows of a column are grouped again, since the other column's baselines shaped them. */
+function takeColumn({ rows, rightLimit }: TextBlock, band: ColumnBand, side: Side): TextBlock {
+  return {
+    rows: groupIntoRows(
+      takeSide(rows.slice(band.startIndex, band.endIndex), band.boundary, side).flat(),
+    ),
+    rightLimit: side === 'left' ? band.boundary - USUAL_COLUMN_GAP : rightLimit,
+  };
 }
 
-/** Splits rows that hold further columns, such as two short sections side by side. */
-function splitIntoBlocks(rows: Row[], pageWidth: number | null): TextBlock[] {
+/** Splits a block that holds further columns, such as two short sections side by side. */
+function splitBlock(block: TextBlock): TextBlock[] {
+  const { rows } = block;
   if (rows.length === 0) return [];
   const band = findColumnBand(rows);
-  if (!band) return [{ rows, pageWidth }];
-  const bandRows = rows.slice(band.startIndex, band.endIndex);
-  const [leftRows, rightRows] = [
-    takeColumn(bandRows, band.boundary, 'left'),
-    takeColumn(bandRows, band.boundary, 'right'),
-  ];
-  if (leftRows.length === 0 || rightRows.length === 0) return [{ rows, pageWidth }];
+  if (!band) return [block];
+  const columns = [takeColumn(block, band, 'left'), takeColumn(block, band, 'right')];
+  if (columns.some((column) => column.rows.length === 0)) return [block];
   return [
-    ...splitIntoBlocks(rows.slice(0, band.startIndex), pageWidth),
-    ...splitIntoBlocks(leftRows, null),
-    ...splitIntoBlocks(rightRows, null),
-    ...splitIntoBlocks(rows.slice(band.endIndex), pageWidth),
-  ];
+    { ...block, rows: rows.slice(0, band.startIndex) },
+    ...columns,
+    { ...block, rows: rows.slice(band.endIndex) },
+  ].flatMap(splitBlock);
 }
 
 function countCharacters(blocks: readonly TextBlock[]): number {
@@ -56,44 +64,55 @@ function closeColumns(columns: OpenColumns | null): TextBlock[] {
   return isRightFirst ? [...columns.right, ...columns.left] : [...columns.left, ...columns.right];
 }
 
-/** The side that a page without columns continues: the one that holds all its text, else the main one. */
-function findContinuedSide(rows: readonly Row[], columns: OpenColumns): 'left' | 'right' {
-  if (rows.some((row) => crossesBoundary(row, columns.boundary))) return columns.mainSide;
-  return rows.some(([first]) => first.left < columns.boundary) ? 'left' : 'right';
+/** Adds rows that have no columns to the side that holds all their text, or else to the main one. */
+function continueColumn(columns: OpenColumns, block: TextBlock): void {
+  const { boundary } = columns;
+  if (block.rows.some((row) => crossesBoundary(row, boundary))) {
+    columns[columns.mainSide].push(...splitBlock(block));
+  } else if (block.rows.some(([first]) => first.left < boundary)) {
+    columns.left.push(...splitBlock({ ...block, rightLimit: boundary - USUAL_COLUMN_GAP }));
+  } else {
+    columns.right.push(...splitBlock(block));
+  }
 }
 
 /** Puts the rows of all pages in reading order. A column is read to its end, across pages. */
 export function orderColumns(pages: readonly PageRows[]): TextBlock[] {
+  const leftMargin = pages
+    .flatMap(({ rows }) => rows)
+    .reduce((margin, [first]) => Math.min(margin, first.left), Infinity);
   const blocks: TextBlock[] = [];
   let columns: OpenColumns | null = null;
   for (const [pageIndex, { rows, width }] of pages.entries()) {
+    const page = { rows, rightLimit: width - leftMargin };
     const band = findColumnBand(rows, columns?.boundary);
-    const rowsAbove = rows.slice(0, band?.startIndex);
-    if (columns && rowsAbove.length > 0) {
-      columns[findContinuedSide(rowsAbove, columns)].push(...splitIntoBlocks(rowsAbove, null));
-    } else {
-      blocks.push(...(band ? splitIntoBlocks(rowsAbove, width) : [{ rows, pageWidth: width }]));
-    }
+    const above = { ...page, rows: rows.slice(0, band?.startIndex) };
+    if (columns) continueColumn(columns, above);
+    else blocks.push(...(band ? splitBlock(above) : [page]));
     if (!band) continue;
 
-    const bandRows = rows.slice(band.startIndex, band.endIndex);
-    const isTopBand = pageIndex === 0 && !rowsAbove.some(([first]) => isHeadingSegment(first));
-    const readSide = (side: 'left' | 'right'): TextBlock[] =>
-      splitIntoBlocks(takeColumn(bandRows, band.boundary, side), null).map((block, index) => ({
+    const isTopBand = pageIndex === 0 && !above.rows.some(([first]) => isHeadingSegment(first));
+    const readSide = (side: Side): TextBlock[] =>
+      splitBlock(takeColumn(page, band, side)).map((block, index) => ({
         ...block,
         startsColumn: isTopBand && index === 0,
       }));
     const [left, right] = [readSide('left'), readSide('right')];
-    if (columns) {
-      columns.left.push(...left);
-      columns.right.push(...right);
-    } else {
-      const isRightMain =
-        band.boundary < width * 0.45 && countCharacters(right) > countCharacters(left);
-      columns = { boundary: band.boundary, left, right, mainSide: isRightMain ? 'right' : 'left' };
-    }
+    const isRightMain =
+      band.boundary < width * MAX_SIDEBAR_SHARE && countCharacters(right) > countCharacters(left);
+    columns ??= {
+      boundary: band.boundary,
+      left: [],
+      right: [],
+      mainSide: isRightMain ? 'right' : 'left',
+    };
+    columns.left.push(...left);
+    columns.right.push(...right);
     if (band.endIndex < rows.length) {
-      blocks.push(...closeColumns(columns), ...splitIntoBlocks(rows.slice(band.endIndex), width));
+      blocks.push(
+        ...closeColumns(columns),
+        ...splitBlock({ ...page, rows: rows.slice(band.endIndex) }),
+      );
       columns = null;
     }
   }

@@ -6,6 +6,8 @@ export interface TextFragment extends TextCell {
   size: number;
   /** Identifies the font resource. One typeface may be split over several. */
   font: string;
+  /** The letters are spaced out, although `text` no longer shows it. */
+  isLetterSpaced?: boolean;
 }
 
 export interface PageLink {
@@ -35,3 +37,7 @@ export interface Segment extends TextCell {
 
 /** The segments of one baseline, from left to right. */
 export type Row = [Segment, ...Segment[]];
+
+export interface PageRows extends Pick<PositionedPage, 'width' | 'height'> {
+  rows: Row[];
+}

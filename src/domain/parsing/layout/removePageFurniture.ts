@@ -1,42 +1,42 @@
+import { containsContactDetail } from '../contactPatterns';
 import { isPageLabel } from '../lines/isPageLabel';
-import type { Row, Segment } from './pageLayout';
+import type { PageRows, Row } from './pageLayout';
 
-/** The share of the page height, at the top and at the bottom, that headers and footers occupy. */
-const MARGIN_SHARE = 0.12;
+/** The shares of the page height that a header and a footer can occupy. */
+const HEADER_SHARE = 0.12;
+const FOOTER_SHARE = 0.18;
 const MAX_MARGIN_ROW_COUNT = 2;
 
-export interface PageRows {
-  width: number;
-  height: number;
-  rows: Row[];
+function getRowText(row: Row): string {
+  return row.map((segment) => segment.text).join(' ');
+}
+
+/** Equal for rows at the same height that differ only in a page number. */
+function getRowKey(row: Row): string {
+  return `${Math.round(row[0].baseline / 4)} ${getRowText(row).replace(/\b\d{1,2}\b/g, '#')}`;
 }
 
 function listMarginRows({ rows, height }: PageRows): Row[] {
   return [
     ...rows
       .slice(0, MAX_MARGIN_ROW_COUNT)
-      .filter(([first]) => first.baseline < height * MARGIN_SHARE),
+      .filter(([first]) => first.baseline < height * HEADER_SHARE),
     ...rows
       .slice(-MAX_MARGIN_ROW_COUNT)
-      .filter(([first]) => first.baseline > height * (1 - MARGIN_SHARE * 1.5)),
+      .filter(([first]) => first.baseline > height * (1 - FOOTER_SHARE)),
   ];
 }
 
-function getRowKey(row: Row): string {
-  const text = row.map((segment) => segment.text).join(' ');
-  return `${Math.round(row[0].baseline / 4)} ${text.replace(/\b\d{1,2}\b/g, '#')}`;
+/** True for a page number, alone or with the person's name, and for that name alone. */
+function isRunningLabel(text: string, name: string): boolean {
+  const withoutName = text.toLowerCase().replace(name, '');
+  return isPageLabel(withoutName) || /^\W*\d{0,2}\W*$/.test(withoutName);
 }
 
-function findLargestSegment(rows: readonly Row[]): Segment | undefined {
-  return rows.flat().sort((left, right) => right.size - left.size)[0];
-}
-
-/**
- * Removes page numbers, and running headers and footers. The first copy of a repeated row is kept
- * when it holds contact details or the name in its largest size.
- */
+/** Removes page numbers, and running headers and footers. Page 1 keeps its name and contact details. */
 export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
-  const nameSegment = findLargestSegment(pages[0]?.rows ?? []);
+  const firstRows = pages[0]?.rows ?? [];
+  const nameSegment = firstRows.flat().sort((first, second) => second.size - first.size)[0];
   const name = nameSegment?.text.toLowerCase() ?? '';
   const keyCounts = new Map<string, number>();
   for (const key of pages.flatMap((page) => [...new Set(listMarginRows(page).map(getRowKey))])) {
@@ -44,21 +44,23 @@ export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
   }
 
   return pages.map((page, pageIndex) => {
+    const { rows } = page;
     const isFurniture = (row: Row): boolean => {
       if (nameSegment && row.includes(nameSegment)) return false;
-      const text = row.map((segment) => segment.text).join(' ');
-      if (pageIndex === 0 && /@|\d{3}[ .-]\d{3}/.test(text)) return false;
-      const isOuterRow =
-        row === page.rows[page.rows.length - 1] || (pageIndex > 0 && row === page.rows[0]);
-      const withoutName = text.toLowerCase().replace(name, '');
-      const repeatsName = withoutName.length < text.length && !/\p{L}/u.test(withoutName);
+      if (pageIndex === 0 && containsContactDetail(getRowText(row))) return false;
+      if (row.some((segment) => isPageLabel(segment.text))) return true;
+      if (pageIndex === 0 && row[0].baseline < page.height / 2) return false;
+      const isOuterRow = row === rows[0] || row === rows[rows.length - 1];
       return (
         (keyCounts.get(getRowKey(row)) ?? 0) > 1 ||
-        row.some((segment) => isPageLabel(segment.text)) ||
-        (isOuterRow && (repeatsName || isPageLabel(withoutName) || /^\d{1,2}$/.test(text)))
+        (isOuterRow && isRunningLabel(getRowText(row), name))
       );
     };
     const furniture = new Set(listMarginRows(page).filter(isFurniture));
-    return { ...page, rows: page.rows.filter((row) => !furniture.has(row)) };
+    // A page header with the name and contact details can be any number of rows.
+    const differsFromFirstPage = (row: Row, index: number): boolean =>
+      getRowKey(row) !== getRowKey(firstRows[index] ?? row) || index >= firstRows.length;
+    const bodyIndex = pageIndex === 0 ? 0 : Math.max(0, rows.findIndex(differsFromFirstPage));
+    return { ...page, rows: rows.slice(bodyIndex).filter((row) => !furniture.has(row)) };
   });
 }

@@ -8,6 +8,7 @@ const ICON_PATTERN = /[\ue000-\uf8ff]/g;
 
 /** Replaces typographic forms with plain characters, and icon-font glyphs with spaces. */
 export function cleanText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text;
   return text
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))
     .replace(INVISIBLE_PATTERN, '')
@@ -16,5 +17,6 @@ export function cleanText(text: string): string {
     .replace(ICON_PATTERN, ' ')
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/\u00ad(?!$)/g, '')
+    .replace(/\u02bc/g, '’')
     .normalize('NFC');
 }

@@ -88,7 +88,11 @@ function prepareParagraphs(paragraphs: readonly Paragraph[]): Paragraph[] {
 }
 
 /** True for a line such as "Databases" that stands above its skills, in another style or above a list. */
-function isGroupHeading(paragraph: Paragraph, next?: Paragraph): boolean {
+function isGroupHeading(
+  paragraph: Paragraph,
+  next: Paragraph | undefined,
+  expectsHeadings: boolean,
+): boolean {
   const { text, left, size } = paragraph;
   if (
     !next ||
@@ -152,7 +156,7 @@ export function parseSkills(
     const next = paragraphs[index + 1];
     if (
       matchesHeading &&
-      isGroupHeading(paragraph, next) &&
+      isGroupHeading(paragraph, next, index === 0 || heading !== undefined) &&
       next &&
       !splitSkillLine(next, isTable).label
     ) {

@@ -1,0 +1,125 @@
+import type { Contact } from '@/types/resume.types';
+
+import { classifyHeading } from '../classifyHeading';
+import { containsContactDetail, findEmail, findUrl } from '../contactPatterns';
+import { type DocumentLine, type Paragraph, getLineText } from '../documentLine';
+import { getOrganizationScore, getTitleScore } from '../entries/fieldScores';
+import { isProse } from '../entries/isProse';
+import { isPageLabel } from '../lines/isPageLabel';
+import { joinWrappedLines } from '../lines/joinWrappedLines';
+import type { WrapStyle } from '../lines/wrapStyle';
+import { hasPlaceNameShape, isAddress } from '../locations';
+import { collapseSpaces, splitAtSpaces } from '../textShape';
+import {
+  addLinkTargets,
+  getLinkKey,
+  joinWrappedAddresses,
+  takeContactDetails,
+} from './contactDetails';
+import { findName } from './findName';
+
+export interface ParsedHeader {
+  contact: Contact;
+  headline: string;
+  /** Sentences above the first heading. */
+  summary: string[];
+  leftovers: string[];
+  isNameDoubtful: boolean;
+}
+
+/** A line of the header, and its items that no field has taken. */
+interface HeaderLine {
+  text: string;
+  items: string[];
+  /** No field has taken anything from the line. */
+  isIntact: boolean;
+}
+
+const ITEM_SEPARATOR_PATTERN =
+  /\t|[|•·∙⋅◦▪●◆♦◇❖⋄]|\s,\s|\s\/\s|[\u2600-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
+const LOCATION_LABEL_PATTERN = /^(?:(?:address|location|city|a):|based in) ?/i;
+const MAX_HEADLINE_WORD_COUNT = 16;
+const MIN_SUMMARY_WORD_COUNT = 10;
+const MAX_CONTACT_WORD_COUNT = 20;
+
+function isSummaryText({ text }: Paragraph): boolean {
+  const wordCount = splitAtSpaces(text).length;
+  if (findEmail(text) && wordCount <= MAX_CONTACT_WORD_COUNT) return false;
+  return (
+    isProse(text.split(/ [|•·] /)[0] ?? '') &&
+    (wordCount >= MIN_SUMMARY_WORD_COUNT || text.endsWith('.'))
+  );
+}
+
+/** A wrapped headline is one text. Contact details that fill a narrow column only look wrapped. */
+function listLineTexts({ text, sourceTexts }: Paragraph): string[] {
+  const hasDetails = sourceTexts.some(
+    (lineText) => containsContactDetail(lineText) || findUrl(lineText) || isAddress(lineText),
+  );
+  return hasDetails ? sourceTexts : [text];
+}
+
+/** Fills `contact` from one line, and collects the parts of its address in `locations`. */
+function readHeaderLine(text: string, contact: Contact, locations: Set<string>): HeaderLine {
+  const allItems = text.split(ITEM_SEPARATOR_PATTERN).map((item) => item.trim());
+  const items = allItems
+    .flatMap((item) => takeContactDetails(item, contact))
+    .filter((item) => {
+      const isLocationItem = LOCATION_LABEL_PATTERN.test(item) || isAddress(item);
+      if (isLocationItem) locations.add(item.replace(LOCATION_LABEL_PATTERN, ''));
+      return !isLocationItem && item.toLowerCase() !== contact.name.toLowerCase();
+    });
+  return { text, items, isIntact: items.join() === allItems.join() };
+}
+
+function isHeadline({ items, isIntact }: HeaderLine, index: number): boolean {
+  const text = items.join(' ');
+  if (
+    !text ||
+    splitAtSpaces(text).length > MAX_HEADLINE_WORD_COUNT ||
+    /:|^@/.test(text) ||
+    classifyHeading(text)?.isExact
+  )
+    return false;
+  return (
+    (index === 0 && isIntact) ||
+    items.some((item) => getTitleScore(item) > getOrganizationScore(item))
+  );
+}
+
+/** Reads the text above the first heading, and the lines under a heading such as "Contact". */
+export function parseContact(
+  documentLines: readonly DocumentLine[],
+  wrapStyle: WrapStyle,
+): ParsedHeader {
+  const name = findName(documentLines.filter((line) => !isPageLabel(getLineText(line))));
+  const contact: Contact = { name: name.text, email: '', phone: '', location: '', links: [] };
+  const paragraphs = joinWrappedLines(name.remainingLines, wrapStyle);
+  const summaryParagraphs = new Set(paragraphs.filter(isSummaryText));
+  const locations = new Set<string>();
+  const lines = joinWrappedAddresses(
+    paragraphs.filter((paragraph) => !summaryParagraphs.has(paragraph)).flatMap(listLineTexts),
+  ).map((text) => readHeaderLine(text, contact, locations));
+  contact.links = [...new Set(contact.links)];
+  addLinkTargets(
+    contact,
+    documentLines.flatMap((line) => line.links),
+  );
+
+  const headlineLine = lines.find(isHeadline);
+  const linkKeys = contact.links.map(getLinkKey).join(' ');
+  const leftovers = lines
+    .flatMap((line) => (line === headlineLine ? [] : line.items))
+    .filter((item) => !linkKeys.includes(item.toLowerCase().replace(/^@/, '')));
+  const unknownTown = locations.size === 0 ? leftovers.find(hasPlaceNameShape) : undefined;
+  contact.location = unknownTown ?? [...locations].join(', ');
+  return {
+    contact,
+    headline: headlineLine?.isIntact
+      ? collapseSpaces(headlineLine.text)
+      : (headlineLine?.items.join(' | ') ?? ''),
+    summary: [...summaryParagraphs].map(({ text }) => collapseSpaces(text)),
+    leftovers: leftovers.filter((item) => item !== unknownTown),
+    isNameDoubtful: name.isDoubtful,
+  };
+}

@@ -1,0 +1,75 @@
+import { containsContactDetail } from '../contactPatterns';
+import { isUpperCase } from '../textShape';
+import type { Row, Segment } from './pageLayout';
+import { getSegmentKind, isHeadingSegment } from './segmentKind';
+
+const MIN_CONTENT_SHARE = 0.4;
+const MIN_MAIN_ROW_COUNT = 8;
+const MIN_SIDEBAR_ROW_COUNT = 4;
+/** A sidebar starts within this many rows of the top of the main column. */
+const MAX_SIDEBAR_OFFSET = 6;
+/** Unrelated columns share about half of their baselines by chance, within this share of the font size. */
+const BASELINE_TOLERANCE = 0.3;
+const MAX_ALIGNED_SHARE = 0.7;
+
+/** Headings that stand alone in their row and have other text below them. */
+function listColumnHeadings(rows: readonly Row[]): Segment[] {
+  const isHeadingRow = (row?: Row): boolean => row?.length === 1 && isHeadingSegment(row[0]);
+  return rows
+    .filter((row, index) => isHeadingRow(row) && rows[index + 1] && !isHeadingRow(rows[index + 1]))
+    .map(([heading]) => heading);
+}
+
+function isSameLevel(left: Segment, right: Segment): boolean {
+  return (
+    Math.abs(left.size - right.size) < 0.15 &&
+    left.face === right.face &&
+    isUpperCase(left.text) === isUpperCase(right.text)
+  );
+}
+
+/** The share of rows that are neither headings nor the dates and locations of entries. */
+function getContentShare(rows: readonly Row[]): number {
+  return rows.filter(([first]) => getSegmentKind(first) === 'content').length / rows.length;
+}
+
+/** A sidebar without headings has contact details, or lines that ignore the main column's baselines. */
+function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]): boolean {
+  const mainStart = mainRows[MAX_SIDEBAR_OFFSET]?.[0].baseline ?? 0;
+  if (mainRows.length < MIN_MAIN_ROW_COUNT || listColumnHeadings(mainRows).length === 0)
+    return false;
+  const isOnLeft = (sidebarRows[0]?.[0].left ?? 0) < (mainRows[0]?.[0].left ?? 0);
+  if (isOnLeft && sidebarRows.some(([first]) => containsContactDetail(first.text))) return true;
+  const alignedRows = sidebarRows.filter(([{ baseline, size }]) =>
+    mainRows.some(([main]) => Math.abs(main.baseline - baseline) < size * BASELINE_TOLERANCE),
+  );
+  return (
+    sidebarRows.length >= MIN_SIDEBAR_ROW_COUNT &&
+    (sidebarRows[0]?.[0].baseline ?? 0) < mainStart &&
+    alignedRows.length < sidebarRows.length * MAX_ALIGNED_SHARE
+  );
+}
+
+/**
+ * Whether two sides of a vertical gap are read one after the other. The gap alone is not enough,
+ * because gutters of dates and headings leave one too: each side needs content of its own.
+ */
+export function areColumns(
+  leftRows: readonly Row[],
+  rightRows: readonly Row[],
+  continuesColumns: boolean,
+): boolean {
+  const contentShare = Math.min(getContentShare(leftRows), getContentShare(rightRows));
+  if (!(contentShare > 0)) return false;
+  const leftHeadings = listColumnHeadings(leftRows);
+  const rightHeadings = listColumnHeadings(rightRows);
+  if (leftHeadings.some((left) => rightHeadings.some((right) => isSameLevel(left, right))))
+    return true;
+  if (contentShare < MIN_CONTENT_SHARE) return false;
+  if (continuesColumns) return true;
+  const headingCounts = [leftHeadings.length, rightHeadings.length];
+  if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) return true;
+  return leftRows.length < rightRows.length
+    ? isUntitledSidebar(leftRows, rightRows)
+    : isUntitledSidebar(rightRows, leftRows);
+}

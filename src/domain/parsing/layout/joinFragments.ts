@@ -1,0 +1,57 @@
+import { isListMarker } from '../lines/listMarkers';
+import { removeLetterSpacing } from '../lines/removeLetterSpacing';
+import type { Segment, TextFragment } from './pageLayout';
+
+/** A gap wider than this many font sizes is a space. */
+export const MIN_WORD_GAP = 0.12;
+
+/** TeX draws an accent as a glyph of its own before the letter. */
+const COMBINING_ACCENTS: Record<string, string> = {
+  '´': '\u0301',
+  '`': '\u0300',
+  '¨': '\u0308',
+  '˜': '\u0303',
+  ˆ: '\u0302',
+  ˇ: '\u030c',
+  '¸': '\u0327',
+};
+const LOOSE_ACCENT_PATTERN = /([´¨˜ˆˇ¸]|\b`) ?([aeiouıyncszr])/gi;
+
+function combineAccents(text: string): string {
+  return text.replace(LOOSE_ACCENT_PATTERN, (_, accent: string, letter: string) =>
+    `${letter.replace('ı', 'i')}${COMBINING_ACCENTS[accent] ?? ''}`.normalize('NFC'),
+  );
+}
+
+/** Joins fragments that follow each other. The style is that of the first word. */
+export function joinFragments(
+  run: readonly [TextFragment, ...TextFragment[]],
+  getFace: (font: string) => string,
+): Omit<Segment, 'links'> {
+  const firstWord =
+    run.find(({ text }) => /[\p{L}\d]/u.test(text) && !isListMarker(text.trim())) ?? run[0];
+  const face = getFace(firstWord.font);
+  let text = '';
+  let leadLength = 0;
+  for (const [index, fragment] of run.entries()) {
+    const previous = run[index - 1];
+    const hasSpace =
+      previous !== undefined &&
+      (fragment.left - previous.right > MIN_WORD_GAP * fragment.size ||
+        previous.text.endsWith(' ') ||
+        fragment.text.startsWith(' '));
+    const changesFace = fragment.left > firstWord.left && getFace(fragment.font) !== face;
+    if (!leadLength && hasSpace && changesFace && /\p{L}/u.test(fragment.text))
+      leadLength = text.length;
+    text += (hasSpace ? ' ' : '') + removeLetterSpacing(fragment.text.trim());
+  }
+  return {
+    text: combineAccents(removeLetterSpacing(text)).replace(/ {2,}/g, ' '),
+    left: run[0].left,
+    right: (run[run.length - 1] ?? run[0]).right,
+    baseline: firstWord.baseline,
+    size: firstWord.size,
+    face,
+    leadLength,
+  };
+}

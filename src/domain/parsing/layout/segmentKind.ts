@@ -1,0 +1,28 @@
+import { classifyHeading, hasOnlyHeadingWords } from '../classifyHeading';
+import { isDateText } from '../findDateRange';
+import { isLocation } from '../locations';
+import type { Segment } from './pageLayout';
+
+export type SegmentKind = 'heading' | 'headingPart' | 'entryDetail' | 'content';
+
+const MAX_DETAIL_LENGTH = 50;
+const kindCache = new WeakMap<Segment, SegmentKind>();
+
+function classifyText(text: string): SegmentKind {
+  if (text.length > MAX_DETAIL_LENGTH) return 'content';
+  if (!/[.,]$/.test(text) && hasOnlyHeadingWords(text)) {
+    return classifyHeading(text) ? 'heading' : 'headingPart';
+  }
+  return isDateText(text) || isLocation(text) ? 'entryDetail' : 'content';
+}
+
+/** What a segment is by its words: a heading, a line of a wrapped one, a date or location, or other text. */
+export function getSegmentKind(segment: Segment): SegmentKind {
+  const kind = kindCache.get(segment) ?? classifyText(segment.text);
+  kindCache.set(segment, kind);
+  return kind;
+}
+
+export function isHeadingSegment(segment: Segment): boolean {
+  return getSegmentKind(segment) === 'heading';
+}

@@ -1,0 +1,139 @@
+import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
+
+import { containsContactDetail, findUrl } from '../contactPatterns';
+import type { DocumentLine, TextCell } from '../documentLine';
+import { isProse } from '../entries/isProse';
+import { findDateRange, isDateText } from '../findDateRange';
+import { isLocation } from '../locations';
+import { isConnector, startsInLowerCase } from '../textShape';
+import { type WrapStyle, getMaxLineDistance } from './wrapStyle';
+
+/** The end of a paragraph, which the next line may continue. */
+export interface ParagraphEnd {
+  firstLine: DocumentLine;
+  lastLine: DocumentLine;
+  /** The index in `firstLine` of the cell that wraps, and the latest line of that cell. */
+  cellIndex: number;
+  lastCell: TextCell;
+}
+
+const SIZE_TOLERANCE = 0.7;
+/** When the words show that a line continues, it may be this many font sizes further down. */
+const EXTRA_LINE_DISTANCE = 0.35;
+const MIN_WRAPPED_LENGTH = 40;
+const MIN_WRAPPED_CELL_LENGTH = 14;
+const MAX_HANGING_INDENT = 3;
+const INDENT_TOLERANCE = 2;
+/** Allows for a first word whose letters are wider than the line's average. */
+const WORD_WIDTH_MARGIN = 1.15;
+
+/** True when the first word of `cell` would not have fitted on the paragraph's last line. */
+function isLastLineFull(
+  { firstLine, lastLine, cellIndex, lastCell }: ParagraphEnd,
+  cell: TextCell,
+): boolean {
+  const { rightEdge, cells, size } = lastLine;
+  if (rightEdge === null || lastCell.text.length < MIN_WRAPPED_CELL_LENGTH / 2) return false;
+  const nextCell = lastLine === firstLine ? cells[cellIndex + 1] : undefined;
+  // Only text that is aligned at the right margin makes the cell before it wrap.
+  const isHemmedIn =
+    nextCell &&
+    rightEdge - (cells[cells.length - 1]?.right ?? 0) < size / 2 &&
+    lastCell.text.length >= MIN_WRAPPED_CELL_LENGTH;
+  const firstWordLength = /^[^\s-]*-?/.exec(cell.text)?.[0].length ?? 0;
+  const firstWordWidth = ((firstWordLength + 1) * (cell.right - cell.left)) / cell.text.length;
+  return (
+    lastCell.right + firstWordWidth * WORD_WIDTH_MARGIN >
+    (isHemmedIn ? nextCell.left - size : rightEdge)
+  );
+}
+
+function endsMidPhrase(text: string): boolean {
+  const tail = text.slice(-20);
+  const spaceIndex = tail.lastIndexOf(' ');
+  return (
+    /(?:[,&\u00ad]|\S[/-]| [|·•])$/.test(tail) ||
+    (spaceIndex >= 0 && isConnector(tail.slice(spaceIndex + 1)))
+  );
+}
+
+/** True for text that starts a field of its own, such as a label, a date range or an address. */
+function startsField(text: string, previousText: string): boolean {
+  if (/^[\p{L} &/-]{2,30}: /u.test(text) || findDateRange(text)?.isRange) return true;
+  const tail = previousText.slice(-40);
+  if (findDateRange(tail)?.end === tail.length && !isProse(previousText)) return true;
+  return (findUrl(text) === text || isLocation(text)) && !isProse(previousText);
+}
+
+function continuesListItem(
+  end: ParagraphEnd,
+  line: DocumentLine,
+  cell: TextCell,
+  indent: number,
+): boolean {
+  const isSentenceEnd = /[.!?]$/.test(end.lastCell.text);
+  const isFull = isLastLineFull(end, cell);
+  if (findDateRange(cell.text)?.isRange && !isProse(cell.text)) return false;
+  // Text under the words of an item, rather than under its marker, belongs to the item.
+  if (indent > INDENT_TOLERANCE && indent < line.size * MAX_HANGING_INDENT) {
+    return (
+      isFull ||
+      (end.lastCell.text.length > MIN_WRAPPED_LENGTH && (line.rightEdge !== null || !isSentenceEnd))
+    );
+  }
+  const isAligned =
+    Math.abs(indent) <= INDENT_TOLERANCE &&
+    line.face === end.lastLine.face &&
+    line.spaceBefore !== null;
+  return isAligned && isFull && !isSentenceEnd && !startsField(cell.text, end.lastCell.text);
+}
+
+function continuesPlainText(
+  end: ParagraphEnd,
+  line: DocumentLine,
+  cell: TextCell,
+  style: WrapStyle,
+): boolean {
+  const { lastLine, lastCell, cellIndex } = end;
+  if (!isLastLineFull(end, cell)) return false;
+  if (style.isRunningText) return true;
+  const hasChangedFace =
+    lastLine.leadLength > 0 || (cellIndex > 0 && !isDateText(lastLine.cells[0]?.text ?? ''));
+  if ((line.face !== lastLine.face && !hasChangedFace) || startsField(cell.text, lastCell.text))
+    return false;
+  // Without a measured distance, a finished sentence ends its paragraph.
+  if (/[.!?]$/.test(lastCell.text)) return line.spaceBefore !== null && style.lineDistance !== null;
+  // Where list markers are graphics, a capitalised verb is the only sign of the next item.
+  return !(/^\p{Lu}\S+ [\p{Ll}\d]/u.test(cell.text) && startsWithActionVerb(cell.text));
+}
+
+/** Whether `line` is the result of a line wrap, rather than the start of a paragraph. */
+export function continuesParagraph(
+  end: ParagraphEnd,
+  line: DocumentLine,
+  style: WrapStyle,
+): boolean {
+  const { firstLine, lastLine, lastCell } = end;
+  const [cell] = line.cells;
+  const excessDistance = (line.spaceBefore ?? 0) - getMaxLineDistance(style, line);
+  if (!cell || line.isListItem || line.startsColumn || excessDistance > EXTRA_LINE_DISTANCE)
+    return false;
+  if (Math.abs(line.size - lastLine.size) > SIZE_TOLERANCE && lastLine.leadLength === 0)
+    return false;
+
+  if (startsInLowerCase(cell.text) && !/^[^ ]+:/.test(cell.text)) {
+    const isOpen =
+      lastCell.text.length > MIN_WRAPPED_LENGTH &&
+      !/[.!?]$/.test(lastCell.text) &&
+      (lastLine !== firstLine || lastCell === lastLine.cells[lastLine.cells.length - 1]);
+    return isOpen || endsMidPhrase(lastCell.text) || isLastLineFull(end, cell);
+  }
+  if (line.cells.length > 1) return false;
+  if (endsMidPhrase(lastCell.text)) return true;
+  if (excessDistance > 0 || containsContactDetail(cell.text)) return false;
+
+  const indent = cell.left - (firstLine.cells[end.cellIndex]?.left ?? 0);
+  if (firstLine.isListItem) return continuesListItem(end, line, cell, indent);
+  const isAligned = style.isRunningText || Math.abs(indent) < line.size * MAX_HANGING_INDENT;
+  return isAligned && !isDateText(cell.text) && continuesPlainText(end, line, cell, style);
+}
