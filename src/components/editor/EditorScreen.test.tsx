@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text, TextInput } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { findDetailSection } from '@/domain/editing/resumeLookup';
 import { getOrderedSections, getSectionTitle } from '@/domain/editing/resumeSections';
@@ -46,6 +47,11 @@ jest.mock('react-native/Libraries/Utilities/useWindowDimensions', () => ({
   __esModule: true,
   default: () => ({ width: 390, height: 844, scale: 2, fontScale: 1 }),
 }));
+
+// React Native's mock of TextInput lacks this method.
+Object.assign(TextInput.prototype, { setSelection: jest.fn() });
+// Reanimated warns about every animated ref, because Jest's views have no native tag.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { SortableFlexProps } from 'react-native-sortables';
 
 import { DURATIONS_MS } from '@/constants/designTokens';
@@ -27,7 +27,10 @@ const DRAG_SETTINGS = {
 } as const;
 
 type DragProps = typeof DRAG_SETTINGS &
-  Pick<SortableFlexProps, 'scrollableRef' | 'onDragStart'> & {
+  Pick<
+    SortableFlexProps,
+    'scrollableRef' | 'autoScrollEnabled' | 'onDragStart' | 'onActiveItemDropped'
+  > & {
     onDragEnd: (event: { fromIndex: number; toIndex: number }) => void;
   };
 
@@ -35,17 +38,24 @@ type DragProps = typeof DRAG_SETTINGS &
 export function useDragProps(ids: readonly string[], onMove: MoveHandler): DragProps {
   const { scrollViewRef } = useEditor();
   const { device } = useServices();
+  const [isDragging, setIsDragging] = useState(false);
   return useMemo(
     () => ({
       ...DRAG_SETTINGS,
       scrollableRef: scrollViewRef,
-      onDragStart: () => device.playHaptic('lift'),
+      // While it is enabled, the library runs a callback on every frame.
+      autoScrollEnabled: isDragging,
+      onDragStart: () => {
+        setIsDragging(true);
+        device.playHaptic('lift');
+      },
+      onActiveItemDropped: () => setIsDragging(false),
       onDragEnd: ({ fromIndex, toIndex }) => {
         device.playHaptic('drop');
         const [id, targetId] = [ids[fromIndex], ids[toIndex]];
         if (id && targetId) onMove(id, targetId);
       },
     }),
-    [device, ids, onMove, scrollViewRef],
+    [device, ids, isDragging, onMove, scrollViewRef],
   );
 }
