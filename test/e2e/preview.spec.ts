@@ -4,7 +4,7 @@ import type { Resume } from '@/types/resume.types';
 import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME, THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
-import { getCenter, openApp } from './support/appDriver';
+import { DESKTOP, getCenter, openApp } from './support/appDriver';
 import { getPreviewFrame, waitForPreview } from './support/previewDriver';
 
 async function openPreview(page: Page, resume: Resume, query = '') {
@@ -99,4 +99,16 @@ test('Fit to one page says when nothing fits', async ({ page }) => {
   await page.getByRole('button', { name: 'Fit to one page' }).click();
   await expect(page.getByText('Too long for one page')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Undo style change' })).toBeDisabled();
+});
+
+test.describe('beside the editor', () => {
+  test.use(DESKTOP);
+
+  test('the focused bullet is tinted', async ({ page }) => {
+    await openApp(page, `/resumes/${ONE_PAGE_RESUME.id}`, { resumes: [ONE_PAGE_RESUME] });
+    const bullets = getPreviewFrame(page).locator('[data-bullet-id]');
+    await page.getByLabel('Bullet 2', { exact: true }).click();
+    await expect(bullets.nth(1)).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+    await expect(bullets.nth(0)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  });
 });

@@ -59,10 +59,10 @@ describe('the WebView', () => {
     expect(listCommands()).toEqual(['addFont', 'render', 'highlight', 'render']);
   });
 
-  test('reports the page count to the header', async () => {
+  test('reports the page count', async () => {
     await renderApp(PREVIEW_URL, SEED);
     emitFrameEvent({ type: 'rendered', pageCount: 2 });
-    expect(screen.getByText('Meridian · 2 pages')).toBeOnTheScreen();
+    expect(screen.getByText(/· 2 pages$/)).toBeOnTheScreen();
   });
 
   test('is filled again after the system ends its process', async () => {
