@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { extractRawText } from 'mammoth';
 
 import { AI_FALLBACK_MESSAGE } from '@/data/writing/aiFailureMessages';
 import {
@@ -57,6 +58,18 @@ test('an edited cover letter is still there after a reload', async ({ page }) =>
   await page.reload();
 
   await expect(input).toHaveValue('Dear Jo,');
+});
+
+test('an edited cover letter exports as a Word file', async ({ page }) => {
+  await openApp(page, `/jobs/${job.id}/cover-letter`, seed);
+  await page.getByRole('textbox', { name: 'Cover letter text' }).fill('Dear Jo,');
+  await pressButton(page, 'Export');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: /Word/ }).click(),
+  ]);
+
+  expect((await extractRawText({ path: await download.path() })).value).toContain('Dear Jo,');
 });
 
 test.describe('with an endpoint', () => {

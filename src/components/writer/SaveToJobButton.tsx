@@ -13,6 +13,7 @@ export interface SaveToJobButtonProps {
 export function SaveToJobButton({ isSaved, onSave, variant }: SaveToJobButtonProps): ReactElement {
   const { showSnackbar } = useStoreActions('snackbarStore');
   const { flushChanges } = useStoreActions('recordStore');
+  const icon = isSaved ? 'check-all' : 'check';
   async function saveDocument(): Promise<void> {
     if (!isSaved) onSave();
     // The screen's storage notice reports a failed write.
@@ -21,7 +22,7 @@ export function SaveToJobButton({ isSaved, onSave, variant }: SaveToJobButtonPro
   return (
     <Button
       variant={variant}
-      icon={isSaved ? 'check-all' : 'check'}
+      icon={variant === 'tonal' ? undefined : icon}
       label={isSaved ? 'Saved to job' : 'Save to job'}
       onPress={() => void saveDocument()}
       style={styles.button}

@@ -120,3 +120,26 @@ test('saving the interview questions twice keeps one document', async () => {
     { kind: 'questions', source: 'rules', jobId: job.id },
   ]);
 });
+
+describe('AI Settings', () => {
+  test('saves the base URL without its trailing slash', async () => {
+    const app = await renderApp('/settings/ai');
+    fireEvent.changeText(screen.getByLabelText('Base URL'), `${BASE_URL}/`);
+    fireEvent.changeText(screen.getByLabelText('Model'), 'llama3');
+    await pressButton(/Save/);
+    expect(getRecords(app).settings.preferences).toMatchObject({
+      aiBaseUrl: BASE_URL,
+      aiModel: 'llama3',
+    });
+  });
+
+  test('discards a test result when a field changes', async () => {
+    await renderApp('/settings/ai', aiSeed, {
+      aiClient: createAiClient({ status: 'success', text: 'OK' }),
+    });
+    await pressButton('Test connection');
+    expect(screen.getByText(/^Connected/)).toBeOnTheScreen();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Model'), 'other'));
+    expect(screen.queryByText(/^Connected/)).toBeNull();
+  });
+});

@@ -1,3 +1,5 @@
+import { MAX_BULLET_LENGTH } from '@/constants/limits';
+
 import { findWeakPhrases, type WeakPhrase } from './findWeakPhrases';
 import { capitalizeFirstLetter, matchCapitalization } from './formatText';
 import { rewriteOpener, type OpenerRewrites } from './rewriteOpener';
@@ -60,14 +62,21 @@ export function replaceWordyPhrases(text: string): string {
 function replaceCoordinatedOpener(text: string, { phrase, start, end, rule }: WeakPhrase): string {
   const opensClause = /(?:\band|[,;.]) $/.test(text.slice(Math.max(0, start - 5), start));
   if (rule.kind !== 'opener' || !opensClause || findPhraseVerbForm(phrase) !== 'past') return text;
+  // Reading a bounded clause keeps the time linear in an overlong text.
+  const clauseEnd = end + MAX_BULLET_LENGTH;
   const { choices, isSafe } = rewriteOpener(
     { phrase, claim: rule.claim },
-    text.slice(end).trimStart(),
+    text.slice(end, clauseEnd).trimStart(),
     'past',
   );
   const [choice] = choices;
   if (!choice || !isSafe) return text;
-  return text.slice(0, start) + matchCapitalization(choice.verb, phrase) + choice.complement;
+  return (
+    text.slice(0, start) +
+    matchCapitalization(choice.verb, phrase) +
+    choice.complement +
+    text.slice(clauseEnd)
+  );
 }
 
 /** Rewrites every weak phrase except one that opens `text`. */
