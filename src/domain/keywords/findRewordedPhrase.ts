@@ -3,7 +3,7 @@ import { STOP_WORDS } from '@/data/stopWords';
 import { createWordSet } from '@/utils/createWordSet';
 
 import { normalizeWord } from './normalizeWord';
-import { continuesPhrase, isConjunction, type PhraseIndex, type PhraseMatch } from './phraseIndex';
+import { continuesPhrase, getPhrases, type PhraseIndex, type PhraseMatch } from './phraseIndex';
 import { getSkillDictionary } from './skillDictionary';
 import type { Token } from './tokenizeText';
 
@@ -16,25 +16,28 @@ const NOUN_KEYS_BY_VERB = new Map(
   ),
 );
 
-/** The two-word phrases with `key`, as a match of the one token at `wordIndex`. */
+/** The two-word phrases with `keys`, as a match of the one token at `wordIndex`. */
 function createMatch<Value>(
   index: PhraseIndex<Value>,
-  key: string,
+  keys: readonly string[],
   wordIndex: number,
 ): PhraseMatch<Value> | undefined {
-  const phrases = index.get(key)?.filter((phrase) => phrase.tokenCount === 2);
-  return phrases?.length ? { startIndex: wordIndex, endIndex: wordIndex + 1, phrases } : undefined;
+  const phrases = getPhrases(index, keys);
+  return phrases && { startIndex: wordIndex, endIndex: wordIndex + 1, phrases };
 }
 
 function isSkill(first: Token | undefined, second: Token | undefined): boolean {
   if (!first || !continuesPhrase(second)) return false;
-  return Boolean(getSkillDictionary().get(first.key + second.key)?.length);
+  return getPhrases(getSkillDictionary(), [first.key, second.key]) !== undefined;
 }
 
 /** The index of the word after the "and", "or" or slash at `index`, if there is one. */
 function skipCoordinator(tokens: readonly Token[], index: number): number | undefined {
-  if (tokens[index]?.separator === 'slash') return index;
-  return isConjunction(tokens[index]) && continuesPhrase(tokens[index]) ? index + 1 : undefined;
+  const token = tokens[index];
+  if (token?.separator === 'slash') return index;
+  return token?.separator === 'space' && (token.key === 'and' || token.key === 'or')
+    ? index + 1
+    : undefined;
 }
 
 /**
@@ -47,17 +50,16 @@ function findCoordinatedPhrase<Value>(
   startIndex: number,
 ): PhraseMatch<Value> | undefined {
   const firstKey = tokens[startIndex]?.key ?? '';
-  if (!index.has(firstKey)) return undefined;
 
   const modifierIndex = skipCoordinator(tokens, startIndex + 1);
   if (modifierIndex !== undefined) {
     const head = tokens[modifierIndex + 1];
-    const match = createMatch(index, firstKey + (head?.key ?? ''), startIndex);
+    const match = createMatch(index, [firstKey, head?.key ?? ''], startIndex);
     return match && isSkill(tokens[modifierIndex], head) ? match : undefined;
   }
   const headIndex = skipCoordinator(tokens, startIndex + 2);
   if (headIndex === undefined || !endsNounPhrase(tokens, headIndex)) return undefined;
-  const match = createMatch(index, firstKey + (tokens[headIndex]?.key ?? ''), headIndex);
+  const match = createMatch(index, [firstKey, tokens[headIndex]?.key ?? ''], headIndex);
   return match && isSkill(tokens[startIndex], tokens[startIndex + 1]) ? match : undefined;
 }
 
@@ -73,9 +75,8 @@ function findVerbPhrase<Value>(
   index: PhraseIndex<Value>,
   tokens: readonly Token[],
   verbIndex: number,
+  nounKey: string,
 ): PhraseMatch<Value> | undefined {
-  const nounKey = NOUN_KEYS_BY_VERB.get(tokens[verbIndex]?.key ?? '');
-  if (!nounKey) return undefined;
   for (
     let objectIndex = verbIndex + 1;
     objectIndex <= verbIndex + MAX_OBJECT_DISTANCE;
@@ -84,7 +85,7 @@ function findVerbPhrase<Value>(
     const object = tokens[objectIndex];
     if (!continuesPhrase(object)) break;
     if (STOP_WORDS.has(object.word) && !WORDS_BEFORE_OBJECT.has(object.word)) break;
-    const match = createMatch(index, object.key + nounKey, objectIndex);
+    const match = createMatch(index, [object.key, nounKey], objectIndex);
     if (match && endsNounPhrase(tokens, objectIndex)) return match;
   }
   return undefined;
@@ -96,7 +97,7 @@ export function findRewordedPhrase<Value>(
   tokens: readonly Token[],
   startIndex: number,
 ): PhraseMatch<Value> | undefined {
-  return (
-    findCoordinatedPhrase(index, tokens, startIndex) ?? findVerbPhrase(index, tokens, startIndex)
-  );
+  const match = findCoordinatedPhrase(index, tokens, startIndex);
+  const nounKey = NOUN_KEYS_BY_VERB.get(tokens[startIndex]?.key ?? '');
+  return match ?? (nounKey ? findVerbPhrase(index, tokens, startIndex, nounKey) : undefined);
 }

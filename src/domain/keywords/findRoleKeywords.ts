@@ -4,7 +4,7 @@ import type { JobKeyword } from '@/types/keyword.types';
 import type { Entry, Resume } from '@/types/resume.types';
 
 import { formatKeywordTerm } from './formatKeyword';
-import { addPhrase, findPhrasesAt, type PhraseIndex } from './phraseIndex';
+import { addPhrase, createPhraseIndex, findPhraseAt, type PhraseIndex } from './phraseIndex';
 import { findSkillSpelling } from './skillDictionary';
 import { tokenizeText } from './tokenizeText';
 
@@ -24,7 +24,7 @@ interface Role {
 let roleIndex: PhraseIndex<Role> | undefined;
 
 function buildRoleIndex(): PhraseIndex<Role> {
-  const index: PhraseIndex<Role> = new Map();
+  const index = createPhraseIndex<Role>();
   for (const line of ROLE_LISTS.flatMap((list) => list.trim().split('\n'))) {
     const [titleList = '', skillList = ''] = line.trim().split(': ');
     const titles = titleList.split('|');
@@ -39,7 +39,7 @@ function findRole(text: string): Role | undefined {
   const index = (roleIndex ??= buildRoleIndex());
   const tokens = tokenizeText(text);
   return tokens
-    .flatMap((_, startIndex) => findPhrasesAt(index, tokens, startIndex)[0]?.phrases ?? [])
+    .flatMap((_, startIndex) => findPhraseAt(index, tokens, startIndex)?.phrases ?? [])
     .sort((left, right) => right.tokenCount - left.tokenCount)[0]?.value;
 }
 

@@ -2,10 +2,16 @@ import type { JobKeyword } from '@/types/keyword.types';
 import { createWordSet } from '@/utils/createWordSet';
 
 import { findRewordedPhrase } from './findRewordedPhrase';
-import { addPhrase, findPhrasesAt, type PhraseIndex, type PhraseMatch } from './phraseIndex';
+import {
+  addPhrase,
+  createPhraseIndex,
+  findPhraseAt,
+  type PhraseIndex,
+  type PhraseMatch,
+} from './phraseIndex';
 import { findSkillSpelling, listAliases } from './skillDictionary';
 import { meansSpelling } from './spellingContext';
-import { tokenizeText } from './tokenizeText';
+import { tokenizeText, type Token } from './tokenizeText';
 
 export interface KeywordRange {
   keyword: JobKeyword;
@@ -48,7 +54,7 @@ function listInflections({ term, kind }: JobKeyword): string[] {
 }
 
 function buildKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
-  const index: KeywordIndex = new Map();
+  const index: KeywordIndex = createPhraseIndex();
   for (const keyword of keywords) {
     const aliases = keyword.aliases ?? listAliases(findSkillSpelling(keyword.term)?.value.skill);
     for (const spelling of [keyword.term, ...aliases, ...listInflections(keyword)]) {
@@ -67,24 +73,24 @@ export function getKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   return index;
 }
 
+function listRanges(tokens: readonly Token[], match: PhraseMatch<KeywordSpelling>): KeywordRange[] {
+  const start = tokens[match.startIndex]?.start ?? 0;
+  const end = tokens[match.endIndex - 1]?.end ?? start;
+  const ranges = match.phrases
+    .filter((phrase) => meansSpelling(tokens, match, phrase))
+    .map(({ value }) => ({ keyword: value.keyword, start, end }));
+  return match.shorterMatch ? ranges.concat(listRanges(tokens, match.shorterMatch)) : ranges;
+}
+
 /** Every occurrence of a keyword of `index` in `text`. Occurrences may overlap. */
 export function searchKeywords(text: string, index: KeywordIndex): KeywordRange[] {
   const tokens = tokenizeText(text);
   const ranges: KeywordRange[] = [];
-
-  function addRanges(match: PhraseMatch<KeywordSpelling>): void {
-    const start = tokens[match.startIndex]?.start ?? 0;
-    const end = tokens[match.endIndex - 1]?.end ?? start;
-    for (const phrase of match.phrases) {
-      if (meansSpelling(tokens, match, phrase))
-        ranges.push({ keyword: phrase.value.keyword, start, end });
-    }
-  }
-
   for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
-    findPhrasesAt(index, tokens, startIndex).forEach(addRanges);
+    const match = findPhraseAt(index, tokens, startIndex);
+    if (match) ranges.push(...listRanges(tokens, match));
     const rewordedMatch = findRewordedPhrase(index, tokens, startIndex);
-    if (rewordedMatch) addRanges(rewordedMatch);
+    if (rewordedMatch) ranges.push(...listRanges(tokens, rewordedMatch));
   }
   return ranges;
 }

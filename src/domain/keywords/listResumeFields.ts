@@ -1,32 +1,39 @@
+import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
 import type { EntryField, FieldTarget } from '@/domain/editing/fieldPath';
 import { getVisibleSections, isSkillSection } from '@/domain/editing/resumeSections';
-import type { Entry, ResumeContent, Section } from '@/types/resume.types';
+import type { DetailSection, Entry, ResumeContent, Section } from '@/types/resume.types';
 
 export interface ResumeField {
   text: string;
   target: FieldTarget;
 }
 
-function listEntryFields(sectionId: string, entry: Entry): ResumeField[] {
+function listEntryFields(section: DetailSection, entry: Entry): ResumeField[] {
+  const sectionId = section.id;
   const entryId = entry.id;
-  const createField = (field: EntryField, text: string): ResumeField => ({
-    text,
-    target: { kind: 'entry', sectionId, entryId, field },
-  });
+  const texts: [EntryField, string][] = [
+    ['title', entry.title],
+    ['org', entry.org],
+    ...EXTRA_FIELD_KEYS[section.type].map((key): [EntryField, string] => [
+      key,
+      entry.extra[key] ?? '',
+    ]),
+  ];
   return [
     ...entry.bullets.map(({ id, text }): ResumeField => ({
       text,
       target: { kind: 'bullet', sectionId, entryId, bulletId: id },
     })),
-    createField('title', entry.title),
-    createField('org', entry.org),
-    ...Object.values(entry.extra).map((text) => createField('title', text)),
+    ...texts.map(([field, text]): ResumeField => ({
+      text,
+      target: { kind: 'entry', sectionId, entryId, field },
+    })),
   ];
 }
 
 function listSectionFields(section: Section): ResumeField[] {
   if (!isSkillSection(section)) {
-    return section.entries.flatMap((entry) => listEntryFields(section.id, entry));
+    return section.entries.flatMap((entry) => listEntryFields(section, entry));
   }
   const target: FieldTarget = { kind: 'section', sectionId: section.id };
   const texts = new Set(section.entries.flatMap(({ name, group }) => [name, group ?? '']));

@@ -4,7 +4,7 @@ const IRREGULAR_WORDS = new Map([
   ['&', 'and'],
   ['ageing', 'aging'],
   ['analyse', 'analyze'],
-  ['analyses', 'analysis'],
+
   ['analysing', 'analyzing'],
   ['catalogue', 'catalog'],
   ['cataloguing', 'cataloging'],
@@ -34,6 +34,15 @@ const INVARIANT_WORDS = createWordSet(`
   rails relays sales securities showings teams vitals windows
 `);
 
+const IRREGULAR_KEYS = new Map([
+  ...[...IRREGULAR_WORDS].flatMap(([word, key]) => [
+    [word, key] as const,
+    [word.replace(/y$/, 'ie') + 's', key] as const,
+  ]),
+  ...[...INVARIANT_WORDS].map((word) => [word, word] as const),
+  ['analyses', 'analysis'],
+]);
+
 const MIN_PLURAL_LENGTH = 4;
 const MIN_BRITISH_SPELLING_LENGTH = 6;
 const BRITISH_SPELLING = /is(?=ation|e$|ed$|ing$)|our(?=$|al$|ing$)|ae|oe(?=[ds])/;
@@ -42,12 +51,12 @@ const AMERICAN_SPELLINGS: Record<string, string> = { is: 'iz', our: 'or', ae: 'e
 function singularizeWord(word: string): string {
   if (word.length < MIN_PLURAL_LENGTH || word[word.length - 1] !== 's') return word;
   const ending = word.slice(-3);
-  if (ending === 'ics' || INVARIANT_WORDS.has(word)) return word;
+
   if (ending === 'ies') return `${word.slice(0, -3)}y`;
   if (ending === 'xes' || (ending[1] === 'e' && /(?:ss|ch|sh)es$/.test(word))) {
     return word.slice(0, -2);
   }
-  return ending[1] === 's' || ending === 'sis' ? word : word.slice(0, -1);
+  return ending[1] === 's' || ending === 'sis' || ending === 'ics' ? word : word.slice(0, -1);
 }
 
 /**
@@ -55,9 +64,9 @@ function singularizeWord(word: string): string {
  * real word, since both sides of a comparison are normalized alike.
  */
 export function normalizeWord(lowerCaseWord: string): string {
+  const irregularKey = IRREGULAR_KEYS.get(lowerCaseWord);
+  if (irregularKey) return irregularKey;
   const singular = singularizeWord(lowerCaseWord);
-  const irregular = IRREGULAR_WORDS.get(singular) ?? IRREGULAR_WORDS.get(lowerCaseWord);
-  if (irregular) return irregular;
   if (singular.length < MIN_BRITISH_SPELLING_LENGTH || !BRITISH_SPELLING.test(singular)) {
     return singular;
   }

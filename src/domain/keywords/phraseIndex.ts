@@ -6,11 +6,11 @@ export interface Phrase<Value> {
   value: Value;
 }
 
-/**
- * Phrases by the concatenated keys of their tokens, so that "PowerBI" finds "Power BI". Each
- * proper prefix of a phrase has a key too, with no phrases of its own.
- */
-export type PhraseIndex<Value> = Map<string, Phrase<Value>[]>;
+/** A trie over the keys of tokens. A node holds the phrases that end at it. */
+export interface PhraseIndex<Value> {
+  phrases: Phrase<Value>[] | undefined;
+  children: Map<string, PhraseIndex<Value>> | undefined;
+}
 
 /** The tokens from `startIndex` up to, and not including, `endIndex`. */
 export interface TokenSpan {
@@ -20,6 +20,12 @@ export interface TokenSpan {
 
 export interface PhraseMatch<Value> extends TokenSpan {
   phrases: Phrase<Value>[];
+  /** The next shorter match from the same token. */
+  shorterMatch?: PhraseMatch<Value>;
+}
+
+export function createPhraseIndex<Value>(): PhraseIndex<Value> {
+  return { phrases: undefined, children: undefined };
 }
 
 /** Splits a list in `src/data` at its commas and line breaks. */
@@ -27,20 +33,49 @@ export function splitPhraseList(list: string): string[] {
   return list.trim().split(/[,\n]\s*/);
 }
 
-export function addPhrase<Value>(index: PhraseIndex<Value>, text: string, value: Value): void {
-  const tokens = tokenizeText(text);
-  let key = '';
-  for (const token of tokens) {
-    key += token.key;
-    if (!index.has(key)) index.set(key, []);
+function insertPhrase<Value>(
+  index: PhraseIndex<Value>,
+  keys: readonly string[],
+  phrase: Phrase<Value>,
+): void {
+  let node = index;
+  for (const key of keys) {
+    node.children ??= new Map();
+    let child = node.children.get(key);
+    if (!child) {
+      child = createPhraseIndex();
+      node.children.set(key, child);
+    }
+    node = child;
   }
-  index.get(key)?.push({ text, tokenCount: tokens.length, value });
+  node.phrases = node.phrases ? [...node.phrases, phrase] : [phrase];
 }
 
-export function getPhraseKey(text: string): string {
-  return tokenizeText(text)
-    .map((token) => token.key)
-    .join('');
+/** A name or a hyphenated word is also found without its break: "PowerBI", "frontend". */
+export function addPhrase<Value>(index: PhraseIndex<Value>, text: string, value: Value): void {
+  const tokens = tokenizeText(text);
+  const keys = tokens.map(({ key }) => key);
+  const phrase = { text, tokenCount: tokens.length, value };
+  insertPhrase(index, keys, phrase);
+  const first = tokens[0];
+  const second = tokens[1];
+  if (first && second && (second.separator === 'hyphen' || first.text !== first.word)) {
+    insertPhrase(index, [first.word + second.key, ...keys.slice(2)], phrase);
+  }
+}
+
+/** The phrases of `index` whose tokens have exactly `keys`. */
+export function getPhrases<Value>(
+  index: PhraseIndex<Value>,
+  keys: readonly string[],
+): Phrase<Value>[] | undefined {
+  let node: PhraseIndex<Value> | undefined = index;
+  for (const key of keys) node = node?.children?.get(key);
+  return node?.phrases;
+}
+
+export function getTokenKeys(text: string): string[] {
+  return tokenizeText(text).map(({ key }) => key);
 }
 
 export function continuesPhrase(token: Token | undefined): token is Token {
@@ -54,32 +89,40 @@ export function isConjunction(token: Token | undefined): boolean {
   return token !== undefined && (token.key === 'and' || token.key === 'or');
 }
 
-const NO_MATCHES: never[] = [];
+/** Follows `tokens` from `endIndex` down the trie below `startNode`. */
+function extendMatch<Value>(
+  startNode: PhraseIndex<Value> | undefined,
+  tokens: readonly Token[],
+  startIndex: number,
+  firstEndIndex: number,
+): PhraseMatch<Value> | undefined {
+  let match: PhraseMatch<Value> | undefined;
+  let node = startNode;
+  for (let endIndex = firstEndIndex; node; endIndex++) {
+    if (node.phrases) match = { startIndex, endIndex, phrases: node.phrases, shorterMatch: match };
+    const next = tokens[endIndex];
+    node = continuesPhrase(next) ? node.children?.get(next.key) : undefined;
+  }
+  return match;
+}
 
-/** Every phrase of `index` that starts at `tokens[startIndex]`, longest first. */
-export function findPhrasesAt<Value>(
+/** The longest phrase of `index` that starts at `tokens[startIndex]`. */
+export function findPhraseAt<Value>(
   index: PhraseIndex<Value>,
   tokens: readonly Token[],
   startIndex: number,
-): readonly PhraseMatch<Value>[] {
-  let key = tokens[startIndex]?.key ?? '';
-  let candidates = index.get(key);
-  if (!candidates && tokens[startIndex + 1]?.separator !== 'hyphen') return NO_MATCHES;
-
-  const matches: PhraseMatch<Value>[] = [];
-  let wordCount = 1;
-  for (let endIndex = startIndex + 1; ; endIndex++) {
-    if (candidates?.length) {
-      // Text may join the words of a phrase but not split them: "in design" is not "InDesign".
-      const minTokenCount = wordCount;
-      const phrases = candidates.filter((phrase) => phrase.tokenCount >= minTokenCount);
-      if (phrases.length > 0) matches.unshift({ startIndex, endIndex, phrases });
-    }
-    const next = tokens[endIndex];
-    if (!continuesPhrase(next)) return matches;
-    if (next.separator !== 'hyphen') wordCount++;
-    key += next.key;
-    candidates = index.get(key);
-    if (!candidates) return matches;
-  }
+): PhraseMatch<Value> | undefined {
+  const first = tokens[startIndex];
+  if (!first) return undefined;
+  const node = index.children?.get(first.key);
+  const match = node && extendMatch(node, tokens, startIndex, startIndex + 1);
+  const second = tokens[startIndex + 1];
+  if (match || second?.separator !== 'hyphen') return match;
+  // A hyphen may split a word: "trouble-shooting".
+  return extendMatch(
+    index.children?.get(first.word + second.key),
+    tokens,
+    startIndex,
+    startIndex + 2,
+  );
 }

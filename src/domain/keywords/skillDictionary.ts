@@ -3,7 +3,9 @@ import { KEYWORD_KINDS, type KeywordKind } from '@/types/keyword.types';
 
 import {
   addPhrase,
-  getPhraseKey,
+  createPhraseIndex,
+  getPhrases,
+  getTokenKeys,
   splitPhraseList,
   type Phrase,
   type PhraseIndex,
@@ -31,7 +33,8 @@ const MARKERS = /^[!?~]+/;
 /** One or two letters need their capitals even without a marker: "R", "BI". */
 const SHORT_SPELLING = /^[A-Z][A-Za-z]?$/;
 
-let dictionary: PhraseIndex<SkillSpelling> | undefined;
+const dictionary = createPhraseIndex<SkillSpelling>();
+const unindexedFields = Object.keys(SKILL_FIELDS);
 
 function parseSkill(entry: string, kind: KeywordKind, field: string): Skill {
   const skill: Skill = { spellings: [], kind, field };
@@ -48,32 +51,35 @@ function parseSkill(entry: string, kind: KeywordKind, field: string): Skill {
   return skill;
 }
 
-export function listSkills(): Skill[] {
-  return Object.entries(SKILL_FIELDS).flatMap(([field, entriesByKind]) =>
-    KEYWORD_KINDS.flatMap((kind) => {
-      const entries = entriesByKind[kind];
-      return entries ? splitPhraseList(entries).map((entry) => parseSkill(entry, kind, field)) : [];
-    }),
-  );
+export function listSkills(field: string): Skill[] {
+  return KEYWORD_KINDS.flatMap((kind) => {
+    const entries = SKILL_FIELDS[field]?.[kind];
+    return entries ? splitPhraseList(entries).map((entry) => parseSkill(entry, kind, field)) : [];
+  });
 }
 
-export function buildSkillDictionary(): PhraseIndex<SkillSpelling> {
-  const index: PhraseIndex<SkillSpelling> = new Map();
-  for (const { spellings } of listSkills()) {
-    for (const spelling of spellings) addPhrase(index, spelling.text, spelling);
+/**
+ * Indexes one more field, and returns false when none was left. A caller that must not block the
+ * main thread calls it in separate tasks before its first match.
+ */
+export function indexNextSkillField(): boolean {
+  const field = unindexedFields.shift();
+  if (field === undefined) return false;
+  for (const { spellings } of listSkills(field)) {
+    for (const spelling of spellings) addPhrase(dictionary, spelling.text, spelling);
   }
-  return index;
+  return true;
 }
 
 /** The index of every spelling of every skill. It is built on first use. */
 export function getSkillDictionary(): PhraseIndex<SkillSpelling> {
-  dictionary ??= buildSkillDictionary();
+  while (unindexedFields.length > 0) indexNextSkillField();
   return dictionary;
 }
 
 /** The dictionary spelling of `term`. One with the same capitals wins: "dbt" is not "DBT". */
 export function findSkillSpelling(term: string): Phrase<SkillSpelling> | undefined {
-  const phrases = getSkillDictionary().get(getPhraseKey(term));
+  const phrases = getPhrases(getSkillDictionary(), getTokenKeys(term));
   return phrases?.find((phrase) => phrase.text === term) ?? phrases?.[0];
 }
 

@@ -22,6 +22,8 @@ export interface Token {
  */
 const TOKEN =
   /(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
+/** Matches in a text that may hold a token for `simplifyWord`. Most lines hold none. */
+const SPECIAL_WORD = /['&\u00C0-\u024F’]|\.\w/;
 const SPECIAL_CHARACTER = /[^\da-z]/;
 /** The full stop after "e.g", "B.S" or "incl" ends no sentence. */
 const ABBREVIATION = /^(?:(?:[a-z]{1,2}\.)+[a-z]|eg|ie|vs|incl|approx|min|sr|jr|st)$/i;
@@ -36,11 +38,11 @@ function simplifyWord(lowerCaseText: string): string {
 
 /** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
 function isShortPlural(text: string): boolean {
-  return text.length === 3 && text[2] === 's' && /^[A-Z]{2}/.test(text);
+  return text[2] === 's' && /^[A-Z]{2}/.test(text);
 }
 
 function classifySeparator(gap: string, previousText: string): Separator {
-  if (gap === ' ' || gap === '') return 'space';
+  if (gap === '') return 'space';
   if (gap === ', ') return 'comma';
   if (/^[-‐‑]$/.test(gap)) return 'hyphen';
   if (gap.includes('\n')) return 'stop';
@@ -55,24 +57,23 @@ function classifySeparator(gap: string, previousText: string): Separator {
 
 /** Splits `text` into words. "C++", "C#", ".NET", "Node.js" and "R&D" are one token each. */
 export function tokenizeText(text: string): Token[] {
-  const tokens: Token[] = [];
-  let previousEnd = 0;
+  const hasPlainWords = !SPECIAL_WORD.test(text);
+  let end = 0;
   let previousText = '';
-  for (const tokenText of text.match(TOKEN) ?? []) {
-    const start = text.indexOf(tokenText, previousEnd);
-    const word = simplifyWord(tokenText.toLowerCase());
+  return (text.match(TOKEN) ?? []).map((tokenText) => {
+    const start = text.indexOf(tokenText, end);
+    const followsSpace = start === end + 1 && text[end] === ' ';
     const separator =
-      previousEnd === 0 ? 'stop' : classifySeparator(text.slice(previousEnd, start), previousText);
-    previousEnd = start + tokenText.length;
+      end === 0
+        ? 'stop'
+        : followsSpace
+          ? 'space'
+          : classifySeparator(text.slice(end, start), previousText);
+    const word = hasPlainWords ? tokenText.toLowerCase() : simplifyWord(tokenText.toLowerCase());
+    const key =
+      tokenText.length === 3 && isShortPlural(tokenText) ? word.slice(0, -1) : normalizeWord(word);
+    end = start + tokenText.length;
     previousText = tokenText;
-    tokens.push({
-      text: tokenText,
-      word,
-      key: isShortPlural(tokenText) ? word.slice(0, -1) : normalizeWord(word),
-      start,
-      end: previousEnd,
-      separator,
-    });
-  }
-  return tokens;
+    return { text: tokenText, word, key, start, end, separator };
+  });
 }

@@ -1,10 +1,10 @@
 import type { JobPosting } from '@/types/job.types';
 
-import { getPhraseKey } from '../phraseIndex';
+import { getTokenKeys } from '../phraseIndex';
 
 import { findContextMentions } from './findContextMentions';
 import { findEmployerNames, namesEmployer } from './findEmployerNames';
-import { findSkillMentions, type SkillsByField } from './findSkillMentions';
+import { findSkillMentions, getFieldSize, type SkillsByField } from './findSkillMentions';
 import { groupMentions } from './groupMentions';
 import { getMentionKeys, type Mention } from './mention';
 import { isIgnoredZone } from './postingZones';
@@ -30,13 +30,17 @@ const POLYSEMOUS_SPELLING = /^(?:[a-z]+|[A-Z]{2,3})$/;
 /** "Framing" is a skill among construction skills, and probably not among marketing skills. */
 function getFieldPoints({ skill, type, spelling }: Mention, skillsByField: SkillsByField): number {
   if (!skill || UNIVERSAL_FIELDS.includes(skill.field)) return 0;
-  const fieldSize = skillsByField.get(skill.field)?.size ?? 0;
+  const fieldSize = getFieldSize(skill, skillsByField);
   if (fieldSize >= MIN_MAIN_FIELD_SIZE) return MAIN_FIELD_POINTS;
   const isAlone =
     type === 'skill' ? fieldSize === 1 && POLYSEMOUS_SPELLING.test(spelling) : fieldSize === 0;
   const hasMainField =
     isAlone && [...skillsByField.values()].some(({ size }) => size >= MIN_MAIN_FIELD_SIZE);
   return hasMainField ? OFF_FIELD_POINTS : 0;
+}
+
+function namesRole(mention: Mention, roleKey: string): boolean {
+  return roleKey !== '' && !mention.skill && getMentionKeys(mention).join('') === roleKey;
 }
 
 function createCandidate(group: readonly ScoredMention[], skillsByField: SkillsByField): Candidate {
@@ -55,9 +59,7 @@ export function findCandidates(
   { company, role = '' }: Pick<JobPosting, 'company' | 'role'>,
 ): Candidate[] {
   const employerNames = findEmployerNames(sentences, company);
-  const roleKey = getPhraseKey(role);
-  const namesRole = (mention: Mention): boolean =>
-    !mention.skill && getMentionKeys(mention).join('') === roleKey;
+  const roleKey = getTokenKeys(role).join('');
 
   const skillsByField: SkillsByField = new Map();
   const scoredMentions = sentences
@@ -66,6 +68,8 @@ export function findCandidates(
       const skillMentions = findSkillMentions(sentence, skillsByField);
       return scoreMentions([...skillMentions, ...findContextMentions(sentence, skillMentions)]);
     })
-    .filter(({ mention }) => !namesEmployer(mention, employerNames) && !namesRole(mention));
+    .filter(
+      ({ mention }) => !namesEmployer(mention, employerNames) && !namesRole(mention, roleKey),
+    );
   return groupMentions(scoredMentions).map((group) => createCandidate(group, skillsByField));
 }

@@ -4,9 +4,16 @@ import type { TokenSpan } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
 import { getSpanText, isProperName, type Mention, type MentionType } from './mention';
-import { isAdjective, splitNounPhrases } from './splitNounPhrases';
+import { hasCue } from './postingCues';
+import { splitNounPhrases } from './splitNounPhrases';
 import type { PostingSentence } from './splitPosting';
-import { getWordClass, isSkillNoun, startsWithCapital, type WordClass } from './wordClasses';
+import {
+  getWordClass,
+  isAdjective,
+  isSkillNoun,
+  startsWithCapital,
+  type WordClass,
+} from './wordClasses';
 
 const MAX_PHRASE_LENGTH = 3;
 const MAX_NAME_LENGTH = 5;
@@ -102,36 +109,45 @@ function overlapsSkill(span: TokenSpan, skillMentions: readonly Mention[]): bool
   );
 }
 
-/** The acronyms, names and noun phrases of `sentence` that the dictionary lacks. */
-export function findContextMentions(
+/** The mention in the noun phrase `span`: the whole phrase, or else an acronym inside it. */
+function findMention(
   sentence: PostingSentence,
+  span: TokenSpan,
+  classes: readonly WordClass[],
   skillMentions: readonly Mention[],
-): Mention[] {
-  const classes = sentence.tokens.map(getWordClass);
-
-  function findMention(span: TokenSpan): Mention | undefined {
-    const words = sentence.tokens.slice(span.startIndex, span.endIndex);
-    const wordClasses = classes.slice(span.startIndex, span.endIndex);
-    const type = overlapsSkill(span, skillMentions)
-      ? undefined
-      : classifyPhrase(words, wordClasses, sentence);
-    const acronymOffset =
-      sentence.letterCase === 'upper'
-        ? -1
-        : words.findIndex(
-            ({ text }, offset) => wordClasses[offset] === 'specific' && ACRONYM.test(text),
-          );
-    if (acronymOffset < 0 || (type === 'name' && words.length > 1)) {
-      return type && createMention(sentence, span, type);
-    }
+): Mention | undefined {
+  const words = sentence.tokens.slice(span.startIndex, span.endIndex);
+  const wordClasses = classes.slice(span.startIndex, span.endIndex);
+  const type = overlapsSkill(span, skillMentions)
+    ? undefined
+    : classifyPhrase(words, wordClasses, sentence);
+  const acronymOffset = words.findIndex(
+    (word, offset) =>
+      wordClasses[offset] === 'specific' && startsWithCapital(word) && ACRONYM.test(word.text),
+  );
+  if (
+    acronymOffset >= 0 &&
+    sentence.letterCase !== 'upper' &&
+    !(type === 'name' && words.length > 1)
+  ) {
     const startIndex = span.startIndex + acronymOffset;
     const acronym = { startIndex, endIndex: startIndex + 1 };
     return overlapsSkill(acronym, skillMentions)
       ? undefined
       : createMention(sentence, acronym, 'acronym');
   }
+  // One unknown word is a candidate only where skills are listed.
+  if (type === 'word' && !hasCue(sentence.cues, 'skillList')) return undefined;
+  return type && createMention(sentence, span, type);
+}
 
+/** The acronyms, names and noun phrases of `sentence` that the dictionary lacks. */
+export function findContextMentions(
+  sentence: PostingSentence,
+  skillMentions: readonly Mention[],
+): Mention[] {
+  const classes = sentence.tokens.map(getWordClass);
   return splitNounPhrases(sentence.tokens, classes)
-    .map(findMention)
+    .map((span) => findMention(sentence, span, classes, skillMentions))
     .filter((mention) => mention !== undefined);
 }

@@ -42,11 +42,8 @@ export function findEmployerNames(
 
 /** A posting by Stripe does not ask for Stripe, but one by Apex Welding does ask for welding. */
 export function namesEmployer(mention: Mention, { ownKeys, blurbKeys }: EmployerNames): boolean {
+  if (mention.skill && (mention.kind !== 'tool' || !/^[A-Z]/.test(mention.spelling))) return false;
   const keys = getMentionKeys(mention);
-  const isOwnKey = (key: string): boolean => ownKeys.has(key);
-  if (mention.skill)
-    return mention.kind === 'tool' && keys.every(isOwnKey) && /^[A-Z]/.test(mention.spelling);
-  return isProperName(mention.type)
-    ? keys.some(isOwnKey) || keys.every((key) => blurbKeys.has(key))
-    : keys.every(isOwnKey);
+  if (!isProperName(mention.type)) return keys.every((key) => ownKeys.has(key));
+  return keys.some((key) => ownKeys.has(key)) || keys.every((key) => blurbKeys.has(key));
 }

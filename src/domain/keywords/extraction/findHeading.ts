@@ -23,6 +23,14 @@ function hasOnlyHeadingWords(tokens: readonly Token[]): boolean {
   );
 }
 
+function readsAsHeading(text: string, tokens: readonly Token[]): boolean {
+  return (
+    hasOnlyHeadingWords(tokens) ||
+    SECTION_NAME.test(text) ||
+    (OPEN_HEADING.test(text) && !text.endsWith('.'))
+  );
+}
+
 function createHeading(tokens: readonly Token[], isInline: boolean): Heading {
   const text = tokens.map(({ word }) => word).join(' ');
   const zone = HEADING_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -47,10 +55,7 @@ export function findHeading(
       : undefined;
   }
   if (tokens.length > MAX_HEADING_LENGTH) return undefined;
-  const readsAsHeading = (): boolean =>
-    hasOnlyHeadingWords(tokens) ||
-    SECTION_NAME.test(text) ||
-    (OPEN_HEADING.test(text) && !text.endsWith('.'));
-  const isHeading = text.endsWith(':') || (standsAlone && readsAsHeading());
+
+  const isHeading = text.endsWith(':') || (standsAlone && readsAsHeading(text, tokens));
   return isHeading ? createHeading(tokens, false) : undefined;
 }

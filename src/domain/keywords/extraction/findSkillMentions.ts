@@ -1,7 +1,7 @@
 import { STOP_WORDS } from '@/data/stopWords';
 
 import { findRewordedPhrase } from '../findRewordedPhrase';
-import { findPhrasesAt, type PhraseMatch, type TokenSpan } from '../phraseIndex';
+import { findPhraseAt, type PhraseMatch, type TokenSpan } from '../phraseIndex';
 import { getSkillDictionary, type Skill, type SkillSpelling } from '../skillDictionary';
 import { endsListItem, meansSpelling } from '../spellingContext';
 import type { Token } from '../tokenizeText';
@@ -16,17 +16,20 @@ const PLURAL_WORD = /^[a-z]+s$/;
 /** The skills found so far in a posting, by their field of the dictionary. */
 export type SkillsByField = Map<string, Set<Skill>>;
 
+export function getFieldSize({ field }: Skill, skillsByField: SkillsByField): number {
+  return skillsByField.get(field)?.size ?? 0;
+}
+
 /** "GCP" is a cloud platform among software skills, and Good Clinical Practice in a laboratory. */
 function chooseSpelling(
   spellings: SkillSpelling[],
   text: string,
   skillsByField: SkillsByField,
 ): SkillSpelling | undefined {
-  const getFieldSize = ({ skill }: SkillSpelling): number =>
-    skillsByField.get(skill.field)?.size ?? 0;
+  if (spellings.length < 2) return spellings[0];
   return spellings.sort(
     (left, right) =>
-      getFieldSize(right) - getFieldSize(left) ||
+      getFieldSize(right.skill, skillsByField) - getFieldSize(left.skill, skillsByField) ||
       Number(right.text === text) - Number(left.text === text),
   )[0];
 }
@@ -58,7 +61,8 @@ function createMention(
     .filter((phrase) => meansSpelling(sentence.tokens, match, phrase))
     .map(({ value }) => value);
   const spelling = chooseSpelling(spellings, text, skillsByField);
-  if (!spelling) return undefined;
+  if (!spelling)
+    return match.shorterMatch && createMention(match.shorterMatch, sentence, skillsByField);
 
   const { skill } = spelling;
   if (skill.kind === 'language' && !namesLanguage(sentence.tokens, match)) return undefined;
@@ -96,12 +100,8 @@ export function findSkillMentions(
     const reworded = rewordedMatch && createMention(rewordedMatch, sentence, skillsByField);
     if (reworded?.type === 'skill') mentions.push({ ...reworded, type: 'rewordedSkill' });
 
-    const matches = findPhrasesAt(dictionary, tokens, index);
-    if (matches.length === 0) continue;
-    const mention = matches.reduce<Mention | undefined>(
-      (longest, match) => longest ?? createMention(match, sentence, skillsByField),
-      undefined,
-    );
+    const match = findPhraseAt(dictionary, tokens, index);
+    const mention = match && createMention(match, sentence, skillsByField);
     if (!mention) continue;
     mentions.push(mention);
     recordSkill(mention, skillsByField);

@@ -19,11 +19,12 @@ function definesAcronym(first: Mention | undefined, second: Mention): boolean {
   );
 }
 
+function getKey({ mention }: ScoredMention): Skill | string {
+  return mention.skill ?? getMentionKeys(mention).join('');
+}
+
 /** Groups the mentions of the same term, in the order of their first occurrence. */
 export function groupMentions(scoredMentions: readonly ScoredMention[]): ScoredMention[][] {
-  const getKey = ({ mention }: ScoredMention): Skill | string =>
-    mention.skill ?? getMentionKeys(mention).join('');
-
   const mergedKeys = new Map<Skill | string, Skill | string>();
   scoredMentions.forEach((scored, index) => {
     const previous = scoredMentions[index - 1];

@@ -2,7 +2,8 @@ import { POSTING_CUES, type PostingCue } from '@/data/postings/postingCues';
 
 import {
   addPhrase,
-  findPhrasesAt,
+  createPhraseIndex,
+  findPhraseAt,
   splitPhraseList,
   type PhraseIndex,
   type TokenSpan,
@@ -16,7 +17,7 @@ export interface CueSpan extends TokenSpan {
 let cueIndex: PhraseIndex<PostingCue> | undefined;
 
 function buildCueIndex(): PhraseIndex<PostingCue> {
-  const index: PhraseIndex<PostingCue> = new Map();
+  const index = createPhraseIndex<PostingCue>();
   for (const cue of Object.keys(POSTING_CUES) as PostingCue[]) {
     for (const phrase of splitPhraseList(POSTING_CUES[cue])) addPhrase(index, phrase, cue);
   }
@@ -28,7 +29,7 @@ export function findCues(tokens: readonly Token[]): CueSpan[] {
   cueIndex ??= buildCueIndex();
   const cues: CueSpan[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const match = findPhrasesAt(cueIndex, tokens, index)[0];
+    const match = findPhraseAt(cueIndex, tokens, index);
     if (!match) continue;
     const { startIndex, endIndex } = match;
     for (const { value } of match.phrases) cues.push({ cue: value, startIndex, endIndex });

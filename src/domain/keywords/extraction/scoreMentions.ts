@@ -8,8 +8,9 @@ import {
   precedesSkillNoun,
 } from './mentionContext';
 import { hasCue } from './postingCues';
-import { isAdjective } from './splitNounPhrases';
+
 import type { PostingSentence } from './splitPosting';
+import { isAdjective } from './wordClasses';
 
 export interface ScoredMention {
   mention: Mention;

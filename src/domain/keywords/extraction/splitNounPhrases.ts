@@ -1,13 +1,9 @@
 import type { TokenSpan } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
-import { isSkillNoun, type WordClass } from './wordClasses';
+import { isAdjective, isSkillNoun, type WordClass } from './wordClasses';
 
-const ADJECTIVE_ENDING = /(?:ed|al|ic|ive|ous|ble|ful|ary)$/;
-
-export function isAdjective(token: Token | undefined): boolean {
-  return ADJECTIVE_ENDING.test(token?.word ?? '');
-}
+const LEADING_FILLERS: readonly (WordClass | undefined)[] = ['modifier', 'verb', 'stop'];
 
 /** Removes generic words from both ends: "various rendering platforms" becomes "rendering". */
 function trimSpan(
@@ -16,18 +12,30 @@ function trimSpan(
   classes: readonly WordClass[],
 ): TokenSpan {
   let { startIndex, endIndex } = span;
-  const isLeadingFiller = (index: number): boolean =>
-    classes[index] === 'modifier' ||
-    classes[index] === 'verb' ||
-    classes[index] === 'stop' ||
-    tokens[index]?.separator === 'hyphen';
-  // An adjective needs its noun: "pneumatic tools" is not "pneumatic".
-  const isTrailingFiller = (index: number): boolean =>
-    classes[index] === 'modifier' ||
-    (classes[index] === 'suffix' && !isAdjective(tokens[index - 1]));
-  while (startIndex < endIndex && isLeadingFiller(startIndex)) startIndex++;
-  while (endIndex > startIndex && isTrailingFiller(endIndex - 1)) endIndex--;
+  for (; startIndex < endIndex; startIndex++) {
+    if (
+      !LEADING_FILLERS.includes(classes[startIndex]) &&
+      tokens[startIndex]?.separator !== 'hyphen'
+    )
+      break;
+  }
+  for (; endIndex > startIndex; endIndex--) {
+    // An adjective needs its noun: "pneumatic tools" is not "pneumatic".
+    const isSuffix = classes[endIndex - 1] === 'suffix' && !isAdjective(tokens[endIndex - 2]);
+    if (!isSuffix && classes[endIndex - 1] !== 'modifier') break;
+  }
   return { startIndex, endIndex };
+}
+
+/** A stop word or a verb ends a noun phrase, except in "walk-in freezers" and "tariff monitoring". */
+function breaksPhrase(
+  token: Token,
+  next: Token | undefined,
+  wordClass: WordClass | undefined,
+): boolean {
+  if (wordClass !== 'stop' && wordClass !== 'verb') return false;
+  if (token.separator === 'hyphen' || next?.separator === 'hyphen') return false;
+  return wordClass === 'stop' || !isSkillNoun(token);
 }
 
 /** The runs of `tokens` without punctuation, stop words or verbs that hold a specific word. */
@@ -38,22 +46,15 @@ export function splitNounPhrases(
   const spans: TokenSpan[] = [];
   let startIndex = 0;
   let hasSpecificWord = false;
-
-  function endSpan(endIndex: number, nextIndex: number): void {
-    if (hasSpecificWord) spans.push(trimSpan({ startIndex, endIndex }, tokens, classes));
-    startIndex = nextIndex;
-    hasSpecificWord = false;
+  for (let index = 0; index <= tokens.length; index++) {
+    const token = tokens[index];
+    const isBreak = !token || breaksPhrase(token, tokens[index + 1], classes[index]);
+    if (isBreak || (token.separator !== 'space' && token.separator !== 'hyphen')) {
+      if (hasSpecificWord) spans.push(trimSpan({ startIndex, endIndex: index }, tokens, classes));
+      startIndex = isBreak ? index + 1 : index;
+      hasSpecificWord = false;
+    }
+    if (classes[index] === 'specific') hasSpecificWord = true;
   }
-
-  tokens.forEach((token, index) => {
-    if (token.separator !== 'space' && token.separator !== 'hyphen') endSpan(index, index);
-    const wordClass = classes[index];
-    if (wordClass === 'specific') hasSpecificWord = true;
-    if (wordClass !== 'stop' && wordClass !== 'verb') return;
-    const isHyphenated = token.separator === 'hyphen' || tokens[index + 1]?.separator === 'hyphen';
-    const isNoun = wordClass === 'verb' && hasSpecificWord && isSkillNoun(token);
-    if (!isHyphenated && !isNoun) endSpan(index, index + 1);
-  });
-  endSpan(tokens.length, tokens.length);
   return spans;
 }

@@ -12,7 +12,7 @@ import { STOP_WORDS } from '@/data/stopWords';
 import { createWordSet } from '@/utils/createWordSet';
 
 import { normalizeWord } from '../normalizeWord';
-import { getPhraseKey, splitPhraseList } from '../phraseIndex';
+import { getTokenKeys, splitPhraseList } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
 /** `specific` is any word that the lists of generic words lack. */
@@ -54,7 +54,9 @@ function buildWordLists(): WordLists {
   return {
     classesByKey,
     skillNouns: new Set(listKeys(SKILL_NOUNS)),
-    departmentKeys: new Set(splitPhraseList(DEPARTMENT_NAMES).map(getPhraseKey)),
+    departmentKeys: new Set(
+      splitPhraseList(DEPARTMENT_NAMES).map((name) => getTokenKeys(name).join('')),
+    ),
   };
 }
 
@@ -78,4 +80,8 @@ export function isDepartmentName(phraseKey: string): boolean {
 
 export function startsWithCapital({ text }: Token): boolean {
   return text >= 'A' && text < '[';
+}
+
+export function isAdjective(token: Token | undefined): boolean {
+  return /(?:ed|al|ic|ive|ous|ble|ful|ary)$/.test(token?.word ?? '');
 }
