@@ -132,6 +132,10 @@ captureScreen('editor-add-section', {
   ...openEditor(resume),
   prepare: pressButtons('Add section'),
 });
+captureScreen('editor-deleted', {
+  ...openEditor(resume),
+  prepare: pressButtons('More options for Reporting Analyst entry', 'Delete'),
+});
 captureScreen('editor-failed', {
   ...openEditor(blankResume),
   async prepare(page) {

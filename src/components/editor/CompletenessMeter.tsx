@@ -9,7 +9,7 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useEditor, useResumeValue } from './scope/useEditor';
 
-/** More chips than this would push the form off a phone's screen, so the rest wait behind one chip. */
+/** More chips than this would push the form off a phone's screen, so one chip expands the rest. */
 const MAX_CHIP_COUNT = 4;
 
 export function CompletenessMeter(): ReactElement {

@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
+import type { BulletHint } from '@/domain/editing/findBulletHint';
 
-interface BulletFooterProps {
+interface FooterText {
   title: string;
   advice: string;
   tone: keyof typeof ICONS;
+}
+
+interface BulletFooterProps extends FooterText {
   /** Absent while the bullet has no text to improve. */
   onImprove?: () => void;
 }
@@ -17,6 +21,20 @@ const ICONS = {
   orange: 'lightbulb-outline',
   neutral: 'keyboard-return',
 } as const;
+
+/** Strings, so that the footer renders only when its text changes. Without `hint` it is a typing tip. */
+export function getFooterText(hint: BulletHint | undefined, isBlank: boolean): FooterText {
+  if (hint)
+    return {
+      title: hint.title,
+      advice: hint.advice,
+      tone: hint.kind === 'tooLong' ? 'red' : 'orange',
+    };
+  const advice = isBlank
+    ? 'Paste a list to add several bullets at once.'
+    : 'Press Enter for the next bullet.';
+  return { title: '', advice, tone: 'neutral' };
+}
 
 /** The hint and the Improve button inside the active bullet. */
 export const BulletFooter = memo(function BulletFooter({

@@ -20,7 +20,7 @@ import type { DetailSectionType } from '@/types/resume.types';
 import { FieldAnchor } from '../fields/FieldAnchor';
 import { useEditor, useResumeValue, useViewValue } from '../scope/useEditor';
 import { DragHandle } from '../sorting/DragHandle';
-import { BulletFooter } from './BulletFooter';
+import { BulletFooter, getFooterText } from './BulletFooter';
 import { BulletInput } from './BulletInput';
 import { BulletMenu } from './BulletMenu';
 import { formatBulletPath, useBulletActions } from './useBulletActions';
@@ -110,14 +110,7 @@ export const BulletRow = memo(function BulletRow({
       </View>
       {(isActive || isTooLong) && (
         <BulletFooter
-          title={hint?.title ?? ''}
-          advice={
-            hint?.advice ??
-            (isBlank
-              ? 'Paste a list to add several bullets at once.'
-              : 'Press Enter for the next bullet.')
-          }
-          tone={isTooLong ? 'red' : hint ? 'orange' : 'neutral'}
+          {...getFooterText(hint, isBlank)}
           onImprove={isActive && !isBlank ? openImproveSheet : undefined}
         />
       )}

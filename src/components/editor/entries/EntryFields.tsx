@@ -13,6 +13,9 @@ import { useEditor } from '../scope/useEditor';
 import { EntryDates } from './EntryDates';
 import { EntryTextField } from './EntryTextField';
 
+/** A job title shares a phone's row with its company. A degree or a publication needs the whole row. */
+const NAME_MIN_WIDTHS = { short: 170, long: 220 };
+
 interface EntryFieldsProps extends EntryLocation {
   sectionType: DetailSectionType;
 }
@@ -28,8 +31,8 @@ export const EntryFields = memo(function EntryFields({
   const [hasLocation] = useState(
     () => form.hasLocation || Boolean(findEntry(getResume(), location)?.location),
   );
-  // A job title is short; a degree or a publication's title needs a phone's whole width.
-  const nameWidth = sectionType === 'experience' ? 170 : 220;
+
+  const nameWidth = NAME_MIN_WIDTHS[sectionType === 'experience' ? 'short' : 'long'];
 
   return (
     <View style={styles.form}>

@@ -7,11 +7,11 @@ function getElement({ container }: FieldElements): HTMLElement | null {
 
 /** Does not scroll, because a sortable list positions a new item only after it has measured it. */
 export function focusField(elements: FieldElements, caretIndex?: number): void {
-  const input = getElement(elements)?.querySelector<HTMLInputElement | HTMLTextAreaElement>(
-    'input, textarea',
-  );
+  const input = getElement(elements)?.querySelector<HTMLElement>('input, textarea');
   input?.focus({ preventScroll: true });
-  if (caretIndex !== undefined) input?.setSelectionRange(caretIndex, caretIndex);
+  if (!(input instanceof HTMLTextAreaElement)) return;
+  const index = caretIndex ?? input.value.length;
+  input.setSelectionRange(index, index);
 }
 
 /** Scrolls no further than needed to show the focused field. */
