@@ -96,7 +96,7 @@ captureScreen('job-date-picker', {
   seed,
   async prepare(page) {
     await clickButtons(/Follow up today/, 'Choose a date')(page);
-    await page.getByText('Follow up on', { exact: true }).waitFor();
+    await page.getByRole('button', { name: 'Next' }).first().waitFor();
   },
 });
 captureScreen('job-sent-resume', { path: `${jobPath}/sent-resume`, seed });

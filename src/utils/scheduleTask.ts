@@ -5,21 +5,22 @@ const pendingTasks = new Set<() => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function runTimeSlice(): void {
+  // Set before the work, so that a browser's minimum timeout of 4 ms elapses during the slice.
+  if (pendingTasks.size > 0) timer = setTimeout(runTimeSlice);
   const deadline = performance.now() + TIME_SLICE_MS;
-  try {
-    for (const task of pendingTasks) {
-      pendingTasks.delete(task);
-      task();
-      if (performance.now() >= deadline) break;
-    }
-  } finally {
-    timer = pendingTasks.size > 0 ? setTimeout(runTimeSlice) : undefined;
+  for (const task of pendingTasks) {
+    pendingTasks.delete(task);
+    task();
+    if (performance.now() >= deadline) break;
   }
 }
 
 /** Runs `task` after earlier tasks, in time slices that yield to input. Returns its canceller. */
 export function scheduleTask(task: () => void): () => void {
+  if (pendingTasks.size === 0) {
+    clearTimeout(timer);
+    timer = setTimeout(runTimeSlice);
+  }
   pendingTasks.add(task);
-  timer ??= setTimeout(runTimeSlice);
   return () => pendingTasks.delete(task);
 }

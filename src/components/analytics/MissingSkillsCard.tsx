@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 
-import { AppText, Card, LoadingState } from '@/components/common';
+import { AppText, Card, MeterBar } from '@/components/common';
 import { listMissingTerms, rankMissingSkills } from '@/domain/analytics/missingSkills';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
@@ -29,13 +29,26 @@ export function MissingSkillsCard({
   );
   const termLists = useDeferredMap(describedJobs, listJobTerms);
 
+  const jobTotal = describedJobs.length;
+  const isReading = termLists.length < jobTotal;
+
   return (
     <Card title="Skills most often missing">
-      {termLists ? (
-        <SkillRanking termLists={termLists} />
-      ) : (
-        <LoadingState message={`Reading ${formatCount(describedJobs.length, 'posting')}…`} />
+      {jobTotal === 0 && (
+        <AppText tone="neutral">
+          Paste a description into a job to see what it asks for that your resume lacks.
+        </AppText>
       )}
+      {isReading && (
+        <>
+          <AppText
+            variant="caption"
+            tone="neutral"
+          >{`Reading postings: ${termLists.length} of ${jobTotal}`}</AppText>
+          <MeterBar value={(100 * termLists.length) / jobTotal} />
+        </>
+      )}
+      {jobTotal > 0 && termLists.length > 0 && <SkillRanking termLists={termLists} />}
     </Card>
   );
 }
@@ -43,12 +56,6 @@ export function MissingSkillsCard({
 function SkillRanking({ termLists }: { termLists: readonly string[][] }): ReactElement {
   const skills = useMemo(() => rankMissingSkills(termLists), [termLists]);
   const jobTotal = termLists.length;
-  if (jobTotal === 0)
-    return (
-      <AppText tone="neutral">
-        Paste a description into a job to see what it asks for that your resume lacks.
-      </AppText>
-    );
   if (skills.length === 0)
     return (
       <AppText tone="neutral">

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionMenu, Card, Chip, getScoreTone } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
 import { getTemplate } from '@/data/templates';
 import { getResumeTitle } from '@/domain/library/resumeList';
 import { CATEGORY_LABELS } from '@/domain/scoring/categoryLabels';
@@ -52,13 +53,18 @@ export function ScoreBreakdownCard({
         onPress: () => setSelectedId(option.id),
       }))}
       renderAnchor={(openMenu) => (
-        <Chip label={getResumeTitle(resume)} trailingIcon="menu-down" onPress={openMenu} />
+        <Chip
+          label={getResumeTitle(resume)}
+          trailingIcon="menu-down"
+          onPress={openMenu}
+          style={styles.menuChip}
+        />
       )}
     />
   );
 
   return (
-    <Card title="Score breakdown" accessory={resumeMenu} style={styles.card}>
+    <Card title="Score breakdown" accessory={resumeMenu}>
       {hasLargeText || contentWidth < MIN_RADAR_CONTENT_WIDTH ? (
         <BarList
           rows={axes.map((axis) => ({
@@ -75,5 +81,5 @@ export function ScoreBreakdownCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 2, gap: 0 },
+  menuChip: { marginVertical: -SPACING.sm },
 });

@@ -1,13 +1,15 @@
 import { lazy, Suspense, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LoadingState, Sheet } from '@/components/common';
 import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates';
 
 const LOCALE = 'en-GB';
 
-const DatePickerModal = lazy(async () => {
-  const { DatePickerModal, enGB, registerTranslation } = await import('react-native-paper-dates');
+const Calendar = lazy(async () => {
+  const { Calendar, enGB, registerTranslation } = await import('react-native-paper-dates');
   registerTranslation(LOCALE, enGB);
-  return { default: DatePickerModal };
+  return { default: Calendar };
 });
 
 interface CalendarDatePickerProps {
@@ -19,7 +21,7 @@ interface CalendarDatePickerProps {
   onDismiss: () => void;
 }
 
-/** Picks a local calendar date. Mount it while it is open. */
+/** Picks a local calendar date in one tap. Mount it while it is open. */
 export function CalendarDatePicker({
   label,
   date,
@@ -27,27 +29,30 @@ export function CalendarDatePicker({
   onConfirm,
   onDismiss,
 }: CalendarDatePickerProps): ReactElement {
-  function handleConfirm(selection: { date: Date | undefined }): void {
+  function handleChange(selection: { date: Date | undefined }): void {
     if (selection.date) onConfirm(toCalendarDate(selection.date));
     onDismiss();
   }
 
   return (
-    <Suspense>
-      <DatePickerModal
-        visible
-        mode="single"
-        locale={LOCALE}
-        label={label}
-        startWeekOnMonday
-        inputEnabled={false}
-        date={parseCalendarDate(date)}
-        validRange={{
-          endDate: maxDate ? parseCalendarDate(maxDate) : undefined,
-        }}
-        onConfirm={handleConfirm}
-        onDismiss={onDismiss}
-      />
-    </Suspense>
+    <Sheet title={label} onDismiss={onDismiss} isFlush>
+      <View style={styles.calendar}>
+        <Suspense fallback={<LoadingState message="Opening the calendar…" />}>
+          <Calendar
+            mode="single"
+            locale={LOCALE}
+            startWeekOnMonday
+            date={parseCalendarDate(date)}
+            validRange={maxDate ? { endDate: parseCalendarDate(maxDate) } : undefined}
+            onChange={handleChange}
+          />
+        </Suspense>
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  /** The calendar fills its parent. This fits its header and a month of six weeks. */
+  calendar: { height: 416 },
+});

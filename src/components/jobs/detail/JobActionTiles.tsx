@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   wideTile: { width: '33%' },
   iconBox: {
     width: 56,
+    maxWidth: '86%',
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
