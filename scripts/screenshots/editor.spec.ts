@@ -27,7 +27,7 @@ const job = buildEntry({
 });
 const resume = buildResume({
   headline: 'Data Analyst',
-  lastScore: 72,
+
   contact: { ...buildResume().contact, phone: '', links: ['example.com/priya'] },
   summary:
     'Data analyst with seven years in retail and healthcare reporting. Turns messy source data into forecasts, dashboards and experiments that stakeholders use every week.',
@@ -89,7 +89,7 @@ const longResume = buildResume({
 });
 const blankResume = buildResume({
   title: 'My resume',
-  lastScore: 5,
+
   ...createBlankContent(['experience', 'education', 'skills'], createTestId),
 });
 

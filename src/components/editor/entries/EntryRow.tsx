@@ -101,6 +101,8 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: 56,
+    marginLeft: -SPACING.sm,
+    paddingLeft: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -39,7 +39,7 @@ export function CardHeader({
       <Touchable
         aria-label={`${title}, ${status.text}`}
         aria-expanded={isExpanded}
-        style={styles.button}
+        style={[styles.button, !icon && styles.buttonAfterHandle]}
         onPress={onToggle}
       >
         {icon && (
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
+  buttonAfterHandle: { marginLeft: -SPACING.sm, paddingLeft: SPACING.sm },
   icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
   text: {
     flex: 1,

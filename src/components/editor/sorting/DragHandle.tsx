@@ -16,7 +16,7 @@ export const DragHandle = memo(function DragHandle({
   width = TOUCH_TARGET_SIZE,
 }: DragHandleProps): ReactElement {
   return (
-    <Sortable.Handle>
+    <Sortable.Handle style={styles.container}>
       <View aria-hidden testID={`${itemKind}-drag-handle`} style={[styles.handle, { width }]}>
         <Icon name="drag-vertical" size={itemKind === 'section' ? 24 : 20} />
       </View>
@@ -25,6 +25,8 @@ export const DragHandle = memo(function DragHandle({
 });
 
 const styles = StyleSheet.create({
+  // The button beside the handle extends under it, to pad its pressed state.
+  container: { zIndex: 1 },
   handle: {
     height: TOUCH_TARGET_SIZE,
     alignItems: 'center',
