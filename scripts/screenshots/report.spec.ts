@@ -72,8 +72,11 @@ function captureReport(
 }
 
 const openFixes = (page: Page): Promise<void> => page.getByRole('tab', { name: 'Fixes' }).click();
-const openParserView = (page: Page): Promise<void> =>
-  page.getByRole('tab', { name: 'Parser view' }).click();
+
+async function openParserView(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Parser view' }).click();
+  await page.getByRole('heading', { name: 'Plain text' }).waitFor();
+}
 
 captureReport('score', resume);
 captureReport('fixes', resume, '', openFixes);

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenScroll, TabStrip } from '@/components/common';
+import { LoadingState, ScreenScroll, TabStrip } from '@/components/common';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import type { FieldTarget } from '@/domain/editing/fieldPath';
 import { useLayout } from '@/hooks/useLayout';
@@ -11,9 +11,11 @@ import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
 import { FixList } from './FixList';
-import { ParserView } from './ParserView';
 import { ScoreOverview } from './ScoreOverview';
 import { useAtsReport } from './useAtsReport';
+
+/** Loaded on first use, because it brings in the whole resume parser. */
+const ParserView = lazy(async () => ({ default: (await import('./ParserView')).ParserView }));
 
 /** From this content width the score stays beside the other two tabs. */
 const MIN_TWO_PANE_WIDTH = 860;
@@ -76,7 +78,9 @@ export function ReportContent({
             />
           )}
           {tab === 'parser' && (
-            <ParserView resume={resume} wordCount={report.wordCount} onOpenField={openField} />
+            <Suspense fallback={<LoadingState message="Reading your resume…" />}>
+              <ParserView resume={resume} wordCount={report.wordCount} onOpenField={openField} />
+            </Suspense>
           )}
         </ScreenScroll>
       </View>
