@@ -1,4 +1,6 @@
 import { TEMPLATES, getTemplate } from '@/data/templates';
+import { SPACINGS } from '@/types/resume.types';
+import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
 import { NON_ASCII_RESUME, ONE_PAGE_RESUME, THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
 import { expect, test } from './support/fixtures';
@@ -26,6 +28,27 @@ test('the check rejects a two-column template', async ({ renderer }) => {
 
   expect(findMisreadFields(text, listReadingSteps(ONE_PAGE_RESUME, template))).not.toEqual([]);
 });
+
+for (const spacing of SPACINGS) {
+  test(`a title that wraps beside its dates is extracted whole at ${spacing} spacing`, async ({
+    renderer,
+  }) => {
+    const title =
+      'Director of Regional Planning, Strategic Partnerships and International Programme Delivery';
+    const sections = [buildSection('experience', [buildEntry({ title, bullets: ['Cut costs'] })])];
+    const resume = buildResume({ summary: 'Planner.', sections });
+    const template = getTemplate('oxford');
+    const pdf = await renderer.renderPdf(resume, template, {
+      ...template.defaultStyle,
+      sizePt: 12,
+      spacing,
+    });
+
+    expect(findMisreadFields(readWithPdftotext(pdf), listReadingSteps(resume, template))).toEqual(
+      [],
+    );
+  });
+}
 
 for (const template of ATS_SAFE_TEMPLATES) {
   for (const [label, resume] of Object.entries(RESUMES)) {

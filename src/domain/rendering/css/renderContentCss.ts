@@ -48,11 +48,17 @@ function renderSectionBodyCss({ traits, scaleGap }: Design): string {
   }
 }
 
-/** Without it, pdftotext reads an entry as one block and its right-aligned date after the bullets. */
-function renderDateClearanceCss({ traits, lineHeight, blockDistance }: Design): string {
+/**
+ * Makes the row with a right-aligned date one block for pdftotext, apart from the lines below it.
+ * The date is otherwise read inside a wrapped title, or after the bullets.
+ */
+function renderDateRowCss({ traits, lineHeight, blockDistance }: Design): string {
   if (traits.sidebar || traits.dates !== 'right') return '';
-  const clearance = Math.max(0, blockDistance - lineHeight);
-  return `.entry-row+p{margin-top:${clearance}px}.entry-row+.bullets>li{padding-top:${Math.max(clearance, BULLET_GAP)}px}`;
+  const rowLineHeight = Math.min(lineHeight, blockDistance - 2);
+  const clearance = Math.max(0, blockDistance - Math.floor((rowLineHeight + lineHeight) / 2));
+  return `.entry-row{line-height:${rowLineHeight}px}
+.entry-row+p{margin-top:${clearance}px}
+.entry-row+.bullets>li{padding-top:${Math.max(clearance, BULLET_GAP)}px}`;
 }
 
 /** Gaps are top margins only: a bottom margin after the last line could start a blank page. */
@@ -66,6 +72,7 @@ export function renderContentCss(design: Design): string {
 .section>.entry-start{margin-top:${scaleGap(ENTRY_GAP)}px}
 .entry-row{display:flex;justify-content:space-between;gap:24px}
 .entry-lead{min-width:0}
+.meta>a{display:inline-block;max-width:100%;vertical-align:top}
 .entry-title{display:inline;font-weight:700}
 .entry-subtitle{${SUBTITLE_DECLARATIONS[traits.entrySubtitle]}}
 .entry-row>.dates{flex:none;margin-left:auto}
@@ -77,6 +84,6 @@ export function renderContentCss(design: Design): string {
 .bullets>li::marker{color:var(--accent);font-variant-numeric:normal}
 .letter{margin-top:${scaleGap(32)}px}
 .letter>p+p{margin-top:${Math.round(lineHeight * 0.75)}px}
-${renderDateClearanceCss(design)}
+${renderDateRowCss(design)}
 ${renderSectionBodyCss(design)}`;
 }

@@ -3,6 +3,7 @@ import type { LayoutText } from '@/types/layout.types';
 import { escapeHtml } from '../escapeHtml';
 
 const HYPHEN_PATTERN = /(-+ ?\S\p{M}*)/u;
+const ADDRESS_BREAK_PATTERN = /(?<=[^/]\/)(?!\/)|(?=@)/;
 /** An amount, percentage or count as a whole word. A bare year is not one. */
 const NUMBER_PATTERN =
   /((?<![^\s(])(?!(?:19|20)\d\d\b)[$€£+]?\d+(?:[,.]\d+)*(?:[%kKMBx]|bn)?\+?(?![^\s),.;:]))/;
@@ -34,8 +35,11 @@ export function renderTextWithBoldNumbers(text: string): string {
   return renderMatches(text, NUMBER_PATTERN, (match) => `<b>${match}</b>`, renderText);
 }
 
+/** An address that is wider than its column wraps after a slash or before the `@`, if it can. */
 export function renderLink({ text, href }: LayoutText): string {
-  return href ? `<a href="${escapeHtml(href)}">${renderText(text)}</a>` : renderText(text);
+  if (!href) return renderText(text);
+  const segments = text.split(ADDRESS_BREAK_PATTERN).map(renderText);
+  return `<a href="${escapeHtml(href)}">${segments.join('<wbr>')}</a>`;
 }
 
 /** Returns an empty string when `html` is empty. */
