@@ -1,13 +1,13 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { AppText, Card, MeterBar } from '@/components/common';
-import { listMissingTerms, rankMissingSkills } from '@/domain/analytics/missingSkills';
+import { rankMissingSkills } from '@/domain/analytics/missingSkills';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import { formatCount } from '@/utils/formatCount';
 
 import { BarList } from './BarList';
-import { useDeferredMap } from './useDeferredMap';
+import { useMissingTerms } from './useMissingTerms';
 
 interface MissingSkillsCardProps {
   jobs: readonly Job[];
@@ -22,12 +22,7 @@ export function MissingSkillsCard({
   defaultResume,
 }: MissingSkillsCardProps): ReactElement {
   const describedJobs = useMemo(() => jobs.filter((job) => job.description !== ''), [jobs]);
-  const listJobTerms = useCallback(
-    (job: Job) =>
-      listMissingTerms(job, resumes.find(({ id }) => id === job.resumeId) ?? defaultResume),
-    [resumes, defaultResume],
-  );
-  const termLists = useDeferredMap(describedJobs, listJobTerms);
+  const termLists = useMissingTerms(describedJobs, resumes, defaultResume);
 
   const jobTotal = describedJobs.length;
   const isReading = termLists.length < jobTotal;

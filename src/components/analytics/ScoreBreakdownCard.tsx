@@ -6,7 +6,8 @@ import { SPACING } from '@/constants/designTokens';
 import { getTemplate } from '@/data/templates';
 import { getResumeTitle } from '@/domain/library/resumeList';
 import { CATEGORY_LABELS } from '@/domain/scoring/categoryLabels';
-import { calculateAtsReport } from '@/domain/scoring/calculateAtsReport';
+import { collectResumeFacts } from '@/domain/scoring/collectResumeFacts';
+import { evaluateResume } from '@/domain/scoring/evaluateResume';
 import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useStores';
 import { SCORE_CATEGORIES } from '@/types/report.types';
@@ -32,12 +33,13 @@ export function ScoreBreakdownCard({
   const [selectedId, setSelectedId] = useState<string>();
   const resume = resumes.find(({ id }) => id === selectedId) ?? defaultResume;
   const axes = useMemo(() => {
-    const { categories } = calculateAtsReport(
+    const { categories } = evaluateResume({
       resume,
-      getTemplate(resume.templateId),
-      null,
-      getNow(),
-    );
+      facts: collectResumeFacts(resume),
+      template: getTemplate(resume.templateId),
+      match: null,
+      today: getNow(),
+    });
     return SCORE_CATEGORIES.map((category) => ({
       label: CATEGORY_LABELS[category],
       value: categories[category],

@@ -4,7 +4,8 @@ import { assessJob, type JobAssessment } from '@/domain/tracking/assessJob';
 import { useServices } from '@/hooks/useStores';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
-import { scheduleTask } from '@/utils/scheduleTask';
+
+import { scheduleKeywordTask } from './scheduleKeywordTask';
 
 /** Null when there is nothing to assess, and undefined until the calculation has run. */
 export type AssessmentResult = JobAssessment | null | undefined;
@@ -23,7 +24,7 @@ export function useJobAssessment(job: Job, resume: Resume | undefined): Assessme
   const { getNow } = useServices();
   const subscribe = useCallback(
     (onChange: () => void) =>
-      scheduleTask(() => {
+      scheduleKeywordTask(() => {
         if (resume && readAssessment(job, resume) === undefined) {
           cache.set(job, { resume, assessment: assessJob(job, resume, getNow()) });
         }
