@@ -57,7 +57,7 @@ export const DEGREE_WORDS = `
   bachelor bachelors master masters doctor doctorate doctoral associate associates diploma degree
   certificate certification baccalaureate baccalauréat abitur licenciatura licence grado laurea diplom
   diplôme magister licencjat máster apprenticeship major minor gcse gcses levels level highers matriculation undergraduate
-  postgraduate
+  postgraduate bootcamp
 `;
 
 /** Written without their full stops, and matched in this letter case or in capitals. */

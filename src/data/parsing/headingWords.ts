@@ -9,9 +9,9 @@ export const HEADING_PHRASES: Record<HeadingType, string> = {
   contact:
     'personal details, personal information, personal info, personal data, get in touch, online presence, social media, find me online, on the web, profiles, social profiles, details, info, kontakt, contacto, coordonnées, contato, contatti, persönliche daten, datos personales',
   experience:
-    'work, work history, job history, career history, career, professional history, professional background, career background, military service, recent roles, work placements, clinical rotations, clinical placements, berufserfahrung, beruflicher werdegang, praxiserfahrung, expérience professionnelle, expériences professionnelles, expériences, experiencia, experiencia laboral, experiencia profesional, experiência profissional, esperienza, esperienza professionale, esperienza lavorativa, esperienze lavorative, werkervaring',
+    'work, work history, job history, career history, career, earlier career, early career, previous roles, other roles, professional history, professional background, career background, military service, recent roles, work placements, clinical rotations, clinical placements, berufserfahrung, beruflicher werdegang, praxiserfahrung, expérience professionnelle, expériences professionnelles, expériences, experiencia, experiencia laboral, experiencia profesional, experiência profissional, esperienza, esperienza professionale, esperienza lavorativa, esperienze lavorative, werkervaring',
   education:
-    'qualifications, academic qualifications, academic background, academic history, academic record, academic details, academic credentials, academic profile, educational background, educational qualifications, educational qualification, educational history, educational details, ausbildung, bildung, bildungsweg, studium, formation, formations, formación, formación académica, formação, formação acadêmica, istruzione, formazione, istruzione e formazione, opleiding, opleidingen, educación',
+    'qualifications, qualification, academic qualification, academic qualifications, academic background, academic history, academic record, academic details, academic credentials, academic profile, educational background, educational qualifications, educational qualification, educational history, educational details, ausbildung, bildung, bildungsweg, studium, formation, formations, formación, formación académica, formação, formação acadêmica, istruzione, formazione, istruzione e formazione, opleiding, opleidingen, educación',
   projects:
     'open source, selected work, selected works, projekte, projets, proyectos, projetos, progetti, projecten',
   certifications:
@@ -46,7 +46,7 @@ export const HEADING_NOUNS: Record<HeadingType, string> = {
     'skills skill skillset competencies competences expertise technologies proficiencies strengths tools software abilities capabilities toolbox specialties specialities',
   languages: 'languages language',
   custom:
-    'interests hobbies references referees activities extracurricular extracurriculars memberships affiliations associations organizations organisations talks presentations conferences patents grants funding coursework exhibitions involvement declaration miscellaneous speaking workshops responsibility passions',
+    'interests hobbies reference references referees activities extracurricular extracurriculars memberships affiliations associations organizations organisations talks presentations conferences patents grants funding coursework exhibitions involvement declaration miscellaneous speaking workshops responsibility passions',
 };
 
 /** Words that may accompany a heading noun without changing the type. */

@@ -24,7 +24,8 @@ export const REGION_NAMES = `
   Mexico, Moldova, Morocco, Myanmar, Namibia, Nepal, Netherlands, The Netherlands, New Zealand, Nigeria,
   Northern Ireland, North Macedonia, Norway, Oman, Pakistan, Panama, Paraguay, Peru, Philippines,
   Poland, Polska, Portugal, Qatar, Romania, Russia, Rwanda, Saudi Arabia, Scotland, Senegal, Serbia,
-  Singapore, Slovakia, Slovenia, South Africa, South Korea, Spain, Sri Lanka, Sweden, Switzerland,
+  Singapore, Slovakia, Slovenia, South Africa, South Korea, S.Korea, Republic of Korea,
+  Spain, Sri Lanka, Sweden, Switzerland,
   Taiwan, Tanzania, Thailand, Tunisia, Turkey, Türkiye, Uganda, Ukraine, United Arab Emirates,
   United Kingdom, United States, United States of America, Uruguay, Uzbekistan, Venezuela, Vietnam,
   Wales, Zambia, Zimbabwe

@@ -22,7 +22,7 @@ export interface DocumentLine {
   /** The targets of the hyperlinks on the line. */
   links: string[];
   /** The style of the body text beside a heading in a gutter. */
-  secondCellStyle?: { size: number; face: string };
+  secondCellStyle?: Pick<DocumentLine, 'size' | 'face' | 'leadLength'>;
   isListItem?: boolean;
   /** The file marks the line as a heading. */
   hasHeadingStyle?: boolean;
@@ -36,6 +36,8 @@ export interface Paragraph extends Pick<
   'size' | 'face' | 'leadLength' | 'spaceBefore' | 'links'
 > {
   text: string;
+  /** The index in `text` of the cell that the style describes. A gutter label may come before it. */
+  mainCellIndex: number;
   /** The text of each line before joining. */
   sourceTexts: string[];
   left: number;

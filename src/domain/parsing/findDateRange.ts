@@ -30,6 +30,8 @@ const SINGLE_PATTERN = new RegExp(
   'gi',
 );
 
+const DURATION_PATTERN = new RegExp(`^\\(?${DURATION_UNIT}(?:,? ${DURATION_UNIT})?\\)?$`, 'i');
+
 type Dates = Pick<DateRangeMatch, 'startDate' | 'endDate'>;
 
 /** Completes "Jan – Mar 2020" and "2019–21", where one date borrows from the other. */
@@ -98,4 +100,9 @@ export function completesDate(text: string, nextText: string): boolean {
     ? findDateRange(`${tail} ${nextText.slice(0, 40)}`)
     : null;
   return match !== null && match.start < tail.length && match.end > tail.length + 1;
+}
+
+/** True for a length of time such as "2 years 3 months", which only repeats an entry's dates. */
+export function isDurationText(text: string): boolean {
+  return DURATION_PATTERN.test(text);
 }

@@ -33,7 +33,8 @@ function isExactHeading(
   isRepeated: boolean,
 ): boolean {
   const { line, text, look, isInline, match } = candidate;
-  const isInlineLabel = isInline && LABEL_PATTERN.test(text) && !isUpperCase(text);
+  const isInGutter = line.cells.length > 1 && isLargerThanBody(line, looks);
+  const isInlineLabel = isInline && !isInGutter && LABEL_PATTERN.test(text) && !isUpperCase(text);
   if (looks.exclusive.has(look))
     return !isInlineLabel || isLargerThanBody(line, looks) || line.cells.length > 1;
   if (line.isListItem || isRepeated || isInlineLabel) return false;

@@ -14,6 +14,8 @@ export interface LineSection {
   lines: DocumentLine[];
 }
 
+const REFERENCES_NOTE_PATTERN = /^references (?:are )?(?:available|(?:up)?on request)/i;
+
 /** What follows a heading on its own line: the body beside a gutter, or the text after a colon. */
 function takeRemainder(
   line: DocumentLine,
@@ -29,7 +31,15 @@ function takeRemainder(
   if (cells.length === 0) return [];
   const style = line.secondCellStyle ?? nextLine ?? line;
   return [
-    { ...line, cells, size: style.size, face: style.face, leadLength: 0, hasHeadingStyle: false },
+    {
+      ...line,
+      cells,
+      size: style.size,
+      face: style.face,
+      leadLength: line.secondCellStyle?.leadLength ?? 0,
+      secondCellStyle: undefined,
+      hasHeadingStyle: false,
+    },
   ];
 }
 
@@ -59,6 +69,10 @@ export function groupIntoSections(lines: readonly DocumentLine[]): LineSection[]
       };
       sections.push(section);
       return;
+    }
+    if (REFERENCES_NOTE_PATTERN.test(getLineText(line)) && section.type !== 'custom') {
+      section = { type: 'custom', heading: 'References', lines: [] };
+      sections.push(section);
     }
     if (line.startsColumn) {
       const nextHeadingIndex = lines.findIndex(

@@ -34,9 +34,12 @@ function isKnownCity(text: string): boolean {
 export function hasPlaceNameShape(text: string): boolean {
   return (
     /^\p{Lu}[\p{L} .,'’-]*$/u.test(text) &&
+    !text.includes(' - ') &&
     splitAtSpaces(text).length <= MAX_CITY_WORD_COUNT &&
     getTitleScore(text) <= 0 &&
-    getOrganizationScore(text.replace(/ City\b/, '')) <= 0
+    getOrganizationScore(
+      text.replace(/ City\b|^(?:College|University) (?=Station|Park|Heights|Place)/, ''),
+    ) <= 0
   );
 }
 
@@ -71,7 +74,10 @@ export function isLocation(text: string): boolean {
 
 /** True for a location, or a postal address that has a house number or a postcode. */
 export function isAddress(text: string): boolean {
-  const parts = text.split(',').map((part) => part.trim());
+  const parts = text
+    .replace(/ \(([^()]+)\)$/, ', $1')
+    .split(',')
+    .map((part) => part.trim());
   const locationPartCount = countLocationParts(parts);
   if (locationPartCount === parts.length) return true;
   if (splitAtSpaces(text).length > 12) return false;
@@ -81,8 +87,10 @@ export function isAddress(text: string): boolean {
     ) &&
     /\d/.test(text) &&
     !/\byears?\b/i.test(text);
+  const hasPostcodeAndCity = parts.some((part) => /^\d{4,5} /.test(part) && isKnownCity(part));
   return (
     hasStreet ||
+    hasPostcodeAndCity ||
     (parts.length > 1 &&
       (POSTCODE_PATTERN.test(text) || (locationPartCount > 0 && parts.every(hasPlaceNameShape))))
   );

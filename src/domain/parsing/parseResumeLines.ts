@@ -13,7 +13,7 @@ import { joinWrappedHeadings } from './lines/joinWrappedHeadings';
 import { joinWrappedLines } from './lines/joinWrappedLines';
 import { extractListMarkers } from './lines/listMarkers';
 import { moveWrappedSeparators } from './lines/moveWrappedSeparators';
-import { findWrapStyle } from './lines/wrapStyle';
+import { findWrapStyle, getSectionWrapStyle } from './lines/wrapStyle';
 import type { ResumeDraft } from './resumeDraft';
 
 /** A header longer than this is followed by body text that has no heading. */
@@ -102,10 +102,10 @@ export function parseResumeLines(
   addNote(draft, '', convertTextToParagraphs(header.leftovers.join('\n\n')), createId);
   addNote(draft, '', joinWrappedLines(untitledLines, wrapStyle), createId);
   for (const { type, heading, lines: sectionLines } of bodySections) {
-    const paragraphs = joinWrappedLines(sectionLines, {
-      ...wrapStyle,
-      isRunningText: type === 'summary',
-    });
+    const paragraphs = joinWrappedLines(
+      sectionLines,
+      getSectionWrapStyle(wrapStyle, type, sectionLines),
+    );
     if (type === 'unknown' || type === 'header' || type === 'contact')
       addNote(draft, heading, paragraphs, createId);
     else addSectionContent(draft, { type, heading, paragraphs }, createId);

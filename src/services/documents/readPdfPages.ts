@@ -34,16 +34,16 @@ async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
     page.getTextContent(),
     page.getAnnotations(),
   ]);
-  const fragments = items.flatMap((item): TextFragment[] => {
+  const fragments = items.flatMap((item, index): TextFragment[] => {
     if (!('str' in item) || !item.str.trim()) return [];
     const [, , skewX = 0, scaleY = 0, left = 0, baseline = 0]: number[] = Util.transform(
       viewport.transform,
       item.transform,
     );
     const size = Math.hypot(skewX, scaleY) || 1;
-    return [
-      { text: item.str, left, right: left + item.width, baseline, size, font: item.fontName },
-    ];
+    const next = items[index + 1];
+    const text = next && 'str' in next && next.str === ' ' ? `${item.str} ` : item.str;
+    return [{ text, left, right: left + item.width, baseline, size, font: item.fontName }];
   });
   const links = annotations.flatMap(
     ({ url, rect }: { url?: string; rect: number[] }): PageLink[] => {

@@ -47,7 +47,7 @@ export function addLinkTargets(contact: Contact, targets: readonly string[]): vo
 }
 
 function continuesAddress(lastWord: string, text: string): boolean {
-  if (!/^[\p{Ll}\d@./_-]\S*$/u.test(text)) return false;
+  if (!/^[\p{Ll}\d@./_-]\S*(?: \(\w+\))?$/u.test(text)) return false;
   if (findEmail(lastWord))
     return (
       /^(?:\p{Ll}{1,2}|\.\p{Ll}[\p{Ll}.]*)$/u.test(text) ||

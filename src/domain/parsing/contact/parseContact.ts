@@ -38,6 +38,9 @@ interface HeaderLine {
 const ITEM_SEPARATOR_PATTERN =
   /\t|[|•·∙⋅◦▪●◆♦◇❖⋄]|\s,\s|\s\/\s|[\u2600-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 const LOCATION_LABEL_PATTERN = /^(?:(?:address|location|city|a):|based in) ?/i;
+const CREDENTIALS_PATTERN = /^[A-Z][A-Za-z.-]{1,6}(?:, [A-Z][A-Za-z.-]{1,6})*$/;
+const PERSONAL_DETAIL_PATTERN =
+  /\b(?:sex|gender|male|female|nationality|citizen|single|married|details)\b/i;
 const MAX_HEADLINE_WORD_COUNT = 16;
 const MIN_SUMMARY_WORD_COUNT = 10;
 const MAX_CONTACT_WORD_COUNT = 20;
@@ -54,7 +57,11 @@ function isSummaryText({ text }: Paragraph): boolean {
 /** A wrapped headline is one text. Contact details that fill a narrow column only look wrapped. */
 function listLineTexts({ text, sourceTexts }: Paragraph): string[] {
   const hasDetails = sourceTexts.some(
-    (lineText) => containsContactDetail(lineText) || findUrl(lineText) || isAddress(lineText),
+    (lineText) =>
+      lineText.includes('@') ||
+      containsContactDetail(lineText) ||
+      findUrl(lineText) ||
+      isAddress(lineText),
   );
   return hasDetails ? sourceTexts : [text];
 }
@@ -87,6 +94,13 @@ function isHeadline({ items, isIntact }: HeaderLine, index: number): boolean {
   );
 }
 
+/** The headline, followed by the letters after the name, such as "RN, BSN", when there are both. */
+function listHeadlineLines(lines: readonly HeaderLine[]): HeaderLine[] {
+  const [first, second] = lines.filter(isHeadline);
+  if (first && second && CREDENTIALS_PATTERN.test(first.text)) return [second, first];
+  return first ? [first] : [];
+}
+
 /** Reads the text above the first heading, and the lines under a heading such as "Contact". */
 export function parseContact(
   documentLines: readonly DocumentLine[],
@@ -106,18 +120,21 @@ export function parseContact(
     documentLines.flatMap((line) => line.links),
   );
 
-  const headlineLine = lines.find(isHeadline);
+  const headlineLines = listHeadlineLines(lines);
   const linkKeys = contact.links.map(getLinkKey).join(' ');
   const leftovers = lines
-    .flatMap((line) => (line === headlineLine ? [] : line.items))
+    .flatMap((line) => (headlineLines.includes(line) ? [] : line.items))
     .filter((item) => !linkKeys.includes(item.toLowerCase().replace(/^@/, '')));
-  const unknownTown = locations.size === 0 ? leftovers.find(hasPlaceNameShape) : undefined;
+  const unknownTown =
+    locations.size === 0
+      ? leftovers.find((item) => hasPlaceNameShape(item) && !PERSONAL_DETAIL_PATTERN.test(item))
+      : undefined;
   contact.location = unknownTown ?? [...locations].join(', ');
   return {
     contact,
-    headline: headlineLine?.isIntact
-      ? collapseSpaces(headlineLine.text)
-      : (headlineLine?.items.join(' | ') ?? ''),
+    headline: headlineLines
+      .map(({ isIntact, text, items }) => (isIntact ? collapseSpaces(text) : items.join(' | ')))
+      .join(' | '),
     summary: [...summaryParagraphs].map(({ text }) => collapseSpaces(text)),
     leftovers: leftovers.filter((item) => item !== unknownTown),
     isNameDoubtful: name.isDoubtful,

@@ -14,8 +14,8 @@ export interface HeaderNames {
   remarks: string[];
   /** Positive when the words suggest that the title comes first, negative for the organisation. */
   orderEvidence: number;
-  /** The line of the header that names the organisation, or -1. */
-  orgLineIndex: number;
+  /** The organisation is on the header's first line and the title is below it. */
+  isUnderEmployerLine: boolean;
 }
 
 interface NameChoice {
@@ -56,6 +56,13 @@ function listNameParts(parts: readonly HeaderPart[], type: DetailSectionType): H
   return parts.flatMap((part) =>
     part === combinedPart && !hasOtherOrganization ? splitPart(part, type) : [part],
   );
+}
+
+/** Splits "**Leiden University**, Marine Biology", where a change of face sets the subject apart. */
+function splitSubject(part?: HeaderPart): [school: string, subject?: string] {
+  const [, school = '', subject = ''] = /^(.+), ([^,]+)$/.exec(part?.text ?? '') ?? [];
+  const isSetApart = Math.abs((part?.leadLength ?? 0) - school.length) <= 1 && subject !== '';
+  return isSetApart && getSchoolScore(subject) === 0 ? [school, subject] : [part?.text ?? ''];
 }
 
 function chooseNames(
@@ -112,15 +119,16 @@ export function assignHeaderParts(
     (text) => !HONORS_PATTERN.test(text) && getSchoolScore(text) === 0,
   );
   // A subject that stands apart completes a bare degree.
-  const subject =
-    type === 'education' && BARE_DEGREE_PATTERN.test(title) ? candidates.shift() : undefined;
-  const location = candidates.find(hasPlaceNameShape);
+  const needsSubject = type === 'education' && BARE_DEGREE_PATTERN.test(title);
+  const [org, subjectAfterSchool] = needsSubject ? splitSubject(orgPart) : [orgPart?.text ?? ''];
+  const subject = subjectAfterSchool ?? (needsSubject ? candidates.shift() : undefined);
+  const location = candidates.find((text) => hasPlaceNameShape(text) && !text.includes(','));
   return {
     title: subject ? `${title}, ${subject}` : title,
-    org: orgPart?.text ?? '',
+    org,
     location: location ?? '',
     remarks: others.filter((text) => text !== subject && text !== location),
     orderEvidence,
-    orgLineIndex: orgPart?.lineIndex ?? -1,
+    isUnderEmployerLine: orgPart?.lineIndex === 0 && (titlePart?.lineIndex ?? 0) > 0,
   };
 }

@@ -14,13 +14,16 @@ export interface DetailMatch {
 export const FIELD_LABEL_PATTERN =
   /^(?:company(?: name)?|employer|organi[sz]ation|role|position|(?:job )?title|designation|location|degree|school|institution|university|issuer|issued by|project(?: name)?)\s?:\s/i;
 
+export const DESCRIPTION_LABEL_PATTERN =
+  /^(?:tech|tools|stack|built|relevant|course|skills|key|environment|description|responsibilit|features|outcome|result)/i;
+
 const GRADE_VALUE = '\\d{1,3}(?:[.,]\\d{1,2})?(?: ?(?:/|out of) ?\\d{1,3}(?:[.,]\\d{1,2})?| ?%)?';
 const PART_SEPARATOR_PATTERN = /\t| [|·•] /;
 
 /** The first group of a pattern, or else its whole match, is the value. */
 const DETAIL_PATTERNS: Record<Exclude<ExtraFieldKey, 'url'>, RegExp> = {
   grade: new RegExp(
-    `\\b(?:final )?grade: ([^\\t|·•]+)|\\b(?:cumulative |overall |major )?c?gpa(?::| of)? ?${GRADE_VALUE}|\\b${GRADE_VALUE} c?gpa\\b`,
+    `\\b(?:final )?grade: ([^\\t|·•]+)|\\b(?:cumulative |cum\\. |overall |major )?c?gpa(?::| of)? ?${GRADE_VALUE}|\\b${GRADE_VALUE} c?gpa\\b|\\t\\d\\d(?:\\.\\d\\d?)? ?%`,
     'i',
   ),
   credentialId:

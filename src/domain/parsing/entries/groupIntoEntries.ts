@@ -50,6 +50,7 @@ function findEntryStart(run: readonly Paragraph[], shape: SectionShape): number 
     const usualIndex = Math.max(0, dateIndex - Math.max(0, shape.dateIndex));
     const isOpening = (paragraph: Paragraph, index: number): boolean =>
       index >= dateIndex - MAX_LINES_ABOVE_DATE &&
+      !/\d{4}/.test(paragraph.text) &&
       (followsEmptyLine(paragraph) ||
         getOrganizationScore(paragraph.text) > 1 ||
         (index === dateIndex - 1 &&

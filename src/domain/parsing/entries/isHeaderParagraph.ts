@@ -1,6 +1,6 @@
 import type { Paragraph } from '../documentLine';
 import { findDateRange, isDateText } from '../findDateRange';
-import { FIELD_LABEL_PATTERN, startsWithDetail } from './entryDetails';
+import { DESCRIPTION_LABEL_PATTERN, FIELD_LABEL_PATTERN, startsWithDetail } from './entryDetails';
 import { getDegreeScore, getOrganizationScore, getSchoolScore, getTitleScore } from './fieldScores';
 import { hasHeaderDate } from './hasHeaderDate';
 import { MAX_HEADER_LENGTH, isProse } from './isProse';
@@ -10,8 +10,6 @@ const INDENT_TOLERANCE = 3;
 /** An indent wider than this many font sizes is a column or centring, not a list. */
 const MAX_LIST_INDENT = 5;
 const LABEL_PATTERN = /^[\p{L} &/'-]{2,32}:(?:\s|$)/u;
-const DESCRIPTION_LABEL_PATTERN =
-  /^(?:tech|tools|stack|built|relevant|course|skills|key|environment)/i;
 
 function isListedEntry(
   { text, left }: Paragraph,

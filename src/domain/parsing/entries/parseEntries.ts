@@ -3,9 +3,12 @@ import { createEntry } from '@/domain/editing/resumeFactories';
 import type { DetailSectionType, Entry } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
-import { collapseSpaces } from '../textShape';
+
 import { assignHeaderParts } from './assignHeaderParts';
+import { getOrganizationScore } from './fieldScores';
 import { groupIntoEntries } from './groupIntoEntries';
+import { prepareParagraphs } from './prepareParagraphs';
+import { readEntryBody } from './readEntryBody';
 import { hasReversibleNames } from './sectionShape';
 import { type HeaderFields, splitHeaderFields } from './splitHeaderFields';
 import { takeUnknownTown } from './takeLocation';
@@ -16,6 +19,8 @@ export interface ParsedEntry {
   isOrderDoubtful: boolean;
   /** The organisation stands on a line of its own above the title. */
   isUnderEmployerLine: boolean;
+  /** Only a comma separates the names, as in "VP, Finance". */
+  mayBeOneTitle: boolean;
 }
 
 const DEFAULT_ORDER_BIAS = 0.25;
@@ -43,13 +48,16 @@ function inheritOrganizations(parsedEntries: readonly ParsedEntry[]): ParsedEntr
     const previous = results[results.length - 1];
     const isAfterParent = previous?.entry.title === '' && previous.entry.org !== '';
     const needsOrganization =
-      entry.title !== '' && entry.org === '' && !WITHOUT_EMPLOYER_PATTERN.test(entry.title);
+      entry.title !== '' &&
+      (entry.org === '' || parsed.mayBeOneTitle) &&
+      !WITHOUT_EMPLOYER_PATTERN.test(entry.title);
     if (!previous || !needsOrganization || !(isAfterParent || previous.isUnderEmployerLine)) {
       results.push(parsed);
       continue;
     }
     const { org, location } = previous.entry;
-    const role = { ...entry, org, location: entry.location || location };
+    const title = [entry.title, entry.org].filter(Boolean).join(', ');
+    const role = { ...entry, title, org, location: entry.location || location };
     if (isAfterParent) results.pop();
     results.push({
       ...parsed,
@@ -79,7 +87,7 @@ export function parseEntries(
   type: DetailSectionType,
   createId: () => string,
 ): ParsedEntry[] {
-  const blocks = groupIntoEntries(paragraphs, type);
+  const blocks = groupIntoEntries(prepareParagraphs(paragraphs, type), type);
   const allFields = completeLocations(
     blocks.map(({ header }) => splitHeaderFields(header, type)),
     type,
@@ -95,25 +103,25 @@ export function parseEntries(
     ({ parts, remarks, location, extra, ...dates }, index): ParsedEntry => {
       const { header = [], body = [] } = blocks[index] ?? {};
       const names = assignHeaderParts(parts, type, orderBias);
+      const { title, org, texts } = readEntryBody(body, names, type);
       const url = header.flatMap(({ links }) => links).find((link) => /^https?:/i.test(link));
-      const bulletTexts = [
-        location && names.location,
-        ...names.remarks,
-        ...remarks,
-        ...body.map(({ text }) => collapseSpaces(text)),
-      ];
+      const bulletTexts = [location && names.location, ...names.remarks, ...remarks, ...texts];
       return {
         entry: {
           ...createEntry(createId()),
           ...dates,
-          title: names.title,
-          org: names.org,
+          title,
+          org,
           location: location || names.location,
           extra: url && EXTRA_FIELD_KEYS[type].includes('url') ? { url, ...extra } : extra,
           bullets: bulletTexts.filter(Boolean).map((text) => ({ id: createId(), text })),
         },
         isOrderDoubtful: names.org !== '' && Math.abs(names.orderEvidence + sectionEvidence) < 1,
-        isUnderEmployerLine: names.orgLineIndex === 0 && (parts[1]?.lineIndex ?? 0) > 0,
+        isUnderEmployerLine: names.isUnderEmployerLine,
+        mayBeOneTitle:
+          parts.length === 1 &&
+          parts[0]?.text === `${title}, ${org}` &&
+          getOrganizationScore(org) === 0,
       };
     },
   );

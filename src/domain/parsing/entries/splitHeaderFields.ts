@@ -2,7 +2,7 @@ import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
 import type { DetailSectionType, Entry } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
-import { type DateRangeMatch, findDateRange } from '../findDateRange';
+import { type DateRangeMatch, findDateRange, isDurationText } from '../findDateRange';
 import { splitOutsideBrackets, trimSeparators } from '../textShape';
 import { FIELD_LABEL_PATTERN, findEntryDetail } from './entryDetails';
 import { type LocatedParts, takeLocation } from './takeLocation';
@@ -50,7 +50,9 @@ function findHeaderDate(texts: readonly string[]): HeaderDate | undefined {
   });
   const standsAlone = ({ lineIndex, start }: HeaderDate): boolean =>
     /(?:^|[\t|·•] ?)$/.test(texts[lineIndex]?.slice(Math.max(0, start - 3), start) ?? '');
-  return dates.find(({ isRange }) => isRange) ?? dates.find(standsAlone) ?? dates[0];
+  const isMainRange = ({ isRange, lineIndex }: HeaderDate): boolean =>
+    isRange && !/dean|honou?r roll/i.test(texts[lineIndex] ?? '');
+  return dates.find(isMainRange) ?? dates.find(standsAlone) ?? dates[0];
 }
 
 /** Replaces a range of `text` by a cell break. Inside brackets, it joins what is left instead. */
@@ -82,11 +84,12 @@ function takeDetails(
 
 function createPart(text: string, paragraph: Paragraph | undefined, lineIndex: number): HeaderPart {
   const label = FIELD_LABEL_PATTERN.exec(`${text} `)?.[0] ?? '';
+  const isMainCell = paragraph?.text.startsWith(text, paragraph.mainCellIndex);
   const labeledField = TITLE_LABEL_PATTERN.test(label) ? 'title' : 'org';
   return {
     text: trimSeparators(text.slice(label.length)),
     lineIndex,
-    leadLength: !label && paragraph?.text.startsWith(text) ? paragraph.leadLength : 0,
+    leadLength: !label && paragraph && isMainCell ? paragraph.leadLength : 0,
     ...(label && !/^location/i.test(label) && { labeledField }),
   };
 }
@@ -106,7 +109,7 @@ export function splitHeaderFields(
         createPart(partText, header[index], index),
       ),
     )
-    .filter((part) => part.text);
+    .filter(({ text }) => text && !isDurationText(text));
 
   // A citation starts with its authors: "Ruiz, A. (2021). Title."
   const hasLeadingAuthors =

@@ -95,7 +95,8 @@ function splitPlainEntries(header: Header, shape: SectionShape): Paragraph[][] {
     first &&
     Number.isInteger(lineCount) &&
     lineCount <= MAX_STACKED_LINE_COUNT &&
-    (!hasSecondField(first) || isDetailLine(header[1]?.text ?? '', shape.type));
+    ((!hasSecondField(first) && !first.text.endsWith(')')) ||
+      isDetailLine(header[1]?.text ?? '', shape.type));
   if (isStacked) return splitAtDates(header);
   return splitIntoRuns(
     header,

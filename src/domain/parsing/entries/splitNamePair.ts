@@ -26,6 +26,8 @@ const SEPARATORS: readonly (readonly [RegExp, number])[] = [
   [/: | from | \/ /g, 1],
   [/, /g, COMMA_WEIGHT],
 ];
+const CERTIFICATE_LEVEL_PATTERN =
+  /^(?:associate|professional|specialty|foundation(?:al)?|expert|level \w+)\b(?! [\p{L}&])|\+$/iu;
 const EVIDENCE_WEIGHT = 1.5;
 const MAX_CUT_COUNT = 12;
 
@@ -69,6 +71,7 @@ function isInsideName(text: string, { start, end, weight }: Cut, type: DetailSec
     return !/^[A-Z]{2,6}$/.test(right) && !/ in /.test(left);
   }
   if (hasReversibleNames(type)) return false;
+  if (CERTIFICATE_LEVEL_PATTERN.test(right)) return true;
   const allowsComma = type === 'certifications' || type === 'awards';
   return (
     /[:/]/.test(text.slice(start, end)) ||

@@ -16,7 +16,10 @@ const STATE_CODE_PATTERN = /^(?!U[KS]A?$)[A-Z]{2,3}\b/;
 /** Splits "Acme, Austin, TX", "Acme – Austin, TX" and "Acme (Remote)" into name and location. */
 function splitTrailingLocation(text: string): [name: string, location: string] {
   const [, name, bracketed] = /^(.+) \(([^()]+)\)$/.exec(text) ?? [];
-  if (name && bracketed && isLocation(bracketed) && !isLocation(text)) return [name, bracketed];
+  if (name && bracketed && isLocation(bracketed) && !isLocation(text)) {
+    const [org, town] = splitTrailingLocation(`${name}, ${bracketed}`);
+    return org ? [org, town] : [name, bracketed];
+  }
   // Names are at the even indexes, and their separators at the odd ones.
   const pieces = text.split(PIECE_SEPARATOR_PATTERN);
   const locationPartCount = countLocationParts(pieces.filter((_, index) => index % 2 === 0));

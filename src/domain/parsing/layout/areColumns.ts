@@ -45,6 +45,8 @@ function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]
   );
   return (
     sidebarRows.length >= MIN_SIDEBAR_ROW_COUNT &&
+    // A grid of skills has several items in a row.
+    sidebarRows.filter((row) => row.length > 1).length < sidebarRows.length / 2 &&
     (sidebarRows[0]?.[0].baseline ?? 0) < mainStart &&
     alignedRows.length < sidebarRows.length * MAX_ALIGNED_SHARE
   );

@@ -1,8 +1,10 @@
 import type { DocumentLine, TextCell } from '../documentLine';
 import { isDateText } from '../findDateRange';
+import { startsInLowerCase } from '../textShape';
 import { buildRows } from './buildRows';
 import { groupFontsIntoFaces } from './groupFontsIntoFaces';
-import { mergeGutter } from './mergeGutter';
+import { mergeLeftGutter } from './mergeLeftGutter';
+import { mergeRightGutter } from './mergeRightGutter';
 import { type TextBlock, orderColumns } from './orderColumns';
 import type { PositionedPage, Row } from './pageLayout';
 import { removePageFurniture } from './removePageFurniture';
@@ -17,7 +19,9 @@ function findRightEdge({ rows, rightLimit }: TextBlock): number {
   const segments = rows.flat();
   const textRight = segments.reduce((right, segment) => Math.max(right, segment.right), 0);
   const textLeft = segments.reduce((left, segment) => Math.min(left, segment.left), textRight);
-  return textRight - textLeft < (rightLimit - textLeft) * MIN_FILLED_SHARE ? rightLimit : textRight;
+  const isFilled = textRight - textLeft >= (rightLimit - textLeft) * MIN_FILLED_SHARE;
+  const hasWrapped = rows.some(([{ text }]) => text.includes(' ') && startsInLowerCase(text));
+  return isFilled || hasWrapped ? textRight : rightLimit;
 }
 
 function endsAt(cells: readonly TextCell[], edge: number): boolean {
@@ -66,12 +70,14 @@ function convertBlock(block: TextBlock): DocumentLine[] {
   const rightEdge = findRightEdge(block);
   const isJustified =
     block.rows.filter((row) => endsAt(row, rightEdge)).length >= MIN_JUSTIFIED_ROW_COUNT;
-  return mergeGutter(block.rows, rightEdge).map((row, index, rows) => {
-    const line = convertRow(row, rows[index - 1]);
-    const cells =
-      isJustified && endsAt(row, rightEdge) ? joinStretchedWords(line.cells) : line.cells;
-    return { ...line, cells, rightEdge, startsColumn: index === 0 && block.startsColumn };
-  });
+  return mergeLeftGutter(mergeRightGutter(block.rows, rightEdge), rightEdge).map(
+    (row, index, rows) => {
+      const line = convertRow(row, rows[index - 1]);
+      const cells =
+        isJustified && endsAt(row, rightEdge) ? joinStretchedWords(line.cells) : line.cells;
+      return { ...line, cells, rightEdge, startsColumn: index === 0 && block.startsColumn };
+    },
+  );
 }
 
 /** Turns positioned text into lines in reading order, without page headers, footers and icons. */

@@ -41,7 +41,8 @@ export function joinFragments(
         previous.text.endsWith(' ') ||
         fragment.text.startsWith(' '));
     const changesFace = fragment.left > firstWord.left && getFace(fragment.font) !== face;
-    if (!leadLength && hasSpace && changesFace && /\p{L}/u.test(fragment.text))
+    const startsField = hasSpace || /^[,:] /.test(fragment.text);
+    if (!leadLength && startsField && changesFace && /\p{L}/u.test(fragment.text))
       leadLength = text.length;
     text += (hasSpace ? ' ' : '') + removeLetterSpacing(fragment.text.trim());
   }

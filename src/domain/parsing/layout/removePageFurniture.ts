@@ -60,7 +60,12 @@ export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
     // A page header with the name and contact details can be any number of rows.
     const differsFromFirstPage = (row: Row, index: number): boolean =>
       getRowKey(row) !== getRowKey(firstRows[index] ?? row) || index >= firstRows.length;
-    const bodyIndex = pageIndex === 0 ? 0 : Math.max(0, rows.findIndex(differsFromFirstPage));
-    return { ...page, rows: rows.slice(bodyIndex).filter((row) => !furniture.has(row)) };
+    const bodyIndex = pageIndex === 0 ? 0 : rows.findIndex(differsFromFirstPage);
+    return {
+      ...page,
+      rows: rows
+        .slice(bodyIndex < 0 ? rows.length : bodyIndex)
+        .filter((row) => !furniture.has(row)),
+    };
   });
 }

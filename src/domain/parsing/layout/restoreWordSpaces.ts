@@ -11,7 +11,7 @@ export function hasLostWordSpaces({ text }: TextFragment): boolean {
     text.length >= MIN_AMBIGUOUS_LENGTH &&
     text.length <= MAX_AMBIGUOUS_LENGTH &&
     isLetterSpaced(text) &&
-    !/\p{Ll}/u.test(text) &&
+    !/[@/]/.test(text) &&
     !splitIntoHeadingWords(text.replace(/ /g, ''))
   );
 }

@@ -1,11 +1,16 @@
+import { PRESENT_WORDS } from '@/data/parsing/dateWords';
+
 import { classifyHeading, hasOnlyHeadingWords } from '../classifyHeading';
+import { findPhone } from '../contactPatterns';
 import { isDateText } from '../findDateRange';
 import { isLocation } from '../locations';
+import { MONTH_SOURCE } from '../parseResumeDate';
 import type { Segment } from './pageLayout';
 
 export type SegmentKind = 'heading' | 'headingPart' | 'entryDetail' | 'content';
 
 const MAX_DETAIL_LENGTH = 50;
+const DATE_WORD_PATTERN = new RegExp(`\\b(?:${MONTH_SOURCE}|${PRESENT_WORDS}|to)(?!\\w)`, 'gi');
 const kindCache = new WeakMap<Segment, SegmentKind>();
 
 function classifyText(text: string): SegmentKind {
@@ -13,7 +18,9 @@ function classifyText(text: string): SegmentKind {
   if (!/[.,]$/.test(text) && hasOnlyHeadingWords(text)) {
     return classifyHeading(text) ? 'heading' : 'headingPart';
   }
-  return isDateText(text) || isLocation(text) ? 'entryDetail' : 'content';
+  const isPartOfDate =
+    /\d/.test(text) && !/\p{L}/u.test(text.replace(DATE_WORD_PATTERN, '')) && !findPhone(text);
+  return isPartOfDate || isDateText(text) || isLocation(text) ? 'entryDetail' : 'content';
 }
 
 /** What a segment is by its words: a heading, a line of a wrapped one, a date or location, or other text. */

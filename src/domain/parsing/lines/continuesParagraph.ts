@@ -97,10 +97,13 @@ function continuesPlainText(
   const { lastLine, lastCell, cellIndex } = end;
   if (!isLastLineFull(end, cell)) return false;
   if (style.isRunningText) return true;
+  const isShortItem = style.itemDistance !== undefined && !/[,·•|(]/.test(lastCell.text);
+  if (isShortItem && (line.spaceBefore ?? Infinity) > (style.itemDistance ?? 0)) return false;
   const hasChangedFace =
     lastLine.leadLength > 0 || (cellIndex > 0 && !isDateText(lastLine.cells[0]?.text ?? ''));
   if ((line.face !== lastLine.face && !hasChangedFace) || startsField(cell.text, lastCell.text))
     return false;
+  if (line.spaceBefore === null && !isProse(lastCell.text)) return false;
   // Without a measured distance, a finished sentence ends its paragraph.
   if (/[.!?]$/.test(lastCell.text)) return line.spaceBefore !== null && style.lineDistance !== null;
   // Where list markers are graphics, a capitalised verb is the only sign of the next item.
@@ -116,14 +119,16 @@ export function continuesParagraph(
   const { firstLine, lastLine, lastCell } = end;
   const [cell] = line.cells;
   const excessDistance = (line.spaceBefore ?? 0) - getMaxLineDistance(style, line);
-  if (!cell || line.isListItem || line.startsColumn || excessDistance > EXTRA_LINE_DISTANCE)
-    return false;
+  if (!cell || line.isListItem || line.startsColumn) return false;
+  // Rows of chips are further apart than lines of text.
+  const endsInSeparator = / [|·•]$/.test(lastCell.text);
+  if (excessDistance > EXTRA_LINE_DISTANCE * (endsInSeparator ? 2 : 1)) return false;
   if (Math.abs(line.size - lastLine.size) > SIZE_TOLERANCE && lastLine.leadLength === 0)
     return false;
 
   if (startsInLowerCase(cell.text) && !/^[^ ]+:/.test(cell.text)) {
     const isOpen =
-      lastCell.text.length > MIN_WRAPPED_LENGTH &&
+      (firstLine.isListItem || lastCell.text.length > MIN_WRAPPED_LENGTH) &&
       !/[.!?]$/.test(lastCell.text) &&
       (lastLine !== firstLine || lastCell === lastLine.cells[lastLine.cells.length - 1]);
     return isOpen || endsMidPhrase(lastCell.text) || isLastLineFull(end, cell);

@@ -10,6 +10,9 @@ interface OpenParagraph extends ParagraphEnd {
   lines: DocumentLine[];
 }
 
+/** The length of a degree such as "PhD", which may hang left of its entry as a date does. */
+const MAX_GUTTER_LABEL_LENGTH = 4;
+
 /** Points `paragraph` at the cell of its first line that `line` would continue. */
 function selectCell(paragraph: OpenParagraph, line: DocumentLine, isDateWrapped: boolean): void {
   const { cells } = paragraph.firstLine;
@@ -31,14 +34,19 @@ function appendLine(paragraph: OpenParagraph, line: DocumentLine, style: WrapSty
 }
 
 function closeParagraph({ firstLine, cellTexts, lines }: OpenParagraph): Paragraph {
-  const { size, face, leadLength, spaceBefore, cells } = firstLine;
-  const mainCell = cells[1] && isDateText(cells[0]?.text ?? '') ? cells[1] : cells[0];
+  const { spaceBefore, cells } = firstLine;
+  const firstText = cells[0]?.text ?? '';
+  const isInGutter = firstText.length <= MAX_GUTTER_LABEL_LENGTH || isDateText(firstText);
+  const mainCell = cells[1] && isInGutter && !isDateText(cells[1].text) ? cells[1] : cells[0];
+  const { size, face, leadLength } =
+    (mainCell !== cells[0] && firstLine.secondCellStyle) || firstLine;
   return {
     text: cellTexts
       .map((texts) => texts.join(''))
       .join('\t')
       .replace(/\u00ad/g, ''),
     sourceTexts: lines.map(getLineText),
+    mainCellIndex: mainCell === cells[0] ? 0 : firstText.length + 1,
     left: mainCell?.left ?? 0,
     isListItem: Boolean(firstLine.isListItem),
     links: lines.flatMap((line) => line.links),

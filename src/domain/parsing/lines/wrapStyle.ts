@@ -11,6 +11,8 @@ export interface WrapStyle {
   isHyphenated: boolean;
   /** The lines are running text, so a new sentence is not a new item. */
   isRunningText?: boolean;
+  /** The usual `spaceBefore` in a section of short items, where a full line alone proves no wrap. */
+  itemDistance?: number;
 }
 
 const DEFAULT_MAX_LINE_DISTANCE = 1.65;
@@ -36,6 +38,20 @@ export function findWrapStyle(lines: readonly DocumentLine[]): WrapStyle {
     size: findMostCommon(continuations.map(({ size }) => [size, 1])) ?? 0,
     isHyphenated: usesHyphenation(texts),
   };
+}
+
+/** Adapts the document's style to the lines of a section of `type`. */
+export function getSectionWrapStyle(
+  style: WrapStyle,
+  type: string,
+  lines: readonly DocumentLine[],
+): WrapStyle {
+  if (type !== 'skills' && type !== 'languages')
+    return { ...style, isRunningText: type === 'summary' };
+  const distances = lines
+    .slice(1)
+    .map(({ spaceBefore }) => [Math.round((spaceBefore ?? 0) * 10) / 10, 1] as const);
+  return { ...style, itemDistance: (findMostCommon(distances) ?? 0) - LINE_DISTANCE_TOLERANCE };
 }
 
 /** The greatest `spaceBefore` of a wrapped line. Smaller text often keeps the body's line height. */

@@ -107,11 +107,8 @@ function isGroupHeading(
     return next.isListItem && next.left > left + 3 && next.left < left + size * 5;
   const isAboveList = LIST_SEPARATOR_PATTERN.test(next.text) && !next.text.includes(':');
   if (next.isListItem || (isAboveList && classifyHeading(text))) return true;
-  return (
-    getStyleKey(paragraph) !== getStyleKey(next) &&
-    !isSkillSentence(next.text) &&
-    !next.text.includes(':')
-  );
+  const hasOwnStyle = getStyleKey(paragraph) !== getStyleKey(next);
+  return hasOwnStyle && (expectsHeadings || isAboveList) && !isSkillSentence(next.text);
 }
 
 /** Gives a row of levels to the row of skills above it. Returns false when `text` is no such row. */
@@ -119,6 +116,7 @@ function assignLevels(text: string, skills: readonly Skill[]): boolean {
   const levels = text.split('\t');
   const ratedSkills = skills.slice(-levels.length);
   if (
+    text.endsWith(':') ||
     !levels.every(isLevel) ||
     ratedSkills.length < levels.length ||
     ratedSkills.some(({ level }) => level)

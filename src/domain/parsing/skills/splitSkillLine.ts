@@ -55,5 +55,23 @@ export function splitSkillLine(paragraph: Paragraph, isTable: boolean): SkillLin
     return { label: '', items: splitSkillList(paragraph.text.replace(/:\t/g, ': ')) };
   if (label && listText && (isLevel(listText) || isSpokenLanguage(label)))
     return { label: '', items: [collapseSpaces(`${label}: ${listText}`)] };
-  return { label, items: isSkillSentence(listText) ? [listText] : splitSkillList(listText) };
+  const [, level = '', ratedList = ''] =
+    /^([\p{L} ]{4,30}?) (?:in|with) (.+)$/u.exec(listText) ?? [];
+  if (
+    isLevel(level) &&
+    (label || isSpokenLanguage(ratedList)) &&
+    !/[;(]|, \S+ (?:in|with) /.test(ratedList)
+  ) {
+    return {
+      label,
+      items: splitSkillList(ratedList.replace(/ and /g, ', ')).map((item) => `${item} (${level})`),
+    };
+  }
+  return {
+    label,
+    items:
+      isSkillSentence(listText) && !(label && listText.includes(','))
+        ? [listText]
+        : splitSkillList(listText),
+  };
 }

@@ -55,7 +55,7 @@ function isBelowLabel({ bodyLeft, lastLine }: GutterLabel, segment: Segment): bo
  * Text in a left gutter wraps independently of the body beside it. This moves each further line of
  * a gutter label up to the label's first row, so that it does not interrupt the body's sentences.
  */
-export function mergeGutter(rows: readonly Row[], rightEdge: number): Row[] {
+export function mergeLeftGutter(rows: readonly Row[], rightEdge: number): Row[] {
   const mergedRows: Row[] = [];
   let label: GutterLabel | null = null;
   for (const [index, [first, second, ...rest]] of rows.entries()) {
