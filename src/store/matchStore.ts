@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { addKeywordToSkills } from '@/domain/keywords/addKeywordToSkills';
+import { addKeywordToSkills, withdrawSkill } from '@/domain/keywords/addKeywordToSkills';
 import { getJobKeywords } from '@/domain/keywords/matchJob';
 import { createTailoredTitle } from '@/domain/tailoring/createTailoredTitle';
 import { tailorResume, type TailoringChange } from '@/domain/tailoring/tailorResume';
@@ -58,19 +58,15 @@ export function createMatchStore(dependencies: StoreDependencies): MatchStore {
       const resume = selectResume(recordStore.getState(), resumeId);
       const edited = resume && addKeywordToSkills(resume, term, services.createId);
       if (!edited || edited === resume) return;
-      const { editResume, undoEdit } = editorStore.getState();
+      const { editResume } = editorStore.getState();
       editResume(resumeId, (draft) => {
         draft.sections = edited.sections;
         draft.sectionOrder = edited.sectionOrder;
       });
-      const history = editorStore.getState().histories[resumeId];
       showSnackbar(`Added “${term}” to Skills`, {
         label: 'Undo',
-        onPress() {
-          // After a later edit, undoEdit would revert that edit instead.
-          if (editorStore.getState().histories[resumeId]?.past === history?.past)
-            undoEdit(resumeId);
-        },
+        // Not undoEdit, which would revert an edit that was made since.
+        onPress: () => editResume(resumeId, (draft) => withdrawSkill(draft, resume, term)),
       });
     },
     dismissKeyword(jobId, term) {

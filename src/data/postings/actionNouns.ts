@@ -10,6 +10,7 @@ export const VERB_FORMS_BY_NOUN: Record<string, string> = {
   design: 'design designed designing',
   development: 'develop developed developing',
   drafting: 'draft drafted drafting',
+  editing: 'edit edited editing',
   education: 'educate educated educating',
   entry: 'enter entered entering',
   generation: 'generate generated generating',

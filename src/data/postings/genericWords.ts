@@ -85,7 +85,7 @@ export const GENERIC_NOUNS = `
   flexibility focus form format goal graduate growth guest guidance guideline holiday home honesty
   hour idea impact implementation improvement inclusion information innovation input inquiry insight
   instruction integrity interaction interest internet internship interpersonal issue item job
-  judgment kind language law learning level life limit line list listening location management
+  judgment kind labor language law learning level life limit line list listening location management
   manager manner market master material matter meeting mindset mission month morning motivation
   multitasking nature need night note number objective office operation opportunity option oral
   order organizational outcome overtime ownership pace paperwork part party passion patience patient
@@ -95,7 +95,7 @@ export const GENERIC_NOUNS = `
   range rapport reading recognition recommendation record region regulation relationship reliability
   report request requirement resident resolution resource respect response responsibility result
   resume revenue risk role rule safety satisfaction scale schedule school scope screen sense service
-  shift site situation size solving source specialty sponsorship stage status step store strategy
+  shift site situation size solving source specialty sponsorship stack stage status step store strategy
   structure student study style subject success supervision supervisor supply support system target
   teamwork term test thing thinking time title topic track transportation trend trust type
   understanding unit university urgency user value variety verbal visa vision volume way week

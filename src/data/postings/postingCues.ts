@@ -18,7 +18,9 @@ export const POSTING_CUES = {
     salary range, pay range, pay rate, base salary, base pay, hourly rate, starting pay, per annum
     we offer, we provide, you will receive, you'll receive, paid training, training provided
     training is provided, to apply, apply now, apply today, apply online, your resume, your CV
-    your application, cover letter, follow us, visit our, visit us, learn more about`,
+    your application, cover letter, follow us, visit our, visit us, learn more about
+    conditions of employment, this policy applies, prohibits discrimination, does not discriminate
+    visual acuity, stooping, kneeling, crouching, pounds of force`,
   /** The employer describes itself. Counts only outside the duties and requirements. */
   company: `
     our mission, our vision, our values, our culture, our story, our company, our customers
@@ -31,7 +33,7 @@ export const POSTING_CUES = {
     specializes in, specializing in, is committed to, is dedicated to, Nasdaq, NYSE`,
   /** The sentence is about the job or the candidate. */
   role: `
-    you will, you'll, you have, you must, you should, you bring, this role, the role, this position
+    you are, you're, you will, you'll, you have, you must, you should, you bring, this role, the role, this position
     the position, responsible for, responsibilities, duties, ideal candidate, successful candidate
     the candidate, looking for, seeking, we need, hiring a, hiring an, must have, must be
     ability to, years of experience, years experience, experience with, experience in
@@ -67,7 +69,7 @@ export const POSTING_CUES = {
     collaborate across, work with, working with, partner with, partnering with, partner closely with, closely with
     liaise with, liaising with, coordinate with, work alongside, cross-functionally with
     cross-functional teams, cross-functional partners, reports to, reporting to, teams including
-    teams such as, stakeholders across, stakeholders including`,
+    teams such as, internal teams, stakeholders across, stakeholders including`,
 } as const;
 
 export type PostingCue = keyof typeof POSTING_CUES;

@@ -37,6 +37,6 @@ export const design: SkillField = {
     iconography, brand identity|visual identity, brand guidelines, style guides, infographics
     design tokens, Material Design, Human Interface Guidelines, human-computer interaction|HCI
     tech packs, ?usability, mood boards, service blueprints, visual hierarchy, micro-interactions
-    ?design principles, ?portfolio
+    ?design principles
   `,
 };

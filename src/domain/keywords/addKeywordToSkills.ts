@@ -2,11 +2,14 @@ import { createSection } from '@/domain/editing/resumeFactories';
 import { getOrderedSections } from '@/domain/editing/resumeSections';
 import type { ResumeContent, SkillEntry, SkillSection } from '@/types/resume.types';
 
-function showOrAppendSkill(entries: SkillEntry[], term: string, id: string): SkillEntry[] {
-  const existing = entries.find((entry) => entry.name.trim().toLowerCase() === term.toLowerCase());
-  if (!existing) return [...entries, { id, name: term }];
-  if (!existing.hidden) return entries;
-  return entries.map((entry) => (entry === existing ? { ...entry, hidden: false } : entry));
+function listSkillSections(resume: ResumeContent): SkillSection[] {
+  return getOrderedSections(resume).filter(
+    (section): section is SkillSection => section.type === 'skills' && !section.hidden,
+  );
+}
+
+function findSkill({ entries }: SkillSection, term: string): SkillEntry | undefined {
+  return entries.find(({ name }) => name.trim().toLowerCase() === term.toLowerCase());
 }
 
 /**
@@ -18,13 +21,8 @@ export function addKeywordToSkills<Content extends ResumeContent>(
   term: string,
   createId: () => string,
 ): Content {
-  const skillSections = getOrderedSections(resume).filter(
-    (section): section is SkillSection => section.type === 'skills' && !section.hidden,
-  );
-  const section =
-    skillSections.find(({ entries }) =>
-      entries.some((entry) => entry.name.trim().toLowerCase() === term.toLowerCase()),
-    ) ?? skillSections[0];
+  const skillSections = listSkillSections(resume);
+  const section = skillSections.find((other) => findSkill(other, term)) ?? skillSections[0];
   if (!section) {
     const created = createSection(createId(), 'skills');
     const sections = [...resume.sections, created];
@@ -32,10 +30,23 @@ export function addKeywordToSkills<Content extends ResumeContent>(
     return addKeywordToSkills({ ...resume, sections, sectionOrder }, term, createId);
   }
 
-  const entries = showOrAppendSkill(section.entries, term, createId());
-  if (entries === section.entries) return resume;
+  const existing = findSkill(section, term);
+  if (existing && !existing.hidden) return resume;
+  const entries = existing
+    ? section.entries.map((entry) => (entry === existing ? { ...entry, hidden: false } : entry))
+    : [...section.entries, { id: createId(), name: term }];
   return {
     ...resume,
     sections: resume.sections.map((other) => (other === section ? { ...section, entries } : other)),
   };
+}
+
+/** Takes `term` out of the mutable `draft` again. A skill that `original` had is only hidden. */
+export function withdrawSkill(draft: ResumeContent, original: ResumeContent, term: string): void {
+  const wasListed = listSkillSections(original).some((section) => findSkill(section, term));
+  for (const section of listSkillSections(draft)) {
+    const skill = findSkill(section, term);
+    if (skill && wasListed) skill.hidden = true;
+    else if (skill) section.entries.splice(section.entries.indexOf(skill), 1);
+  }
 }

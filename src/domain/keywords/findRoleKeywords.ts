@@ -57,7 +57,7 @@ function findLatestPosition(resume: Resume): Entry | undefined {
 
 function createRoleKeyword(spelling: string): JobKeyword {
   const kind = findSkillSpelling(spelling)?.value.skill.kind ?? 'method';
-  return { term: formatKeywordTerm(spelling, kind), importance: 'required', sentence: '', kind };
+  return { term: formatKeywordTerm(spelling), importance: 'required', sentence: '', kind };
 }
 
 /** The usual skills of the role in the title, else in the headline, else in the latest position. */

@@ -1,11 +1,17 @@
-import type { JobKeyword, KeywordKind } from '@/types/keyword.types';
+import type { JobKeyword } from '@/types/keyword.types';
+import { createWordSet } from '@/utils/createWordSet';
 
 import { findSkillSpelling } from './skillDictionary';
 
+/** Products whose makers write them without a capital. */
+const LOWER_CASE_NAMES = createWordSet(`
+  asyncio athenahealth dbt dplyr erwin esbuild ggplot2 htmx k6 kdb+ n8n npm pandas pgvector pnpm
+  project44 pytest scikit-learn shadcn/ui statsmodels styled-components systemd think-cell tidyverse
+`);
+
 /** Capitalizes a common noun, and leaves names such as "dbt", "iOS" and "eDiscovery" as they are. */
-export function formatKeywordTerm(spelling: string, kind: KeywordKind): string {
-  const isProductName = kind === 'tool' && !/\s|s$/.test(spelling);
-  if (isProductName || /^[a-z]+[A-Z]/.test(spelling)) return spelling;
+export function formatKeywordTerm(spelling: string): string {
+  if (LOWER_CASE_NAMES.has(spelling) || /^[a-z]\S*[A-Z]/.test(spelling)) return spelling;
   return spelling.charAt(0).toUpperCase() + spelling.slice(1);
 }
 

@@ -28,21 +28,25 @@ export type KeywordIndex = PhraseIndex<KeywordSpelling>;
 
 /** The past tense of these means something else: "accounted for" is not accounting. */
 const UNINFLECTED_WORDS = createWordSet('accounting nursing banking reporting packaging receiving');
-/** The noun behind these says the skill as well: "built forecasts", "worked as a welder". */
-const RELATED_WORDS: Record<string, string[] | undefined> = {
-  auditing: ['audits'],
-  audits: ['audited', 'auditing'],
-  bookkeeping: ['bookkeeper'],
-  budgeting: ['budgets'],
-  forecasting: ['forecasts'],
-  forecasts: ['forecasted', 'forecasting'],
-  negotiation: ['negotiated', 'negotiating'],
-  reconciliations: ['reconciled', 'reconciling'],
-  teaching: ['taught', 'teacher'],
-  troubleshooting: ['troubleshoot', 'troubleshot'],
-  upselling: ['upsold'],
-  welding: ['welder'],
-};
+/** Words that prove a skill without being a spelling of it: "worked as a welder". */
+const RELATED_WORDS = new Map(
+  Object.entries({
+    '.net': ['ASP.NET', 'VB.NET'],
+    auditing: ['audits'],
+    audits: ['audited', 'auditing'],
+    bookkeeping: ['bookkeeper'],
+    budgeting: ['budgets'],
+    forecasting: ['forecasts'],
+    forecasts: ['forecasted', 'forecasting'],
+    negotiation: ['negotiated', 'negotiating'],
+    reconciliations: ['reconciled', 'reconciling'],
+    sql: ['MySQL', 'PostgreSQL', 'SQLite'],
+    teaching: ['taught', 'teacher'],
+    troubleshooting: ['troubleshoot', 'troubleshot'],
+    upselling: ['upsold'],
+    welding: ['welder'],
+  }),
+);
 
 const indexesByKeywords = new WeakMap<readonly JobKeyword[], KeywordIndex>();
 
@@ -50,7 +54,7 @@ const indexesByKeywords = new WeakMap<readonly JobKeyword[], KeywordIndex>();
 function listInflections({ term, kind }: JobKeyword): string[] {
   const word = term.toLowerCase();
   const hasPastTense = kind === 'method' && word.endsWith('ing') && !UNINFLECTED_WORDS.has(word);
-  return [...(hasPastTense ? [`${word.slice(0, -3)}ed`] : []), ...(RELATED_WORDS[word] ?? [])];
+  return [...(hasPastTense ? [`${word.slice(0, -3)}ed`] : []), ...(RELATED_WORDS.get(word) ?? [])];
 }
 
 function buildKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {

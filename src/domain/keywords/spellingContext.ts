@@ -6,6 +6,7 @@ import type { Token } from './tokenizeText';
 const WORDS_BEFORE_NAME = createWordSet(`
   in with using advanced intermediate basic microsoft ms apache adobe current valid active know knows
 `);
+const WORDS_BEFORE_LIST = createWordSet('of as like including');
 const WORDS_AFTER_NAME = createWordSet(`
   skill experience proficiency knowledge expertise developer engineer programming spreadsheet
   certification certified certificate license required preferred
@@ -51,7 +52,7 @@ function isUncapitalizedName(tokens: readonly Token[], span: TokenSpan): boolean
   return (
     startsListItem(tokens, span) ||
     hasCueBefore(tokens, span) ||
-    getPreviousWord(tokens, span)?.word === 'of'
+    WORDS_BEFORE_LIST.has(getPreviousWord(tokens, span)?.word ?? '')
   );
 }
 
@@ -62,7 +63,10 @@ function isCapitalizedName(tokens: readonly Token[], span: TokenSpan, first: Tok
   if (first.separator === 'hyphen') return false;
   if (next?.separator === 'hyphen') return next.word === 'based';
   if (hasCueBefore(tokens, span) || hasCueAfter(tokens, span)) return true;
-  if (first.text.length === 1) return endsItem && startsListItem(tokens, span);
+  if (first.text.length === 1) {
+    const startsList = next !== undefined && next.separator !== 'stop';
+    return endsItem && (startsList || startsListItem(tokens, span));
+  }
   if (first.separator === 'stop' || first.separator === 'colon') return endsItem;
 
   const previous = getPreviousWord(tokens, span);
@@ -92,7 +96,7 @@ function isUsedAsName(tokens: readonly Token[], span: TokenSpan, spelling: strin
 function hasSameEnding(lastWord: string, spelling: string): boolean {
   if (!ENDS_WITH_ACRONYM.test(spelling)) return true;
   if (spelling.endsWith('S')) return /s$/i.test(lastWord);
-  return !lastWord.endsWith('s') || /[A-Z]['’]?s$/.test(lastWord);
+  return !/s$/i.test(lastWord) || /[A-Z]['’]?s$/.test(lastWord);
 }
 
 /** Whether the words of `span`, which have the keys of `spelling`, also have its meaning. */

@@ -48,7 +48,7 @@ export function createKeyword(candidate: Candidate): JobKeyword {
   ]);
   aliases.delete(spelling);
   return {
-    term: formatKeywordTerm(spelling, bestMention.kind),
+    term: formatKeywordTerm(spelling),
     importance: chooseImportance(mentions),
     sentence: quoteSentence(bestMention),
     kind: bestMention.kind,

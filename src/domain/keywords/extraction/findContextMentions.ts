@@ -59,7 +59,9 @@ function classifyPhrase(
   if (words.length > 1 && isSkillNoun(last)) return 'skillPhrase';
   if (isAdjective(last) || (lastClass !== 'specific' && !TOOL_NOUN.test(last.key)))
     return undefined;
-  return words.length > 1 ? 'phrase' : 'word';
+  if (words.length === 1) return 'word';
+  // "Devising campaigns" is a duty, and "lapping machines" a tool.
+  return words[0]?.word.endsWith('ing') && !TOOL_NOUN.test(last.key) ? undefined : 'phrase';
 }
 
 function inferKind(

@@ -3,6 +3,8 @@ import { STOP_WORDS } from '@/data/stopWords';
 
 import type { Token } from '../tokenizeText';
 
+import { startsWithCapital } from './wordClasses';
+
 export interface Heading {
   /** Undefined for a heading that says nothing about its section, such as "Accounting:". */
   zone: PostingZone | undefined;
@@ -15,6 +17,9 @@ export interface Heading {
 const MAX_HEADING_LENGTH = 9;
 const MAX_LABEL_LENGTH = 5;
 const SECTION_NAME = /(?:Responsibilities|Duties|Qualifications|Requirements)$/;
+/** A heading that lost its line break: "Key Responsibilities Prepare the monthly…". */
+const RUN_IN_LABEL =
+  /^(?:[A-Z][a-z]+ )?(?:Responsibilities|Duties|Qualifications)(?= [A-Z\d]\S* [a-z])/;
 const OPEN_HEADING = /^(?:about|why|what|who|how|life at)\b/i;
 
 function hasOnlyHeadingWords(tokens: readonly Token[]): boolean {
@@ -31,6 +36,10 @@ function readsAsHeading(text: string, tokens: readonly Token[]): boolean {
   );
 }
 
+function isTitleCaseHeading(tokens: readonly Token[]): boolean {
+  return tokens.length > 1 && tokens.every(startsWithCapital) && hasOnlyHeadingWords(tokens);
+}
+
 function createHeading(tokens: readonly Token[], isInline: boolean): Heading {
   const text = tokens.map(({ word }) => word).join(' ');
   const zone = HEADING_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -38,8 +47,8 @@ function createHeading(tokens: readonly Token[], isInline: boolean): Heading {
 }
 
 /**
- * The heading that the sentence `text` is or starts with. One without a colon must stand alone on
- * a line that has no bullet.
+ * The heading that the sentence `text` is or starts with. `standsAlone` says that the sentence
+ * is a whole line without a bullet.
  */
 export function findHeading(
   text: string,
@@ -54,8 +63,11 @@ export function findHeading(
       ? createHeading(label, true)
       : undefined;
   }
+  const runInLabel = RUN_IN_LABEL.exec(text)?.[0];
+  if (runInLabel) return createHeading(tokens.slice(0, runInLabel.split(' ').length), true);
   if (tokens.length > MAX_HEADING_LENGTH) return undefined;
 
-  const isHeading = text.endsWith(':') || (standsAlone && readsAsHeading(text, tokens));
+  const isHeading =
+    text.endsWith(':') || (standsAlone ? readsAsHeading(text, tokens) : isTitleCaseHeading(tokens));
   return isHeading ? createHeading(tokens, false) : undefined;
 }

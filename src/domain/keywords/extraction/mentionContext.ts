@@ -55,13 +55,16 @@ export function precedesSkillNoun(mention: Mention): boolean {
   return NOUNS_AFTER_SKILL.has(getNextWord(mention)?.key ?? '');
 }
 
-/** "The marketing team" and "partner with finance" name colleagues. */
+/** "The marketing team" and "partner with finance" name colleagues. "SaaS companies" does not. */
 export function namesColleagues(mention: Mention): boolean {
   const next = getNextWord(mention);
-  if (next && getWordClass(next) === 'people') return true;
+  const precedesPeople = next !== undefined && getWordClass(next) === 'people';
+  if (precedesPeople && !(mention.skill && mention.kind === 'domain')) return true;
+  const followsCue = getWordsAfterCue(mention, 'colleagues')?.every(
+    ({ key }) => key !== 'to' && key !== 'on',
+  );
   return (
-    getWordsAfterCue(mention, 'colleagues')?.every(({ key }) => key !== 'to' && key !== 'on') ===
-      true && isDepartmentName(getMentionKeys(mention).join(''))
+    (precedesPeople || followsCue === true) && isDepartmentName(getMentionKeys(mention).join(''))
   );
 }
 

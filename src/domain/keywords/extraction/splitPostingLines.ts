@@ -1,17 +1,19 @@
 const BLOCK_TAG = /<\/?(?:p|div|br|li|ul|ol|h[1-6]|tr|section)\b[^<>]*>/gi;
 const INLINE_TAG = /<\/?[a-z][^<>]*>/gi;
 const ENTITY = /&(#?\w{2,8});/g;
-const ENTITY_TEXTS: Record<string, string | undefined> = {
-  amp: '&',
-  apos: "'",
-  rsquo: "'",
-  '#39': "'",
-  '#x27': "'",
-  '#8217': "'",
-  bull: '•',
-  ndash: '–',
-  mdash: '–',
-};
+const ENTITY_TEXTS = new Map(
+  Object.entries({
+    amp: '&',
+    apos: "'",
+    rsquo: "'",
+    '#39': "'",
+    '#x27': "'",
+    '#8217': "'",
+    bull: '•',
+    ndash: '–',
+    mdash: '–',
+  }),
+);
 const LINK = /https?:\/\/\S+|www\.\S+|@\S+|\B#[A-Za-z]\S+/g;
 const JOINED_WORDS = /[a-z\d)](?=[A-Z][a-z]{2})/g;
 const FIRST_WORD_OF_ITEM =
@@ -25,7 +27,7 @@ function removeMarkup(text: string): string {
   return text
     .replace(BLOCK_TAG, '\n')
     .replace(INLINE_TAG, '')
-    .replace(ENTITY, (_, name: string) => ENTITY_TEXTS[name] ?? ' ')
+    .replace(ENTITY, (_, name: string) => ENTITY_TEXTS.get(name) ?? ' ')
     .replace(/\*\*|[\u00AD\u200B]/g, '');
 }
 
