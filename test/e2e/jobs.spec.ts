@@ -32,8 +32,7 @@ test('acceptance 8: dragging a job to Rejected clears its follow-up and logs the
 
   const touch = await startTouch(page, await getCenter(getCard(page, 'Senior Data Analyst')));
   const target = page.getByRole('group', { name: 'Drop targets' }).getByText('Rejected');
-  // Waits until the tray has risen.
-  await target.click({ trial: true });
+  await expect(target).toBeInViewport({ ratio: 1 });
   await touch.moveTo(await getCenter(target));
   await touch.release();
 

@@ -143,6 +143,17 @@ describe('job detail', () => {
     expect(screen.getByText('Jo prefers email.')).toBeOnTheScreen();
   });
 
+  test('returns to the board after a deletion, which undo reverts', async () => {
+    await renderApp('/jobs', seed);
+    fireEvent.press(screen.getByText(job.role));
+    await advanceTime(0);
+    await pressButton(/^More options/);
+    await pressButton(/Delete job/);
+    expect(screen.getByText('Add your first job')).toBeOnTheScreen();
+    await pressButton('Undo');
+    expect(screen.getByRole('tab', { name: 'Applied, 1 job' })).toBeOnTheScreen();
+  });
+
   test('shows an edit after it is saved', async () => {
     await renderApp(`/jobs/${job.id}`, seed);
     await pressButton('Edit job');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -34,11 +34,27 @@ import { SavedDocumentsCard } from './SavedDocumentsCard';
 const MIN_TWO_COLUMN_WIDTH = 880;
 
 export function JobDetailScreen(): ReactElement {
-  const job = useRouteJob();
-  return job ? <JobDetail job={job} /> : <MissingRecordScreen kind="job" />;
+  const { deleteJob } = useStoreActions('jobTrackerStore');
+  const goBack = useGoBack('/jobs');
+  // Stays on screen during the closing transition, in place of "Job not found".
+  const [deletedJob, setDeletedJob] = useState<Job>();
+  const job = useRouteJob() ?? deletedJob;
+  if (!job) return <MissingRecordScreen kind="job" />;
+
+  const handleDelete = (): void => {
+    setDeletedJob(job);
+    deleteJob(job.id);
+    goBack();
+  };
+  return <JobDetail job={job} onDelete={handleDelete} />;
 }
 
-function JobDetail({ job }: { job: Job }): ReactElement {
+interface JobDetailProps {
+  job: Job;
+  onDelete: () => void;
+}
+
+function JobDetail({ job, onDelete }: JobDetailProps): ReactElement {
   const hasTwoColumns = useLayout().contentWidth >= MIN_TWO_COLUMN_WIDTH;
   const today = useToday();
   const resume = useFocusedRecords((state) => selectResume(state, job.resumeId));
@@ -50,7 +66,7 @@ function JobDetail({ job }: { job: Job }): ReactElement {
     <Screen
       title="Job"
       fallbackHref="/jobs"
-      actions={<JobHeaderActions jobId={job.id} hasResume={Boolean(resume)} />}
+      actions={<JobHeaderActions job={job} onDelete={onDelete} />}
     >
       <ScreenScroll width={hasTwoColumns ? 'page' : 'form'}>
         <JobHeading job={job} />
@@ -73,39 +89,26 @@ function JobDetail({ job }: { job: Job }): ReactElement {
   );
 }
 
-function JobHeaderActions({
-  jobId,
-  hasResume,
-}: {
-  jobId: string;
-  hasResume: boolean;
-}): ReactElement {
-  const { deleteJob, linkResume } = useStoreActions('jobTrackerStore');
-  const goBack = useGoBack('/jobs');
-
-  function handleDelete(): void {
-    goBack();
-    deleteJob(jobId);
-  }
-
+function JobHeaderActions({ job, onDelete }: JobDetailProps): ReactElement {
+  const { linkResume } = useStoreActions('jobTrackerStore');
   const actions: MenuAction[] = [
     {
       label: 'Unlink resume',
       icon: 'link-variant-off',
-      isDisabled: !hasResume,
-      onPress: () => linkResume(jobId, null),
+      isDisabled: !job.resumeId,
+      onPress: () => linkResume(job.id, null),
     },
     {
       label: 'Delete job',
       description: 'With its history, reports and documents',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: handleDelete,
+      onPress: onDelete,
     },
   ];
   return (
     <>
-      <IconButton icon="pencil-outline" label="Edit job" onPress={() => openJobEditor(jobId)} />
+      <IconButton icon="pencil-outline" label="Edit job" onPress={() => openJobEditor(job.id)} />
       <ActionMenu title="This job" actions={actions} />
     </>
   );

@@ -23,9 +23,13 @@ const GENERIC_WORDS = createWordSet(
   you your candidate location mission purpose`,
 );
 
-const NAME_AFTER_PHRASE = /^(?:about|at|here at|why join|why work at|life at|welcome to|join) /i;
+const NAME_AFTER_PHRASE =
+  /^(?:about|at|here at|why join|why work at|life at|welcome to|join) (?:the )?|\b(?:team|role|position|career) (?:at|with) (?:the )?/i;
+/** "Python is a plus" has the same form as "Quarry Cloud is a storage company". */
 const NAME_BEFORE_PHRASE =
-  / (?:is (?:hiring|seeking|looking|recruiting|searching|an?|the|one of|proud|committed)|seeks|has an opening)\b/;
+  / (?:is (?:hiring|seeking|looking|recruiting|searching|one of|proud|committed|on a mission|the|an?(?! (?:\w+ )?(?:plus|must|bonus|asset|advantage|requirement)))|seeks|builds|provides|helps|has an opening)\b/;
+const ORGANIZATION_WORD =
+  /\b(?:inc|llc|llp|ltd|plc|gmbh|corp|group|hospital|university|college|school|bank|trust|council|partners|labs)\b/i;
 /** Applicant tracking systems that put the employer's name in the URL. */
 const EMPLOYER_URL_PATTERNS = [
   /(?:greenhouse\.io|lever\.co|ashbyhq\.com|smartrecruiters\.com|apply\.workable\.com)\/([a-z][\w-]+)/i,
@@ -56,22 +60,43 @@ function findNameInHeader(line: string, role: string | undefined): string | unde
 
 /** Reads "About Larkspur Health" and "Larkspur Health is hiring". */
 function findNameInSentence(sentence: string): string | undefined {
-  const prefix = NAME_AFTER_PHRASE.exec(sentence)?.[0];
+  const prefix = NAME_AFTER_PHRASE.exec(sentence);
   const suffixIndex = sentence.search(NAME_BEFORE_PHRASE);
   const names = [
-    prefix ? readLeadingName(sentence.slice(prefix.length).replace(/^the team at /, '')) : '',
+    prefix
+      ? readLeadingName(sentence.slice(prefix.index + prefix[0].length).replace(/^team at /, ''))
+      : '',
     suffixIndex > 0 ? sentence.slice(0, suffixIndex) : '',
   ];
   return names.find(isCompanyName);
 }
 
-/** The names on the title's line and on the lines next to it, nearest first. */
-function findNamesNearRole(headerLines: readonly string[], role: string | undefined): string[] {
-  const roleIndex = headerLines.findIndex((line) => role !== undefined && line.includes(role));
+/** A name beside the title may be a city or a shift, so it needs a second sign of being a company. */
+function hasCompanyEvidence(name: string, lines: readonly string[], lineIndex: number): boolean {
+  const [line = '', nextLine = ''] = lines.slice(lineIndex);
+  const isBesideLocation =
+    line === name
+      ? nextLine.includes(',') && isLocation(splitSegments(nextLine)[0] ?? '')
+      : splitSegments(line).some(isLocation);
+  const isRepeated = lines
+    .slice(lineIndex + 1)
+    .some((laterLine) => laterLine.includes(name) && !laterLine.includes(`in ${name}`));
+  return (
+    ORGANIZATION_WORD.test(name) || isBesideLocation || (isRepeated && name !== name.toUpperCase())
+  );
+}
+
+/** The company names on the lines next to the title and on its own line. */
+function findNamesNearRole(lines: readonly string[], role: string | undefined): string[] {
+  const roleIndex = getHeaderLines(lines).findIndex(
+    (line) => role !== undefined && line.includes(role),
+  );
   if (roleIndex < 0) return [];
-  return [roleIndex, roleIndex + 1, roleIndex - 1]
-    .flatMap((lineIndex) => splitSegments(headerLines[lineIndex] ?? ''))
-    .filter(isCompanyName);
+  return [roleIndex + 1, roleIndex - 1, roleIndex].flatMap((lineIndex) =>
+    splitSegments(lines[lineIndex] ?? '').filter(
+      (name) => isCompanyName(name) && hasCompanyEvidence(name, lines, lineIndex),
+    ),
+  );
 }
 
 function findNameInUrl(url: string): string | undefined {
@@ -92,7 +117,7 @@ export function proposeCompany(
     labeledName ?? findFirstValue(headerLines, (line) => findNameInHeader(line, role));
   if (statedName) return statedName;
 
-  const nearbyNames = findNamesNearRole(headerLines, role);
+  const nearbyNames = findNamesNearRole(lines, role);
   const sentences = lines.flatMap((line) => line.split(/(?<=[a-z]{3}[.!?]) /));
   const sentenceName = findFirstValue(sentences, findNameInSentence);
   // The header often has the full form of a name that the text shortens.

@@ -86,6 +86,21 @@ test.each([
     'Paralegal\nStone & Partners\nBristol, England (Hybrid)',
     { role: 'Paralegal', company: 'Stone & Partners', location: 'Bristol, England (Hybrid)' },
   ],
+  [
+    'a title with a unit and a shift',
+    'Registered Nurse - ICU - Nights\nMercy General Hospital\nSacramento, CA',
+    { role: 'Registered Nurse', company: 'Mercy General Hospital' },
+  ],
+  [
+    'a message from a recruiter',
+    "Hi Sam,\nI'm recruiting for a DevOps Engineer role with Talon Systems in Austin.",
+    { role: 'DevOps Engineer', company: 'Talon Systems' },
+  ],
+  [
+    'a summary without a header',
+    'Northwind Robotics builds warehouse robots.\nThe Maintenance Technician is responsible for repairs.',
+    { role: 'Maintenance Technician', company: 'Northwind Robotics' },
+  ],
 ])('reads %s', (_format, description, expected) => {
   expect(proposeJobFields(description)).toMatchObject(expected);
 });
@@ -96,8 +111,12 @@ test('prefers the link to the posting over other links', () => {
   expect(proposeJobFields(description).url).toBe('https://example.com/careers/812');
 });
 
-test('does not propose a heading or a pronoun as the company', () => {
-  const description = 'Data Analyst\nJob Description\nAbout Us\nThis is a full-time role.';
+test.each([
+  ['a heading or a pronoun', 'Data Analyst\nJob Description\nAbout Us\nThis is a full-time role.'],
+  ['a city', 'UX Designer\nNew York\nHybrid\nYou will work in New York.'],
+  ['a selling point', 'Forklift Driver\nImmediate Start\nWeekly Pay'],
+  ['a skill', 'Data Scientist\nPython is a must. Kubernetes is a big plus.'],
+])('does not propose %s as the company', (_kind, description) => {
   expect(proposeJobFields(description).company).toBe('');
 });
 

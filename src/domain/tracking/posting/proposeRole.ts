@@ -32,7 +32,7 @@ const ROLE_NOUNS = createWordSet(
 const ROLE_SUFFIX = /^[a-z]{3,}(?:ician|[gnprlt]ist|grapher|keeper)$/;
 const NON_TITLE_START = /^(?:about|we|you|our|join|as|are|what|why|who|reports?|reporting|meet)\b/i;
 const HIRING_PHRASE =
-  /\b(?:(?:hiring|seeking|seeks|looking for|searching for|recruiting|needs?|opening for|as) (?:an?|our(?: next| new| first)?)|(?:role|position|post) of) /gi;
+  /\b(?:(?:hiring|seeking|seeks|looking for|searching for|recruiting(?: for)?|needs?|opening for|as) (?:an?|our(?: next| new| first)?)|(?:role|position|post) of) |^The (?=.{1,60} (?:is responsible|will) )/gi;
 
 function containsRoleNoun(text: string): boolean {
   return text
