@@ -34,10 +34,7 @@ function createPlatformProject(platform) {
     roots: sharedOptions.roots,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: sharedOptions.transformIgnorePatterns,
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      '^react-native-reanimated/mock$': 'react-native-reanimated',
-    },
+    moduleNameMapper,
     testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.js'],
   };

@@ -35,6 +35,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-sortables leaves a transparent shadow on resting items, which blurs each of them on every repaint. */
+      [style*='drop-shadow(rgba(0, 0, 0, 0) '] {
+        filter: none !important;
+      }
       :where(:focus-visible) {
         outline: 2px solid var(--focus-color, Highlight);
         outline-offset: -2px;

@@ -1,10 +1,13 @@
 import { act, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { StoresContext } from '@/hooks/useStores';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 
 import { createTestStores } from './createTestStores';
 import type { SeedData } from './storageEntries';
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 /** Renders the real routes and stores on fake services. The router turns on Jest's fake timers. */
 export async function renderApp(

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -23,15 +23,28 @@ export function TextField({
   errorMessage,
   hint,
   containerStyle,
+  value,
+  defaultValue = '',
+  onChangeText,
   style,
   ...props
 }: TextFieldProps): ReactElement {
   const { colors } = useVitaeTheme();
+  // Paper would pass `defaultValue` on together with a `value` of its own, which React rejects.
+  const [uncontrolledValue, setUncontrolledValue] = useState(defaultValue);
+
+  function handleChangeText(text: string): void {
+    if (value === undefined) setUncontrolledValue(text);
+    onChangeText?.(text);
+  }
+
   return (
     <View style={containerStyle}>
       <TextInput
         mode="outlined"
         label={label}
+        value={value ?? uncontrolledValue}
+        onChangeText={handleChangeText}
         aria-label={label}
         aria-invalid={Boolean(errorMessage)}
         error={Boolean(errorMessage)}
