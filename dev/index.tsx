@@ -4,11 +4,17 @@ import { registerRootComponent } from 'expo';
 
 import { ClearVitaeApp } from '@/components/app/ClearVitaeApp';
 import { createServices } from '@/services/createServices';
+import { createCloudService } from '@/services/firebase/cloudService';
+import { createAuth } from '@/services/firebase/createAuth';
 import { createStores } from '@/store/createStores';
 
 import { DevToolbar } from './DevToolbar';
+import { connectEmulators } from './emulators';
 
-const stores = createStores(createServices());
+const stores = createStores({
+  ...createServices(),
+  loadCloud: async () => createCloudService(connectEmulators(createAuth)),
+});
 void stores.recordStore.getState().loadRecords();
 
 registerRootComponent(() => (

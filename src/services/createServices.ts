@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { getFirebaseOptions } from '@/config/firebase';
+
 import { createAiClient } from './ai/aiClient';
 import { createDeviceService } from './device/deviceService';
 import { createFilePicker } from './files/filePicker';
@@ -14,6 +16,7 @@ import { createKeyValueStore } from './storage/keyValueStore';
 
 export function createServices(): Services {
   const fileStore = createFileStore();
+  const firebaseOptions = getFirebaseOptions();
   const share = createShareService();
   return {
     getNow: () => new Date(),
@@ -24,6 +27,9 @@ export function createServices(): Services {
     fileStore,
     fonts: createFontService(),
     keyValueStore: createKeyValueStore(),
+    loadCloud:
+      firebaseOptions &&
+      (async () => (await import('./firebase/connectFirebase')).connectFirebase(firebaseOptions)),
     notifications: createNotificationService(),
     print: createPrintService({ fileStore, share }),
     secretStore: createSecretStore(),

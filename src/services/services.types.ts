@@ -3,6 +3,7 @@ import type { DomainContext } from '@/types/common.types';
 import type { AiClient } from './ai/ai.types';
 import type { DeviceService } from './device/device.types';
 import type { FilePicker, FileStore } from './files/files.types';
+import type { CloudService } from './firebase/cloud.types';
 import type { FontService } from './fonts/fonts.types';
 import type { NotificationService } from './notifications/notifications.types';
 import type { PrintService } from './print/print.types';
@@ -18,6 +19,8 @@ export interface Services extends DomainContext {
   fileStore: FileStore;
   fonts: FontService;
   keyValueStore: KeyValueStore;
+  /** Loads Firebase. It is `null` when the build has no Firebase project. */
+  loadCloud: (() => Promise<CloudService>) | null;
   notifications: NotificationService;
   print: PrintService;
   secretStore: SecretStore;

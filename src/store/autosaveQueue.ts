@@ -1,13 +1,10 @@
+import { formatRecordAddress } from '@/domain/records/recordSets';
 import type { RecordAddress } from '@/types/records.types';
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
 export const AUTOSAVE_DELAY_MS = 250;
 export const SAVE_RETRY_DELAY_MS = 3000;
-
-function formatAddress({ collection, id }: RecordAddress): string {
-  return `${collection}/${id}`;
-}
 
 /** Writes changed records after `AUTOSAVE_DELAY_MS`, and retries until the write succeeds. */
 export class AutosaveQueue {
@@ -24,13 +21,13 @@ export class AutosaveQueue {
   add(addresses: readonly RecordAddress[]): void {
     if (addresses.length === 0) return;
     for (const address of addresses)
-      this.unsavedAddresses.set(formatAddress(address), { ...address });
+      this.unsavedAddresses.set(formatRecordAddress(address), { ...address });
     if (this.status === 'saved') this.setStatus('saving');
     this.scheduleFlush(AUTOSAVE_DELAY_MS);
   }
 
   has(address: RecordAddress): boolean {
-    return this.unsavedAddresses.has(formatAddress(address));
+    return this.unsavedAddresses.has(formatRecordAddress(address));
   }
 
   clear(): void {
@@ -52,7 +49,7 @@ export class AutosaveQueue {
       return false;
     }
     for (const address of addresses) {
-      const key = formatAddress(address);
+      const key = formatRecordAddress(address);
       if (this.unsavedAddresses.get(key) === address) this.unsavedAddresses.delete(key);
     }
     this.setStatus(this.unsavedAddresses.size === 0 ? 'saved' : 'saving');

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createBackup, createRestoredRecords } from '@/domain/backup/backupRecords';
 import { MAX_BACKUP_BYTES, parseBackup, type BackupParseResult } from '@/domain/backup/parseBackup';
+import { supersedeRecords } from '@/domain/backup/supersedeRecords';
 import { toCalendarDate } from '@/domain/dates/calendarDates';
 import { createEmptyRecordSet } from '@/domain/records/recordSets';
 import type { PickedFile } from '@/services/files/files.types';
@@ -9,6 +10,7 @@ import { saveAndShareFile } from '@/services/share/saveAndShareFile';
 import type { Backup } from '@/types/backup.types';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 
+import type { AccountStore } from './accountStore';
 import { selectSettings } from './recordSelectors';
 import type { StoreDependencies } from './stores.types';
 
@@ -23,12 +25,10 @@ export interface BackupState {
   exportQuarantine: () => Promise<void>;
 }
 
-export function createBackupStore({
-  services,
-  recordStore,
-  settingsStore,
-  snackbarStore,
-}: StoreDependencies): StoreApi<BackupState> {
+export function createBackupStore(
+  { services, recordStore, settingsStore, snackbarStore }: StoreDependencies,
+  accountStore: AccountStore,
+): StoreApi<BackupState> {
   const { fileStore, filePicker, getNow } = services;
   const { showSnackbar } = snackbarStore.getState();
 
@@ -76,8 +76,12 @@ export function createBackupStore({
     },
     async restoreBackup(backup) {
       const state = recordStore.getState();
+      const settings = selectSettings(state);
+      const records = createRestoredRecords(backup, settings);
       try {
-        await state.replaceRecords(createRestoredRecords(backup, selectSettings(state)));
+        await state.replaceRecords(
+          settings.signedIn ? supersedeRecords(state.records, records, getNow()) : records,
+        );
       } catch {
         return false;
       }
@@ -87,6 +91,7 @@ export function createBackupStore({
     async deleteAllData() {
       const { replaceRecords, clearQuarantine } = recordStore.getState();
       try {
+        await accountStore.getState().forgetAccount();
         await replaceRecords(createEmptyRecordSet());
         await clearQuarantine();
         await Promise.all((await fileStore.list()).map(fileStore.remove));

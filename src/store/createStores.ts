@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services.types';
 
+import { createAccountStore } from './accountStore';
 import { createAiStore } from './aiStore';
 import { createBackupStore } from './backupStore';
 import { createEditorStore } from './editorStore';
@@ -15,9 +16,11 @@ import { createResumeLibraryStore } from './resumeLibraryStore';
 import { createSettingsStore } from './settingsStore';
 import { createSnackbarStore } from './snackbarStore';
 import type { StoreDependencies } from './stores.types';
+import { createSyncStore } from './syncStore';
 import { createWriterStore } from './writerStore';
 
 export interface Stores extends StoreDependencies {
+  accountStore: ReturnType<typeof createAccountStore>;
   aiStore: ReturnType<typeof createAiStore>;
   backupStore: ReturnType<typeof createBackupStore>;
   importStore: ReturnType<typeof createImportStore>;
@@ -26,6 +29,7 @@ export interface Stores extends StoreDependencies {
   overlayStore: ReturnType<typeof createOverlayStore>;
   reportStore: ReturnType<typeof createReportStore>;
   resumeExportStore: ReturnType<typeof createResumeExportStore>;
+  syncStore: ReturnType<typeof createSyncStore>;
   writerStore: ReturnType<typeof createWriterStore>;
 }
 
@@ -41,18 +45,22 @@ export function createStores(services: Services): Stores {
     resumeLibraryStore: createResumeLibraryStore(base),
     settingsStore: createSettingsStore(base),
   };
+  const syncStore = createSyncStore(dependencies);
+  const accountStore = createAccountStore(dependencies, syncStore);
   watchLastScores(base);
 
   return {
     ...dependencies,
     jobTrackerStore: createJobTrackerStore(dependencies),
-    backupStore: createBackupStore(dependencies),
+    backupStore: createBackupStore(dependencies, accountStore),
     reportStore: createReportStore(dependencies),
     resumeExportStore: createResumeExportStore(dependencies),
     aiStore: createAiStore(dependencies),
     writerStore: createWriterStore(dependencies),
     matchStore: createMatchStore(dependencies),
     importStore: createImportStore(dependencies),
+    accountStore,
+    syncStore,
     overlayStore: createOverlayStore(),
   };
 }

@@ -16,6 +16,7 @@ import { MANIFEST_KEY } from '@/services/storage/storageKeys';
 import type { CollectionName, RecordChanges, RecordSet, RecordTypes } from '@/types/records.types';
 
 import { AutosaveQueue, type SaveStatus } from './autosaveQueue';
+import { selectSettings } from './recordSelectors';
 
 export type ChangeOrigin = 'load' | 'user' | 'derived' | 'otherTab' | 'sync' | 'replacement';
 export type RecordLists = {
@@ -124,7 +125,10 @@ export function createRecordStore(services: Services): RecordStore {
             loadStatus: 'ready',
             changeOrigin: 'load',
           });
-          get().writeRecords(createTombstonePurge(records, services.getNow()), 'derived');
+          // On a device that syncs, a tombstone stays until the cloud has received it.
+          const { signedIn, lastSync } = selectSettings(get());
+          if (!signedIn && !lastSync)
+            get().writeRecords(createTombstonePurge(records, services.getNow()), 'derived');
         } catch (error) {
           set({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'failed' });
         }

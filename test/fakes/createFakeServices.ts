@@ -25,6 +25,7 @@ export function createFakeServices() {
     fileStore,
     fonts: createFakeFontService(),
     keyValueStore: createFakeKeyValueStore(),
+    loadCloud: null as Services['loadCloud'],
     notifications: createFakeNotificationService(),
     print: createFakePrintService(),
     secretStore: createSecretStore(),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SidebarAccountLink } from '@/components/account/AccountLinks';
 import { AppText, Badge, Icon, Logo, Touchable } from '@/components/common';
 import { useDueFollowUps } from '@/components/jobs/useDueFollowUps';
 import { ThemeButton } from '@/components/settings/ThemeButton';
@@ -55,6 +56,7 @@ export function Sidebar(): ReactElement {
         ))}
         {isExpanded && <RecentResumes />}
         <View style={styles.footer}>
+          {isExpanded && <SidebarAccountLink />}
           <ThemeButton />
         </View>
       </ScrollView>

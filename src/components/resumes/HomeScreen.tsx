@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncStatusButton } from '@/components/account/AccountLinks';
 import { Button, FloatingButton, IconButton, Logo, Screen } from '@/components/common';
 import { useResumeImport } from '@/components/import/useResumeImport';
 import { ThemeButton } from '@/components/settings/ThemeButton';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
 
   const phoneActions = (
     <>
+      <SyncStatusButton />
       {hasResumes && (
         <IconButton icon="tray-arrow-down" label="Import resume" onPress={openImport} />
       )}

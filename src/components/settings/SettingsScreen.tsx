@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { AccountRow } from '@/components/account/AccountLinks';
 import { ListRow, Screen, ScreenScroll } from '@/components/common';
 import { getAiEndpoint } from '@/domain/writing/ai/getAiEndpoint';
 import { useSettings } from '@/hooks/useRecords';
@@ -44,6 +45,9 @@ export function SettingsScreen(): ReactElement {
           <Divider />
           <DamagedItemsRow />
           <DeleteAllDataRow />
+        </SettingsGroup>
+        <SettingsGroup title="Account">
+          <AccountRow />
         </SettingsGroup>
         <SettingsGroup title="About">
           <ListRow

@@ -42,6 +42,19 @@ export function getActiveRecord<Item extends { deleted?: boolean }>(
   return record?.deleted ? undefined : record;
 }
 
+export function formatRecordAddress({ collection, id }: RecordAddress): string {
+  return `${collection}/${id}`;
+}
+
+/** The inverse of `formatRecordAddress`. */
+export function parseRecordAddress(key: string): RecordAddress {
+  const separatorIndex = key.indexOf('/');
+  return {
+    collection: key.slice(0, separatorIndex) as CollectionName,
+    id: key.slice(separatorIndex + 1),
+  };
+}
+
 export function listRecordAddresses(changes: RecordChanges): RecordAddress[] {
   return COLLECTION_NAMES.flatMap((collection) =>
     Object.keys(changes[collection] ?? {}).map((id) => ({ collection, id })),

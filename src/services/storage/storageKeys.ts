@@ -1,6 +1,7 @@
 import { COLLECTION_NAMES, type RecordAddress } from '@/types/records.types';
 
 export const MANIFEST_KEY = 'clearvitae/manifest';
+export const SYNC_LEDGER_KEY = 'clearvitae/sync-ledger';
 export const QUARANTINE_KEY_PREFIX = 'clearvitae/quarantine/';
 
 const RECORD_KEY_PATTERN = /^clearvitae\/(\d+)\/(\w+)\/([\s\S]+)$/;

@@ -1,0 +1,170 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createSyncLedger } from '@/domain/sync/syncLedger';
+import {
+  getCloudFailure,
+  type CloudDatabase,
+  type CloudFailure,
+} from '@/services/firebase/cloud.types';
+import { readSyncLedger, writeSyncLedger } from '@/services/storage/ledgerRepository';
+import type { SyncLedger } from '@/types/sync.types';
+import { formatCount } from '@/utils/formatCount';
+
+import { selectJobs, selectResumes } from './recordSelectors';
+import type { StoreDependencies } from './stores.types';
+import { SyncInterruption, SyncRun } from './sync/SyncRun';
+
+export const SYNC_AFTER_EDIT_DELAY_MS = 5000;
+export const FIRST_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 10 * 60_000;
+
+/** `otherAccount` means that the device holds data of another account, and waits for consent. */
+export type SyncStatus = 'pending' | 'syncing' | 'synced' | 'failed' | 'off' | 'otherAccount';
+
+export interface SyncSession {
+  uid: string;
+  database: CloudDatabase;
+}
+
+export interface SyncState {
+  status: SyncStatus;
+  failure: CloudFailure | null;
+  /** The records that the last run skipped as oversized or unreadable. */
+  skippedCount: number;
+  startSync: (session: SyncSession) => Promise<void>;
+  /** Resolves once no request of the stopped run can still reach the cloud. */
+  stopSync: () => Promise<void>;
+  syncNow: () => Promise<void>;
+  /** Forgets what is known about the cloud copy of `uid`, and turns its sync on or off. */
+  resetSync: (uid: string, isEnabled: boolean) => Promise<void>;
+}
+
+export type SyncStore = StoreApi<SyncState>;
+
+export function createSyncStore({
+  services,
+  recordStore,
+  editorStore,
+  settingsStore,
+  snackbarStore,
+}: StoreDependencies): SyncStore {
+  let session: (SyncSession & { controller: AbortController }) | null = null;
+  let lastRun = Promise.resolve();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let lastEditTime = -Infinity;
+
+  function getBusyResumeId(): string | null {
+    return Date.now() - lastEditTime < SYNC_AFTER_EDIT_DELAY_MS
+      ? editorStore.getState().openResumeId
+      : null;
+  }
+
+  function reportConflicts(conflictCount: number): void {
+    snackbarStore
+      .getState()
+      .showSnackbar(
+        `Edited on two devices. We kept ${formatCount(conflictCount, 'conflict copy', 'conflict copies')} in Resumes.`,
+      );
+  }
+
+  /** Returns `null` when the device holds data that belongs to another account. */
+  async function loadLedger(uid: string): Promise<SyncLedger | null> {
+    const ledger = await readSyncLedger(services.keyValueStore);
+    if (ledger?.uid === uid) return ledger;
+    const state = recordStore.getState();
+    const hasData = selectResumes(state).length + selectJobs(state).length > 0;
+    return ledger && hasData ? null : createSyncLedger(uid, services.createId());
+  }
+
+  return createStore<SyncState>((set, get) => {
+    function scheduleSync(delayMs: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => void get().syncNow(), delayMs);
+    }
+
+    async function runSync({ uid, database }: SyncSession, signal: AbortSignal): Promise<void> {
+      const ledger = await loadLedger(uid);
+      if (!ledger?.isEnabled) return set({ status: ledger ? 'off' : 'otherAccount' });
+      set({ status: 'syncing' });
+      const editTimeAtStart = lastEditTime;
+      const skippedCount = await new SyncRun(
+        { services, recordStore, database, signal, getBusyResumeId, onConflicts: reportConflicts },
+        ledger,
+      ).execute();
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      settingsStore.getState().updateDeviceSettings({ lastSync: services.getNow().toISOString() });
+      set({
+        status: lastEditTime === editTimeAtStart ? 'synced' : 'pending',
+        failure: null,
+        skippedCount,
+      });
+    }
+
+    async function handleRunError(uid: string, error: unknown): Promise<void> {
+      if (!(error instanceof SyncInterruption)) {
+        set({ status: 'failed', failure: getCloudFailure(error) });
+        scheduleSync(retryDelayMs);
+        retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      } else if (error.reason === 'editorBusy') {
+        set({ status: 'pending' });
+        scheduleSync(SYNC_AFTER_EDIT_DELAY_MS);
+      } else if (error.reason === 'cloudDeleted') {
+        snackbarStore.getState().showSnackbar('Your cloud data was deleted, so sync is off.');
+        // If the ledger cannot be written, the next run detects the deletion again.
+        await Promise.allSettled([get().resetSync(uid, false)]);
+      }
+    }
+
+    recordStore.subscribe((state, previousState) => {
+      const isEdit =
+        state.records !== previousState.records &&
+        (state.changeOrigin === 'user' || state.changeOrigin === 'replacement');
+      if (!isEdit || !session) return;
+      lastEditTime = Date.now();
+      if (get().status === 'synced') set({ status: 'pending' });
+      scheduleSync(SYNC_AFTER_EDIT_DELAY_MS);
+    });
+
+    services.device.subscribeToActivity((activity) => {
+      if (activity === 'foreground' || get().status === 'pending') void get().syncNow();
+    });
+
+    return {
+      status: 'pending',
+      failure: null,
+      skippedCount: 0,
+      startSync(newSession) {
+        session?.controller.abort();
+        session = { ...newSession, controller: new AbortController() };
+        set({ status: 'pending', failure: null, skippedCount: 0 });
+        return get().syncNow();
+      },
+      stopSync() {
+        session?.controller.abort();
+        session = null;
+        clearTimeout(timer);
+        return lastRun;
+      },
+      syncNow() {
+        const currentSession = session;
+        if (!currentSession) return lastRun;
+        const { signal } = currentSession.controller;
+        clearTimeout(timer);
+        lastRun = lastRun
+          .then(() => (signal.aborted ? undefined : runSync(currentSession, signal)))
+          .catch((error: unknown) =>
+            signal.aborted ? undefined : handleRunError(currentSession.uid, error),
+          );
+        return lastRun;
+      },
+      async resetSync(uid, isEnabled) {
+        set({ status: isEnabled ? 'pending' : 'off', failure: null });
+        await writeSyncLedger(services.keyValueStore, {
+          ...createSyncLedger(uid, services.createId()),
+          isEnabled,
+        });
+      },
+    };
+  });
+}

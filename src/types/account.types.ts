@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+const MIN_PASSWORD_LENGTH = 8;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .pipe(z.email('Enter an email address, like name@example.com.'));
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password.'),
+});
+
+export const signUpSchema = signInSchema.extend({
+  password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+});
+
+export type Credentials = z.infer<typeof signInSchema>;
+
+export interface Account {
+  uid: string;
+  email: string;
+}
