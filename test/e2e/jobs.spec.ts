@@ -66,6 +66,21 @@ test('a pasted posting becomes a job in two taps and survives a reload', async (
   await expect(getCard(page, 'Senior Data Analyst Larkspur Health')).toBeInViewport();
 });
 
+test('the browser’s back button asks before it discards a typed job', async ({ page }) => {
+  await openApp(page, '/jobs');
+  await page.getByRole('button', { name: 'Add job' }).tap();
+  await page.getByLabel('Role').pressSequentially('Nurse');
+  // `page.goBack` would wait for a navigation that the app cancels.
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', {
+    entryId: entries[currentIndex - 1]?.id ?? 0,
+  });
+  await expect(page.getByLabel('Role')).toHaveValue('Nurse');
+  await page.getByRole('button', { name: 'Discard' }).tap();
+  await expect(page).toHaveURL('/jobs');
+});
+
 test.describe('on a wide screen', () => {
   test.use(DESKTOP);
 

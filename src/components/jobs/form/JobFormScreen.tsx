@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import {
   ScreenScroll,
 } from '@/components/common';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 
 import { PostingFields } from './PostingFields';
 import type { JobForm } from './useJobForm';
@@ -37,6 +39,8 @@ export function JobFormScreen({
 }: JobFormScreenProps): ReactElement {
   const { control, isDirty, handleSubmit } = form;
   const [isSaved, setIsSaved] = useState(false);
+  const hasChanges = isDirty && !isSaved;
+  useBrowserBack(hasChanges, router.back);
   const closeScreen = useEffectEvent(onSaved);
 
   // The screen closes after the render that turns the guard off.
@@ -56,7 +60,7 @@ export function JobFormScreen({
         <Button label={submitLabel} icon="check" onPress={submitForm} style={styles.submit} />
       }
     >
-      <DiscardChangesGuard hasChanges={isDirty && !isSaved} />
+      <DiscardChangesGuard hasChanges={hasChanges} />
       <ScreenScroll>
         {!isSaved && notices}
         <PostingFields form={form} />
