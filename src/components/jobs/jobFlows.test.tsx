@@ -73,6 +73,19 @@ describe('adding a job', () => {
     expect(screen.getByLabelText('Role')).toHaveDisplayValue('Nurse');
   });
 
+  test('adds the refused job once the oldest rejected one is deleted', async () => {
+    const jobs = Array.from({ length: MAX_JOB_COUNT - 1 }, () => buildJob());
+    const { recordStore } = await renderApp('/jobs/new', {
+      jobs: [...jobs, buildJob({ stage: 'rejected' })],
+    });
+    await typeText('Role', 'Nurse');
+    for (const name of ['View oldest', /^More options/, /Delete job/, 'Add job'])
+      await pressButton(name);
+    expect(selectJobs(recordStore.getState()).slice(jobs.length)).toMatchObject([
+      { role: 'Nurse' },
+    ]);
+  });
+
   test('asks before it discards typed text', async () => {
     await renderApp('/jobs');
     await pressButton('Add job');

@@ -46,6 +46,7 @@ export function NewJobScreen(): ReactElement {
           control={form.control}
           duplicateActionLabel="View"
           onChooseDuplicate={openJob}
+          onOpenJob={openJob}
         />
       }
     >
