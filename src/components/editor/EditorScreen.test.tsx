@@ -42,12 +42,6 @@ function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-/** A phone's window, in which an entry opens on its own screen. */
-jest.mock('react-native/Libraries/Utilities/useWindowDimensions', () => ({
-  __esModule: true,
-  default: () => ({ width: 390, height: 844, scale: 2, fontScale: 1 }),
-}));
-
 // React Native's mock of TextInput lacks this method.
 Object.assign(TextInput.prototype, { setSelection: jest.fn() });
 // Reanimated warns about every animated ref, because Jest's views have no native tag.

@@ -52,6 +52,10 @@ function ResumeProvider({
       contentRef,
       // Selectors run once more between the resume's deletion and the unmount.
       getResume: () => selectResume(recordStore.getState(), resumeId) ?? initialResume,
+      subscribeToResume: (listener) =>
+        recordStore.subscribe((state, previousState) => {
+          if (selectResume(state, resumeId) !== selectResume(previousState, resumeId)) listener();
+        }),
       editResume: (applyEdit, options) =>
         editorStore.getState().editResume(resumeId, applyEdit, options),
       updateView: viewStore.setState,

@@ -1,11 +1,10 @@
-import { createContext, useContext, type RefObject } from 'react';
+import { createContext, useContext, useSyncExternalStore, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useStoreValue } from '@/hooks/useStores';
 import type { EditOptions } from '@/store/editorStore';
 import type { Resume } from '@/types/resume.types';
 
@@ -19,6 +18,8 @@ export interface Editor {
   /** The view that holds everything in the scroll view. */
   contentRef: RefObject<View | null>;
   getResume: () => Resume;
+  /** Ignores changes to other records and to the save status. Returns the function that unsubscribes. */
+  subscribeToResume: (listener: () => void) => () => void;
   editResume: (applyEdit: (draft: Resume) => void, options?: EditOptions) => void;
   updateView: (changes: Partial<EditorView>) => void;
 }
@@ -36,11 +37,9 @@ export function useEditor(): Editor {
  * renders only the components whose selected values it changes.
  */
 export function useResumeValue<Value>(selectValue: (resume: Resume) => Value): Value {
-  const { getResume } = useEditor();
-  return useStoreValue(
-    'recordStore',
-    useShallow(() => selectValue(getResume())),
-  );
+  const { getResume, subscribeToResume } = useEditor();
+  const selectStableValue = useShallow(selectValue);
+  return useSyncExternalStore(subscribeToResume, () => selectStableValue(getResume()));
 }
 
 export function useViewValue<Value>(selectValue: (view: EditorView) => Value): Value {
