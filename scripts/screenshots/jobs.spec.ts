@@ -61,7 +61,7 @@ function fillDescription(text: string): (page: Page) => Promise<void> {
 }
 
 async function holdCard(page: Page): Promise<void> {
-  const start = await getCenter(page.getByRole('button', { name: /^Product Analyst/ }));
+  const start = await getCenter(page.getByRole('button', { name: /^BI Analyst/ }));
   const touch = await startTouch(page, start);
   await page.waitForTimeout(500);
   await touch.moveTo({ x: start.x + 20, y: (page.viewportSize()?.height ?? 0) - 150 });

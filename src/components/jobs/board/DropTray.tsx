@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { AppText, Icon, useSlideUp } from '@/components/common';
+import { AppText, Entrance, Icon } from '@/components/common';
 import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
 import { listOtherStages, STAGE_LABELS } from '@/domain/tracking/jobStages';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
@@ -16,13 +15,13 @@ import { DROP_TRAY_HEIGHT } from './boardGeometry';
 export function DropTray({ sourceStage }: { sourceStage: JobStage }): ReactElement {
   const { colors } = useVitaeTheme();
   const targetStage = useDragState((state) => state.targetStage);
-  const slideUp = useSlideUp();
 
   return (
-    <Animated.View
+    <Entrance
+      effect="slideUp"
       role="group"
       aria-label="Drop targets"
-      style={[styles.tray, { backgroundColor: colors.surface }, slideUp]}
+      style={[styles.tray, { backgroundColor: colors.surface }]}
     >
       {listOtherStages(sourceStage).map((stage) => {
         const isActive = stage === targetStage;
@@ -44,7 +43,7 @@ export function DropTray({ sourceStage }: { sourceStage: JobStage }): ReactEleme
           </View>
         );
       })}
-    </Animated.View>
+    </Entrance>
   );
 }
 

@@ -19,6 +19,8 @@ import { FilterBar } from './FilterBar';
 import { JobBoard } from './JobBoard';
 import { useFilteredBoard } from './useFilteredBoard';
 
+const MIN_SUMMARY_WIDTH = 860;
+
 export function JobsScreen(): ReactElement {
   const jobs = useFocusedRecords(selectJobs);
   if (jobs.length > 0) return <TrackerScreen jobs={jobs} />;
@@ -36,7 +38,7 @@ export function JobsScreen(): ReactElement {
 }
 
 function TrackerScreen({ jobs }: { jobs: readonly Job[] }): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, contentWidth } = useLayout();
   const histories = useJobHistories();
   const dueJobs = useDueFollowUps();
   const summary = useMemo(
@@ -96,7 +98,12 @@ function TrackerScreen({ jobs }: { jobs: readonly Job[] }): ReactElement {
   );
 
   return (
-    <Screen title="Jobs" subtitle={isWide && summary} navigation="none" actions={actions}>
+    <Screen
+      title="Jobs"
+      subtitle={contentWidth >= MIN_SUMMARY_WIDTH && summary}
+      navigation="none"
+      actions={actions}
+    >
       {!isWide && (isSearchOpen || filter.query !== '') && (
         <SearchField {...searchProps} autoFocus style={styles.search} />
       )}

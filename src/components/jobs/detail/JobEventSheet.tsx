@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, Chip, ChipGroup, FormTextField } from '@/components/common';
+import { Button, Chip, ChipGroup } from '@/components/common';
+import { FormTextField } from '@/components/common/FormTextField';
 import { formatCalendarDateWithWeekday, toCalendarDate } from '@/domain/dates/calendarDates';
 import { eventFormSchema } from '@/domain/tracking/jobFormSchema';
 import { describeJobEvent } from '@/domain/tracking/jobHistory';

@@ -1,16 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  DiscardChangesGuard,
-  FormTextField,
-  Screen,
-  ScreenScroll,
-} from '@/components/common';
+import { Button, DiscardChangesGuard, Screen, ScreenScroll } from '@/components/common';
+import { FormTextField } from '@/components/common/FormTextField';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
-import { useBrowserBack } from '@/hooks/useBrowserBack';
 
 import { PostingFields } from './PostingFields';
 import type { JobForm } from './useJobForm';
@@ -40,7 +33,6 @@ export function JobFormScreen({
   const { control, isDirty, handleSubmit } = form;
   const [isSaved, setIsSaved] = useState(false);
   const hasChanges = isDirty && !isSaved;
-  useBrowserBack(hasChanges, router.back);
   const closeScreen = useEffectEvent(onSaved);
 
   // The screen closes after the render that turns the guard off.

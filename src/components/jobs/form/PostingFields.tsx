@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, FormTextField } from '@/components/common';
+import { Button } from '@/components/common';
+import { FormTextField } from '@/components/common/FormTextField';
 import { MAX_JOB_DESCRIPTION_LENGTH } from '@/constants/limits';
 import { getOpenableUrl } from '@/domain/tracking/jobFormSchema';
 import { formatNumber } from '@/utils/formatCount';
