@@ -1,1 +1,3 @@
-export { AnalyticsScreen as default } from '@/components/analytics/AnalyticsScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('AnalyticsScreen');

@@ -1,1 +1,3 @@
-export { JobsScreen as default } from '@/components/jobs/board/JobsScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('JobsScreen');

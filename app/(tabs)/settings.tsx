@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('SettingsScreen');

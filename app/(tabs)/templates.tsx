@@ -1,1 +1,3 @@
-export { TemplatesTabScreen as default } from '@/components/templates/TemplatesTabScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('TemplatesTabScreen');

@@ -1,1 +1,3 @@
-export { NewJobScreen as default } from '@/components/jobs/form/NewJobScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('NewJobScreen');

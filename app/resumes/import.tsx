@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/import/ImportScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { NewResumeScreen as default } from '@/components/templates/NewResumeScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('NewResumeScreen');

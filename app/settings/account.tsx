@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/account/AccountScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('AccountScreen');

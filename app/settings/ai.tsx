@@ -1,1 +1,3 @@
-export { AiSettingsScreen as default } from '@/components/ai/AiSettingsScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('AiSettingsScreen');

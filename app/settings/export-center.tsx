@@ -1,1 +1,3 @@
-export { ExportCenterScreen as default } from '@/components/export-center/ExportCenterScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ExportCenterScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/settings/PrivacyScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('PrivacyScreen');

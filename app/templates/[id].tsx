@@ -1,1 +1,3 @@
-export { TemplatePreviewScreen as default } from '@/components/templates/TemplatePreviewScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('TemplatePreviewScreen');

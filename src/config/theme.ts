@@ -1,5 +1,5 @@
 import { mix, toHex, transparentize } from 'color2k';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '@/constants/designTokens';
 import {
@@ -60,7 +60,6 @@ function getAccentColors(
 
 export function createTheme(name: ThemeName, accent: string): VitaeTheme {
   const isLight = name === 'light';
-  const baseTheme = isLight ? MD3LightTheme : MD3DarkTheme;
   const preset = getAccentPreset(accent);
   const neutrals = NEUTRAL_COLORS[name];
   const accents = getAccentColors(name, preset);
@@ -68,11 +67,12 @@ export function createTheme(name: ThemeName, accent: string): VitaeTheme {
   const { surface } = neutrals;
 
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     name,
+    dark: !isLight,
     fonts: FONTS,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...neutrals,
       ...accents,
       onBackground: neutrals.onSurface,
@@ -81,6 +81,9 @@ export function createTheme(name: ThemeName, accent: string): VitaeTheme {
       inverseSurface: isLight
         ? NEUTRAL_COLORS.dark.surfaceVariant
         : NEUTRAL_COLORS.light.surfaceVariant,
+      inverseOnSurface: NEUTRAL_COLORS[isLight ? 'dark' : 'light'].onSurface,
+      surfaceDisabled: transparentize(neutrals.onSurface, 0.88),
+      onSurfaceDisabled: transparentize(neutrals.onSurface, 0.62),
       inversePrimary: isLight ? preset.dark : preset.light,
       error: statuses.red.text,
       errorContainer: statuses.red.container,

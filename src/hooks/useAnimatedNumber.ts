@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { Easing } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATIONS_MS, EASING_CURVE } from '@/constants/designTokens';
+
+import { useReducedMotion } from './useReducedMotion';
 
 const applyEasing = Easing.bezier(...EASING_CURVE);
 

@@ -1,6 +1,7 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
+import { loadFeatureScreens } from '@/components/app/createLazyScreen';
 import { StoresContext } from '@/hooks/useStores';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 
@@ -16,6 +17,7 @@ export async function renderApp(
   serviceOverrides: Partial<FakeServices> = {},
 ) {
   const stores = await createTestStores(seed, serviceOverrides);
+  await loadFeatureScreens();
   const view = renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => <StoresContext value={stores}>{children}</StoresContext>,

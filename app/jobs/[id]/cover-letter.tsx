@@ -1,1 +1,3 @@
-export { CoverLetterScreen as default } from '@/components/writer/DraftScreens';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('CoverLetterScreen');

@@ -1,1 +1,3 @@
-export { EditJobScreen as default } from '@/components/jobs/form/EditJobScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('EditJobScreen');

@@ -1,1 +1,3 @@
-export { JobDetailScreen as default } from '@/components/jobs/detail/JobDetailScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('JobDetailScreen');

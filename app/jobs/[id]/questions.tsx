@@ -1,1 +1,3 @@
-export { InterviewQuestionsScreen as default } from '@/components/writer/InterviewQuestionsScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('InterviewQuestionsScreen');

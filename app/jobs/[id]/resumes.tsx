@@ -1,1 +1,3 @@
-export { ResumeRankingScreen as default } from '@/components/match/ResumeRankingScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ResumeRankingScreen');

@@ -1,1 +1,3 @@
-export { SentResumeScreen as default } from '@/components/jobs/detail/SentResumeScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('SentResumeScreen');

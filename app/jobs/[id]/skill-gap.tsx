@@ -1,1 +1,3 @@
-export { SkillGapScreen as default } from '@/components/writer/SkillGapScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('SkillGapScreen');

@@ -1,1 +1,3 @@
-export { JobSummaryScreen as default } from '@/components/writer/DraftScreens';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('JobSummaryScreen');

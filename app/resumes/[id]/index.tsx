@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/components/editor/EditorScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('EditorScreen');

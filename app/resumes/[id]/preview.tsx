@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/components/preview/PreviewScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('PreviewScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/components/report/ReportScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ReportScreen');

@@ -1,1 +1,3 @@
-export { ResumeSummaryScreen as default } from '@/components/writer/DraftScreens';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ResumeSummaryScreen');

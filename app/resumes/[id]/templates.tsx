@@ -1,1 +1,3 @@
-export { ResumeTemplatesScreen as default } from '@/components/templates/ResumeTemplatesScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('ResumeTemplatesScreen');

@@ -8,12 +8,12 @@ import {
   AppText,
   Button,
   Card,
-  FormTextField,
   Icon,
   Notice,
   ScreenScroll,
   SegmentedControl,
 } from '@/components/common';
+import { FormTextField } from '@/components/common/FormTextField';
 import { SPACING } from '@/constants/designTokens';
 import { useStoreActions } from '@/hooks/useStores';
 import { signInSchema, signUpSchema, type Credentials } from '@/types/account.types';

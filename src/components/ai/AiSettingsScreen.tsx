@@ -8,13 +8,13 @@ import {
   Card,
   Dialog,
   DiscardChangesGuard,
-  FormTextField,
   Icon,
   Notice,
   Screen,
   ScreenScroll,
   type IconName,
 } from '@/components/common';
+import { FormTextField } from '@/components/common/FormTextField';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { CONNECTION_TEST_PROMPT } from '@/domain/writing/ai/createAiRequest';
 import { useServices } from '@/hooks/useStores';

@@ -2,16 +2,15 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router'
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 
-import { Icon, type IconName } from '@/components/common';
+import { Icon, KeyboardProvider, type IconName } from '@/components/common';
 import { createTheme, type VitaeTheme } from '@/config/theme';
 import { useStoreValue } from '@/hooks/useStores';
 import { selectSettings } from '@/store/recordSelectors';
 
 import { applySystemTheme } from './applySystemTheme';
+import { GestureRoot } from './GestureRoot';
 
 /** Paper's own icons have an image role without a name; these are hidden from screen readers. */
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -44,7 +43,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   }, [theme]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <KeyboardProvider>
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           <ThemeProvider value={navigationTheme}>
@@ -53,7 +52,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           </ThemeProvider>
         </PaperProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -5,6 +5,7 @@ import { AppText, Button, EmptyState } from '@/components/common';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 
 import { AppProviders } from './AppProviders';
+import { resetFeatureScreens } from './createLazyScreen';
 
 /** Replaces the app after a rendering error. The stores are intact, and their edits are saved. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -13,6 +14,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   useEffect(() => {
     SplashScreen.hide();
+    resetFeatureScreens();
     void flushChanges();
   }, [flushChanges]);
 

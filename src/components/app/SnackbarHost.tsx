@@ -1,10 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, FADE_IN, Touchable } from '@/components/common';
+import { AppText, Entrance, KeyboardStickyView, Touchable } from '@/components/common';
 import { RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
@@ -47,9 +45,9 @@ export function SnackbarHost(): ReactElement {
     >
       <View role="status" aria-live="polite" style={styles.region}>
         {snackbar && (
-          <Animated.View
+          <Entrance
             key={snackbar.id}
-            style={[styles.snackbar, { backgroundColor: colors.inverseSurface }, FADE_IN]}
+            style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}
           >
             <AppText style={[styles.message, { color: colors.inverseOnSurface }]}>
               {snackbar.message}
@@ -61,7 +59,7 @@ export function SnackbarHost(): ReactElement {
                 </AppText>
               </Touchable>
             )}
-          </Animated.View>
+          </Entrance>
         )}
       </View>
     </KeyboardStickyView>

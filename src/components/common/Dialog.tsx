@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -8,7 +7,7 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { FADE_IN } from './motion';
+import { Entrance } from './Entrance';
 import { Overlay } from './Overlay';
 
 export interface DialogProps {
@@ -44,12 +43,11 @@ export function Dialog({
 
   return (
     <Overlay label={title} onDismiss={() => isBusy || onDismiss()} style={styles.overlay}>
-      <Animated.View
+      <Entrance
         style={[
           styles.dialog,
           isWide && styles.wideDialog,
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-          FADE_IN,
         ]}
       >
         <ScrollView
@@ -79,7 +77,7 @@ export function Dialog({
             />
           )}
         </View>
-      </Animated.View>
+      </Entrance>
     </Overlay>
   );
 }

@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Dialog } from './Dialog';
@@ -22,6 +23,7 @@ export function DiscardChangesGuard({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  useBrowserBack(hasChanges, router.back);
   useUnloadWarning(hasChanges);
 
   function discardChanges(): void {

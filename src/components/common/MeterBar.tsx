@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/config/theme';
 import { DURATIONS_MS, RADII } from '@/constants/designTokens';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { useAnimatedTarget } from './useAnimatedTarget';
+
 const STAGGER_MS = 30;
-const GROW_KEYFRAMES = { from: { transform: [{ scaleX: 0 }] }, to: { transform: [{ scaleX: 1 }] } };
 
 export interface MeterBarProps {
   /** From 0 to 100. */
@@ -26,18 +27,16 @@ export function MeterBar({
   style,
 }: MeterBarProps): ReactElement {
   const { colors, tones } = useVitaeTheme();
-  const motion = !useReducedMotion() && {
-    animationName: GROW_KEYFRAMES,
-    animationDuration: DURATIONS_MS.countUp,
-    animationDelay: index * STAGGER_MS,
-    animationFillMode: 'backwards' as const,
-    transitionProperty: 'width' as const,
-    transitionDuration: DURATIONS_MS.change,
-  };
+  const isAnimated = !useReducedMotion();
+  const scaleX = useAnimatedTarget(1, DURATIONS_MS.countUp, index * STAGGER_MS);
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.surfaceVariant }, style]}>
       <Animated.View
-        style={[styles.fill, { width: `${value}%`, backgroundColor: tones[tone].fill }, motion]}
+        style={[
+          styles.fill,
+          { width: `${value}%`, backgroundColor: tones[tone].fill },
+          isAnimated && { transform: [{ scaleX }] },
+        ]}
       />
     </View>
   );

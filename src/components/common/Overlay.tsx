@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/designTokens';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
-import { FADE_IN } from './motion';
+import { Entrance } from './Entrance';
+import { KeyboardAvoidingView } from './keyboardViews';
 import type { OverlayHostProps } from './overlay.types';
 import { OverlayHost } from './OverlayHost';
 
@@ -30,9 +29,7 @@ export function Overlay({
   return (
     <OverlayHost label={label} onDismiss={onDismiss}>
       {hasScrim && (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, FADE_IN]}
-        />
+        <Entrance style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]} />
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.content, { paddingTop: insets.top + SPACING.xl }, style]}>

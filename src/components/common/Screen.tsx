@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { KeyboardStickyView } from './keyboardViews';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageNotice } from './StorageNotice';
 

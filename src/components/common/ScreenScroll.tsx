@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
+
+import { KeyboardAwareScrollView } from './keyboardViews';
 
 /** Leaves room for the action bar, which sits on top of the keyboard. */
 const FOCUSED_FIELD_OFFSET = 104;

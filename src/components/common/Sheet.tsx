@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
@@ -8,8 +7,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
+import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
-import { FADE_IN, useSlideUp } from './motion';
 import { Overlay } from './Overlay';
 import { SheetDragArea } from './SheetDragArea';
 
@@ -57,7 +56,6 @@ function SheetPanel({
   const { colors } = useVitaeTheme();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const slideUp = useSlideUp();
   const contentStyle = [styles.content, isFlush && styles.flushContent];
   const panelStyle = {
     backgroundColor: colors.surface,
@@ -66,8 +64,9 @@ function SheetPanel({
   };
 
   return (
-    <Animated.View
-      style={[styles.panel, isWide && styles.widePanel, panelStyle, isWide ? FADE_IN : slideUp]}
+    <Entrance
+      effect={isWide ? 'fade' : 'slideUp'}
+      style={[styles.panel, isWide && styles.widePanel, panelStyle]}
     >
       <SheetDragArea onDismiss={onDismiss}>
         {!isWide && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
@@ -92,7 +91,7 @@ function SheetPanel({
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
-    </Animated.View>
+    </Entrance>
   );
 }
 

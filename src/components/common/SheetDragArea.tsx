@@ -1,8 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { PanResponder, View } from 'react-native';
 
-const ACTIVATION_DISTANCE = 12;
 const DISMISS_DISTANCE = 40;
 
 /** The top of a sheet, which dismisses it when swiped down. */
@@ -13,15 +11,13 @@ export function SheetDragArea({
   onDismiss: () => void;
   children: ReactNode;
 }): ReactElement {
-  const swipeDown = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(ACTIVATION_DISTANCE)
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onDismiss();
-    });
-  return (
-    <GestureDetector gesture={swipeDown}>
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderRelease: (_event, { dy }) => dy > DISMISS_DISTANCE && onDismiss(),
+      }),
+    [onDismiss],
   );
+  return <View {...panHandlers}>{children}</View>;
 }

@@ -1,6 +1,6 @@
 import type { FirebaseApp } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
-import { initializeFirestore, type Firestore } from 'firebase/firestore/lite';
+import { initializeFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { createAccountService } from './accountService';
@@ -14,6 +14,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(app: FirebaseApp, auth: Auth): FirebaseClient {
+  // Firestore's warning for a failed request prints the records in it.
+  setLogLevel('error');
   return {
     auth,
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),

@@ -21,7 +21,7 @@ async function createFileContent(
 ): Promise<Uint8Array | string> {
   if (format === 'csv') return (await import('./createTableCsv')).createTableCsv(table);
   if (format === 'xlsx') return (await import('./createTableXlsx')).createTableXlsx(table);
-  const { createTableDocx } = await import('./createTableDocx');
+  const { createTableDocx } = await import('../documentWriters/docxWriters');
   return createTableDocx(layOutPrintedTable(table, exportDate), paper);
 }
 

@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/components/editor/EntryScreen';
+import { createLazyScreen } from '@/components/app/createLazyScreen';
+
+export default createLazyScreen('EntryScreen');

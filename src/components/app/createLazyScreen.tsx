@@ -1,0 +1,24 @@
+import { use, type ComponentType, type ReactElement } from 'react';
+
+type FeatureScreens = typeof import('./featureScreens');
+
+let loadedScreens: FeatureScreens | undefined;
+let screensPromise: Promise<FeatureScreens> | undefined;
+
+export function loadFeatureScreens(): Promise<FeatureScreens> {
+  screensPromise ??= import('./featureScreens').then((screens) => (loadedScreens = screens));
+  return screensPromise;
+}
+
+/** Lets the next render request the screens again, after a download that failed. */
+export function resetFeatureScreens(): void {
+  screensPromise = undefined;
+}
+
+/** A route component that suspends only until the first of these screens has loaded. */
+export function createLazyScreen(name: keyof FeatureScreens): ComponentType {
+  return function LazyScreen(): ReactElement {
+    const FeatureScreen = (loadedScreens ?? use(loadFeatureScreens()))[name];
+    return <FeatureScreen />;
+  };
+}

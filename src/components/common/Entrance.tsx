@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+
+import { DURATIONS_MS } from '@/constants/designTokens';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+import { useAnimatedTarget } from './useAnimatedTarget';
+
+const SLIDE_DISTANCE = 320;
+
+export interface EntranceProps extends ViewProps {
+  /** With reduced motion, `slideUp` fades too. */
+  effect?: 'fade' | 'slideUp';
+}
+
+/** A view that animates in when it mounts. */
+export function Entrance({ effect = 'fade', style, ...props }: EntranceProps): ReactElement {
+  const isSliding = !useReducedMotion() && effect === 'slideUp';
+  const progress = useAnimatedTarget(1, isSliding ? DURATIONS_MS.enter : DURATIONS_MS.press);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  return (
+    <Animated.View
+      style={[style, isSliding ? { transform: [{ translateY }] } : { opacity: progress }]}
+      {...props}
+    />
+  );
+}
