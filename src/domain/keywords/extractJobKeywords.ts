@@ -33,6 +33,15 @@ function isPartOfOther({ mentions }: Candidate, candidates: readonly Candidate[]
   );
 }
 
+/** Two fields may share a spelling, such as "sourcing". */
+function isFirstOfTerm(
+  { term }: JobKeyword,
+  index: number,
+  keywords: readonly JobKeyword[],
+): boolean {
+  return keywords.findIndex((other) => other.term === term) === index;
+}
+
 /**
  * The keywords of a job description, best first: dictionary skills before terms found from their
  * context, and required before preferred. `company` and `role` are never keywords themselves.
@@ -53,5 +62,6 @@ export function extractJobKeywords(
       return { keyword, tier };
     })
     .sort((left, right) => left.tier - right.tier)
-    .map(({ keyword }) => keyword);
+    .map(({ keyword }) => keyword)
+    .filter(isFirstOfTerm);
 }

@@ -69,9 +69,8 @@ export function getPhrases<Value>(
   index: PhraseIndex<Value>,
   keys: readonly string[],
 ): Phrase<Value>[] | undefined {
-  let node: PhraseIndex<Value> | undefined = index;
-  for (const key of keys) node = node?.children?.get(key);
-  return node?.phrases;
+  return keys.reduce<PhraseIndex<Value> | undefined>((node, key) => node?.children?.get(key), index)
+    ?.phrases;
 }
 
 export function getTokenKeys(text: string): string[] {

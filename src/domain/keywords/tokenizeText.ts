@@ -22,11 +22,17 @@ export interface Token {
  */
 const TOKEN =
   /(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
-/** Matches in a text that may hold a token for `simplifyWord`. Most lines hold none. */
-const SPECIAL_WORD = /['&\u00C0-\u024F’]|\.\w/;
+/** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
+const SHORT_PLURAL = /^[A-Z]{2}s$/;
+const MAX_VOCABULARY_SIZE = 20_000;
 const SPECIAL_CHARACTER = /[^\da-z]/;
 /** The full stop after "e.g", "B.S" or "incl" ends no sentence. */
 const ABBREVIATION = /^(?:(?:[a-z]{1,2}\.)+[a-z]|eg|ie|vs|incl|approx|min|sr|jr|st)$/i;
+
+type WordForms = Pick<Token, 'word' | 'key'>;
+
+/** Most words of a text have been seen before, so each distinct word is normalized once. */
+const formsByText = new Map<string, WordForms>();
 
 function simplifyWord(lowerCaseText: string): string {
   if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
@@ -34,11 +40,6 @@ function simplifyWord(lowerCaseText: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036F'’.]/g, '')
     .replace('&', 'and');
-}
-
-/** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
-function isShortPlural(text: string): boolean {
-  return text[2] === 's' && /^[A-Z]{2}/.test(text);
 }
 
 function classifySeparator(gap: string, previousText: string): Separator {
@@ -55,25 +56,32 @@ function classifySeparator(gap: string, previousText: string): Separator {
   return /[-–—+]/.test(gap) ? 'comma' : 'space';
 }
 
+function getWordForms(text: string): WordForms {
+  const knownForms = formsByText.get(text);
+  if (knownForms) return knownForms;
+  const word = simplifyWord(text.toLowerCase());
+  const forms = { word, key: SHORT_PLURAL.test(text) ? word.slice(0, -1) : normalizeWord(word) };
+  if (formsByText.size >= MAX_VOCABULARY_SIZE) formsByText.clear();
+  formsByText.set(text, forms);
+  return forms;
+}
+
 /** Splits `text` into words. "C++", "C#", ".NET", "Node.js" and "R&D" are one token each. */
 export function tokenizeText(text: string): Token[] {
-  const hasPlainWords = !SPECIAL_WORD.test(text);
+  const tokenTexts = text.match(TOKEN) ?? [];
+  const tokens: Token[] = [];
   let end = 0;
-  let previousText = '';
-  return (text.match(TOKEN) ?? []).map((tokenText) => {
+  for (let index = 0; index < tokenTexts.length; index++) {
+    const tokenText = tokenTexts[index] ?? '';
     const start = text.indexOf(tokenText, end);
-    const followsSpace = start === end + 1 && text[end] === ' ';
-    const separator =
-      end === 0
-        ? 'stop'
-        : followsSpace
-          ? 'space'
-          : classifySeparator(text.slice(end, start), previousText);
-    const word = hasPlainWords ? tokenText.toLowerCase() : simplifyWord(tokenText.toLowerCase());
-    const key =
-      tokenText.length === 3 && isShortPlural(tokenText) ? word.slice(0, -1) : normalizeWord(word);
+    let separator: Separator = 'space';
+    if (index === 0) separator = 'stop';
+    else if (start !== end + 1 || text[end] !== ' ') {
+      separator = classifySeparator(text.slice(end, start), tokenTexts[index - 1] ?? '');
+    }
+    const { word, key } = getWordForms(tokenText);
     end = start + tokenText.length;
-    previousText = tokenText;
-    return { text: tokenText, word, key, start, end, separator };
-  });
+    tokens.push({ text: tokenText, word, key, start, end, separator });
+  }
+  return tokens;
 }

@@ -27,7 +27,7 @@ const CREDENTIAL_NOUN =
 const TOOL_NOUN = /^(?:software|equipment|machine|system|tool|platform)$/;
 
 function isName(words: readonly Token[], sentence: PostingSentence): boolean {
-  const [first] = words;
+  const first = words[0];
   if (!first) return false;
 
   const startsClause = first === sentence.tokens[0] || first.separator === 'colon';
@@ -36,6 +36,7 @@ function isName(words: readonly Token[], sentence: PostingSentence): boolean {
   // A list of names has only capitalized words too: "Word, Outlook, Worldox".
   return (
     sentence.letterCase === 'sentence' ||
+    hasCue(sentence.cues, 'skillList') ||
     (words.length === 1 && !COMMON_NOUN_ENDING.test(first.word))
   );
 }

@@ -17,8 +17,9 @@ export interface EmployerNames {
 
 /** "About Stripe", "At Stripe, we" and "Stripe is hiring" name the employer. */
 function findOwnName({ tokens, zone }: PostingSentence): Token | undefined {
+  if (zone !== 'company' && zone !== 'overview') return undefined;
   const [first, second, third] = tokens;
-  if (!first || !second || (zone !== 'company' && zone !== 'overview')) return undefined;
+  if (!first || !second) return undefined;
   if (WORDS_BEFORE_EMPLOYER.test(first.word)) return startsWithCapital(second) ? second : undefined;
   const describesEmployer =
     zone === 'company' || /^(?:hiring|seeking|looking)$/.test(third?.word ?? '');

@@ -24,10 +24,10 @@ function getWordsAfterCue(
   { sentence, startIndex }: Mention,
   cue: CueSpan['cue'],
 ): Token[] | undefined {
-  let listStartIndex = -Infinity;
-  for (const span of sentence.cues) {
-    if (span.cue === cue && span.endIndex <= startIndex) listStartIndex = span.endIndex;
-  }
+  const listStartIndex = sentence.cues.reduce(
+    (index, span) => (span.cue === cue && span.endIndex <= startIndex ? span.endIndex : index),
+    -Infinity,
+  );
   const isNear = startIndex - listStartIndex <= MAX_LIST_LENGTH;
   return isNear ? sentence.tokens.slice(listStartIndex, startIndex) : undefined;
 }

@@ -20,14 +20,19 @@ export interface PostingSentence {
 const BULLET = /^[-–—•●▪■◦·*+>]/;
 const FIRST_PERSON_WORDS = new Set(['we', 'weve', 'our', 'us']);
 const MIN_CONTENT_WORD_LENGTH = 4;
+/** Text without full stops is cut, at a comma if possible, which keeps the time linear. */
+const MAX_SENTENCE_LENGTH = 160;
 
 function splitSentences(tokens: readonly Token[]): Token[][] {
-  const sentences: Token[][] = [];
-  for (const token of tokens) {
-    if (token.separator === 'stop') sentences.push([token]);
-    else sentences[sentences.length - 1]?.push(token);
-  }
-  return sentences;
+  const startIndexes: number[] = [];
+  let length = 0;
+  tokens.forEach(({ separator }, index) => {
+    const maxLength = separator === 'comma' ? MAX_SENTENCE_LENGTH / 2 : MAX_SENTENCE_LENGTH;
+    if (separator !== 'stop' && ++length < maxLength) return;
+    startIndexes.push(index);
+    length = 0;
+  });
+  return startIndexes.map((startIndex, index) => tokens.slice(startIndex, startIndexes[index + 1]));
 }
 
 /** The text of `tokens` with the punctuation mark after it. */

@@ -15,7 +15,7 @@ const ENTITY_TEXTS = new Map(
   }),
 );
 const LINK = /https?:\/\/\S+|www\.\S+|@\S+|\B#[A-Za-z]\S+/g;
-const JOINED_WORDS = /[a-z\d)](?=[A-Z][a-z]{2})/g;
+const INNER_CAPITAL = /\B[A-Z](?=[a-z]{2})/g;
 const FIRST_WORD_OF_ITEM =
   /^(?:Experience|Ability|Strong|Excellent|Knowledge|Proficien|Familiar|Understanding|Must|Bachelor|Minimum|Preferred|Require|Responsib|Qualifications|Benefits|(?:Perform|Work|Develop|Manage|Support|Maintain|Ensure|Assist|Provide|Collaborate) )/;
 const LOWER_CASE_WORD_END = /\s[a-z]{4,}$/;
@@ -33,12 +33,11 @@ function removeMarkup(text: string): string {
 
 /** Copying from a web page can drop the break between list items: "in PythonExperience with". */
 function restoreLineBreaks(text: string): string {
-  return text.replace(JOINED_WORDS, (character: string, offset: number) => {
-    const end = offset + 1;
+  return text.replace(INNER_CAPITAL, (capital: string, offset: number) => {
     const isBreak =
-      FIRST_WORD_OF_ITEM.test(text.slice(end, end + CONTEXT_LENGTH)) ||
-      LOWER_CASE_WORD_END.test(text.slice(Math.max(0, end - CONTEXT_LENGTH), end));
-    return isBreak ? `${character}\n` : character;
+      FIRST_WORD_OF_ITEM.test(text.slice(offset, offset + CONTEXT_LENGTH)) ||
+      LOWER_CASE_WORD_END.test(text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset));
+    return isBreak ? `\n${capital}` : capital;
   });
 }
 
@@ -47,7 +46,10 @@ export function splitPostingLines(description: string): string[] {
   const text = restoreLineBreaks(removeMarkup(description).replace(LINK, ''));
   const lines: string[] = [];
   let previousLine = '';
-  for (const line of text.split(/\r\n?|\n/).map((rawLine) => rawLine.trim())) {
+  for (const line of text
+    .replace(/\r\n?/g, '\n')
+    .split('\n')
+    .map((rawLine) => rawLine.trim())) {
     const isWrapped = previousLine.length >= MIN_WRAPPED_LINE_LENGTH && /^[a-z]\S/.test(line);
     if (isWrapped) lines.push(`${lines.pop()} ${line}`);
     else if (line !== '') lines.push(line);
