@@ -18,6 +18,11 @@ module.exports = function adaptPdfjs({ template, types }) {
         callArguments[1] = template.expression.ast`${callArguments[1]} || undefined`;
       }
     },
+    IfStatement(path) {
+      const loadsCanvas =
+        path.parentPath.isProgram() && types.isIdentifier(path.node.test, { name: 'isNodeJS' });
+      if (loadsCanvas) path.remove();
+    },
     MetaProperty(path) {
       if (path.node.meta.name !== 'import') return;
       path.replaceWith(template.expression.ast`({ url: 'file:///' })`);

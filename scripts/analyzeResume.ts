@@ -43,8 +43,12 @@ async function analyzeFiles(): Promise<void> {
     values.job === undefined
       ? undefined
       : { id: randomUUID(), description: decodeText(await readFile(values.job)) };
-  for (const file of files) console.log(JSON.stringify(await analyzeFile(file, job)));
+  for (const file of files)
+    process.stdout.write(`${JSON.stringify(await analyzeFile(file, job))}\n`);
 }
+
+// pdfjs prints its warnings with `console.log`, and stdout must hold only the JSON lines.
+console.log = console.error;
 
 analyzeFiles().catch((error: unknown) => {
   console.error(`${getErrorMessage(error)}\n${USAGE}`);

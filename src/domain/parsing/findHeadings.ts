@@ -93,7 +93,9 @@ function isInexactHeading(
   // Capitals or bold at body size also mark employers and skills, so more evidence is needed.
   const isShortPhrase =
     text.length > 4 && !text.includes(',') && splitAtSpaces(text).length <= MAX_UNKNOWN_WORD_COUNT;
-  return hasSpaceAbove && isShortPhrase && !resemblesEntryText(text) && !(isBesideDate && isInline);
+  // Word files do not tell the space above a paragraph.
+  const isSetApart = hasSpaceAbove || line.face.includes('bold');
+  return isSetApart && isShortPhrase && !resemblesEntryText(text) && !(isBesideDate && isInline);
 }
 
 /**

@@ -3,10 +3,10 @@ import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
 
 import { addNote, addSectionContent } from './addSectionContent';
 import { type ParsedHeader, parseContact } from './contact/parseContact';
+import { takeStrayContactLines } from './contact/takeStrayContactLines';
 import { containsContactDetail, findEmail } from './contactPatterns';
 import { type DocumentLine, type Paragraph, getLineText } from './documentLine';
 import { hasHeaderDate } from './entries/hasHeaderDate';
-import { isProse } from './entries/isProse';
 import { type LineSection, groupIntoSections } from './groupIntoSections';
 import { convertTextToLines } from './lines/convertTextToLines';
 import { joinWrappedHeadings } from './lines/joinWrappedHeadings';
@@ -40,20 +40,6 @@ function splitHeader(lines: readonly DocumentLine[]): [DocumentLine[], DocumentL
     .lastIndexOf(true);
   const bodyIndex = Math.max(1, lastContactIndex + 1);
   return [lines.slice(0, bodyIndex), lines.slice(bodyIndex)];
-}
-
-/** Takes the line with the email address out of the body, where a footer or a sidebar left it. */
-function takeStrayContactLines(sections: readonly LineSection[]): DocumentLine[] {
-  const isContactLine = (line: DocumentLine): boolean =>
-    containsContactDetail(getLineText(line)) && !isProse(getLineText(line));
-  const section = sections.find(
-    ({ heading, lines }) =>
-      !/refere/i.test(heading) &&
-      lines.some((line) => isContactLine(line) && findEmail(getLineText(line))),
-  );
-  const contactLines = section?.lines.filter(isContactLine) ?? [];
-  if (section) section.lines = section.lines.filter((line) => !isContactLine(line));
-  return contactLines;
 }
 
 function listDoubtfulContactPaths({ contact, isNameDoubtful }: ParsedHeader): string[] {

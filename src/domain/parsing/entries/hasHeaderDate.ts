@@ -7,8 +7,12 @@ export function hasHeaderDate(text: string): boolean {
   if (!date) return false;
   const [before, after] = [text.slice(0, date.start), text.slice(date.end)];
   if (/\t$/.test(before) || /^\t/.test(after)) return true;
+  // Several years, as in "Award 2012, 2013 and 2014", belong to a sentence.
+  if (/\d{4}(?:,| and) $/.test(before) && !date.isRange && /^\d{4}/.test(text.slice(date.start)))
+    return false;
+  if (/^(?:,| and) \d{4}/.test(after)) return false;
   const isSetApart =
     (before === '' || /^(?:$|\s?[,|·•:–—)-])/.test(after)) &&
-    !/\b(?:in|of|by|for|during|and|\d{4},) $/.test(before);
+    !/\b(?:in|of|by|for|during) $/.test(before);
   return isSetApart && !isProse(`${before}${after}`.trim());
 }

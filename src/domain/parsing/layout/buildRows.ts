@@ -12,6 +12,7 @@ const MIN_CELL_GAP = 0.85;
 const MAX_MARKER_GAP = 3;
 /** Superscripts and text of another size sit this far from the baseline of their row. */
 const MAX_BASELINE_OFFSET = 0.45;
+const BASELINE_PRECISION = 0.1;
 const MIN_WORD_LENGTH = 3;
 
 export function groupIntoRows<Item extends Pick<TextFragment, 'baseline' | 'size' | 'left'>>(
@@ -20,6 +21,7 @@ export function groupIntoRows<Item extends Pick<TextFragment, 'baseline' | 'size
   return splitIntoRuns(
     [...items].sort((first, second) => first.baseline - second.baseline),
     (item, previous, [first = previous]) =>
+      item.baseline - previous.baseline > BASELINE_PRECISION &&
       item.baseline - first.baseline > MAX_BASELINE_OFFSET * Math.min(item.size, first.size * 1.6),
   ).map((row) => row.sort((first, second) => first.left - second.left));
 }

@@ -6,6 +6,14 @@ const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
 const SYMBOL_FONT_MARKER_PATTERN = /^(\s*)[\uf0b7\uf0a7\uf0a8\uf076\uf0d8\uf0fc\uf06e\uf06c\uf09f]/;
 const ICON_PATTERN = /[\ue000-\uf8ff]/g;
 
+/** Fonts draw each pair with one glyph, and PDF writers map that glyph back to the rarer character. */
+const SHARED_GLYPHS: Record<string, string> = {
+  '\u02bc': '’',
+  '\u201f': '“',
+  '\u02ee': '”',
+  '\u0269': 'ι',
+};
+
 /** Replaces typographic forms with plain characters, and icon-font glyphs with spaces. */
 export function cleanText(text: string): string {
   if (/^[ -~]*$/.test(text)) return text;
@@ -17,6 +25,6 @@ export function cleanText(text: string): string {
     .replace(ICON_PATTERN, ' ')
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/\u00ad(?!$)/g, '')
-    .replace(/\u02bc/g, '’')
+    .replace(/[\u02bc\u201f\u02ee\u0269]/g, (character) => SHARED_GLYPHS[character] ?? character)
     .normalize('NFC');
 }

@@ -2,9 +2,10 @@ import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
 
 import { containsContactDetail, findUrl } from '../contactPatterns';
 import type { DocumentLine, TextCell } from '../documentLine';
+import { getDegreeScore, getSchoolScore } from '../entries/fieldScores';
 import { isProse } from '../entries/isProse';
 import { findDateRange, isDateText } from '../findDateRange';
-import { isLocation } from '../locations';
+import { countLocationParts, isLocation } from '../locations';
 import { isConnector, startsInLowerCase } from '../textShape';
 import { type WrapStyle, getMaxLineDistance } from './wrapStyle';
 
@@ -48,7 +49,7 @@ function isLastLineFull(
   );
 }
 
-function endsMidPhrase(text: string): boolean {
+export function endsMidPhrase(text: string): boolean {
   const tail = text.slice(-20);
   const spaceIndex = tail.lastIndexOf(' ');
   return (
@@ -60,9 +61,15 @@ function endsMidPhrase(text: string): boolean {
 /** True for text that starts a field of its own, such as a label, a date range or an address. */
 function startsField(text: string, previousText: string): boolean {
   if (/^[\p{L} &/-]{2,30}: /u.test(text) || findDateRange(text)?.isRange) return true;
-  const tail = previousText.slice(-40);
-  if (findDateRange(tail)?.end === tail.length && !isProse(previousText)) return true;
-  return (findUrl(text) === text || isLocation(text)) && !isProse(previousText);
+  if (isProse(previousText)) return false;
+  const endsWithField =
+    findDateRange(previousText)?.end === previousText.length ||
+    countLocationParts(previousText.split(', ')) > 1;
+  const isSchoolBelowDegree =
+    getDegreeScore(previousText) > 2 &&
+    !/[,|–—/]| - /.test(previousText) &&
+    getSchoolScore(text) > 0;
+  return endsWithField || isSchoolBelowDegree || findUrl(text) === text || isLocation(text);
 }
 
 function continuesListItem(
@@ -97,7 +104,8 @@ function continuesPlainText(
   const { lastLine, lastCell, cellIndex } = end;
   if (!isLastLineFull(end, cell)) return false;
   if (style.isRunningText) return true;
-  const isShortItem = style.itemDistance !== undefined && !/[,·•|(]/.test(lastCell.text);
+  const isShortItem =
+    style.itemDistance !== undefined && !/[,·•|(]/.test(lastCell.text + cell.text);
   if (isShortItem && (line.spaceBefore ?? Infinity) > (style.itemDistance ?? 0)) return false;
   const hasChangedFace =
     lastLine.leadLength > 0 || (cellIndex > 0 && !isDateText(lastLine.cells[0]?.text ?? ''));

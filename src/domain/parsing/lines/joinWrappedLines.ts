@@ -1,6 +1,6 @@
 import { type DocumentLine, type Paragraph, getLineText } from '../documentLine';
 import { completesDate, isDateText } from '../findDateRange';
-import { type ParagraphEnd, continuesParagraph } from './continuesParagraph';
+import { type ParagraphEnd, continuesParagraph, endsMidPhrase } from './continuesParagraph';
 import { joinLineText } from './joinLineText';
 import type { WrapStyle } from './wrapStyle';
 
@@ -14,10 +14,10 @@ interface OpenParagraph extends ParagraphEnd {
 const MAX_GUTTER_LABEL_LENGTH = 4;
 
 /** Points `paragraph` at the cell of its first line that `line` would continue. */
-function selectCell(paragraph: OpenParagraph, line: DocumentLine, isDateWrapped: boolean): void {
+function selectCell(paragraph: OpenParagraph, line: DocumentLine, isLastCellOpen: boolean): void {
   const { cells } = paragraph.firstLine;
   const left = line.cells[0]?.left ?? 0;
-  const index = isDateWrapped ? -1 : cells.findIndex((cell) => cell.right > left);
+  const index = isLastCellOpen ? -1 : cells.findIndex((cell) => cell.right > left);
   paragraph.cellIndex = index < 0 ? cells.length - 1 : index;
   paragraph.lastCell = cells[paragraph.cellIndex] ?? paragraph.lastCell;
 }
@@ -67,7 +67,8 @@ export function joinWrappedLines(lines: readonly DocumentLine[], style: WrapStyl
     const previousText = paragraph?.lastLine.cells[paragraph.lastLine.cells.length - 1]?.text ?? '';
     const isDateWrapped =
       !line.isListItem && line.rightEdge !== null && completesDate(previousText, cell.text);
-    if (paragraph?.lines.length === 1) selectCell(paragraph, line, isDateWrapped);
+    if (paragraph?.lines.length === 1)
+      selectCell(paragraph, line, isDateWrapped || endsMidPhrase(previousText));
     if (paragraph && (isDateWrapped || continuesParagraph(paragraph, line, style))) {
       appendLine(paragraph, line, style);
     } else {

@@ -3,11 +3,13 @@ import { MAX_HEADING_LENGTH, splitIntoHeadingWords } from '../classifyHeading';
 /** Kerning leaves some pairs of a letter-spaced word together, so not every token is one letter. */
 const MIN_SINGLE_CHARACTER_SHARE = 0.6;
 
+const MIN_LETTER_COUNT = 3;
+
 export function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
   const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
   return (
-    tokens.length >= 3 &&
+    singleCount >= MIN_LETTER_COUNT &&
     singleCount >= tokens.length * MIN_SINGLE_CHARACTER_SHARE &&
     tokens.every((token) => token.length <= 4)
   );
