@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildResume } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
@@ -26,7 +28,7 @@ const resumes = [
 ];
 const seed = { resumes };
 
-async function openMenu(page) {
+async function openMenu(page: Page) {
   await page.getByRole('button', { name: 'More options for Data Analyst' }).click();
 }
 
@@ -65,7 +67,7 @@ captureScreen('home-deleted', {
 });
 captureScreen('home-damaged-record', {
   path: '/',
-  seed: { resumes: [...resumes, { id: 'damaged' }] },
+  seed: { resumes: [...resumes, buildResume({ createdAt: 'damaged' })] },
 });
 captureScreen('not-found', { path: '/unknown' });
 captureScreen('resume-not-found', { path: '/resumes/unknown' });

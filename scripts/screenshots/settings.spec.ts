@@ -1,9 +1,11 @@
+import type { Page } from '@playwright/test';
+
 import { chooseFile } from '@test/e2e/support/appDriver';
 
 import { captureScreen } from './captureScreen';
 
-function restoreFile(file) {
-  return async (page) => {
+function restoreFile(file: string) {
+  return async (page: Page) => {
     await chooseFile(page, page.getByRole('button', { name: /^Restore/ }), file);
     await page.getByRole('dialog').waitFor();
   };
