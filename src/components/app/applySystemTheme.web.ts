@@ -1,3 +1,5 @@
+import './global.css';
+
 import type { VitaeTheme } from '@/config/theme';
 
 /** Colours the page background, the scroll bars and the focus ring. */
