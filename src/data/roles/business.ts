@@ -16,6 +16,7 @@ Executive Assistant|Personal Assistant: calendar management, travel arrangements
 Office Manager: office management, vendor management, budgeting, Microsoft Office, scheduling, onboarding, invoicing, facilities management
 Receptionist: front desk, customer service, appointment scheduling, multi-line phone systems, data entry, Microsoft Office, visitor management, filing
 Data Entry Clerk|Office Clerk: data entry, typing, Excel, data verification, filing, record keeping, scanning, 10-key
+Document Controller: document control, document management, SharePoint, records management, version control, Excel, data entry, ISO 9001
 Virtual Assistant: calendar management, inbox management, Google Workspace, data entry, travel arrangements, social media, invoicing, research
 HR Manager|Human Resources Manager|HR Director|Head of People: employee relations, employment law, performance management, recruiting, HRIS, HR policies, benefits administration, onboarding
 HR Generalist|Human Resources Generalist|HR Advisor|HR Officer|HR Specialist: employee relations, onboarding, HRIS, benefits administration, recruiting, HR compliance, payroll, performance management
@@ -29,7 +30,7 @@ Account Executive: Salesforce, prospecting, pipeline management, negotiation, cl
 Sales Development Representative|Business Development Representative|SDR|BDR: prospecting, cold calling, cold emailing, lead qualification, Salesforce, appointment setting, objection handling, LinkedIn Sales Navigator
 Account Manager: account management, upselling, renewals, CRM, negotiation, customer retention, account planning, quarterly business reviews
 Sales Manager|Sales Director|Head of Sales: sales strategy, sales forecasting, pipeline management, coaching, CRM, negotiation, territory planning, hiring
-Business Development Manager|Partnerships Manager: business development, lead generation, strategic partnerships, negotiation, market research, CRM, proposal writing, pipeline management
+Business Development Manager|Business Developer|Partnerships Manager: business development, lead generation, strategic partnerships, negotiation, market research, CRM, proposal writing, pipeline management
 Sales Engineer|Solutions Engineer|Solutions Consultant: pre-sales, product demonstrations, proofs of concept, RFPs, APIs, discovery calls, solution architecture, SaaS
 Sales Operations Analyst|Revenue Operations Manager: Salesforce, sales forecasting, Excel, dashboards, territory planning, data analysis, process improvement, CPQ
 Medical Sales Representative|Pharmaceutical Sales Representative: territory management, consultative selling, CRM, product demonstrations, account management, medical terminology, prospecting, sales presentations
@@ -51,7 +52,7 @@ Market Research Analyst|Marketing Analyst: market research, survey design, data 
 Public Relations Manager|PR Manager|Communications Manager|Communications Specialist|Communications Officer: media relations, press releases, communications strategy, crisis communications, internal communications, social media, copywriting, media monitoring
 E-commerce Manager: e-commerce, Shopify, conversion rate optimization, Google Analytics, SEO, merchandising, email marketing, inventory management
 Event Manager|Event Planner|Event Coordinator: event planning, vendor management, budget management, contract negotiation, logistics, project management, catering, sponsorships
-Fundraiser|Development Officer|Fundraising Manager: fundraising, donor relations, major gifts, grant writing, prospect research, event planning, CRM, annual giving
+Fundraiser|Development Officer|Director of Development|Fundraising Manager: fundraising, donor relations, major gifts, grant writing, prospect research, event planning, CRM, annual giving
 Grant Writer: grant writing, prospect research, grant reporting, budgeting, editing, logic models, program evaluation, foundation relations
 Program Coordinator: program coordination, scheduling, community outreach, event planning, budget tracking, data collection, volunteer management, report writing
 Volunteer Coordinator: volunteer management, volunteer recruitment, scheduling, training, community outreach, event planning, record keeping, safeguarding

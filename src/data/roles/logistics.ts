@@ -17,5 +17,6 @@ Truck Driver|HGV Driver|Lorry Driver|CDL Driver: commercial driving, pre-trip in
 Delivery Driver|Courier|Van Driver|Driver: route planning, customer service, loading and unloading, vehicle inspections, GPS, proof of delivery, defensive driving, driver's license
 Bus Driver|Coach Driver: passenger transport, defensive driving, pre-trip inspections, customer service, route planning, first aid, incident reporting, air brakes
 Airline Pilot|Commercial Pilot|First Officer: flight planning, instrument rating, crew resource management, flight operations, weight and balance, type rating, FAA regulations, safety management systems
+Air Traffic Controller: air traffic control, radar, FAA regulations, flight planning, emergency response, incident reporting, safety management systems, aviation
 Flight Attendant|Cabin Crew: cabin safety, customer service, first aid, CPR, de-escalation, emergency response, food service, crew resource management
 `;

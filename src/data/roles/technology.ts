@@ -1,5 +1,5 @@
 export const technologyRoles = `
-Software Engineer|Software Developer|Programmer|SWE|Software Development Engineer|Application Developer: Git, SQL, APIs, unit testing, code review, CI/CD, Agile, debugging, system design
+Software Engineer|Software Developer|Programmer|SWE|Software Development Engineer|Application Developer|Developer: Git, SQL, APIs, unit testing, code review, CI/CD, Agile, debugging, system design
 Frontend Developer|Frontend Engineer|Front End Developer|Front End Engineer|UI Developer|React Developer: JavaScript, TypeScript, React, HTML, CSS, Git, responsive design, accessibility, REST APIs
 Backend Developer|Backend Engineer|Back End Developer|Back End Engineer: SQL, REST APIs, microservices, Docker, AWS, PostgreSQL, unit testing, Git, system design
 Full Stack Developer|Full Stack Engineer: JavaScript, TypeScript, React, Node.js, SQL, REST APIs, Git, AWS, CI/CD
@@ -19,8 +19,8 @@ Salesforce Developer: Salesforce, Apex, Lightning Web Components, SOQL, Visualfo
 Salesforce Administrator|CRM Administrator: Salesforce, Sales Cloud, workflow automation, dashboards, data migration, user training, data quality, requirements gathering
 Engineering Manager|Head of Engineering|Director of Engineering: people management, technical leadership, system design, Agile, hiring, mentoring, roadmaps, stakeholder management
 Chief Technology Officer|CTO: technical leadership, software architecture, strategic planning, budget management, hiring, cloud computing, cybersecurity, product strategy
-Software Architect: software architecture, system design, microservices, distributed systems, API design, design patterns, cloud architecture, technical leadership
-Solutions Architect|Enterprise Architect: solution architecture, AWS, Azure, system integration, APIs, requirements gathering, stakeholder management, cloud migration
+Software Architect|Technical Architect|Application Architect|Java Architect|Systems Architect: software architecture, system design, microservices, distributed systems, API design, design patterns, cloud architecture, technical leadership
+Solutions Architect|Enterprise Architect|IT Architect|Infrastructure Architect: solution architecture, AWS, Azure, system integration, APIs, requirements gathering, stakeholder management, cloud migration
 DevOps Engineer: CI/CD, Docker, Kubernetes, Terraform, AWS, Linux, Python, Bash, monitoring
 Site Reliability Engineer|SRE: Kubernetes, Linux, Terraform, Prometheus, incident response, SLOs, observability, Python
 Cloud Engineer|Cloud Architect: AWS, Azure, Terraform, Kubernetes, networking, cloud security, Linux, cloud migration
@@ -37,13 +37,13 @@ Machine Learning Engineer|ML Engineer: Python, PyTorch, TensorFlow, machine lear
 AI Engineer: Python, large language models, retrieval-augmented generation, prompt engineering, vector databases, PyTorch, model evaluation, APIs
 Statistician|Biostatistician: R, SAS, statistical analysis, regression analysis, experimental design, hypothesis testing, survival analysis, data visualization
 Database Administrator|DBA: SQL, SQL Server, PostgreSQL, performance tuning, backup and recovery, high availability, database design, data replication
-Systems Administrator|Sysadmin|IT Administrator: Windows Server, Linux, Active Directory, VMware, PowerShell, patch management, backup and recovery, DNS
-Network Engineer|Network Administrator: TCP/IP, BGP, OSPF, Cisco, firewalls, VPN, VLANs, network monitoring, CCNA
+Systems Administrator|Sysadmin|IT Administrator|Server Administrator|Linux Administrator: Windows Server, Linux, Active Directory, VMware, PowerShell, patch management, backup and recovery, DNS
+Network Engineer|Network Administrator|Network Architect: TCP/IP, BGP, OSPF, Cisco, firewalls, VPN, VLANs, network monitoring, CCNA
 IT Support Specialist|IT Support|Help Desk Technician|Service Desk Analyst|IT Technician|Desktop Support: technical support, troubleshooting, Windows, Active Directory, Microsoft 365, ticketing systems, networking, customer service
 IT Manager|IT Director|Chief Information Officer: IT operations, IT infrastructure, ITIL, vendor management, budget management, cybersecurity, disaster recovery, project management
 Technical Support Engineer|Support Engineer: technical support, troubleshooting, SQL, APIs, Linux, log analysis, ticketing systems, root cause analysis
 Security Analyst|Cybersecurity Analyst|SOC Analyst|Information Security Analyst: SIEM, incident response, vulnerability management, threat intelligence, EDR, firewalls, NIST, log analysis
-Security Engineer|Cybersecurity Engineer: cloud security, application security, threat modeling, IAM, SIEM, Python, encryption, vulnerability management
+Security Engineer|Cybersecurity Engineer|Security Architect: cloud security, application security, threat modeling, IAM, SIEM, Python, encryption, vulnerability management
 Penetration Tester|Ethical Hacker: penetration testing, Burp Suite, Metasploit, Nmap, OWASP, Python, report writing, OSCP
 Chief Information Security Officer|CISO|Information Security Manager: information security, risk management, ISO 27001, SOC 2, incident response, security architecture, GRC, CISSP
 Systems Analyst: systems analysis, requirements gathering, SQL, UML, system integration, user acceptance testing, technical documentation, SDLC

@@ -44,8 +44,7 @@ export const transportation: SkillField = {
     ASE certification|ASE|~ASE certified, I-CAR, MOT tester, A&P license|Airframe and Powerplant|A&P
     Airline Transport Pilot|ATPL, commercial pilot license, instrument rating, Part 107, STCW
     Merchant Mariner Credential, air brake endorsement, doubles and triples endorsement
-    school bus endorsement, ADR licence, AZ license, Category C+E|C+E
-    Certified Flight Instructor|CFI, private pilot license, type rating, Inspection Authorization
-    EASA Part 66, first class medical
+    school bus endorsement, ADR licence, AZ license, Certified Flight Instructor|CFI
+    private pilot license, type rating, Inspection Authorization, EASA Part 66, first class medical
   `,
 };

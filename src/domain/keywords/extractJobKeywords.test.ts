@@ -35,6 +35,10 @@ describe('dictionary terms', () => {
     expect(listTerms('Experience with React Native')).toEqual(['React Native']);
   });
 
+  test('finds no second skill inside a phrase', () => {
+    expect(listTerms('Experience with UI/UX design')).toEqual(['UI/UX design']);
+  });
+
   test('finds both skills that share a word', () => {
     expect(listSortedTerms('Experience with accounts payable and receivable')).toEqual([
       'Accounts payable',

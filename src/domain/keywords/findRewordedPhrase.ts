@@ -86,7 +86,9 @@ function findVerbPhrase<Value>(
     if (!continuesPhrase(object)) break;
     if (STOP_WORDS.has(object.word) && !WORDS_BEFORE_OBJECT.has(object.word)) break;
     const match = createMatch(index, [object.key, nounKey], objectIndex);
-    if (match && endsNounPhrase(tokens, objectIndex)) return match;
+    // "Design systems" and "managed care" are skills of their own.
+    if (match && endsNounPhrase(tokens, objectIndex) && !isSkill(tokens[verbIndex], object))
+      return match;
   }
   return undefined;
 }

@@ -29,6 +29,7 @@ test('finds every role by each of its titles', () => {
 test.each([
   ['Senior data analyst – Larkspur (copy)', 'Data Analyst'],
   ['ICU Nurse 2027', 'ICU Nurse'],
+  ['SQL Server DBA', 'Database Administrator'],
   ['Front-End Developer', 'Frontend Developer'],
   ['Registered Nurse, nights', 'Registered Nurse'],
 ])('reads "%s" as %s', (title, expected) => {

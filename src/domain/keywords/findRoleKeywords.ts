@@ -4,9 +4,15 @@ import type { JobKeyword } from '@/types/keyword.types';
 import type { Entry, Resume } from '@/types/resume.types';
 
 import { formatKeywordTerm } from './formatKeyword';
-import { addPhrase, createPhraseIndex, findPhraseAt, type PhraseIndex } from './phraseIndex';
+import {
+  addPhrase,
+  createPhraseIndex,
+  findPhraseAt,
+  type PhraseIndex,
+  type TokenSpan,
+} from './phraseIndex';
 import { findSkillSpelling } from './skillDictionary';
-import { tokenizeText } from './tokenizeText';
+import { tokenizeText, type Token } from './tokenizeText';
 
 export interface RoleKeywords {
   /** The name of the role, such as "Data Analyst". */
@@ -21,6 +27,8 @@ interface Role {
   keywords?: JobKeyword[];
 }
 
+const TITLE_NOUN = /(?:er|or|ist|ian|ant|analyst|admin|dba)$/;
+
 let roleIndex: PhraseIndex<Role> | undefined;
 
 function buildRoleIndex(): PhraseIndex<Role> {
@@ -34,12 +42,21 @@ function buildRoleIndex(): PhraseIndex<Role> {
   return index;
 }
 
+/** "Server" in "SQL Server DBA" only describes the title after it. */
+function modifiesTitle(tokens: readonly Token[], { startIndex, endIndex }: TokenSpan): boolean {
+  const next = tokens[endIndex];
+  return endIndex - startIndex === 1 && next?.separator === 'space' && TITLE_NOUN.test(next.word);
+}
+
 /** The role whose title is the longest phrase in `text`; of equally long ones, the first. */
 function findRole(text: string): Role | undefined {
   const index = (roleIndex ??= buildRoleIndex());
   const tokens = tokenizeText(text);
   return tokens
-    .flatMap((_, startIndex) => findPhraseAt(index, tokens, startIndex)?.phrases ?? [])
+    .flatMap((_, startIndex) => {
+      const match = findPhraseAt(index, tokens, startIndex);
+      return match && !modifiesTitle(tokens, match) ? match.phrases : [];
+    })
     .sort((left, right) => right.tokenCount - left.tokenCount)[0]?.value;
 }
 

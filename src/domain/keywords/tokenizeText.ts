@@ -18,10 +18,11 @@ export interface Token {
 
 /**
  * Letters and digits, joined by an apostrophe, an ampersand or a full stop ("Node.js", "P&L"), with
- * the signs of "C++", "C#" and ".NET". A full stop before a capitalized word ends a sentence.
+ * the signs of "C++", "C#", ".NET" and "510(k)". A full stop before a capitalized word ends a
+ * sentence.
  */
 const TOKEN =
-  /(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
+  /\d{3}\([a-zA-Z]\)(?:\(\d\))?|(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
 /** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
 const SHORT_PLURAL = /^[A-Z]{2}s$/;
 const MAX_VOCABULARY_SIZE = 20_000;
@@ -38,7 +39,7 @@ function simplifyWord(lowerCaseText: string): string {
   if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
   return lowerCaseText
     .normalize('NFD')
-    .replace(/[\u0300-\u036F'’.]/g, '')
+    .replace(/[\u0300-\u036F'’.()]/g, '')
     .replace('&', 'and');
 }
 

@@ -96,12 +96,16 @@ export function findSkillMentions(
   const { tokens } = sentence;
   const mentions: Mention[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const rewordedMatch = findRewordedPhrase(dictionary, tokens, index);
-    const reworded = rewordedMatch && createMention(rewordedMatch, sentence, skillsByField);
-    if (reworded?.type === 'skill') mentions.push({ ...reworded, type: 'rewordedSkill' });
-
     const match = findPhraseAt(dictionary, tokens, index);
     const mention = match && createMention(match, sentence, skillsByField);
+    const rewordedMatch = findRewordedPhrase(dictionary, tokens, index);
+    const reworded = rewordedMatch && createMention(rewordedMatch, sentence, skillsByField);
+    if (
+      reworded?.type === 'skill' &&
+      (mention?.type !== 'skill' || reworded.startIndex >= mention.endIndex)
+    ) {
+      mentions.push({ ...reworded, type: 'rewordedSkill' });
+    }
     if (!mention) continue;
     mentions.push(mention);
     recordSkill(mention, skillsByField);
