@@ -5,6 +5,7 @@ import {
   type HeadingType,
 } from '@/data/parsing/headingWords';
 
+import { memoizeByText } from './memoizeByText';
 import { createFoldedWordSet, listWords } from './textShape';
 
 export interface HeadingMatch {
@@ -51,7 +52,7 @@ export function splitIntoHeadingWords(letters: string): string[] | null {
 }
 
 /** The first noun decides, except in headings such as "Volunteer Experience" and "Languages & Tools". */
-function chooseType(types: HeadingType[], words: string[]): HeadingType | undefined {
+function chooseType(types: HeadingType[], words: readonly string[]): HeadingType | undefined {
   const [firstType] = types;
   if (firstType === 'experience' && words.length === 2)
     return types[1] === 'summary' ? 'summary' : firstType;
@@ -69,7 +70,7 @@ function chooseType(types: HeadingType[], words: string[]): HeadingType | undefi
 }
 
 /** Classifies `text` by its words alone. Whether a line is a heading also depends on its style. */
-export function classifyHeading(text: string): HeadingMatch | null {
+export const classifyHeading = memoizeByText((text): HeadingMatch | null => {
   if (text.length > MAX_HEADING_LENGTH) return null;
   const words = listWords(text.replace(/^\d{1,2}[.)]?\s/, ''));
   if (words.length > MAX_HEADING_WORD_COUNT || words.some((word) => /\d/.test(word))) return null;
@@ -81,7 +82,7 @@ export function classifyHeading(text: string): HeadingMatch | null {
     words,
   );
   return type ? { type, isExact: words.every(isHeadingWord) } : null;
-}
+});
 
 /** True for an exact heading, and for a part of one such as "Professional". */
 export function hasOnlyHeadingWords(text: string): boolean {

@@ -1,7 +1,14 @@
 import { DATE_LABEL_WORDS, PRESENT_WORDS } from '@/data/parsing/dateWords';
 import type { Entry } from '@/types/resume.types';
 
-import { DATE_SOURCE, MONTH_SOURCE, findMonthNumber, parseResumeDate } from './parseResumeDate';
+import { memoizeByText } from './memoizeByText';
+import {
+  DATE_SOURCE,
+  MONTH_SOURCE,
+  findMonthNumber,
+  isPresent,
+  parseResumeDate,
+} from './parseResumeDate';
 import { trimSeparators } from './textShape';
 
 export interface DateRangeMatch extends Pick<Entry, 'startDate' | 'endDate'> {
@@ -20,6 +27,10 @@ const DURATION_UNIT = '\\d{1,2} (?:years?|yrs?|months?|mos?)';
 const DURATION = `(?:(?: [·•|])?\\s\\(?${DURATION_UNIT}(?:,? ${DURATION_UNIT})?\\)?)?`;
 const BOUNDARY = '(^|[^\\w$€£#@./+-]|\\.(?=[a-z]))';
 
+/** A year of four digits, or of two after a month. Most lines have none and need no further search. */
+const YEAR_PATTERN = /(?:19|20)\d\d|['’‘/-]\d\d\b|[a-z.] \d\d ?(?:[–—-]|to )/i;
+const MAX_LENGTH_BEFORE_YEAR = 48;
+const MAX_DATE_LENGTH = 80;
 const RANGE_PATTERN = new RegExp(
   `${BOUNDARY}${LABEL}(${DATE_SOURCE}|${SHORT_DATE}|${MONTH_SOURCE})${TO}${LABEL}` +
     `(${DATE_SOURCE}|${SHORT_DATE}|${PRESENT_WORDS}|\\d\\d(?![/.]\\d))(?![\\w%+])${NOTE}${DURATION}`,
@@ -68,14 +79,24 @@ function isSetApart(text: string, { start, end }: DateRangeMatch): boolean {
   return !isBareYear || !/^ [\p{L}\d]/u.test(text.slice(end, end + 2)) || start === 0;
 }
 
+/** `matchAll` would compile these large patterns again on every call. */
+function listMatches(text: string, pattern: RegExp, startIndex: number): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  pattern.lastIndex = startIndex;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 /** Finds the first date range in `text`, or else its last single date, which becomes `endDate`. */
-export function findDateRange(text: string): DateRangeMatch | null {
-  if (!/\d\d/.test(text)) return null;
-  for (const match of text.matchAll(RANGE_PATTERN)) {
+export const findDateRange = memoizeByText((text): DateRangeMatch | null => {
+  const yearIndex = text.search(YEAR_PATTERN);
+  if (yearIndex < 0) return null;
+  const startIndex = Math.max(0, yearIndex - MAX_LENGTH_BEFORE_YEAR);
+  for (const match of listMatches(text, RANGE_PATTERN, startIndex)) {
     const dates = parseRange(match[2] ?? '', match[3] ?? '');
     if (dates) return createMatch(text, match, dates);
   }
-  const singleDates = [...text.matchAll(SINGLE_PATTERN)].map((match) => {
+  const singleDates = listMatches(text, SINGLE_PATTERN, startIndex).map((match) => {
     const date = parseResumeDate(match[2] ?? '');
     const isOngoing = Boolean(match[3]) || /\bsince /i.test(match[0]);
     const dates = isOngoing
@@ -84,12 +105,13 @@ export function findDateRange(text: string): DateRangeMatch | null {
     return createMatch(text, match, dates);
   });
   return singleDates.filter((match) => isSetApart(text, match)).pop() ?? null;
-}
+});
 
 /** True when `text` is a date or a date range and nothing else. */
 export function isDateText(text: string): boolean {
+  if (text.length > MAX_DATE_LENGTH) return false;
   const match = findDateRange(text);
-  if (!match) return parseResumeDate(text) === 'present';
+  if (!match) return isPresent(text);
   return trimSeparators(text.slice(0, match.start) + text.slice(match.end)) === '';
 }
 

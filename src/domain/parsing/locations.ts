@@ -2,8 +2,10 @@ import { CITY_NAMES, REGION_CODES, REGION_NAMES } from '@/data/parsing/placeName
 import { createWordSet } from '@/utils/createWordSet';
 
 import { getOrganizationScore, getTitleScore } from './entries/fieldScores';
+import { memoizeByText } from './memoizeByText';
 import { listWords, splitAtSpaces } from './textShape';
 
+const MAX_LOCATION_LENGTH = 60;
 const MAX_CITY_WORD_COUNT = 4;
 const WORK_MODE_PATTERN = /^(?:fully )?(?:remote|hybrid|on-?site|online|virtual|worldwide)$/i;
 const WORK_MODE_SUFFIX_PATTERN = / ?[(/](?: ?remote|hybrid|on-?site)\)?$/i;
@@ -21,9 +23,9 @@ function isRegionCode(text: string): boolean {
   return CODES.has(text.replace(POSTCODE_PATTERN, '').replace(/\./g, ''));
 }
 
-function isRegion(text: string): boolean {
+const isRegion = memoizeByText((text): boolean => {
   return isRegionCode(text) || REGIONS.has(listWords(text.replace(POSTCODE_PATTERN, '')).join(' '));
-}
+});
 
 function isKnownCity(text: string): boolean {
   const name = text.replace(POSTCODE_PATTERN, '').replace(/^(?:\d{4,5}|Greater) | Area$/g, '');
@@ -67,10 +69,11 @@ export function countLocationParts(parts: readonly string[]): number {
   return count === 1 && /^[A-Z]{2}$/.test(getName(0)) && !/^U[KS]$/.test(getName(0)) ? 0 : count;
 }
 
-export function isLocation(text: string): boolean {
+export const isLocation = memoizeByText((text): boolean => {
+  if (text.length > MAX_LOCATION_LENGTH) return false;
   const parts = text.split(',').map((part) => part.trim());
   return countLocationParts(parts) === parts.length;
-}
+});
 
 /** True for a location, or a postal address that has a house number or a postcode. */
 export function isAddress(text: string): boolean {

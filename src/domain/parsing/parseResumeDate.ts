@@ -29,6 +29,10 @@ const WHOLE_DATE_PATTERN = new RegExp(
 );
 const PRESENT_PATTERN = new RegExp(`^(?:${PRESENT_WORDS})$`, 'i');
 
+export function isPresent(text: string): boolean {
+  return PRESENT_PATTERN.test(text);
+}
+
 /** The number, 1 to 12, of the first month that `text` names. */
 export function findMonthNumber(text: string): number | undefined {
   const words = text.toLowerCase().match(/[a-zà-ÿ]+/g) ?? [];
@@ -54,7 +58,7 @@ function findNumericMonth(numbers: string[]): number | undefined {
  */
 export function parseResumeDate(text: string): string | null {
   const date = text.trim().replace(/\s+/g, ' ');
-  if (PRESENT_PATTERN.test(date)) return 'present';
+  if (isPresent(date)) return 'present';
   if (!WHOLE_DATE_PATTERN.test(date)) return null;
 
   const numbers = date.match(/\d+/g) ?? [];

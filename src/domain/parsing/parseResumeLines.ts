@@ -14,6 +14,7 @@ import { joinWrappedLines } from './lines/joinWrappedLines';
 import { extractListMarkers } from './lines/listMarkers';
 import { moveWrappedSeparators } from './lines/moveWrappedSeparators';
 import { findWrapStyle, getSectionWrapStyle } from './lines/wrapStyle';
+import { clearTextCaches } from './memoizeByText';
 import type { ResumeDraft } from './resumeDraft';
 
 /** A header longer than this is followed by body text that has no heading. */
@@ -96,5 +97,6 @@ export function parseResumeLines(
       addNote(draft, heading, paragraphs, createId);
     else addSectionContent(draft, { type, heading, paragraphs }, createId);
   }
+  clearTextCaches();
   return draft;
 }

@@ -1,11 +1,14 @@
 import { CONNECTOR_WORDS } from '@/data/parsing/entryWords';
 import { createWordSet } from '@/utils/createWordSet';
 
+import { memoizeByText } from './memoizeByText';
+
 const CONNECTORS = createWordSet(CONNECTOR_WORDS);
 const EDGE_SEPARATORS = ' \t,;:|•·∙⋅◦▪■◆♦–—-/';
 
 /** The words of `text` in lower case, without accents or punctuation. */
-export function listWords(text: string): string[] {
+export const listWords = memoizeByText((text): readonly string[] => {
+  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   return (
     text
       .normalize('NFD')
@@ -13,7 +16,7 @@ export function listWords(text: string): string[] {
       .toLowerCase()
       .match(/[\p{L}\d]+/gu) ?? []
   );
-}
+});
 
 /** A set of the words of a word list, in the form that `listWords` returns. */
 export function createFoldedWordSet(wordList: string): ReadonlySet<string> {

@@ -3,7 +3,11 @@ import { strToU8, zipSync } from 'fflate';
 import { getTemplate } from '@/data/templates';
 import { convertToJsonResume } from '@/domain/exporting/convertToJsonResume';
 import { serializeResumeJson } from '@/domain/exporting/serializeResumeJson';
-import { MAX_IMPORT_FILE_SIZE, MAX_IMPORT_TEXT_LENGTH } from '@/domain/parsing/ImportError';
+import {
+  MAX_EXPANDED_DOCX_SIZE,
+  MAX_IMPORT_FILE_SIZE,
+  MAX_IMPORT_TEXT_LENGTH,
+} from '@/domain/parsing/ImportError';
 import { createTestId } from '@test/fixtures/builders';
 import { describeContent } from '@test/fixtures/describeContent';
 import {
@@ -149,11 +153,8 @@ function createCompoundFile(streamName: string): Uint8Array {
   return bytes;
 }
 
-/** A ZIP file whose directory declares a part of 60 MB. */
 function createExpandingDocx(): Uint8Array {
-  const bytes = Buffer.from(createDocx(''));
-  bytes.writeUInt32LE(60 * 1024 * 1024, bytes.indexOf('PK\u0001\u0002') + 24);
-  return bytes;
+  return zipSync({ 'word/document.xml': new Uint8Array(MAX_EXPANDED_DOCX_SIZE + 1) }, { level: 1 });
 }
 
 const PASSWORD_HASH = `<${'ab'.repeat(32)}>`;

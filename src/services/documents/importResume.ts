@@ -2,7 +2,6 @@ import { type DocumentLine, getLineText } from '@/domain/parsing/documentLine';
 import {
   ImportError,
   assertImportableSize,
-  rejectMissingReader,
   MAX_IMPORT_TEXT_LENGTH,
 } from '@/domain/parsing/ImportError';
 import { isJsonText, parseResumeJson } from '@/domain/parsing/json/parseResumeJson';
@@ -13,14 +12,15 @@ import type { ResumeDraft } from '@/domain/parsing/resumeDraft';
 
 import { decodeText } from './decodeText';
 import { detectFileFormat } from './detectFileFormat';
+import { readDocxLines } from './readDocxLines';
 import { type Checkpoint, type ReadOptions, createCheckpoint } from './readOptions';
+import { readPdfPages } from './readPdfPages';
 
 /** A scan may carry a few words of real text, such as a scanner app's watermark. */
 const MIN_PDF_LETTER_COUNT = 8;
 const SCANNER_MARK_PATTERN = /^scanned (?:by|with) /i;
 
 async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<DocumentLine[]> {
-  const { readPdfPages } = await import('./readPdfPages').catch(rejectMissingReader);
   const lines = convertPagesToLines(await readPdfPages(bytes, checkpoint));
   const text = lines
     .slice(0, 50)
@@ -32,7 +32,6 @@ async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<
 }
 
 async function readWordLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<DocumentLine[]> {
-  const { readDocxLines } = await import('./readDocxLines').catch(rejectMissingReader);
   const lines = await readDocxLines(bytes, checkpoint);
   const textLength = lines.reduce((length, line) => length + getLineText(line).length, 0);
   if (textLength === 0) throw new ImportError('noText');

@@ -1,6 +1,5 @@
-import mammoth from 'mammoth';
-
 import type { DocumentLine } from '@/domain/parsing/documentLine';
+import { rejectMissingReader } from '@/domain/parsing/ImportError';
 import {
   type WordElement,
   convertWordBodyToLines,
@@ -15,6 +14,7 @@ export async function readDocxLines(
   checkpoint: Checkpoint,
 ): Promise<DocumentLine[]> {
   const { buffer } = prepareDocx(bytes);
+  const { default: mammoth } = await import('mammoth').catch(rejectMissingReader);
   await checkpoint(0.4);
   // mammoth's Node build reads `buffer`; its browser build, which Metro bundles, reads `arrayBuffer`.
   const input = { buffer, arrayBuffer: buffer as ArrayBuffer };

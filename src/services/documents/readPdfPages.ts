@@ -1,22 +1,27 @@
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import {
-  AnnotationMode,
-  OPS,
-  type PDFPageProxy,
-  Util,
-  VerbosityLevel,
-  getDocument,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
-
-import { ImportError, MAX_IMPORT_PAGE_COUNT } from '@/domain/parsing/ImportError';
+  ImportError,
+  MAX_IMPORT_PAGE_COUNT,
+  rejectMissingReader,
+} from '@/domain/parsing/ImportError';
 import type { PageLink, PositionedPage, TextFragment } from '@/domain/parsing/layout/pageLayout';
 import { hasLostWordSpaces, restoreWordSpaces } from '@/domain/parsing/layout/restoreWordSpaces';
 
 import type { Checkpoint } from './readOptions';
 
+type Pdfjs = typeof import('pdfjs-dist/legacy/build/pdf.mjs');
+
+async function loadPdfjs(): Promise<Pdfjs> {
+  const [pdfjs] = await Promise.all([
+    import('pdfjs-dist/legacy/build/pdf.mjs'),
+    import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
+  ]);
+  return pdfjs;
+}
+
 /** The characters that the page draws. Unlike `getTextContent`, it adds no space between spaced letters. */
-async function readDrawnText(page: PDFPageProxy): Promise<string> {
+async function readDrawnText({ AnnotationMode, OPS }: Pdfjs, page: PDFPageProxy): Promise<string> {
   const { fnArray, argsArray } = await page.getOperatorList({
     annotationMode: AnnotationMode.DISABLE,
   });
@@ -28,7 +33,8 @@ async function readDrawnText(page: PDFPageProxy): Promise<string> {
     .join('');
 }
 
-async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
+async function readPage(pdfjs: Pdfjs, page: PDFPageProxy): Promise<PositionedPage> {
+  const { Util } = pdfjs;
   const viewport = page.getViewport({ scale: 1 });
   const [{ items }, annotations] = await Promise.all([
     page.getTextContent(),
@@ -58,7 +64,9 @@ async function readPage(page: PDFPageProxy): Promise<PositionedPage> {
   return {
     width: viewport.width,
     height: viewport.height,
-    fragments: needsDrawnText ? restoreWordSpaces(fragments, await readDrawnText(page)) : fragments,
+    fragments: needsDrawnText
+      ? restoreWordSpaces(fragments, await readDrawnText(pdfjs, page))
+      : fragments,
     links,
   };
 }
@@ -68,7 +76,8 @@ export async function readPdfPages(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<PositionedPage[]> {
-  const loadingTask = getDocument({
+  const pdfjs = await loadPdfjs().catch(rejectMissingReader);
+  const loadingTask = pdfjs.getDocument({
     // pdfjs detaches the buffer that it is given, and rejects Node's Buffer subclass.
     data: new Uint8Array(bytes),
     isEvalSupported: false,
@@ -76,7 +85,7 @@ export async function readPdfPages(
     disableFontFace: true,
     // Pictures above one pixel are skipped instead of decoded.
     maxImageSize: 1,
-    verbosity: VerbosityLevel.ERRORS,
+    verbosity: pdfjs.VerbosityLevel.ERRORS,
   });
   try {
     const document = await loadingTask.promise.catch((error: Error) => {
@@ -88,7 +97,7 @@ export async function readPdfPages(
     const pages: PositionedPage[] = [];
     for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
       await checkpoint(pageNumber / (document.numPages + 1));
-      pages.push(await readPage(await document.getPage(pageNumber)));
+      pages.push(await readPage(pdfjs, await document.getPage(pageNumber)));
     }
     return pages;
   } finally {

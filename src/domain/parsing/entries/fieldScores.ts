@@ -9,6 +9,7 @@ import {
 } from '@/data/parsing/entryWords';
 import { createWordSet } from '@/utils/createWordSet';
 
+import { memoizeByText } from '../memoizeByText';
 import { createFoldedWordSet, listWords } from '../textShape';
 
 const JOB_TITLES = createFoldedWordSet(JOB_TITLE_WORDS);
@@ -22,7 +23,7 @@ const ABBREVIATIONS = createWordSet(
 );
 
 /** The words of the phrase that carries the head noun: "Director" in "Director of Sales (EMEA)". */
-function listHeadWords(text: string): string[] {
+function listHeadWords(text: string): readonly string[] {
   return listWords(text.split(/[,(]| (?:of|for|in|to|[–—-]) /i)[0] ?? '');
 }
 
@@ -40,13 +41,13 @@ export function isLegalForm(text: string): boolean {
 }
 
 /** Evidence, from 0 to 3, that `text` is a job title. */
-export function getTitleScore(text: string): number {
+export const getTitleScore = memoizeByText((text): number => {
   const hasRank = listWords(text).some((word) => JOB_RANKS.has(word));
   return scoreVocabulary(text, JOB_TITLES) + (hasRank ? 1 : 0);
-}
+});
 
 /** Evidence, from 0 to 3, that `text` names an organisation. */
-export function getOrganizationScore(text: string): number {
+export const getOrganizationScore = memoizeByText((text): number => {
   const lastWord =
     text
       .replace(/ \([^()]*\)$/, '')
@@ -54,16 +55,16 @@ export function getOrganizationScore(text: string): number {
       .pop() ?? '';
   if (text.includes(' ') && isLegalForm(lastWord)) return 3;
   return Math.max(scoreVocabulary(text, ORGANIZATIONS), scoreVocabulary(text, SCHOOLS));
-}
+});
 
 /** Evidence, from 0 to 3, that `text` names a degree. */
-export function getDegreeScore(text: string): number {
+export const getDegreeScore = memoizeByText((text): number => {
   const tokens = text.replace(/\./g, '').split(/[\s,()/:]+/);
   if (ABBREVIATIONS.has(tokens[0] ?? '') || /^[BM]\. ?[A-Z]/.test(text)) return 3;
   const words = listWords(text);
   if (words.some((word) => DEGREES.has(word))) return 3;
   return tokens.some((token) => token.length > 2 && ABBREVIATIONS.has(token)) ? 2 : 0;
-}
+});
 
 /** Evidence, from 0 to 2, that `text` names a school. */
 export function getSchoolScore(text: string): number {

@@ -1,8 +1,9 @@
 import { findDateRange } from '../findDateRange';
+import { memoizeByText } from '../memoizeByText';
 import { MAX_HEADER_LENGTH, isProse } from './isProse';
 
 /** True when a date stands at an end of the text or between separators, as in an entry's header. */
-export function hasHeaderDate(text: string): boolean {
+export const hasHeaderDate = memoizeByText((text): boolean => {
   const date = text.length > MAX_HEADER_LENGTH ? null : findDateRange(text);
   if (!date) return false;
   const [before, after] = [text.slice(0, date.start), text.slice(date.end)];
@@ -15,4 +16,4 @@ export function hasHeaderDate(text: string): boolean {
     (before === '' || /^(?:$|\s?[,|·•:–—)-])/.test(after)) &&
     !/\b(?:in|of|by|for|during) $/.test(before);
   return isSetApart && !isProse(`${before}${after}`.trim());
-}
+});

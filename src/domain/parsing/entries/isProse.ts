@@ -1,5 +1,6 @@
 import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
 
+import { memoizeByText } from '../memoizeByText';
 import { isConnector, splitAtSpaces } from '../textShape';
 import { getDegreeScore, getTitleScore } from './fieldScores';
 
@@ -23,7 +24,7 @@ function startsWithTitle(text: string): boolean {
 }
 
 /** True for a sentence or a description, false for names, titles, places and dates. */
-export function isProse(text: string): boolean {
+export const isProse = memoizeByText((text): boolean => {
   if (text.length > MAX_HEADER_LENGTH) return true;
   const words = splitAtSpaces(text);
   const [firstWord = ''] = words;
@@ -43,4 +44,4 @@ export function isProse(text: string): boolean {
   const startsWithVerb =
     !isAdjective && /^\S+ [\p{Ll}\d]/u.test(text) && startsWithActionVerb(text);
   return startsWithVerb || (isLowerCase && lowerCaseCount >= MIN_SENTENCE_WORD_COUNT);
-}
+});

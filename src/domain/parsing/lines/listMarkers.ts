@@ -1,10 +1,10 @@
 import type { DocumentLine, TextCell } from '../documentLine';
 
 const GLYPH_MARKER = '[•●○◦▪▫■□‣⁃∙·⋅◆◇♦❖➢➣➤►▶▸▹→⇒✓✔☑★✦»›]';
-const MARKER_PATTERN = new RegExp(
-  `^(?:${GLYPH_MARKER} *|[-–—*§](?: +|$)|[+>](?: +(?![\\d$€£ ])|$)|-(?=\\p{Lu})|o(?: +(?=\\p{Lu})|$)|(?:\\d{1,2}[.)]|\\[\\d{1,3}\\])(?: +|$))`,
-  'u',
-);
+/** Characters that are also text, and so are markers only before a space or a capital. */
+const TEXT_MARKER = '[-–—*§](?: +|$)|[+>](?: +(?![\\d$€£ ])|$)|-(?=[A-Z])|o(?: +(?=[A-Z])|$)';
+const NUMBER_MARKER = '(?:\\d{1,2}[.)]|\\[\\d{1,3}\\])(?: +|$)';
+const MARKER_PATTERN = new RegExp(`^(?:${GLYPH_MARKER} *|${TEXT_MARKER}|${NUMBER_MARKER})`);
 /** A row of dots or stars is a rating. */
 const RATING_PATTERN = new RegExp(`^${GLYPH_MARKER} ?${GLYPH_MARKER}`);
 

@@ -6,12 +6,11 @@ const MIN_SINGLE_CHARACTER_SHARE = 0.6;
 const MIN_LETTER_COUNT = 3;
 
 export function isLetterSpaced(text: string): boolean {
+  if (/\S{5}/.test(text)) return false;
   const tokens = text.trim().split(' ');
   const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
   return (
-    singleCount >= MIN_LETTER_COUNT &&
-    singleCount >= tokens.length * MIN_SINGLE_CHARACTER_SHARE &&
-    tokens.every((token) => token.length <= 4)
+    singleCount >= MIN_LETTER_COUNT && singleCount >= tokens.length * MIN_SINGLE_CHARACTER_SHARE
   );
 }
 
