@@ -4,7 +4,7 @@ const PDFJS_FILE_PATTERN = /[\\/]node_modules[\\/]pdfjs-dist[\\/]/;
  * Babel plugin that makes pdfjs-dist load under Metro, Hermes and Jest.
  * - `import(url)` and `import.meta` do not compile there. pdfjs uses them to load its worker, which
  *   the app imports itself, and Node's canvas, which text extraction does not need.
- * - Expo's `structuredClone` throws on the `null` options that pdfjs passes.
+ * - The `structuredClone` polyfills throw on the options that pdfjs passes: `null`, or a transfer list.
  */
 module.exports = function adaptPdfjs({ template, types }) {
   const pdfjsVisitor = {
@@ -15,7 +15,7 @@ module.exports = function adaptPdfjs({ template, types }) {
           template.expression.ast`Promise.reject(new Error('import() is disabled in pdfjs-dist'))`,
         );
       } else if (types.isIdentifier(callee, { name: 'structuredClone' }) && callArguments[1]) {
-        callArguments[1] = template.expression.ast`${callArguments[1]} || undefined`;
+        callArguments.length = 1;
       }
     },
     IfStatement(path) {
