@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Button, IconButton } from '@/components/common';
+import { AppText, Button, IconButton, KeyboardStickyView } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { MAX_BULLET_LENGTH } from '@/constants/limits';
 import { findBullet, type BulletLocation } from '@/domain/editing/resumeLookup';

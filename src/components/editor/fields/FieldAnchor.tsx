@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput, type ViewProps } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/designTokens';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useEditor, useViewValue } from '../scope/useEditor';

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/common';
 import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { CardStatus } from '@/domain/editing/cardStatus';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Resume } from '@/types/resume.types';
 
 import { useResumeValue } from '../scope/useEditor';
