@@ -15,7 +15,7 @@ export function ImportProgress(): ReactElement {
       <EmptyState
         icon="text-box-search-outline"
         title="Reading your resume"
-        message="This happens on your device. Nothing is uploaded."
+        message="It stays on this device."
       >
         <View style={styles.track}>
           <ProgressBar

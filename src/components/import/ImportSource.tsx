@@ -89,7 +89,7 @@ export function ImportSource({ text, onChangeText }: ImportSourceProps): ReactEl
             hint={
               isClipboardEmpty
                 ? 'Nothing to paste. Copy your resume first, or paste it into the box.'
-                : 'Keep headings such as Experience on their own lines.'
+                : 'Keep each heading on its own line.'
             }
             contentStyle={styles.textArea}
             onChangeText={changeText}

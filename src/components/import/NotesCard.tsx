@@ -20,7 +20,7 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 const PLACEMENT_LABELS: Record<NotePlacement, string> = {
   summary: 'Summary',
   ...DEFAULT_SECTION_TITLES,
-  custom: 'Its own section',
+  custom: 'Own section',
   discard: 'Discard',
 };
 const PLACEMENTS = Object.keys(PLACEMENT_LABELS) as NotePlacement[];

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, DiscardChangesGuard, Screen, ScreenScroll } from '@/components/common';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
-import { type ImportReview, countUnplacedNotes } from '@/store/importStore';
+import { type ImportReview, PASTED_TEXT_NAME, countUnplacedNotes } from '@/store/importStore';
 import { RESUME_LIMIT_MESSAGE } from '@/store/resumeLibraryStore';
 import { formatCount } from '@/utils/formatCount';
 
@@ -61,9 +61,9 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
       footer={footer}
     >
       <DiscardChangesGuard
-        hasChanges={review.hasChanges && !savedResumeId}
+        hasChanges={(review.hasChanges || sourceName === PASTED_TEXT_NAME) && !savedResumeId}
         title="Discard this import?"
-        message="Your corrections haven’t been saved."
+        message="Nothing has been saved yet."
       />
       <ScreenScroll>
         <ContactCard contact={resume.contact} doubtfulPaths={doubtfulPaths} />

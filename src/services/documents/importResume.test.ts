@@ -124,6 +124,12 @@ describe('JSON', () => {
     expect(normalizeFields(fields)).toEqual(normalizeFields(describeContent(THREE_PAGE_RESUME)));
   });
 
+  test('reads JSON in a code fence', async () => {
+    expect(await describeFile(strToU8('```json\n{"basics": {"name": "Ana Ruiz"}}\n```\n'))).toEqual(
+      ['name: Ana Ruiz'],
+    );
+  });
+
   test('reads older field names, null values and other date spellings in a JSON Resume', async () => {
     const resume = {
       basics: { name: 'Ana Ruiz', phone: null },

@@ -17,13 +17,25 @@ const exportedResumeSchema = resumeSchema.pick({
   sectionOrder: true,
 });
 
+/** Removes the code fence or the comment lines that JSON from a chat or a web page comes with. */
+function unwrapJson(text: string): string {
+  return text
+    .trim()
+    .replace(/^(?:(?:```|\/\/)[^\n]*\n\s*)+/, '')
+    .replace(/```$/, '');
+}
+
 export function isJsonText(text: string): boolean {
-  return /^(?:\{|\[\s*[{\]])/.test(text.trimStart());
+  return /^(?:\{|\[\s*[{\]])/.test(unwrapJson(text));
+}
+
+function hasKey(value: unknown, key: string): boolean {
+  return typeof value === 'object' && value !== null && key in value;
 }
 
 /** Reads the app's own JSON export or a JSON Resume. Throws `ImportError` for other text. */
 export function parseResumeJson(text: string, createId: () => string): ResumeDraft {
-  const value = parseJson(text.trim());
+  const value = parseJson(unwrapJson(text));
   if (value === undefined) throw new ImportError('damaged');
 
   const exportedResume = exportedResumeSchema.safeParse(value);
@@ -39,6 +51,6 @@ export function parseResumeJson(text: string, createId: () => string): ResumeDra
       doubtfulPaths: [],
     };
   }
-  const isBackup = typeof value === 'object' && value !== null && 'schemaVersion' in value;
-  throw new ImportError(isBackup ? 'backup' : 'unknownJson');
+  if (hasKey(value, 'schemaVersion')) throw new ImportError('backup');
+  throw new ImportError(hasKey(value, 'sectionOrder') ? 'damaged' : 'unknownJson');
 }
