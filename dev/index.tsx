@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { ClearVitaeApp } from '@/components/app/ClearVitaeApp';
 import { createServices } from '@/services/createServices';
@@ -18,8 +19,8 @@ const stores = createStores({
 void stores.recordStore.getState().loadRecords();
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     <ClearVitaeApp stores={stores} />
     <DevToolbar stores={stores} />
-  </>
+  </View>
 ));

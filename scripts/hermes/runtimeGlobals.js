@@ -20,7 +20,13 @@ const ignoreMessage = () => {};
 
 Object.assign(globalThis, {
   TextDecoder,
-  console: { log: ignoreMessage, info: ignoreMessage, warn: ignoreMessage, error: ignoreMessage },
+  console: {
+    assert: ignoreMessage,
+    log: ignoreMessage,
+    info: ignoreMessage,
+    warn: ignoreMessage,
+    error: ignoreMessage,
+  },
   navigator: { product: 'ReactNative' },
   performance: { now: () => Date.now() },
   process: { env: {} },
