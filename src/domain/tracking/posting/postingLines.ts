@@ -1,9 +1,21 @@
 /** Longer lines are cut, which bounds the cost of every pattern that reads a line. */
 const MAX_LINE_LENGTH = 400;
 
-/** Buttons and captions that a copy of a job board's page includes. */
-const PAGE_CONTROL =
-  /^(?:share|save|saved|save job|apply|apply now|easy apply|show more options|skip to (?:main )?content|back to (?:all )?(?:jobs|search|results)|sign in|log in|menu|home|careers|jobs|new|promoted|follow|view all jobs|\d(?:\.\d)?(?: out of 5 stars)?|\d+ reviews|we(?:'|’)?re hiring!?|now hiring!?)$/i;
+/** Buttons, navigation and captions that a copy of a job board's page includes. */
+const PAGE_CONTROL = new RegExp(
+  `^(?:${[
+    'share|saved?|save job|follow|new|promoted|job post|show more options',
+    '(?:easy |quick )?apply(?: now| for this job| on \\w+ site)?',
+    'skip to .{1,20}|back to .{1,20}|(?:view all|search(?: for)?|find) jobs|sign in|log in|english',
+    'menu|home|careers(?: home)?|jobs|my network|messaging|notifications|me|for business',
+    '\\w+ premium.{0,20}|.{1,100} page is loaded',
+    '\\d{1,3}|\\d\\.\\d(?: out of 5 stars)?|[\\d,]+ reviews',
+    "we['’]?re hiring!?|now hiring!?",
+  ].join('|')})$`,
+  'i',
+);
+/** A copy from a web page can join a heading to the text before or after it. */
+const JOINED_HEADING = /\b(?:Company|Position|Job|Role) (?:Overview|Summary|Description)\b:?/g;
 
 const HEADER_LINE_COUNT = 8;
 const LIST_HEADING =
@@ -13,14 +25,16 @@ const NAME_CONNECTORS = new Set(['&', 'and', 'of', 'for', 'de', 'la', 'van', 'vo
 /** The lines of a posting, without Markdown marks, emoji and page controls. */
 export function splitPostingLines(description: string): string[] {
   return description
+    .replace(JOINED_HEADING, '\n$&\n')
     .split(/[\r\n]+/)
     .map((line) =>
       line
         .slice(0, MAX_LINE_LENGTH)
         .replace(/[*_]{2}|&nbsp;|[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f/g, '')
         .replace(/^[\s#>*•-]+/, '')
-        .replace(/\s+/g, ' ')
-        .trim(),
+        .trim()
+        .replace(/\t+/g, ' | ')
+        .replace(/\s+/g, ' '),
     )
     .filter((line) => line !== '' && !PAGE_CONTROL.test(line));
 }
@@ -37,14 +51,18 @@ export function splitSegments(line: string): string[] {
   return line.split(/ [|·•–—-] /).map((segment) => segment.trim());
 }
 
-/** The value of a "Label: value" field, or the line under a label that stands alone. */
-export function findLabeledValue(lines: readonly string[], label: RegExp): string | undefined {
+/** The first valid value of a "Label: value" field, or of the line under a label. */
+export function findLabeledValue(
+  lines: readonly string[],
+  label: RegExp,
+  isValid: (value: string) => boolean,
+): string | undefined {
   for (const [lineIndex, line] of lines.entries()) {
     for (const field of line.split(/ [|·•] /)) {
       const [name = '', ...valueParts] = field.split(':');
       if (!label.test(name.trim())) continue;
       const value = valueParts.join(':').trim() || lines[lineIndex + 1];
-      if (value && isShortPhrase(value)) return value;
+      if (value && isShortPhrase(value) && isValid(value)) return value;
     }
   }
   return undefined;
@@ -59,7 +77,7 @@ export function isShortPhrase(text: string): boolean {
 
 /** True for "Larkspur", "3M" and "eBay". */
 export function isCapitalized(word: string): boolean {
-  const prefix = word.slice(0, 2);
+  const prefix = word.replace(/^\(/, '').slice(0, 2);
   return prefix !== prefix.toLowerCase();
 }
 
@@ -67,7 +85,7 @@ export function isProperName(text: string): boolean {
   const words = text.split(' ');
   return (
     words.some(isCapitalized) &&
-    words.every((word) => isCapitalized(word) || NAME_CONNECTORS.has(word) || /^\d+$/.test(word))
+    words.every((word) => isCapitalized(word) || NAME_CONNECTORS.has(word) || !/[a-z]/i.test(word))
   );
 }
 
@@ -75,9 +93,10 @@ export function isProperName(text: string): boolean {
 export function readLeadingName(text: string): string {
   const words: string[] = [];
   for (const word of text.split(' ')) {
+    if (word.startsWith('(')) break;
     if (!isCapitalized(word) && !(words.length > 0 && NAME_CONNECTORS.has(word))) break;
     const isAbbreviation = /^(?:St|Sr|Jr|Dr|[A-Z])\.$/.test(word);
-    const bareWord = isAbbreviation ? word : word.replace(/(?:['’]s)?[.,;:!?]$/, '');
+    const bareWord = isAbbreviation ? word : word.replace(/[.,;:!?]$/, '');
     words.push(bareWord);
     if (bareWord !== word) break;
   }

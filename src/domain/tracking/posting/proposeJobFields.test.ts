@@ -101,6 +101,46 @@ test.each([
     'Northwind Robotics builds warehouse robots.\nThe Maintenance Technician is responsible for repairs.',
     { role: 'Maintenance Technician', company: 'Northwind Robotics' },
   ],
+  [
+    'a whole page with its navigation',
+    'Skip to search\nHome\nMy Network\nJobs\nMessaging\n3\nNotifications\nMe\nFor Business\nCompany logo for, Fernwave.\nFernwave\nStaff Software Engineer, Payments\nUnited States · Reposted 1 week ago',
+    { role: 'Staff Software Engineer, Payments', company: 'Fernwave', location: 'United States' },
+  ],
+  [
+    'a company above a street address',
+    'Backend Developer\n- job post\nOstrava Systems\n4.1\n1200 Main Street, Dallas, TX 75201',
+    { company: 'Ostrava Systems', location: '1200 Main Street, Dallas, TX 75201' },
+  ],
+  [
+    'a company above the title',
+    'Halden Robotics\n3.8★\nEmbedded Software Engineer II\nPittsburgh, PA',
+    { role: 'Embedded Software Engineer II', company: 'Halden Robotics' },
+  ],
+  [
+    'a shared link',
+    'Check out this job at Corvid Labs: Machine Learning Engineer\nhttps://example.com/jobs/view/40',
+    { role: 'Machine Learning Engineer', company: 'Corvid Labs' },
+  ],
+  [
+    'a page title',
+    'Corvid Labs hiring Machine Learning Engineer in Boston, MA | Job board',
+    { role: 'Machine Learning Engineer', company: 'Corvid Labs' },
+  ],
+  [
+    'a spreadsheet row',
+    'QA Engineer\tAcme Tools, Inc.\tDenver, CO',
+    { role: 'QA Engineer', company: 'Acme Tools, Inc.', location: 'Denver, CO' },
+  ],
+  [
+    'headings joined to their text',
+    'Buyer Position Summary\nCompany Overview Marlowe is a family-owned supplier of timber.',
+    { role: 'Buyer', company: 'Marlowe' },
+  ],
+  ['a title in sentence case', 'Senior software engineer', { role: 'Senior software engineer' }],
+  ['a possessive name', "Line Cook\nAt Luigi's, we love pasta.", { company: "Luigi's" }],
+  ['a name before its team', "Join Plume's security team.", { company: 'Plume' }],
+  ['an apposition', 'Tessel, a growing software company, needs you.', { company: 'Tessel' }],
+  ['a salary with a bonus', 'We pay $90k-$110k plus bonus.', { salary: '$90k-$110k' }],
 ])('reads %s', (_format, description, expected) => {
   expect(proposeJobFields(description)).toMatchObject(expected);
 });
@@ -116,16 +156,40 @@ test.each([
   ['a city', 'UX Designer\nNew York\nHybrid\nYou will work in New York.'],
   ['a selling point', 'Forklift Driver\nImmediate Start\nWeekly Pay'],
   ['a skill', 'Data Scientist\nPython is a must. Kubernetes is a big plus.'],
+  ['a tool', 'Data Engineer\nKafka is the backbone of our platform.'],
+  ['a department', 'Nurse\nThe Burns Unit provides specialist care.'],
+  ['a requirement', 'DevOps Engineer\nAt Least 5 Years Experience\nJoin Us Today'],
+  ['a past employer', 'Experience in a similar role at Globex is welcome.'],
+  ['a sentence under a label', 'Company\nWe are small'],
+  ['a URL path of an embedded form', 'https://boards.greenhouse.io/embed/job_app?token=123'],
 ])('does not propose %s as the company', (_kind, description) => {
   expect(proposeJobFields(description).company).toBe('');
 });
 
-test('does not propose the manager or a requirement as the role', () => {
-  const description =
-    'Reports to Finance Director\nRequirements\n- 3 years as accountant or auditor\n- Work with the sales manager';
+test.each([
+  ['the manager', 'Reports to Finance Director'],
+  ['a requirement', 'Requirements\n- Sales Manager\nExperience as a Data Analyst is a plus.'],
+  ['a duty', 'Partner with designers\nYou will act as a Scrum Master at times.'],
+  ['a sentence under a label', 'Role\nYou will build things'],
+])('does not propose %s as the role', (_kind, description) => {
   expect(proposeJobFields(description).role).toBe('');
 });
 
-test('does not propose revenue as the salary', () => {
-  expect(proposeJobFields('You will own a budget of $10-$20 million.').salary).toBe('');
+test.each(['Swift, SwiftUI', 'Full Time, Permanent', 'Remote monitoring of pumps'])(
+  'does not propose "%s" as the location',
+  (line) => {
+    expect(proposeJobFields(`Engineer\n${line}`).location).toBe('');
+  },
+);
+
+test.each([
+  'You will own a budget of $10-$20 million.',
+  'Sign-on bonus of $5,000 - $10,000',
+  '$500 - $1,000 learning budget',
+])('does not propose a salary from "%s"', (description) => {
+  expect(proposeJobFields(description).salary).toBe('');
+});
+
+test('does not propose a careers page as the link', () => {
+  expect(proposeJobFields('Learn more at https://example.com/careers.').url).toBe('');
 });

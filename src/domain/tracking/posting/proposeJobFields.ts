@@ -1,8 +1,9 @@
 import type { JobFormValues } from '../jobFormSchema';
-import { findFirstValue, findLabeledValue, splitPostingLines } from './postingLines';
+import { splitPostingLines } from './postingLines';
 import { proposeCompany } from './proposeCompany';
 import { proposeLocation } from './proposeLocation';
 import { proposeRole } from './proposeRole';
+import { proposeSalary } from './proposeSalary';
 
 export const PROPOSED_FIELD_NAMES = ['role', 'company', 'url', 'location', 'salary'] as const;
 export type ProposedJobFields = Pick<JobFormValues, (typeof PROPOSED_FIELD_NAMES)[number]>;
@@ -12,14 +13,10 @@ const MAX_READ_LENGTH = 30_000;
 const MAX_PROPOSED_TEXT_LENGTH = 120;
 const MAX_PROPOSED_URL_LENGTH = 1_000;
 
-const POSTING_URL = /job|career|vacanc|position|opening|apply|greenhouse|lever\.co|ashbyhq/i;
-const POLICY_URL = /privacy|eeo|e-verify|benefits|accommodation|cookie|terms/i;
-const SALARY_LABEL = /^(?:base )?(?:salary|pay|compensation|wage|rate)(?: range| rate)?$/i;
-const AMOUNT = String.raw`\d[\d,]{0,9}(?:\.\d\d?)?k?(?:/(?:yr|hr))?`;
-const SALARY_RANGE = new RegExp(
-  `[$£€]${AMOUNT} ?(?:-|–|to) ?[$£€]?${AMOUNT}(?![\\dmb]| [mb]illion)(?: (?:an?|per) (?:year|annum|month|day|hour))?`,
-  'i',
-);
+/** An identifier or a further path segment distinguishes a posting from a careers page. */
+const POSTING_URL =
+  /(?:job|career|vacanc|position|opening|apply|recruit|greenhouse|lever\.co|ashbyhq)[^/]*(?:\d|\/.)/i;
+const POLICY_URL = /privacy|eeo|e-verify|dol\.gov|benefits|accommodation|cookie|terms/i;
 
 /** The link to the posting itself, in preference to other links in its text. */
 function proposeUrl(text: string): string {
@@ -27,13 +24,6 @@ function proposeUrl(text: string): string {
     .filter((url) => url.length <= MAX_PROPOSED_URL_LENGTH && !POLICY_URL.test(url))
     .map((url) => url.replace(/[.,;:!?]$/, ''));
   return urls.find((url) => POSTING_URL.test(url) || text.startsWith(url)) ?? '';
-}
-
-function proposeSalary(lines: readonly string[]): string | undefined {
-  const labeledSalary = findLabeledValue(lines, SALARY_LABEL);
-  return labeledSalary && /\d/.test(labeledSalary)
-    ? labeledSalary
-    : findFirstValue(lines, (line) => SALARY_RANGE.exec(line)?.[0]);
 }
 
 function keepIfShort(text = ''): string {

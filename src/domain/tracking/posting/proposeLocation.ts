@@ -1,29 +1,34 @@
-import { findLabeledValue, getHeaderLines, isProperName, splitSegments } from './postingLines';
+import { countLocationParts, isLocation } from '@/domain/parsing/locations';
+
+import { findLabeledValue, getHeaderLines, isCapitalized, splitSegments } from './postingLines';
 
 const LOCATION_LABEL = /^(?:(?:job|work|primary) )?locations?$/i;
-const WORKPLACE_TYPE = /^(?:fully )?(?:remote|hybrid|on-?site)\b/i;
-const LEGAL_SUFFIX = /, (?:inc|llc|llp|ltd|plc|co|corp)\.?$/i;
+const REMOTE_REGION = /^(?:[A-Z]\w+ or )?(?:Remote|Hybrid)(?: in| \(|,)/;
 
-/** True for "Remote", "Columbus, OH 43215" and "Leeds, England (Hybrid)". */
-export function isLocation(text: string): boolean {
-  const parts = text.replace(/ \([^()]*\)$/, '').split(', ');
+/** True for "Remote", "Leeds, England (Hybrid)" and "12 Main Street, Dallas, TX 75201". */
+export function isPostingLocation(text: string): boolean {
+  const [firstLocation = ''] = text.replace(/ \([^()]*\)$/, '').split('; ');
+  const hasStreetAddress =
+    /^\d+ \D/.test(firstLocation) && countLocationParts(firstLocation.split(', ')) > 0;
   return (
-    (WORKPLACE_TYPE.test(text) && text.split(' ').length <= 5) ||
-    (parts.length > 1 && parts.length <= 3 && parts.every(isProperName) && !LEGAL_SUFFIX.test(text))
+    isLocation(firstLocation) ||
+    hasStreetAddress ||
+    (REMOTE_REGION.test(text) && text.split(' ').length <= 6)
   );
 }
 
-/** `excludedText` is the role and company, which can have the same shape: "Analyst, Pricing". */
+/** `excludedText` is the role and company, which can contain a location: "Analyst, Germany". */
 export function proposeLocation(
   lines: readonly string[],
   excludedText: readonly string[],
 ): string | undefined {
   return (
-    findLabeledValue(lines, LOCATION_LABEL) ??
+    findLabeledValue(lines, LOCATION_LABEL, (value) => value.split(' ').some(isCapitalized)) ??
     getHeaderLines(lines)
       .flatMap(splitSegments)
       .find(
-        (segment) => isLocation(segment) && !excludedText.some((text) => segment.includes(text)),
+        (segment) =>
+          isPostingLocation(segment) && !excludedText.some((text) => segment.includes(text)),
       )
   );
 }

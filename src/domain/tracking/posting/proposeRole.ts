@@ -5,6 +5,7 @@ import {
   findLabeledValue,
   getHeaderLines,
   isCapitalized,
+  isProperName,
   isShortPhrase,
   readLeadingName,
   splitSegments,
@@ -31,8 +32,17 @@ const ROLE_NOUNS = createWordSet(
 /** Covers trades that `ROLE_NOUNS` lacks, such as electrician, therapist and radiographer. */
 const ROLE_SUFFIX = /^[a-z]{3,}(?:ician|[gnprlt]ist|grapher|keeper)$/;
 const NON_TITLE_START = /^(?:about|we|you|our|join|as|are|what|why|who|reports?|reporting|meet)\b/i;
-const HIRING_PHRASE =
-  /\b(?:(?:hiring|seeking|seeks|looking for|searching for|recruiting(?: for)?|needs?|opening for|as) (?:an?|our(?: next| new| first)?)|(?:role|position|post) of) |^The (?=.{1,60} (?:is responsible|will) )/gi;
+const EMPLOYMENT_TYPE = /^(?:(?:full|part)[ -]time|permanent|contract)\b/i;
+/** "As a" names the role only in an invitation, not in "experience as a" or "act as a". */
+const HIRING_PHRASE = new RegExp(
+  [
+    '\\b(?:hiring|seeking|seeks|(?:looking|searching|opening|role) for|recruiting(?: for)?) (?:an?|our(?: next| new| first)?) ',
+    '(?:^|[.!] |\\bjoin .{1,60}?)as (?:an?|our(?: next| new| first)?) ',
+    '\\b(?:role|position|post) of ',
+    '^The (?=.{1,60} (?:is responsible|will) )',
+  ].join('|'),
+  'gi',
+);
 
 function containsRoleNoun(text: string): boolean {
   return text
@@ -50,9 +60,20 @@ export function isRoleTitle(text: string): boolean {
   );
 }
 
-/** Removes what job boards append to a title: the company, "(Remote)", "(m/f/d)". */
+/** A title in sentence case ends with its noun, unlike a duty such as "Partner with designers". */
+function hasTitleForm(text: string): boolean {
+  const words = text.replace(/ \(.*$/, '').split(' ');
+  const endsWithRoleNoun = words.length <= 4 && containsRoleNoun(words[words.length - 1] ?? '');
+  const isTitleCase = isProperName(words.filter((word) => word.length > 3).join(' '));
+  return isTitleCase || (endsWithRoleNoun && !/ (?:with|to|as|the|an?|our) /.test(text));
+}
+
+/** Removes what job boards add to a title: the company, "(Remote)", "(m/f/d)". */
 function cleanTitle(text: string): string {
-  const [title = ''] = text.replace(/^job application for /i, '').split(/ (?:at|@) /);
+  const [title = ''] = text
+    .replace(/^job application for |^check out this job at [^:]+: /i, '')
+    .replace(/^.+ hiring (?!Manager)(.+) in .+$/, '$1')
+    .split(/ (?:at|@) /);
   return title
     .replace(/ ?\((?:remote|hybrid|on-?site|(?:full|part)[ -]time|[mfw]\/)[^()]*\)/gi, '')
     .replace(/(?: (?:wanted|needed|required)!?|!)$/i, '');
@@ -60,7 +81,9 @@ function cleanTitle(text: string): string {
 
 function findTitleInHeader(line: string): string | undefined {
   const text = line.replace(/^(?:we(?:'|’| a)re |now )?hiring[:!] /i, '');
-  return splitSegments(text).map(cleanTitle).find(isRoleTitle);
+  return splitSegments(text)
+    .map(cleanTitle)
+    .find((title) => isRoleTitle(title) && hasTitleForm(title));
 }
 
 /** Reads "Data Analyst" from "We are looking for an experienced Data Analyst to join us". */
@@ -73,11 +96,19 @@ function findTitleInSentence(line: string): string | undefined {
   });
 }
 
+/** "Position" and "Role" also label an employment type or a paragraph. */
+function isLabeledTitle(value: string): boolean {
+  const title = cleanTitle(value);
+  return (
+    hasTitleForm(title) &&
+    !NON_TITLE_START.test(title) &&
+    (containsRoleNoun(title) || !EMPLOYMENT_TYPE.test(title))
+  );
+}
+
 export function proposeRole(lines: readonly string[]): string | undefined {
-  const labeledTitle = findLabeledValue(lines, ROLE_LABEL);
-  if (labeledTitle && !/^(?:(?:full|part)[ -]time|permanent|contract)/i.test(labeledTitle)) {
-    return cleanTitle(labeledTitle);
-  }
+  const labeledTitle = findLabeledValue(lines, ROLE_LABEL, isLabeledTitle);
+  if (labeledTitle) return cleanTitle(labeledTitle);
   return (
     findFirstValue(
       getHeaderLines(lines),
