@@ -26,7 +26,8 @@ async function expectEveryField(bytes: Uint8Array, resume: ResumeContent) {
 
 function exportDocx(resume: ResumeContent, template: Template) {
   const { packageName, files } = getResumeFont(template.defaultStyle.font);
-  const readFont = (file: string) => readFileSync(require.resolve(`${packageName}/${file}`));
+  const readFont = (file: string) =>
+    readFileSync(require.resolve(`${packageName}/${file}`), 'base64');
   const fontFiles = {
     regular: readFont(files.regular),
     bold: readFont(files.bold),

@@ -112,6 +112,23 @@ test('separates bullets without markers and joins a hyphenated word', async () =
   ]);
 });
 
+test('starts a bullet without a marker at a verb that follows a full line', async () => {
+  const sentence = FULL_LINE.replace('its presen-', 'its launch.');
+  const [entry] = await importEntries([
+    ...HEADER,
+    [50, 100, 'Experience', HEADING],
+    [50, 120, 'Chef, Nord, 2020', BOLD],
+    [70, 134, FULL_LINE],
+    [70, 146, 'tation.'],
+    [70, 158, sentence],
+    [70, 170, 'Halved food waste.'],
+  ]);
+  expect(entry?.bullets.slice(1)).toMatchObject([
+    { text: sentence },
+    { text: 'Halved food waste.' },
+  ]);
+});
+
 test('omits running headers and page numbers', async () => {
   const [entry] = await importEntries(
     [

@@ -30,7 +30,7 @@ function listMarginRows({ rows, height }: PageRows): Row[] {
 /** True for a page number, alone or with the person's name, and for that name alone. */
 function isRunningLabel(text: string, name: string): boolean {
   const withoutName = text.toLowerCase().replace(name, '');
-  return isPageLabel(withoutName) || /^\W*\d{0,2}\W*$/.test(withoutName);
+  return isPageLabel(withoutName) || /^\W*(?:\d{1,2}\W*)?$/.test(withoutName);
 }
 
 /** Removes page numbers, and running headers and footers. Page 1 keeps its name and contact details. */

@@ -113,7 +113,8 @@ function continuesPlainText(
     return false;
   if (line.spaceBefore === null && !isProse(lastCell.text)) return false;
   // Without a measured distance, a finished sentence ends its paragraph.
-  if (/[.!?]$/.test(lastCell.text)) return line.spaceBefore !== null && style.lineDistance !== null;
+  const isSentenceEnd = /[.!?]$/.test(lastCell.text);
+  if (isSentenceEnd && (line.spaceBefore === null || style.lineDistance === null)) return false;
   // Where list markers are graphics, a capitalised verb is the only sign of the next item.
   return !(/^\p{Lu}\S+ [\p{Ll}\d]/u.test(cell.text) && startsWithActionVerb(cell.text));
 }
