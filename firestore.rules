@@ -20,9 +20,11 @@ service cloud.firestore {
 
       match /{collection}/{recordId} {
         allow read: if isOwner() && isSyncedCollection(collection);
+        // The epoch is required, so an upload in progress cannot refill a deleted cloud copy.
         allow create: if isOwner()
           && request.resource.data.baseSyncedAt == null
-          && isValidRecord(collection, recordId, request.resource.data);
+          && isValidRecord(collection, recordId, request.resource.data)
+          && exists(/databases/$(database)/documents/users/$(uid)/settings/epoch);
         // A write must name the version that it replaces, so it cannot overwrite an unseen edit.
         allow update: if isOwner()
           && request.resource.data.baseSyncedAt == resource.data.syncedAt
@@ -119,7 +121,7 @@ service cloud.firestore {
 
     function isDocument(data) {
       return hasOnlyKeys(data, ['id', 'kind', 'jobId', 'resumeId', 'text', 'source', 'createdAt'])
-        && data.id is string && data.jobId is string && data.resumeId is string
+        && data.id is string && isOptionalString(data, 'jobId') && data.resumeId is string
         && data.kind in ['summary', 'coverLetter', 'questions', 'skillGap']
         && data.text is string && data.source in ['rules', 'ai'] && data.createdAt is string;
     }

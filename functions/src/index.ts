@@ -9,7 +9,10 @@ export const deleteUserData = onCall(async ({ auth }): Promise<void> => {
   if (!auth) throw new HttpsError('unauthenticated', 'deleteUserData requires a signed-in caller.');
   const firestore = getFirestore();
   const userDocument = firestore.collection('users').doc(auth.uid);
-  // The epoch goes first: a device that finds it missing stops syncing and keeps its local data.
-  await userDocument.collection('settings').doc('epoch').delete();
+  const epochDocument = userDocument.collection('settings').doc('epoch');
+  // The epoch goes first: without it the rules refuse new records, and a device stops syncing.
+  await epochDocument.delete();
   await firestore.recursiveDelete(userDocument);
+  // A device that joined during the deletion must not treat the missing records as deletions.
+  await epochDocument.delete();
 });

@@ -12,6 +12,7 @@ export class AutosaveQueue {
   private readonly unsavedAddresses = new Map<string, RecordAddress>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private status: SaveStatus = 'saved';
+  private pendingReplacement: Promise<unknown> | undefined;
 
   constructor(
     private readonly writeRecords: (addresses: RecordAddress[]) => Promise<void>,
@@ -30,13 +31,32 @@ export class AutosaveQueue {
     return this.unsavedAddresses.has(formatRecordAddress(address));
   }
 
+  /**
+   * Runs `replaceRecords` while no write can start, since a write would put a replaced record among
+   * the new ones. Replacements run one at a time.
+   */
+  async runReplacement(replaceRecords: () => Promise<void>): Promise<void> {
+    while (this.pendingReplacement) await this.pendingReplacement;
+    const replacement = replaceRecords();
+    this.pendingReplacement = Promise.allSettled([replacement]).then(() => {
+      this.pendingReplacement = undefined;
+    });
+    await this.pendingReplacement;
+    return replacement;
+  }
+
   clear(): void {
     this.unsavedAddresses.clear();
     this.setStatus('saved');
   }
 
+  async waitForReplacement(): Promise<void> {
+    while (this.pendingReplacement) await this.pendingReplacement;
+  }
+
   /** Starts the write synchronously, since the page may be unloading. Resolves to its success. */
   async flush(): Promise<boolean> {
+    while (this.pendingReplacement) await this.pendingReplacement;
     clearTimeout(this.timer);
     this.timer = undefined;
     const addresses = [...this.unsavedAddresses.values()];

@@ -7,6 +7,7 @@ import { toCalendarDate } from '@/domain/dates/calendarDates';
 import { createEmptyRecordSet } from '@/domain/records/recordSets';
 import type { PickedFile } from '@/services/files/files.types';
 import { saveAndShareFile } from '@/services/share/saveAndShareFile';
+import { removeSyncLedger } from '@/services/storage/ledgerRepository';
 import type { Backup } from '@/types/backup.types';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 
@@ -91,8 +92,11 @@ export function createBackupStore(
     async deleteAllData() {
       const { replaceRecords, clearQuarantine } = recordStore.getState();
       try {
-        await accountStore.getState().forgetAccount();
+        if (selectSettings(recordStore.getState()).signedIn)
+          await accountStore.getState().signOut();
         await replaceRecords(createEmptyRecordSet());
+        // The ledger names the owner of the records, so it is removed only after them.
+        await removeSyncLedger(services.keyValueStore);
         await clearQuarantine();
         await Promise.all((await fileStore.list()).map(fileStore.remove));
       } catch {

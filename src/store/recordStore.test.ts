@@ -1,3 +1,4 @@
+import { createEmptyRecordSet } from '@/domain/records/recordSets';
 import { MANIFEST_KEY } from '@/services/storage/storageKeys';
 import { createFakeKeyValueStore, throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
 import { buildJob, buildResume } from '@test/fixtures/builders';
@@ -80,6 +81,19 @@ describe('autosave', () => {
     expect(stores.recordStore.getState().saveStatus).toBe('saved');
     expect(getResume(await relaunchStores(stores)).summary).toBe('Edited');
   });
+});
+
+test('a write during a replacement does not revive a replaced record', async () => {
+  const stores = await createTestStores({ resumes: [resume] });
+  const { recordStore, services } = stores;
+  services.keyValueStore.onBeforeWrite = (key) => {
+    if (!key.startsWith('clearvitae/0/')) return;
+    services.keyValueStore.onBeforeWrite = undefined;
+    saveSummary(stores, 'Edited');
+    void recordStore.getState().flushChanges();
+  };
+  await recordStore.getState().replaceRecords(createEmptyRecordSet());
+  expect(getResume(await relaunchStores(stores))).toBeUndefined();
 });
 
 describe('revisions', () => {

@@ -81,6 +81,7 @@ export function createRecordStore(services: Services): RecordStore {
     /** An unsaved edit in this tab wins; the other tab's resume is then kept as a conflict copy. */
     async function adoptExternalChanges(keys: readonly string[]): Promise<void> {
       if (keys.includes(MANIFEST_KEY)) return get().loadRecords();
+      await autosaveQueue.waitForReplacement();
       const changes = await repository.readChanges(keys);
       for (const address of listRecordAddresses(changes)) {
         if (!autosaveQueue.has(address)) continue;
@@ -97,7 +98,20 @@ export function createRecordStore(services: Services): RecordStore {
         }
         delete changes[collection]?.[id];
       }
-      set({ records: applyRecordChanges(get().records, changes), changeOrigin: 'otherTab' });
+      if (listRecordAddresses(changes).length > 0)
+        set({ records: applyRecordChanges(get().records, changes), changeOrigin: 'otherTab' });
+    }
+
+    async function readStoredRecords(): Promise<void> {
+      const { records, invalidCount, quarantineCount } = await repository.loadRecords();
+      autosaveQueue.clear();
+      set({
+        records,
+        invalidRecordCount: invalidCount,
+        quarantineCount,
+        loadStatus: 'ready',
+        changeOrigin: 'load',
+      });
     }
 
     services.keyValueStore.subscribeToExternalChanges?.((keys) => {
@@ -116,19 +130,11 @@ export function createRecordStore(services: Services): RecordStore {
       quarantineCount: 0,
       async loadRecords() {
         try {
-          const { records, invalidCount, quarantineCount } = await repository.loadRecords();
-          autosaveQueue.clear();
-          set({
-            records,
-            invalidRecordCount: invalidCount,
-            quarantineCount,
-            loadStatus: 'ready',
-            changeOrigin: 'load',
-          });
+          await autosaveQueue.runReplacement(readStoredRecords);
           // On a device that syncs, a tombstone stays until the cloud has received it.
           const { signedIn, lastSync } = selectSettings(get());
           if (!signedIn && !lastSync)
-            get().writeRecords(createTombstonePurge(records, services.getNow()), 'derived');
+            get().writeRecords(createTombstonePurge(get().records, services.getNow()), 'derived');
         } catch (error) {
           set({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'failed' });
         }
@@ -143,9 +149,11 @@ export function createRecordStore(services: Services): RecordStore {
       },
       async replaceRecords(records) {
         await autosaveQueue.flush();
-        await repository.replaceRecords(records);
-        autosaveQueue.clear();
-        set({ records, changeOrigin: 'replacement' });
+        await autosaveQueue.runReplacement(async () => {
+          await repository.replaceRecords(records);
+          autosaveQueue.clear();
+          set({ records, changeOrigin: 'replacement' });
+        });
       },
       flushChanges: () => autosaveQueue.flush(),
       dismissInvalidRecords: () => set({ invalidRecordCount: 0 }),

@@ -1,5 +1,7 @@
 import { MAX_RESUME_COUNT } from '@/constants/limits';
+import { listActiveRecords } from '@/domain/records/recordSets';
 import { buildResume } from '@test/fixtures/builders';
+import backupV1 from '@test/fixtures/formats/backup-v1.json';
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { createTestStores } from '@test/support/createTestStores';
 
@@ -47,6 +49,16 @@ test('undoing a deletion restores the content with a newer revision than the tom
     rev: 3,
     updatedAt: expect.any(String),
   });
+});
+
+test('deleting a resume deletes its summary draft and keeps the documents of jobs', async () => {
+  const jobDocument = { ...backupV1.documents[0], resumeId: ONE_PAGE_RESUME.id };
+  const { resumeLibraryStore, recordStore } = await createTestStores({
+    resumes: [ONE_PAGE_RESUME],
+    documents: [jobDocument, { ...jobDocument, id: 'draft', jobId: null }],
+  });
+  resumeLibraryStore.getState().deleteResume(ONE_PAGE_RESUME.id);
+  expect(listActiveRecords(recordStore.getState().records.documents)).toEqual([jobDocument]);
 });
 
 test('lastScore follows an edit without a further revision', async () => {

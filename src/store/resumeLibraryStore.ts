@@ -73,7 +73,10 @@ export function createResumeLibraryStore({
       const reports = listActiveRecords(state.records.reports).filter(
         (report) => report.resumeId === resumeId,
       );
-      const lists = { resumes: [resume], reports };
+      const documents = listActiveRecords(state.records.documents).filter(
+        (document) => document.resumeId === resumeId && document.jobId === null,
+      );
+      const lists = { resumes: [resume], reports, documents };
       state.deleteRecords(lists);
       snackbarStore
         .getState()

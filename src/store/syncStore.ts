@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasUserContent } from '@/domain/records/recordSets';
 import { createSyncLedger } from '@/domain/sync/syncLedger';
 import {
   getCloudFailure,
@@ -10,13 +11,14 @@ import { readSyncLedger, writeSyncLedger } from '@/services/storage/ledgerReposi
 import type { SyncLedger } from '@/types/sync.types';
 import { formatCount } from '@/utils/formatCount';
 
-import { selectJobs, selectResumes } from './recordSelectors';
 import type { StoreDependencies } from './stores.types';
 import { SyncInterruption, SyncRun } from './sync/SyncRun';
 
 export const SYNC_AFTER_EDIT_DELAY_MS = 5000;
 export const FIRST_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 10 * 60_000;
+/** Browser tabs share one ledger, so they take turns to sync. */
+const SYNC_LOCK_NAME = 'clearvitae-sync';
 
 /** `otherAccount` means that the device holds data of another account, and waits for consent. */
 export type SyncStatus = 'pending' | 'syncing' | 'synced' | 'failed' | 'off' | 'otherAccount';
@@ -68,13 +70,20 @@ export function createSyncStore({
       );
   }
 
+  /** The stored ledger marks the local data as belonging to `uid`, even if no run succeeds. */
+  async function saveNewLedger(uid: string, isEnabled: boolean): Promise<SyncLedger> {
+    const ledger = { ...createSyncLedger(uid, services.createId()), isEnabled };
+    await writeSyncLedger(services.keyValueStore, ledger);
+    return ledger;
+  }
+
   /** Returns `null` when the device holds data that belongs to another account. */
-  async function loadLedger(uid: string): Promise<SyncLedger | null> {
+  async function loadLedger(uid: string, signal: AbortSignal): Promise<SyncLedger | null> {
     const ledger = await readSyncLedger(services.keyValueStore);
+    if (signal.aborted) throw new SyncInterruption('cancelled');
     if (ledger?.uid === uid) return ledger;
-    const state = recordStore.getState();
-    const hasData = selectResumes(state).length + selectJobs(state).length > 0;
-    return ledger && hasData ? null : createSyncLedger(uid, services.createId());
+    if (ledger && hasUserContent(recordStore.getState().records)) return null;
+    return saveNewLedger(uid, true);
   }
 
   return createStore<SyncState>((set, get) => {
@@ -84,7 +93,7 @@ export function createSyncStore({
     }
 
     async function runSync({ uid, database }: SyncSession, signal: AbortSignal): Promise<void> {
-      const ledger = await loadLedger(uid);
+      const ledger = await loadLedger(uid, signal);
       if (!ledger?.isEnabled) return set({ status: ledger ? 'off' : 'otherAccount' });
       set({ status: 'syncing' });
       const editTimeAtStart = lastEditTime;
@@ -110,6 +119,7 @@ export function createSyncStore({
         set({ status: 'pending' });
         scheduleSync(SYNC_AFTER_EDIT_DELAY_MS);
       } else if (error.reason === 'cloudDeleted') {
+        set({ status: 'off' });
         snackbarStore.getState().showSnackbar('Your cloud data was deleted, so sync is off.');
         // If the ledger cannot be written, the next run detects the deletion again.
         await Promise.allSettled([get().resetSync(uid, false)]);
@@ -117,10 +127,11 @@ export function createSyncStore({
     }
 
     recordStore.subscribe((state, previousState) => {
-      const isEdit =
-        state.records !== previousState.records &&
-        (state.changeOrigin === 'user' || state.changeOrigin === 'replacement');
-      if (!isEdit || !session) return;
+      if (!session || state.records === previousState.records) return;
+      // A run that started on the replaced records must not merge into the new ones.
+      if (state.changeOrigin === 'replacement' || state.changeOrigin === 'load')
+        void get().startSync(session);
+      if (state.changeOrigin !== 'user') return;
       lastEditTime = Date.now();
       if (get().status === 'synced') set({ status: 'pending' });
       scheduleSync(SYNC_AFTER_EDIT_DELAY_MS);
@@ -152,18 +163,19 @@ export function createSyncStore({
         const { signal } = currentSession.controller;
         clearTimeout(timer);
         lastRun = lastRun
-          .then(() => (signal.aborted ? undefined : runSync(currentSession, signal)))
+          .then(() =>
+            services.keyValueStore.runExclusively(SYNC_LOCK_NAME, () =>
+              runSync(currentSession, signal),
+            ),
+          )
           .catch((error: unknown) =>
             signal.aborted ? undefined : handleRunError(currentSession.uid, error),
           );
         return lastRun;
       },
       async resetSync(uid, isEnabled) {
+        await saveNewLedger(uid, isEnabled);
         set({ status: isEnabled ? 'pending' : 'off', failure: null });
-        await writeSyncLedger(services.keyValueStore, {
-          ...createSyncLedger(uid, services.createId()),
-          isEnabled,
-        });
       },
     };
   });

@@ -10,7 +10,11 @@ import { settingsSchema } from './settings.types';
 export const BACKUP_SCHEMA_VERSION = 1;
 
 /** Parsing drops the omitted keys, so neither a written nor a restored backup holds them. */
-export const backupSettingsSchema = settingsSchema.omit({ aiKeyRef: true, aiConsentUrl: true });
+export const backupSettingsSchema = settingsSchema.omit({
+  accountId: true,
+  aiKeyRef: true,
+  aiConsentUrl: true,
+});
 
 export const backupSchema = z.object({
   schemaVersion: z.literal(BACKUP_SCHEMA_VERSION),

@@ -5,7 +5,8 @@ import { idSchema, optionalRevisionSchema, timestampSchema } from './common.type
 export const jobDocumentSchema = optionalRevisionSchema.extend({
   id: idSchema,
   kind: z.enum(['summary', 'coverLetter', 'questions', 'skillGap']),
-  jobId: idSchema,
+  /** `null` for a summary draft that belongs only to its resume. */
+  jobId: idSchema.nullable(),
   resumeId: idSchema,
   text: z.string(),
   source: z.enum(['rules', 'ai']),

@@ -15,6 +15,8 @@ export const settingsSchema = optionalRevisionSchema.extend({
   /** The base URL that the user agreed to send text to. */
   aiConsentUrl: z.string().nullish(),
   signedIn: z.boolean(),
+  /** The uid that `signedIn` refers to. */
+  accountId: z.string().nullish(),
   lastSync: timestampSchema.nullish(),
   lastBackup: timestampSchema.nullish(),
 });

@@ -13,6 +13,7 @@ type Listener = (keys: readonly string[]) => void;
 export function createFakeKeyValueStore(
   entries = new Map<string, string>(),
   listeners = new Map<KeyValueStore, Listener>(),
+  lockReleases = new Map<string, Promise<unknown>>(),
 ): FakeKeyValueStore {
   function notifyOtherConnections(keys: readonly string[]) {
     for (const [connection, listener] of listeners)
@@ -37,8 +38,13 @@ export function createFakeKeyValueStore(
       }
       notifyOtherConnections(keys);
     },
+    runExclusively(lockName, task) {
+      const result = Promise.resolve(lockReleases.get(lockName)).then(task);
+      lockReleases.set(lockName, Promise.allSettled([result]));
+      return result;
+    },
     subscribeToExternalChanges: (listener) => void listeners.set(store, listener),
-    openConnection: () => createFakeKeyValueStore(entries, listeners),
+    openConnection: () => createFakeKeyValueStore(entries, listeners, lockReleases),
   };
   return store;
 }

@@ -19,6 +19,7 @@ import { COLLECTION_NAMES } from '@/types/records.types';
 import backupV1 from '@test/fixtures/formats/backup-v1.json';
 
 const OLD_TIMESTAMP = Timestamp.fromMillis(Date.now() - 31 * 86_400_000);
+const EPOCH_PATH = 'users/owner/settings/epoch';
 const RECENT_TIMESTAMP = Timestamp.fromMillis(Date.now() - 29 * 86_400_000);
 
 let environment;
@@ -97,7 +98,10 @@ beforeAll(async () => {
     guest: environment.unauthenticatedContext().firestore(),
   };
 });
-beforeEach(() => environment.clearFirestore());
+beforeEach(async () => {
+  await environment.clearFirestore();
+  await writeAsServer(EPOCH_PATH, { epochId: 'first' });
+});
 afterAll(() => environment.cleanup());
 
 describe.each(COLLECTION_NAMES)('%s', (name) => {
@@ -185,7 +189,11 @@ describe.each(['owner', 'other user', 'guest'])('the %s', (caller) => {
 });
 
 describe('the epoch', () => {
-  const path = 'users/owner/settings/epoch';
+  beforeEach(() => environment.clearFirestore());
+
+  test('is required to create a record', async () => {
+    expect(await getVerdict(createAsOwner('jobs', {}))).toBe('denied');
+  });
 
   test.each([
     ['allowed', 'owner', { epochId: 'first' }],
@@ -193,12 +201,12 @@ describe('the epoch', () => {
     ['denied', 'other user', { epochId: 'first' }],
     ['denied', 'guest', { epochId: 'first' }],
   ])('creation is %s for the %s with %j', async (expected, caller, data) => {
-    expect(await getVerdict(setDoc(doc(databases[caller], path), data))).toBe(expected);
+    expect(await getVerdict(setDoc(doc(databases[caller], EPOCH_PATH), data))).toBe(expected);
   });
 
   test('cannot be replaced', async () => {
-    await writeAsServer(path, { epochId: 'first' });
-    expect(await getVerdict(setDoc(doc(databases.owner, path), { epochId: 'second' }))).toBe(
+    await writeAsServer(EPOCH_PATH, { epochId: 'first' });
+    expect(await getVerdict(setDoc(doc(databases.owner, EPOCH_PATH), { epochId: 'second' }))).toBe(
       'denied',
     );
   });

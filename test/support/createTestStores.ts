@@ -19,10 +19,16 @@ export async function createTestStores(
 export type TestStores = Awaited<ReturnType<typeof createTestStores>>;
 
 /** Launches new stores on a copy of what `stores` has written to storage so far. */
-export function relaunchStores({ services }: TestStores) {
+export function relaunchStores(
+  { services }: TestStores,
+  serviceOverrides: Partial<FakeServices> = {},
+) {
   return createTestStores(
     {},
-    { keyValueStore: createFakeKeyValueStore(new Map(services.keyValueStore.entries)) },
+    {
+      keyValueStore: createFakeKeyValueStore(new Map(services.keyValueStore.entries)),
+      ...serviceOverrides,
+    },
   );
 }
 

@@ -3,8 +3,9 @@ import { createServer } from 'node:net';
 
 import { httpsCallable } from 'firebase/functions';
 
+import { CloudError } from '@/services/firebase/cloud.types';
 import { selectSettings } from '@/store/recordSelectors';
-import { buildResume } from '@test/fixtures/builders';
+import { buildJob, buildResume } from '@test/fixtures/builders';
 import { createTestStores } from '@test/support/createTestStores';
 
 import { emulators } from '../../firebase.json';
@@ -12,6 +13,7 @@ import {
   createCredentials,
   createDevice,
   createDevicePair,
+  deleteCloudDocuments,
   readCloudDocuments,
   stopDevices,
   syncInOrder,
@@ -161,6 +163,29 @@ describe('deleting cloud data', () => {
     expect(await readCloudDocuments(laptop.getUid())).toEqual([]);
   });
 
+  test('refuses the upload that another device had started', async () => {
+    const { laptop, phone } = await createDevicePair(seed);
+    phone.resumeLibraryStore.getState().addResume({ title: 'Nurse' });
+    phone.network.interceptRequest = async (name, sendRequest) => {
+      if (name === 'pushRecords') await laptop.account.deleteCloudData();
+      return sendRequest();
+    };
+    await phone.sync();
+    expect(await readCloudDocuments(laptop.getUid())).toEqual([]);
+    expect(phone.getStatus()).toBe('off');
+  });
+
+  test('keeps all local data when it stops halfway and sync is turned on again', async () => {
+    const { laptop, phone } = await createDevicePair({ ...seed, jobs: [buildJob()] });
+    await deleteCloudDocuments(laptop.getUid(), ['settings/epoch', `resumes/${resume.id}`]);
+    await phone.sync();
+    expect(phone.getStatus()).toBe('off');
+    await phone.account.enableSync();
+    await phone.sync();
+    expect([phone.listResumes().length, phone.listJobs().length]).toEqual([1, 1]);
+    expect(await readCloudDocuments(phone.getUid())).toHaveLength(3);
+  });
+
   test('is refused for a guest', async () => {
     const { client } = await createDevice();
     await expect(httpsCallable(client.functions, 'deleteUserData')()).rejects.toMatchObject({
@@ -178,6 +203,37 @@ test('deleting the account removes it and its cloud data, and keeps the local da
     failure: 'wrongCredentials',
   });
   expect(laptop.listSummaries()).toEqual(['Original']);
+});
+
+test('another device cannot upload to a deleted account', async () => {
+  const { laptop, phone, credentials } = await createDevicePair(seed);
+  const uid = laptop.getUid();
+  await laptop.account.deleteAccount(credentials.password);
+  await phone.sync();
+  await expect(phone.account.enableSync()).rejects.toBeInstanceOf(CloudError);
+  await phone.sync();
+  expect(await readCloudDocuments(uid)).toEqual([]);
+});
+
+test('a sign-in that completes after its timeout is undone', async () => {
+  const { credentials } = await createDevicePair(seed);
+  const device = await createDevice();
+  const { auth } = device.client;
+  const laterCredentials = createCredentials();
+  await device.account.createAccount(laterCredentials);
+  const undone = new Promise((resolve) => {
+    const emails = [];
+    auth.onAuthStateChanged((user) => emails.push(user?.email) === 3 && resolve(emails));
+  });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const request = device.account.signIn(credentials);
+  await new Promise(setImmediate);
+  jest.advanceTimersByTime(15_000);
+  jest.useRealTimers();
+  await expect(request).rejects.toMatchObject({ failure: 'timeout' });
+  expect(await undone).toEqual([laterCredentials.email, credentials.email, laterCredentials.email]);
+  await device.sync();
+  expect(device.listResumes()).toEqual([]);
 });
 
 test('deleting all local data signs out and leaves the cloud copy', async () => {

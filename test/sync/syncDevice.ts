@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { deleteApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 
 import { CloudError } from '@/services/firebase/cloud.types';
@@ -96,14 +97,24 @@ export async function createDevicePair(seed) {
   return { laptop, phone, credentials };
 }
 
-export function stopDevices() {
-  return Promise.all(openDevices.splice(0).map((device) => device.syncStore.getState().stopSync()));
+export async function stopDevices() {
+  for (const { syncStore, recordStore, client } of openDevices.splice(0)) {
+    await syncStore.getState().stopSync();
+    await recordStore.getState().flushChanges();
+    await deleteApp(client.auth.app);
+  }
 }
+
+afterAll(() => serverDatabase.terminate());
 
 export async function readCloudDocuments(uid) {
   const collections = await serverDatabase.doc(`users/${uid}`).listCollections();
   const snapshots = await Promise.all(collections.map((collection) => collection.get()));
   return snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
+}
+
+export function deleteCloudDocuments(uid, paths) {
+  return Promise.all(paths.map((path) => serverDatabase.doc(`users/${uid}/${path}`).delete()));
 }
 
 /** Changes a cloud document as the server, without the rules. */

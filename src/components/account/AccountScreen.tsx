@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, LoadingState, Screen } from '@/components/common';
 import { useSettings } from '@/hooks/useRecords';
-import { useServices, useStoreValue } from '@/hooks/useStores';
+import { useServices, useStoreActions, useStoreValue } from '@/hooks/useStores';
 
 import { AccountDetails } from './AccountDetails';
 import { SignInForm } from './SignInForm';
@@ -20,6 +20,8 @@ function AccountContent(): ReactElement {
   const { loadCloud } = useServices();
   const { signedIn } = useSettings();
   const account = useStoreValue('accountStore', (state) => state.account);
+  const hasLoadFailed = useStoreValue('accountStore', (state) => state.hasLoadFailed);
+  const { restoreSession } = useStoreActions('accountStore');
 
   if (!loadCloud) {
     return (
@@ -37,5 +39,15 @@ function AccountContent(): ReactElement {
     );
   }
   if (account) return <AccountDetails account={account} />;
-  return signedIn ? <LoadingState message="Opening your account…" /> : <SignInForm />;
+  if (!signedIn) return <SignInForm />;
+  if (!hasLoadFailed) return <LoadingState message="Opening your account…" />;
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      title="Couldn’t open your account"
+      message="Check your connection. Your changes are safe on this device."
+    >
+      <Button label="Try again" icon="refresh" onPress={restoreSession} />
+    </EmptyState>
+  );
 }

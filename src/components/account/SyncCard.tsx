@@ -35,7 +35,7 @@ export function SyncCard({ email }: { email: string }): ReactElement {
             {label}
           </AppText>
           <AppText tone="neutral">
-            {lastSync
+            {lastSync && status !== 'otherAccount'
               ? `Last sync: ${formatUpdatedDate(lastSync, getNow())}, ${format(new Date(lastSync), 'HH:mm')}`
               : 'No sync yet'}
           </AppText>

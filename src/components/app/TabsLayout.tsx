@@ -1,15 +1,19 @@
+import { usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useLayout } from '@/hooks/useLayout';
 
-import { DESTINATIONS } from './destinations';
+import { DESTINATIONS, getDestinationName } from './destinations';
 import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactElement {
   const { isWide } = useLayout();
+  // Back from a screen that a link opened leads to the tab that the screen belongs to.
+  const [initialRouteName] = useState(getDestinationName(usePathname()));
   return (
     <Tabs
+      initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) =>
         !isWide && (

@@ -18,7 +18,7 @@ export function createBackup(records: RecordSet, now: Date): Backup {
 
 /** The records that restoring `backup` stores. The device keeps its session and, for the same endpoint, its AI key. */
 export function createRestoredRecords(backup: Backup, deviceSettings: Settings): RecordSet {
-  const { signedIn, lastSync, aiBaseUrl, aiKeyRef, aiConsentUrl } = deviceSettings;
+  const { signedIn, accountId, lastSync, aiBaseUrl, aiKeyRef, aiConsentUrl } = deviceSettings;
   const aiAccess = aiBaseUrl === backup.settings.aiBaseUrl ? { aiKeyRef, aiConsentUrl } : {};
   return {
     resumes: indexById(backup.resumes),
@@ -31,6 +31,7 @@ export function createRestoredRecords(backup: Backup, deviceSettings: Settings):
         ...backup.settings,
         ...aiAccess,
         signedIn,
+        accountId,
         lastSync,
         lastBackup: backup.exportedAt,
       },

@@ -42,6 +42,13 @@ export function getActiveRecord<Item extends { deleted?: boolean }>(
   return record?.deleted ? undefined : record;
 }
 
+/** True when `records` holds anything besides settings and tombstones. */
+export function hasUserContent({ settings, ...collections }: RecordSet): boolean {
+  return Object.values<Collection<{ deleted?: boolean }>>(collections).some(
+    (collection) => listActiveRecords(collection).length > 0,
+  );
+}
+
 export function formatRecordAddress({ collection, id }: RecordAddress): string {
   return `${collection}/${id}`;
 }

@@ -20,3 +20,9 @@ export function hasSameContent(left: Resume, right: Resume): boolean {
 export function createConflictCopy(resume: Resume, context: DomainContext): Resume {
   return createResumeCopy(resume, `${resume.title} (conflict copy)`, context);
 }
+
+/** True when `resume` is `copy`, created at another time. */
+export function isSameConflictCopy(resume: Resume, copy: Resume): boolean {
+  const { id, createdAt, parentId } = resume;
+  return parentId === copy.parentId && hasSameContent(resume, { ...copy, id, createdAt });
+}

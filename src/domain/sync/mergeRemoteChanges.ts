@@ -1,9 +1,14 @@
 import {
   addRecordChange,
   formatRecordAddress,
+  listActiveRecords,
   parseRecordAddress,
 } from '@/domain/records/recordSets';
-import { createConflictCopy, hasSameContent } from '@/domain/records/resumeConflicts';
+import {
+  createConflictCopy,
+  hasSameContent,
+  isSameConflictCopy,
+} from '@/domain/records/resumeConflicts';
 import { getUpdatedTime } from '@/domain/records/revisions';
 import type { DomainContext } from '@/types/common.types';
 import type { RecordAddress, RecordChanges, RecordSet } from '@/types/records.types';
@@ -34,6 +39,9 @@ function keepLoser(merge: Merge, loser: AnyRecord, winner?: AnyRecord): void {
   if (!isResume(loser) || loser.deleted) return;
   if (winner && isResume(winner) && hasSameContent(loser, winner)) return;
   const copy = createConflictCopy(loser, merge.context);
+  // A pull is merged again when its ledger was not saved.
+  const storedResumes = listActiveRecords(merge.records.resumes);
+  if (storedResumes.some((resume) => isSameConflictCopy(resume, copy))) return;
   addRecordChange(merge.changes, { collection: 'resumes', id: copy.id }, copy);
   merge.conflictCount++;
 }

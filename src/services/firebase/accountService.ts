@@ -7,6 +7,7 @@ import {
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
+  updateCurrentUser,
   type Auth,
   type User,
   type UserCredential,
@@ -23,17 +24,16 @@ function toAccount({ uid, email }: User): Account {
 }
 
 export function createAccountService(auth: Auth, functions: Functions): AccountService {
-  let latestSignIn: Promise<UserCredential> | undefined;
+  /** The user of the last sign-in that completed within its timeout. */
+  let confirmedUser: User | null = null;
 
   async function startSession(request: Promise<UserCredential>): Promise<Account> {
-    latestSignIn = request;
     try {
-      return toAccount((await runRequest(request, AUTH_TIMEOUT_MS)).user);
+      confirmedUser = (await runRequest(request, AUTH_TIMEOUT_MS)).user;
+      return toAccount(confirmedUser);
     } catch (error) {
-      // The request cannot be cancelled. If it succeeds after the timeout, its session is ended.
-      void Promise.allSettled([
-        request.then(() => (latestSignIn === request ? signOut(auth) : undefined)),
-      ]);
+      // The request cannot be cancelled. If it succeeds after the timeout, its effect is undone.
+      void Promise.allSettled([request.then(() => updateCurrentUser(auth, confirmedUser))]);
       throw error;
     }
   }
@@ -58,7 +58,14 @@ export function createAccountService(auth: Auth, functions: Functions): AccountS
         if (getCloudFailure(error) !== 'wrongCredentials') throw error;
       }
     },
-    signOut: () => runRequest(signOut(auth), AUTH_TIMEOUT_MS),
+    signOut() {
+      confirmedUser = null;
+      return runRequest(signOut(auth), AUTH_TIMEOUT_MS);
+    },
+    async verifySession() {
+      if (!auth.currentUser) throw new CloudError('refused');
+      await runRequest(auth.currentUser.reload(), AUTH_TIMEOUT_MS);
+    },
     deleteCloudData,
     async deleteAccount(password) {
       const user = auth.currentUser;

@@ -35,6 +35,8 @@ export interface AccountService {
   createAccount: (credentials: Credentials) => Promise<Account>;
   sendPasswordReset: (email: string) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Rejects when the account no longer exists. Its last token stays valid for up to an hour. */
+  verifySession: () => Promise<void>;
   deleteCloudData: () => Promise<void>;
   /** Checks `password`, then deletes the cloud data and the account. */
   deleteAccount: (password: string) => Promise<void>;

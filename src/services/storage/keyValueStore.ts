@@ -17,5 +17,6 @@ export function createKeyValueStore(): KeyValueStore {
     async removeKeys(keys) {
       if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },
+    runExclusively: (_lockName, task) => task(),
   };
 }

@@ -7,6 +7,8 @@ export interface KeyValueStore {
   readValues: (keys: readonly string[]) => Promise<(string | undefined)[]>;
   writeEntries: (entries: readonly KeyValueEntry[]) => Promise<void>;
   removeKeys: (keys: readonly string[]) => Promise<void>;
+  /** Runs `task` while no other browser tab runs a task with the same `lockName`. */
+  runExclusively: (lockName: string, task: () => Promise<void>) => Promise<void>;
   /** Reports the keys that another browser tab changed. Absent where the app runs only once. */
   subscribeToExternalChanges?: (listener: (keys: readonly string[]) => void) => void;
 }

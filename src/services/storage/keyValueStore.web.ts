@@ -30,6 +30,9 @@ export function createKeyValueStore(): KeyValueStore {
       ),
     removeKeys: (removedKeys) =>
       commitChanges(removedKeys, (store) => removedKeys.forEach((key) => store.delete(key))),
+    async runExclusively(lockName, task) {
+      await navigator.locks.request(lockName, task);
+    },
     subscribeToExternalChanges(listener) {
       channel.addEventListener('message', (event: MessageEvent<string[]>) => listener(event.data));
     },
