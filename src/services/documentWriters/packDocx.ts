@@ -50,5 +50,5 @@ export async function packDocx(
       },
     ],
   });
-  return decodeBase64(await Packer.toBase64String(document));
+  return new Uint8Array(await Packer.toArrayBuffer(document));
 }
