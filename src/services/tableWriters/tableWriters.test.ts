@@ -40,6 +40,15 @@ describe('CSV', () => {
     expect(createTableCsv(buildOneCellTable(text))).toContain(`"'${text}"`);
   });
 
+  test.each([
+    ['+44 20 7946 0958', '(+44) 20 7946 0958'],
+    ['+1-901-555-0128', '(+1) 901-555-0128'],
+    ['+442079460958', `"'+442079460958"`],
+    ['+1 234567+SUM(A1)', `"'+1 234567+SUM(A1)"`],
+  ])('writes the phone field %s as %s', (text, expectedField) => {
+    expect(createTableCsv(buildOneCellTable(text))).toBe(`\uFEFFValue\r\n${expectedField}`);
+  });
+
   test('quotes a field with a semicolon', () => {
     expect(createTableCsv(buildOneCellTable('a;=1+1'))).toContain('"a;=1+1"');
   });
