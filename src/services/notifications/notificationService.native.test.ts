@@ -73,10 +73,24 @@ test('schedules a reminder with a date trigger on the channel', async () => {
   ]);
 });
 
-test('does not reschedule an unchanged reminder after a relaunch', async () => {
-  await createNotificationService().replaceReminders([reminder]);
-  await createNotificationService().replaceReminders([reminder]);
+test('does not reschedule an unchanged reminder', async () => {
+  const service = createNotificationService();
+  await service.replaceReminders([reminder]);
+  await service.replaceReminders([reminder]);
   expect(mockModule.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('reschedules after a relaunch, since a force stop cancels the alarms', async () => {
+  await createNotificationService().replaceReminders([reminder]);
+  await createNotificationService().replaceReminders([reminder]);
+  expect(mockModule.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  expect(scheduledRequests.size).toBe(1);
+});
+
+test('reschedules a cancelled reminder that is planned again', async () => {
+  const service = createNotificationService();
+  for (const reminders of [[reminder], [], [reminder]]) await service.replaceReminders(reminders);
+  expect(scheduledRequests.size).toBe(1);
 });
 
 test('replaces a reminder whose time changed', async () => {

@@ -43,6 +43,10 @@ export function createNotificationService(): NotificationService {
     }),
   });
 
+  // A force stop on Android cancels the alarms but keeps the stored requests, so a request
+  // counts as scheduled only when this process scheduled it.
+  const scheduledIds = new Set<string>();
+
   return {
     async requestPermission() {
       await createChannel();
@@ -53,16 +57,21 @@ export function createNotificationService(): NotificationService {
 
     async replaceReminders(reminders) {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      const scheduledIds = new Set(requests.map((request) => request.identifier));
       const expectedIds = new Set(reminders.map(createIdentifier));
-      for (const id of scheduledIds) {
-        if (!expectedIds.has(id)) await Notifications.cancelScheduledNotificationAsync(id);
+      for (const { identifier } of requests) {
+        if (!expectedIds.has(identifier)) {
+          await Notifications.cancelScheduledNotificationAsync(identifier);
+        }
       }
+      for (const id of scheduledIds) if (!expectedIds.has(id)) scheduledIds.delete(id);
 
       const unscheduled = reminders.filter((item) => !scheduledIds.has(createIdentifier(item)));
       if (unscheduled.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
       await createChannel();
-      for (const reminder of unscheduled) await scheduleReminder(reminder);
+      for (const reminder of unscheduled) {
+        await scheduleReminder(reminder);
+        scheduledIds.add(createIdentifier(reminder));
+      }
     },
 
     subscribeToReminderTaps(listener) {
