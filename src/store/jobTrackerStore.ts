@@ -42,10 +42,11 @@ export interface JobTrackerState {
   deleteJob: (jobId: string) => void;
   /** Sets, snoozes or, with null, removes the follow-up. */
   setFollowUpDate: (jobId: string, date: string | null) => Promise<void>;
-  completeFollowUp: (jobId: string) => void;
+  /** Returns the function that undoes it, or undefined when the job has no follow-up. */
+  completeFollowUp: (jobId: string) => (() => void) | undefined;
   addNote: (jobId: string, values: EventValues) => void;
   correctEvent: (eventId: string, values: EventValues) => void;
-  /** Deletes notes or saved documents, and shows `message` with an Undo action. */
+  /** Deletes history entries or saved documents, and shows `message` with an Undo action. */
   deleteWithUndo: (lists: RecordLists, message: string) => void;
 }
 
@@ -54,7 +55,7 @@ export type JobTrackerStore = StoreApi<JobTrackerState>;
 export function createJobTrackerStore(dependencies: BaseDependencies): JobTrackerStore {
   const { services, recordStore, snackbarStore } = dependencies;
   const { saveRecords, deleteRecords } = recordStore.getState();
-  const { showSnackbar } = snackbarStore.getState();
+  const { showSnackbar, dismissSnackbar } = snackbarStore.getState();
   const getJob = (jobId: string): Job | undefined => selectJob(recordStore.getState(), jobId);
   const getResume = (resumeId: Job['resumeId']): Resume | undefined =>
     selectResume(recordStore.getState(), resumeId);
@@ -69,16 +70,16 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
   }
 
   /** Undo restores only the tracking fields, so that it keeps an edit made in the meantime. */
-  function saveWithUndo(job: Job, changedJob: Job, event: JobEvent, message: string): void {
+  function saveWithUndo(job: Job, changedJob: Job, event: JobEvent, message: string): () => void {
     const { stage, followUpDate, sentResume } = job;
+    function undoChange(): void {
+      dismissSnackbar();
+      editJob(job.id, (currentJob) => ({ ...currentJob, stage, followUpDate, sentResume }));
+      deleteRecords({ jobEvents: [event] });
+    }
     saveRecords({ jobs: [changedJob], jobEvents: [event] });
-    showSnackbar(message, {
-      label: 'Undo',
-      onPress() {
-        editJob(job.id, (currentJob) => ({ ...currentJob, stage, followUpDate, sentResume }));
-        deleteRecords({ jobEvents: [event] });
-      },
-    });
+    showSnackbar(message, { label: 'Undo', onPress: undoChange });
+    return undoChange;
   }
 
   function deleteWithUndo(lists: RecordLists, message: string): void {
@@ -145,9 +146,9 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
       },
       completeFollowUp(jobId) {
         const job = getJob(jobId);
-        if (!job?.followUpDate) return;
+        if (!job?.followUpDate) return undefined;
         const event = createJobEvent({ jobId, type: 'followUpDone' }, services);
-        saveWithUndo(job, { ...job, followUpDate: null }, event, 'Follow-up done');
+        return saveWithUndo(job, { ...job, followUpDate: null }, event, 'Follow-up done');
       },
       addNote: (jobId, values) =>
         saveEvent(createJobEvent({ jobId, type: 'note' }, services), values),

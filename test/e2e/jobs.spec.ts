@@ -66,6 +66,13 @@ test('a pasted posting becomes a job in two taps and survives a reload', async (
   await expect(getCard(page, 'Senior Data Analyst Larkspur Health')).toBeInViewport();
 });
 
+test('back from the link of a job leads to the board', async ({ page }) => {
+  const job = buildJob();
+  await openApp(page, `/jobs/${job.id}`, { jobs: [job] });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByRole('tab', { name: 'Wishlist, 1 job' })).toBeVisible();
+});
+
 test('the browser’s back button asks before it discards a typed job', async ({ page }) => {
   await openApp(page, '/jobs');
   await page.getByRole('button', { name: 'Add job' }).tap();

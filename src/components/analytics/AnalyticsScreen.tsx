@@ -19,7 +19,7 @@ import { SPACING } from '@/constants/designTokens';
 import { calculateFunnel } from '@/domain/analytics/calculateFunnel';
 import { calculateResumeOutcomes } from '@/domain/analytics/calculateResumeOutcomes';
 import { countWeeklyApplications } from '@/domain/analytics/countWeeklyApplications';
-import { sortResumes } from '@/domain/library/resumeList';
+import { findDefaultResume } from '@/domain/tracking/findDefaultResume';
 import { useLayout } from '@/hooks/useLayout';
 import { useFocusedRecords } from '@/hooks/useRecords';
 import { selectJobs, selectResumes } from '@/store/recordSelectors';
@@ -68,7 +68,7 @@ function AnalyticsCharts({ jobs }: { jobs: readonly Job[] }): ReactElement {
   const today = useToday();
   const histories = useJobHistories();
   const resumes = useFocusedRecords(selectResumes);
-  const [latestResume] = sortResumes(resumes, 'updated');
+  const defaultResume = useMemo(() => findDefaultResume(resumes, jobs), [resumes, jobs]);
   const funnel = useMemo(() => calculateFunnel(jobs, histories), [jobs, histories]);
   const outcomes = useMemo(
     () => calculateResumeOutcomes(resumes, jobs, histories),
@@ -86,8 +86,8 @@ function AnalyticsCharts({ jobs }: { jobs: readonly Job[] }): ReactElement {
         <View style={columnStyle}>
           <FunnelCard funnel={funnel} />
           {outcomes.length > 0 && <ResumeVersionsCard outcomes={outcomes} />}
-          {latestResume ? (
-            <ScoreBreakdownCard resumes={resumes} defaultResume={latestResume} />
+          {defaultResume ? (
+            <ScoreBreakdownCard resumes={resumes} defaultResume={defaultResume} />
           ) : (
             <Notice action={{ label: 'New resume', onPress: () => router.push('/resumes/new') }}>
               Add a resume to see its score and missing skills here.
@@ -96,8 +96,8 @@ function AnalyticsCharts({ jobs }: { jobs: readonly Job[] }): ReactElement {
         </View>
         <View style={columnStyle}>
           <WeeklyApplicationsCard weeks={weeks} />
-          {latestResume && (
-            <MissingSkillsCard jobs={jobs} resumes={resumes} defaultResume={latestResume} />
+          {defaultResume && (
+            <MissingSkillsCard jobs={jobs} resumes={resumes} defaultResume={defaultResume} />
           )}
           <Card isFlush>
             <ListRow

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { AppText, Card, MeterBar } from '@/components/common';
 import { rankMissingSkills } from '@/domain/analytics/missingSkills';
+import { getResumeTitle } from '@/domain/library/resumeList';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 import { formatCount } from '@/utils/formatCount';
@@ -43,12 +44,19 @@ export function MissingSkillsCard({
           <MeterBar value={(100 * termLists.length) / jobTotal} />
         </>
       )}
-      {jobTotal > 0 && termLists.length > 0 && <SkillRanking termLists={termLists} />}
+      {jobTotal > 0 && termLists.length > 0 && (
+        <SkillRanking termLists={termLists} defaultTitle={getResumeTitle(defaultResume)} />
+      )}
     </Card>
   );
 }
 
-function SkillRanking({ termLists }: { termLists: readonly string[][] }): ReactElement {
+interface SkillRankingProps {
+  termLists: readonly string[][];
+  defaultTitle: string;
+}
+
+function SkillRanking({ termLists, defaultTitle }: SkillRankingProps): ReactElement {
   const skills = useMemo(() => rankMissingSkills(termLists), [termLists]);
   const jobTotal = termLists.length;
   if (skills.length === 0)
@@ -60,8 +68,7 @@ function SkillRanking({ termLists }: { termLists: readonly string[][] }): ReactE
   return (
     <>
       <AppText variant="caption" tone="neutral">
-        Each job is compared with its linked resume, or else your latest. Only add skills you truly
-        have.
+        {`Each job is compared with its linked resume, or else with “${defaultTitle}”. Only add skills you truly have.`}
       </AppText>
       <BarList
         rows={skills.map(({ term, jobCount }) => ({

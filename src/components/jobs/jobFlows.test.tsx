@@ -106,6 +106,13 @@ describe('the board', () => {
     expect(screen.getByRole('tab', { name: 'Applied, 1 job' })).toBeOnTheScreen();
   });
 
+  test('follows the last job of a stage to its new stage', async () => {
+    await renderApp('/jobs', seed);
+    await pressButton(/^Move or delete/);
+    await pressButton('Move to Interview');
+    expect(screen.getByRole('tab', { name: 'Interview, 1 job' })).toBeSelected();
+  });
+
   test('shows the stage that has the search result', async () => {
     await renderApp('/jobs', { jobs: [job, buildJob({ company: 'Rowan Labs', stage: 'offer' })] });
     await pressButton('Search');
@@ -120,6 +127,26 @@ describe('the board', () => {
     await pressButton(/In a week/);
     expect(screen.queryByText('1 follow-up due')).toBeNull();
     expect(services.notifications.reminders).toMatchObject([{ jobId: job.id }]);
+  });
+
+  test('undoes a completed follow-up inside the list', async () => {
+    const jobs = [job, { ...job, id: 'other', role: 'Nurse' }];
+    const { recordStore } = await renderApp('/jobs', { jobs });
+    await pressButton(/2 follow-ups due/);
+    await pressButton(/^Done: Nurse/);
+    expect(screen.getByText(/Followed up/)).toBeOnTheScreen();
+    await pressButton(/^Undo: Nurse/);
+    expect(selectJobs(recordStore.getState())).toMatchObject(
+      jobs.map(({ followUpDate }) => ({ followUpDate })),
+    );
+  });
+
+  test('returns to the board from the job of a tapped reminder', async () => {
+    const { services, getPathname } = await renderApp('/', seed);
+    act(() => services.notifications.tapReminder(job.id));
+    await advanceTime(0);
+    await pressButton('Back');
+    expect(getPathname()).toBe('/jobs');
   });
 
   test('opens the job of a tapped reminder', async () => {
@@ -154,6 +181,14 @@ describe('job detail', () => {
     await typeText('Note', 'Jo prefers email.');
     await pressButton('Save');
     expect(screen.getByText('Jo prefers email.')).toBeOnTheScreen();
+  });
+
+  test('deletes a mistaken move from the history', async () => {
+    await renderApp(`/jobs/${job.id}`, seed);
+    for (const name of [/change stage/, 'Move to Offer', /Moved to Offer/, 'Delete']) {
+      await pressButton(name);
+    }
+    expect(screen.queryByRole('button', { name: /Moved to Offer/ })).toBeNull();
   });
 
   test('returns to the board after a deletion, which undo reverts', async () => {

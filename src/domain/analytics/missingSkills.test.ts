@@ -1,3 +1,4 @@
+import { MAX_JOB_COUNT } from '@/constants/limits';
 import { buildJob, buildResume, buildSkillSection } from '@test/fixtures/builders';
 
 import { listMissingTerms, rankMissingSkills } from './missingSkills';
@@ -17,4 +18,20 @@ test('merges terms that differ in case', () => {
   expect(rankMissingSkills([['Netsuite'], ['NetSuite']])).toEqual([
     { term: 'Netsuite', jobCount: 2 },
   ]);
+});
+
+test('keeps the terms of a full tracker cached', () => {
+  const resume = buildResume();
+  const jobs = Array.from({ length: MAX_JOB_COUNT }, () => buildJob({ description: 'Use SQL.' }));
+  const termLists = jobs.map((job) => listMissingTerms(job, resume));
+  const cachedJobs = jobs.filter(
+    (job, index) => listMissingTerms(job, resume) === termLists[index],
+  );
+  expect(cachedJobs).toHaveLength(MAX_JOB_COUNT);
+});
+
+test('matches again after the resume changes', () => {
+  const job = buildJob({ description: 'Requirements\n- SQL' });
+  expect(listMissingTerms(job, buildResume())).toEqual(['SQL']);
+  expect(listMissingTerms(job, buildResume({ summary: 'I write SQL.' }))).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { matchJob } from '@/domain/keywords/matchJob';
+import { createMatchCache } from '@/domain/tracking/createMatchCache';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -9,8 +10,13 @@ export interface MissingSkill {
   jobCount: number;
 }
 
+const missingTermsCache = createMatchCache<string[]>();
+
+/** Cached, so that a return to Analytics matches only the jobs and resumes that changed. */
 export function listMissingTerms(job: Job, resume: Resume): string[] {
-  return matchJob(resume, job).missing.map((keyword) => keyword.term);
+  return missingTermsCache.storeValue(job, resume, () =>
+    matchJob(resume, job).missing.map((keyword) => keyword.term),
+  );
 }
 
 /** The eight terms that occur in the most of `termLists`, which has one list per job. */

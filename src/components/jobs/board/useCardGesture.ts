@@ -24,14 +24,20 @@ export function useCardGesture(
   const { moveJob } = useStoreActions('jobTrackerStore');
 
   return useMemo(() => {
+    /** False when a second finger has lifted another card, or the list has recycled this one. */
+    const isDragged = (): boolean => dragStore.getState().card?.job.id === job.id;
+
     function liftCard(origin: Point): void {
-      dragStore.setState({ card: { job, stageTimestamp, resume, origin } });
+      dragStore.setState({ card: { job, stageTimestamp, resume, origin }, targetStage: null });
       device.playHaptic('lift');
     }
 
     function updateTarget(pointer: Point): void {
+      if (!isDragged()) return;
       const { boardFrame } = dragStore.getState();
-      dragStore.setState({ targetStage: findDropStage(pointer, boardFrame, layout, job.stage) });
+      const targetStage = findDropStage(pointer, boardFrame, layout, job.stage);
+      // Every update of the store runs a selector in each mounted card.
+      if (targetStage !== dragStore.getState().targetStage) dragStore.setState({ targetStage });
     }
 
     function clearDrag(): void {
@@ -40,7 +46,7 @@ export function useCardGesture(
 
     function dropCard(isReleased: boolean): void {
       const { targetStage } = dragStore.getState();
-      if (isReleased && targetStage) {
+      if (isReleased && targetStage && isDragged()) {
         clearDrag();
         moveJob(job.id, targetStage);
         return;

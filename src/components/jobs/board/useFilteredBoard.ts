@@ -29,7 +29,19 @@ function findStageWithJobs(board: Board, preferredStage: JobStage): JobStage {
   );
 }
 
-/** The board, and the stage to show: one that has a search result, or the job just added. */
+/** The stage of an added job, or of the job whose move has emptied `activeStage`. */
+function findChangedStage(
+  previousJobs: readonly Job[],
+  jobs: readonly Job[],
+  activeStage: JobStage,
+): JobStage | undefined {
+  const previousStages = new Map(previousJobs.map((job) => [job.id, job.stage]));
+  const addedJob = jobs.find((job) => !previousStages.has(job.id));
+  if (addedJob || jobs.some((job) => job.stage === activeStage)) return addedJob?.stage;
+  return jobs.find((job) => previousStages.get(job.id) === activeStage)?.stage;
+}
+
+/** The board, and the stage to show: that of a search result, a new job or the last job moved out. */
 export function useFilteredBoard(jobs: readonly Job[], histories: JobHistories): FilteredBoard {
   const today = useToday();
   const [filter, setFilter] = useState(EMPTY_BOARD_FILTER);
@@ -43,9 +55,8 @@ export function useFilteredBoard(jobs: readonly Job[], histories: JobHistories):
   const [previous, setPrevious] = useState({ jobs, appliedFilter });
   if (previous.jobs !== jobs || previous.appliedFilter !== appliedFilter) {
     setPrevious({ jobs, appliedFilter });
-    const previousIds = new Set(previous.jobs.map((job) => job.id));
-    const addedJob = jobs.find((job) => !previousIds.has(job.id));
-    if (addedJob) setActiveStage(addedJob.stage);
+    const changedStage = findChangedStage(previous.jobs, jobs, activeStage);
+    if (changedStage) setActiveStage(changedStage);
     else if (previous.appliedFilter !== appliedFilter)
       setActiveStage(findStageWithJobs(board, activeStage));
   }

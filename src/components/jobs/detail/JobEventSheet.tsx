@@ -42,15 +42,15 @@ export function JobEventSheet({ jobId, event, onDismiss }: JobEventSheetProps): 
     onDismiss();
   });
 
-  function deleteNote(note: JobEvent): void {
-    deleteWithUndo({ jobEvents: [note] }, 'Note deleted');
+  function deleteEvent(deletedEvent: JobEvent): void {
+    deleteWithUndo({ jobEvents: [deletedEvent] }, 'Deleted from the history');
     onDismiss();
   }
 
   const footer = (
     <>
-      {event?.type === 'note' && (
-        <Button variant="destructive" label="Delete" onPress={() => deleteNote(event)} />
+      {event && event.type !== 'created' && (
+        <Button variant="destructive" label="Delete" onPress={() => deleteEvent(event)} />
       )}
       <Button label="Save" onPress={saveEvent} />
     </>

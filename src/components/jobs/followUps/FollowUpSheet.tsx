@@ -1,52 +1,72 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
-import { formatFollowUp, type FollowUpJob } from '@/domain/tracking/followUps';
+import { formatFollowUp } from '@/domain/tracking/followUps';
 import { formatJobName, getJobTitle } from '@/domain/tracking/jobLabels';
+import { useJob } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
+import type { Job } from '@/types/job.types';
 
 import { openJob } from '../jobRoutes';
 import { useToday } from '../useToday';
 import { FollowUpMenu } from './FollowUpMenu';
 
 interface FollowUpSheetProps {
-  dueJobs: readonly FollowUpJob[];
+  dueJobs: readonly Job[];
   onDismiss: () => void;
 }
 
+/** A completed or snoozed job keeps its row, which shows the result: the sheet covers the snackbar. */
 export function FollowUpSheet({ dueJobs, onDismiss }: FollowUpSheetProps): ReactElement {
+  const [jobIds] = useState(() => dueJobs.map((job) => job.id));
   return (
     <Sheet title="Follow-ups due" onDismiss={onDismiss} isFlush isScrollable={false}>
       <FlatList
-        data={dueJobs}
-        keyExtractor={(job) => job.id}
+        data={jobIds}
+        keyExtractor={(jobId) => jobId}
         ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <FollowUpRow job={item} onLeave={onDismiss} />}
+        renderItem={({ item }) => <DueJobRow jobId={item} onLeave={onDismiss} />}
       />
     </Sheet>
   );
 }
 
-function FollowUpRow({ job, onLeave }: { job: FollowUpJob; onLeave: () => void }): ReactElement {
+function DueJobRow({
+  jobId,
+  onLeave,
+}: {
+  jobId: string;
+  onLeave: () => void;
+}): ReactElement | null {
+  const job = useJob(jobId);
   const today = useToday();
   const { completeFollowUp } = useStoreActions('jobTrackerStore');
+  const [completion, setCompletion] = useState<{ undo?: () => void }>();
+  if (!job) return null;
+
   const jobName = formatJobName(job);
+  const clearedStatus = completion ? 'Followed up' : 'No follow-up';
+  const status = job.followUpDate ? formatFollowUp(job.followUpDate, today) : clearedStatus;
+  const buttonLabel = completion ? 'Undo' : 'Done';
 
   function handleOpen(): void {
     onLeave();
-    openJob(job.id);
+    openJob(jobId);
+  }
+
+  function toggleCompletion(): void {
+    completion?.undo?.();
+    setCompletion(completion ? undefined : { undo: completeFollowUp(jobId) });
   }
 
   return (
     <View style={styles.row}>
       <ListRow
         title={getJobTitle(job)}
-        description={[job.role && job.company, formatFollowUp(job.followUpDate, today)]
-          .filter(Boolean)
-          .join(' · ')}
+        description={[job.role && job.company, status].filter(Boolean).join(' · ')}
         trailing={null}
         onPress={handleOpen}
         style={styles.job}
@@ -55,15 +75,21 @@ function FollowUpRow({ job, onLeave }: { job: FollowUpJob; onLeave: () => void }
         job={job}
         title="Snooze until"
         renderAnchor={(openMenu) => (
-          <IconButton icon="alarm-snooze" label={`Snooze ${jobName}`} onPress={openMenu} />
+          <IconButton
+            icon="alarm-snooze"
+            label={`Snooze ${jobName}`}
+            disabled={Boolean(completion)}
+            onPress={openMenu}
+          />
         )}
       />
       <Button
-        variant="tonal"
+        variant={completion ? 'text' : 'tonal'}
         isCompact
-        label="Done"
-        aria-label={`Done: ${jobName}`}
-        onPress={() => completeFollowUp(job.id)}
+        label={buttonLabel}
+        aria-label={`${buttonLabel}: ${jobName}`}
+        disabled={!job.followUpDate && !completion}
+        onPress={toggleCompletion}
       />
     </View>
   );

@@ -2,11 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { sortResumes } from '@/domain/library/resumeList';
+import { findDefaultResume } from '@/domain/tracking/findDefaultResume';
 import { createJobFormValues, type JobFormValues } from '@/domain/tracking/jobFormSchema';
 import { STAGE_LABELS } from '@/domain/tracking/jobStages';
 import { useFocusedRecords } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
-import { selectResumes } from '@/store/recordSelectors';
+import { selectJobs, selectResumes } from '@/store/recordSelectors';
 import { jobStageSchema } from '@/types/job.types';
 
 import { openJob } from '../jobRoutes';
@@ -19,7 +20,10 @@ import { useJobForm } from './useJobForm';
 export function NewJobScreen(): ReactElement {
   const stage = jobStageSchema.safeParse(useLocalSearchParams().stage).data;
   const resumes = sortResumes(useFocusedRecords(selectResumes), 'updated');
-  const [defaultValues] = useState(() => createJobFormValues({ stage, resumeId: resumes[0]?.id }));
+  const jobs = useFocusedRecords(selectJobs);
+  const [defaultValues] = useState(() =>
+    createJobFormValues({ stage, resumeId: findDefaultResume(resumes, jobs)?.id }),
+  );
   const form = useJobForm(defaultValues);
   const addJob = useAddJob();
   const { showSnackbar } = useStoreActions('snackbarStore');
