@@ -3,9 +3,10 @@ import { createWordSet } from '@/utils/createWordSet';
 
 import { getOrganizationScore, getTitleScore } from './entries/fieldScores';
 import { memoizeByText } from './memoizeByText';
-import { listWords, splitAtSpaces } from './textShape';
+import { createFoldedWordSet, listWords, splitAtSpaces } from './textShape';
 
 const MAX_LOCATION_LENGTH = 60;
+const MAX_LOCATION_PART_COUNT = 3;
 const MAX_CITY_WORD_COUNT = 4;
 const WORK_MODE_PATTERN = /^(?:fully )?(?:remote|hybrid|on-?site|online|virtual|worldwide)$/i;
 const WORK_MODE_SUFFIX_PATTERN = / ?[(/](?: ?remote|hybrid|on-?site)\)?$/i;
@@ -19,6 +20,10 @@ const CODES = createWordSet(REGION_CODES);
 const REGIONS = createNameSet(REGION_NAMES);
 const CITIES = createNameSet(CITY_NAMES);
 
+const LAST_WORDS = createFoldedWordSet(
+  `${REGION_CODES} ${REGION_NAMES} ${CITY_NAMES} remote hybrid site onsite online virtual worldwide`,
+);
+
 function isRegionCode(text: string): boolean {
   return CODES.has(text.replace(POSTCODE_PATTERN, '').replace(/\./g, ''));
 }
@@ -30,6 +35,12 @@ const isRegion = memoizeByText((text): boolean => {
 function isKnownCity(text: string): boolean {
   const name = text.replace(POSTCODE_PATTERN, '').replace(/^(?:\d{4,5}|Greater) | Area$/g, '');
   return CITIES.has(listWords(name).join(' ')) || CITIES.has(listWords(text).join(' '));
+}
+
+/** A quick test that spares most text the full one: every location ends in a known word or a postcode. */
+function mayEndLocation(text: string): boolean {
+  const lastWord = listWords(text).slice(-1).join('');
+  return LAST_WORDS.has(lastWord) || /[\d.)]$|\d[A-Z]{2}$|\.[A-Z]$/.test(text);
 }
 
 /** True for a few capitalised words that name neither a job nor an organisation. */
@@ -50,7 +61,11 @@ export function hasPlaceNameShape(text: string): boolean {
  * ["Acme", "Austin", "TX"]. An unknown town is recognised by the region after it.
  */
 export function countLocationParts(parts: readonly string[]): number {
-  const names = parts.map((part) => part.replace(WORK_MODE_SUFFIX_PATTERN, '').replace(/\.$/, ''));
+  const lastPart = parts[parts.length - 1] ?? '';
+  if (!mayEndLocation(lastPart)) return 0;
+  const names = parts
+    .slice(-MAX_LOCATION_PART_COUNT)
+    .map((part) => part.replace(WORK_MODE_SUFFIX_PATTERN, '').replace(/\.$/, ''));
   const getName = (count: number): string => names[names.length - 1 - count] ?? '';
   if (WORK_MODE_PATTERN.test(getName(0)) || /^Remote \(/.test(getName(0))) return 1;
 

@@ -12,6 +12,8 @@ import type { Checkpoint } from './readOptions';
 
 type Pdfjs = typeof import('pdfjs-dist/legacy/build/pdf.mjs');
 
+let loadedPdfjs: Pdfjs | undefined;
+
 async function loadPdfjs(): Promise<Pdfjs> {
   const [pdfjs] = await Promise.all([
     import('pdfjs-dist/legacy/build/pdf.mjs'),
@@ -37,7 +39,7 @@ async function readPage(pdfjs: Pdfjs, page: PDFPageProxy): Promise<PositionedPag
   const { Util } = pdfjs;
   const viewport = page.getViewport({ scale: 1 });
   const [{ items }, annotations] = await Promise.all([
-    page.getTextContent(),
+    page.getTextContent({ disableNormalization: true }),
     page.getAnnotations(),
   ]);
   const fragments = items.flatMap((item, index): TextFragment[] => {
@@ -76,7 +78,7 @@ export async function readPdfPages(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<PositionedPage[]> {
-  const pdfjs = await loadPdfjs().catch(rejectMissingReader);
+  const pdfjs = (loadedPdfjs ??= await loadPdfjs().catch(rejectMissingReader));
   const loadingTask = pdfjs.getDocument({
     // pdfjs detaches the buffer that it is given, and rejects Node's Buffer subclass.
     data: new Uint8Array(bytes),

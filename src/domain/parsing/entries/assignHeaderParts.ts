@@ -40,6 +40,7 @@ function splitPart(part: HeaderPart, type: DetailSectionType): HeaderPart[] {
 }
 
 function holdsBothNames(part: HeaderPart, type: DetailSectionType): boolean {
+  if (part.leadLength === 0 && !/[,:—]| (?:at|@|from|[–/-]) /.test(part.text)) return false;
   const [beforeAt = '', afterAt] = part.text.split(/ (?:at|@) /);
   if (afterAt && getTitleScore(beforeAt) > 1) return true;
   const evidences = splitPart(part, type).map(({ text }) => getTitleEvidence(text, type));

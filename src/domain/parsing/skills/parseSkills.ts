@@ -97,7 +97,7 @@ function isGroupHeading(
   if (
     !next ||
     next.text.split('\t').every(isLevel) ||
-    isSpokenLanguage(parseSkill(text, 'languages').name)
+    (text.length < MIN_WRAPPED_LIST_LENGTH && isSpokenLanguage(parseSkill(text, 'languages').name))
   )
     return false;
   if (/^[^:]{1,45}:$/.test(text)) return true;

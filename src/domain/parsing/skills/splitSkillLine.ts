@@ -12,11 +12,12 @@ export interface SkillLine {
 const SENTENCE_START_PATTERN =
   /^(?:also|i|able|ability|proficient|experienced?|familiar|skilled|knowledge|strong|excellent|good|solid|comfortable|capable|proven|extensive)\b/i;
 const MIN_SENTENCE_WORD_COUNT = 7;
+const MAX_ITEM_LENGTH = 300;
 
 /** A sentence is one skill; its commas do not separate a list. */
 export function isSkillSentence(text: string): boolean {
   if (/[|•·;\t]/.test(text)) return false;
-  const [firstItem = ''] = splitSkillList(text);
+  const [firstItem = ''] = splitSkillList(text.slice(0, MAX_ITEM_LENGTH));
   const words = splitAtSpaces(firstItem);
   return (
     /, (?:with|such as|including|able to|which|especially) /.test(text) ||
