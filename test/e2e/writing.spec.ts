@@ -48,7 +48,9 @@ test('acceptance 10: an unreachable AI endpoint falls back to the offline rules'
   await expect(page.getByText('AI unavailable – used offline rules')).toBeVisible({
     timeout: 60_000,
   });
-  await expect(page.getByText('Managed weekly sales dashboards for store managers')).toBeVisible();
+  await expect(
+    page.getByText('Maintained weekly sales dashboards for store managers'),
+  ).toBeVisible();
 });
 
 test('an edited cover letter is still there after a reload', async ({ page }) => {

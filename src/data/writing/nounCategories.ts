@@ -50,10 +50,9 @@ export const NOUN_CATEGORIES = {
     'archive calendar chart data diary file ledger log paperwork record rota schedule spreadsheet',
   ),
   systems: defineCategory(
-    ['manage', 'build', 'own', 'deliver'],
+    ['maintain', 'manage', 'own', 'build'],
     `api app application backend dashboard database feature frontend infrastructure integration
-    model module network page pipeline platform portal product script software system tool
-    website`,
+    model module network page pipeline platform portal script software system tool website`,
   ),
   equipment: defineCategory(
     ['maintain', 'operate', 'service', 'inspect'],
@@ -88,7 +87,7 @@ export const NOUN_CATEGORIES = {
   projects: defineCategory(
     ['manage', 'lead', 'deliver', 'coordinate'],
     `campaign care close design effort initiative launch maintenance migration operation plan
-    process program programme project redesign release rollout setup strategy upgrade`,
+    process product program programme project redesign release rollout setup strategy upgrade`,
   ),
   standards: defineCategory(
     ['oversee', 'maintain', 'ensure', 'monitor'],
@@ -151,3 +150,10 @@ export const VERBS_BY_NOMINALIZATION: ReadonlyMap<string, string> = new Map(
     supervision: 'supervise',
   }),
 );
+
+/** Singular nouns that need an article in a sentence. */
+export const COUNTABLE_NOUNS = createWordSet(`
+  algorithm api app application award budget campaign crew curriculum dashboard database department
+  engine feature framework group initiative layer library model newsletter operator pipeline plan
+  platform portal process program programme project prototype report script stack strategy suite
+  system team tool website workflow workshop`);

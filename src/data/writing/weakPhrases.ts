@@ -2,6 +2,8 @@
 export type OpenerClaim =
   /** The writer did or owned the work. */
   | 'ownership'
+  /** The writer looked after people, a place or a piece of work. */
+  | 'care'
   /** The work was one of the writer's tasks. */
   | 'duty'
   /** The writer helped someone else with it. */
@@ -27,14 +29,13 @@ const OPENERS: Record<OpenerClaim, string[]> = {
     'responsible for',
     'accountable for',
     'in charge of',
-    'tasked with',
-    'charged with',
     'entrusted with',
     'had responsibility for',
-    '*take care of',
-    '*look after',
   ],
+  care: ['*take care of', '*look after'],
   duty: [
+    'tasked with',
+    'charged with',
     'duties included',
     'duties include',
     'duties involved',

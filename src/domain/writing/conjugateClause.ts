@@ -75,7 +75,13 @@ function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] | 
   let pendingVerbs: Word[] = [];
   for (const [index, word] of words.entries()) {
     if (opensSubclause(words, index, form)) break;
-    if (!isCoordinatedVerb(words, index, form)) continue;
+    // In "provides care, gives medication and documents in Epic", "and" closes a list of verbs.
+    const closesVerbList =
+      form === 'thirdPerson' &&
+      pendingVerbs.length > 0 &&
+      isConjunction(words[index - 1]?.text ?? '') &&
+      isUsedAsVerb(words, index, form);
+    if (!closesVerbList && !isCoordinatedVerb(words, index, form)) continue;
     pendingVerbs.push(word);
     if (words[index - 1]?.text !== ',') {
       verbs.push(...pendingVerbs);
@@ -83,6 +89,7 @@ function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] | 
     }
   }
   const [unlistedVerb] = pendingVerbs;
+  if (unlistedVerb && form === 'thirdPerson') return undefined;
   const isMixedList =
     unlistedVerb &&
     form === 'gerund' &&

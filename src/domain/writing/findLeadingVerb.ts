@@ -15,6 +15,10 @@ const OPENING_WORDS =
 const NOUN_FOLLOWER =
   /^(?:of|is|are|was|were|has|had|include[ds]?|manager|assistant|officer|member|lead|leader|coordinator|analyst|engineer|specialist|representative|experience|skills|nurse)$/i;
 
+/** Job titles whose first word is also a verb: "Volunteer instructor", "Lead programmer on…". */
+const TITLE_OPENING =
+  /^(?:volunteer (?!(?:a[st]|for|in|on|to|with|[a-z]+ly)\b)[a-z]|lead (?:[a-z-]+ )?(?:programmer|developer|designer|engineer|author|instructor|teacher|technician|organi[sz]er) (?:on|for|of|at|in)\b)/i;
+
 /** No list holds every trade's verbs, so an unknown word such as "debrided" counts by its ending. */
 function guessPastVerb(word: string): VerbMatch | undefined {
   const lastPart = word.slice(word.lastIndexOf('-') + 1);
@@ -44,5 +48,6 @@ export function findLeadingVerb(text: string): LeadingVerb | undefined {
   const followsAdjective = /^(?:dai|week|month|quarter|year|night|fami|ear|assemb)ly/i.test(adverb);
   if (verb.form !== 'past' && (followsAdjective || NOUN_FOLLOWER.test(nextWord))) return undefined;
   const start = marker.length + adverb.length;
+  if (TITLE_OPENING.test(text.slice(start))) return undefined;
   return { ...verb, start, end: start + word.length };
 }

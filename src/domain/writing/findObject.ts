@@ -53,6 +53,7 @@ export function isConjunction(word: string): boolean {
 function endsNounPhrase(word: string, previousWord: string | undefined): boolean {
   if (isPunctuation(word) || isConjunction(word) || PREPOSITIONS.has(word)) return true;
   if (previousWord === undefined) return false;
+  if (word === 'aged' && isPluralNoun(previousWord)) return true;
   if (CLAUSE_OPENERS.has(word) || /^(?:a|an|the|each|every|daily|weekly|monthly)$/.test(word)) {
     return !DETERMINERS.has(previousWord) && !/\d/.test(previousWord);
   }

@@ -1,15 +1,11 @@
-import { CLAUSE_OPENERS, NOUN_GERUNDS, WORKPLACE_NOUNS } from '@/data/writing/functionWords';
-import {
-  GENERAL_VERBS,
-  NOUN_CATEGORIES,
-  VERBS_BY_NOMINALIZATION,
-  type NounCategoryName,
-} from '@/data/writing/nounCategories';
+import { CLAUSE_OPENERS, NOUN_GERUNDS, PREPOSITIONS } from '@/data/writing/functionWords';
+import { VERBS_BY_NOMINALIZATION } from '@/data/writing/nounCategories';
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
 
 import { conjugateClause, isUsedAsVerb } from './conjugateClause';
-import { findObject, isPeopleCategory, type NounPhrase } from './findObject';
-import { splitWords } from './splitWords';
+import { findObject, isConjunction } from './findObject';
+import { isPieceOfWork, selectVerbs } from './selectVerbs';
+import { splitWords, type Word } from './splitWords';
 import { conjugateVerbPhrase, findVerb, type VerbForm } from './verbForms';
 
 /** A clause, split so that the verb can be offered as a choice. */
@@ -27,17 +23,6 @@ export interface OpenerRewrites {
 }
 
 const NO_REWRITES: OpenerRewrites = { choices: [], isSafe: false };
-const WORK_CATEGORIES: readonly (NounCategoryName | undefined)[] = [
-  'documents',
-  'systems',
-  'events',
-  'checks',
-  'projects',
-];
-
-export function listObjectVerbs(category: NounCategoryName | undefined): string[] {
-  return category ? NOUN_CATEGORIES[category].verbs : GENERAL_VERBS;
-}
 
 export function createChoices(verbs: string[], object: string, form: VerbForm): VerbChoice[] {
   return verbs.map((verb) => ({ verb: conjugateVerbPhrase(verb, form), complement: ` ${object}` }));
@@ -46,12 +31,6 @@ export function createChoices(verbs: string[], object: string, form: VerbForm): 
 export function splitClause(clause: string): VerbChoice {
   const verbEnd = splitWords(clause)[0]?.end ?? 0;
   return { verb: clause.slice(0, verbEnd), complement: clause.slice(verbEnd) };
-}
-
-/** Whether one can "support" or "contribute to" `object`: a launch, but not the dishes. */
-function isPieceOfWork({ category, head }: NounPhrase): boolean {
-  if (WORKPLACE_NOUNS.has(head.text.replace(/s$/, ''))) return false;
-  return WORK_CATEGORIES.includes(category) || /(?:[st]ion|ment|ing|ance)s?$/.test(head.text);
 }
 
 /** "The design and development of X" gives "designed and developed X". */
@@ -68,48 +47,27 @@ function convertNominalizations(text: string, form: VerbForm): string | undefine
   return verbs.every(Boolean) ? `${verbs.join(' and ')} ${text.slice(opening.length)}` : undefined;
 }
 
-function selectSharedWorkVerbs(claim: OpenerClaim, object: NounPhrase): [string[], boolean] {
-  if (claim === 'assistance') {
-    return isPieceOfWork(object) || isPeopleCategory(object.category)
-      ? [['support', ...(isPieceOfWork(object) ? ['contribute to', 'collaborate on'] : [])], true]
-      : [['provide support with'], true];
-  }
-  if (object.category === 'equipment') return [['service', 'repair', 'maintain', 'operate'], false];
-  if (!isPieceOfWork(object)) return [[], false];
-  // Someone who took part in a course attended it, and did not contribute to it.
-  if (claim === 'participation' && object.category === 'events') {
-    return [['contribute to', 'complete'], false];
-  }
-  const ownVerbs = claim === 'workOn' ? listObjectVerbs(object.category).slice(0, 2) : [];
-  return [['contribute to', 'collaborate on', 'support', ...ownVerbs], true];
+function isSharedClaim(claim: OpenerClaim): boolean {
+  return claim === 'assistance' || claim === 'participation' || claim === 'workOn';
 }
 
-/** Returns the base verbs that can take `object`, and whether the first is safe. */
-function selectVerbs(claim: OpenerClaim, object: NounPhrase): [string[], boolean] {
-  const { category } = object;
-  switch (claim) {
-    case 'ownership':
-      return [listObjectVerbs(category), true];
-    case 'duty':
-      return isPeopleCategory(category)
-        ? [[], false]
-        : [['handle', ...listObjectVerbs(category)], true];
-    case 'handling':
-      if (category === 'colleagues' || category === 'partners') return [['liaise with'], true];
-      return isPeopleCategory(category)
-        ? [['support', 'serve', 'advise'], true]
-        : [['handle', 'manage', ...(category === 'requests' ? ['resolve'] : [])], true];
-    case 'workWith':
-      if (category === 'colleagues' || category === 'partners' || category === 'customers') {
-        return [['collaborate with', 'partner with', 'liaise with'], true];
-      }
-      // An unknown object may be a tool or a team, and only the user knows which.
-      return isPeopleCategory(category)
-        ? [['support', 'guide'], true]
-        : [[category === 'equipment' ? 'operate' : 'use', 'collaborate with'], false];
-    default:
-      return selectSharedWorkVerbs(claim, object);
-  }
+/** In "sales and managing staff", no single verb fits both the noun and the gerund. */
+function mixesNounsAndGerunds(words: readonly Word[]): boolean {
+  return words.some(
+    (_word, index) =>
+      isConjunction(words[index - 1]?.text ?? '') &&
+      isUsedAsVerb(words, index, 'gerund') &&
+      !PREPOSITIONS.has(words[index + 1]?.text ?? '') &&
+      !words
+        .slice(0, index)
+        .some((_earlier, earlierIndex) => isUsedAsVerb(words, earlierIndex, 'gerund')),
+  );
+}
+
+/** Leaves out a verb that `words` already use, to avoid "Managed X and managed Y". */
+function omitRepeatedVerbs(verbs: string[], words: readonly Word[]): string[] {
+  const usedVerbs = new Set(words.map(({ text }) => findVerb(text)?.conjugation.base));
+  return verbs.filter((verb) => !usedVerbs.has(verb.split(' ')[0]));
 }
 
 function rewriteVerbComplement(
@@ -117,7 +75,7 @@ function rewriteVerbComplement(
   clause: string,
   [sourceForm, targetForm]: [VerbForm, VerbForm],
 ): VerbChoice[] {
-  const isShared = claim === 'assistance' || claim === 'participation' || claim === 'workOn';
+  const isShared = isSharedClaim(claim);
   const conjugated = conjugateClause(clause, sourceForm, isShared ? 'gerund' : targetForm);
   if (conjugated === undefined) return [];
   return isShared
@@ -138,12 +96,13 @@ export function rewriteOpener(
     form,
   ]);
   if (takesInfinitive || (verbChoices.length > 0 && claim !== 'workWith')) {
-    return { choices: verbChoices, isSafe: verbChoices.length > 0 };
+    // "Contributed to organising" is true, but often reads worse than the original.
+    return { choices: verbChoices, isSafe: verbChoices.length > 0 && !isSharedClaim(claim) };
   }
 
   const words = splitWords(complement);
   const object = findObject(words);
-  if (!object) return NO_REWRITES;
+  if (!object || mixesNounsAndGerunds(words)) return NO_REWRITES;
   const firstWord = object.words[0]?.text ?? '';
   const opensWithUnknownVerb =
     firstWord.endsWith('ing') && !NOUN_GERUNDS.has(firstWord) && !findVerb(firstWord);
@@ -157,6 +116,10 @@ export function rewriteOpener(
       ? convertNominalizations(complement, form)
       : undefined;
   if (converted) return { choices: [splitClause(converted)], isSafe: true };
-  const [verbs, isSafe] = selectVerbs(claim, object);
-  return { choices: createChoices(verbs, complement, form), isSafe };
+  const { verbs, isSafe } = selectVerbs(claim, object);
+  const unusedVerbs = omitRepeatedVerbs(verbs, words);
+  return {
+    choices: createChoices(unusedVerbs, complement, form),
+    isSafe: isSafe && unusedVerbs[0] === verbs[0],
+  };
 }

@@ -70,7 +70,8 @@ function replaceCoordinatedOpener(text: string, { phrase, start, end, rule }: We
     'past',
   );
   const [choice] = choices;
-  if (!choice || !isSafe) return text;
+  const precedingText = text.slice(Math.max(0, start - MAX_BULLET_LENGTH), start).toLowerCase();
+  if (!choice || !isSafe || precedingText.includes(choice.verb)) return text;
   return (
     text.slice(0, start) +
     matchCapitalization(choice.verb, phrase) +

@@ -5,10 +5,10 @@ const listVerbs = (text: string) => getRewrites(text).choices.map(({ verb }) => 
 
 test('offers verbs that suit the object', () => {
   expect(listVerbs('Responsible for weekly dashboards')).toEqual([
+    'Maintained',
     'Managed',
-    'Built',
     'Owned',
-    'Delivered',
+    'Built',
   ]);
 });
 
@@ -28,12 +28,16 @@ test('offers no synonym for a phrasal verb', () => {
   expect(listVerbs('Took over the accounts')).toEqual([]);
 });
 
+test('offers verbs for people whose age is given', () => {
+  expect(listVerbs('Worked with children aged 3-5')[0]).toBe('Cared for');
+});
+
 test('selects no verb when only the user knows which is true', () => {
   expect(getRewrites('Worked on cars and vans').defaultChoice).toBeUndefined();
 });
 
 test.each([
-  ['Helped customers find products', 'Supported customers in finding products'],
+  ['Helped customers find products', 'Assisted customers in finding products'],
   ['Helped organise the summer fair', 'Contributed to organising the summer fair'],
   ['Used Excel to track inventory.', 'Tracked inventory using Excel.'],
   ['Made reports for management', 'Produced reports for management'],

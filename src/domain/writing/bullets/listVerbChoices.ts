@@ -10,14 +10,9 @@ import { conjugateClause } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
 import { findNounCategory, findObject, isPeopleCategory } from '../findObject';
 import { capitalizeFirstLetter, lowercaseFirstLetter } from '../formatText';
-import {
-  createChoices,
-  listObjectVerbs,
-  rewriteOpener,
-  splitClause,
-  type VerbChoice,
-} from '../rewriteOpener';
+import { createChoices, rewriteOpener, splitClause, type VerbChoice } from '../rewriteOpener';
 import { listOpenerRewrites, rewriteInnerPhrases, type TenseOptions } from '../rewriteWeakPhrases';
+import { listObjectVerbs } from '../selectVerbs';
 import { splitWords } from '../splitWords';
 import { findVerb, type VerbForm } from '../verbForms';
 
@@ -46,7 +41,7 @@ function listHelpChoices(complement: string, form: VerbForm): VerbChoice[] {
   const remainder = complement.slice(object.head.end).replace(/^ (?:to )?/, '');
   const activity = conjugateClause(remainder, 'base', 'gerund');
   return createChoices(
-    ['support', 'assist', 'guide'],
+    ['assist', 'support', 'guide'],
     activity ? `${people} in ${activity}` : complement,
     form,
   );
@@ -109,7 +104,7 @@ function listChoices(text: string, options: TenseOptions): [VerbChoice[], boolea
   const verb = findLeadingVerb(text);
   if (!verb) return [listFragmentChoices(text, options.isCurrentRole ? 'base' : 'past'), false];
   const complement = text.slice(verb.end).trimStart();
-  if (verb.conjugation.base === 'help') return [listHelpChoices(complement, verb.form), true];
+  if (verb.conjugation.base === 'help') return [listHelpChoices(complement, verb.form), false];
   const purposeChoices =
     verb.conjugation.base === 'use' ? listPurposeChoices(complement, verb.form) : [];
   const synonyms = [...purposeChoices, ...listSynonymChoices(text)];

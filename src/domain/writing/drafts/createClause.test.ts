@@ -31,6 +31,21 @@ test.each([
   'Month-end journals and accruals',
   'Tools: Git, Jira and Figma',
   'Stock control and ordering',
+  'Volunteer instructor teaching pupils to code',
+  'Lead programmer on a racing game',
+  'Established the lab; secured $2M in grants',
 ])('gives no clause for "%s"', (text) => {
   expect(createClause(text, currentRole)).toBeUndefined();
+});
+
+test('conjugates every verb of a list in the third person', () => {
+  expect(
+    createClause('Provides care, administers medication and documents in Epic', currentRole)?.text,
+  ).toBe('provide care, administer medication and document in Epic');
+});
+
+test('keeps a responsibility that has no safe rewrite', () => {
+  expect(createClause('In charge of the budget and reconciling it monthly', pastRole)?.text).toBe(
+    'was in charge of the budget and reconciling it monthly',
+  );
 });

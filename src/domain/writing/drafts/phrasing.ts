@@ -3,8 +3,11 @@ import type { Evidence } from './rankEvidence';
 
 export type CitableEvidence = Evidence & { clause: Clause };
 
-export function selectVariant(phrasings: readonly string[], variant: number): string {
-  return phrasings[variant % phrasings.length] ?? '';
+/** Bullets that open with this many identical words say the same thing. */
+const REPEATED_WORD_COUNT = 4;
+
+export function selectVariant<Item>(items: readonly [Item, ...Item[]], variant: number): Item {
+  return items[variant % items.length] ?? items[0];
 }
 
 /** Returns `prefix` followed by `value`, or nothing when `value` is empty. */
@@ -20,15 +23,29 @@ export function joinSentences(sentences: readonly string[]): string {
     .join(' ');
 }
 
-/** The best `count` bullets that read as clauses. Each `variant` omits a different one but the first. */
+export function isStrongEvidence({ hasNumber, keywords }: Evidence): boolean {
+  return hasNumber || keywords.length > 0;
+}
+
+/** The bullets that read as clauses, without those that repeat an earlier one. */
+export function listCitableEvidence(evidence: readonly Evidence[]): CitableEvidence[] {
+  const openings = new Set<string>();
+  return evidence.filter((item): item is CitableEvidence => {
+    const opening = item.clause?.text.split(' ', REPEATED_WORD_COUNT).join(' ');
+    if (opening === undefined || openings.has(opening)) return false;
+    openings.add(opening);
+    return true;
+  });
+}
+
+/** The best `count` items of `evidence`. Each `variant` omits a different one but the first. */
 export function selectEvidence(
-  evidence: readonly Evidence[],
+  evidence: readonly CitableEvidence[],
   count: number,
   variant: number,
 ): CitableEvidence[] {
   const candidates = evidence
-    .filter((item): item is CitableEvidence => item.clause !== undefined)
-    .filter((item, index) => index < count || item.hasNumber || item.keywords.length > 0)
+    .filter((item, index) => index < count || isStrongEvidence(item))
     .slice(0, count + 1);
   const omittedIndex = count - (variant % count);
   return candidates.length > count

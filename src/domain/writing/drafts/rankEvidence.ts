@@ -6,7 +6,7 @@ import type { JobKeyword } from '@/types/keyword.types';
 import type { DetailSectionType, Entry, ResumeContent } from '@/types/resume.types';
 
 import { createClause, type Clause } from './createClause';
-import { compareByRecency } from './describeBackground';
+import { compareByRecency } from './resumeEntries';
 
 /** A bullet, with what makes it worth citing for a job. */
 export interface Evidence {
@@ -29,13 +29,16 @@ const EVIDENCE_SECTION_TYPES: readonly DetailSectionType[] = [
 const KEYWORD_POINTS = { required: 3, preferred: 2 };
 const NUMBER_POINTS = 2;
 const MAX_KEYWORD_POINTS = 8;
+/** A bullet that opens with one of these verbs says little about what the writer achieved. */
+const WEAK_OPENING = /^(?:help|assist|work|use|utili[sz]e|participate|attend)(?:s|e?d)? /i;
+const WEAK_OPENING_PENALTY = 1.5;
 /** Breaks ties toward recent entries, and toward the bullets that the user put first. */
-const ENTRY_INDEX_PENALTY = 0.25;
+const ENTRY_INDEX_PENALTY = 0.5;
 const BULLET_INDEX_PENALTY = 0.05;
 
 /** In "the legal and marketing teams", the keywords name other people's skills. */
 const FOLLOWING_GROUP =
-  /^(?:,? and \w+)? (?:teams?|departments?|colleagues|managers|leaders|engineers|specialists)\b/i;
+  /^(?:,? and \w+)? (?:teams?|departments?|colleagues|managers|leaders|engineers|specialists|office|staff)\b/i;
 const PASSING_CONTACT =
   /\b(?:exposure to|familiar with|learn(?:ed|t|ing) about|shadow(?:ed|ing))\b/i;
 
@@ -66,7 +69,10 @@ export function rankEvidence(resume: ResumeContent, keywords: readonly JobKeywor
       entry.bullets.map(({ id, text }, bulletIndex): Evidence => {
         const bulletKeywords = findOwnKeywords(text, keywords);
         const hasNumber = containsResultNumber(text);
-        const penalty = entryIndex * ENTRY_INDEX_PENALTY + bulletIndex * BULLET_INDEX_PENALTY;
+        const penalty =
+          entryIndex * ENTRY_INDEX_PENALTY +
+          bulletIndex * BULLET_INDEX_PENALTY +
+          (WEAK_OPENING.test(text) ? WEAK_OPENING_PENALTY : 0);
         return {
           text: text.trim(),
           target: { kind: 'bullet', sectionId: section.id, entryId: entry.id, bulletId: id },

@@ -1,24 +1,12 @@
-import { addIndefiniteArticle, joinList } from '../formatText';
-import type { WritingFacts } from './collectFacts';
-import {
-  cleanTitle,
-  formatOrganization,
-  isCareerBreak,
-  type Education,
-  type Position,
-} from './describeBackground';
-import {
-  formatOptional,
-  joinSentences,
-  selectEvidence,
-  selectVariant,
-  type CitableEvidence,
-} from './phrasing';
+import { joinList } from '../formatText';
+import { isCareer, type WritingFacts } from './collectFacts';
+import type { Education } from './describeEducation';
+import type { Position } from './describePositions';
+import { formatRole, isUniqueTitle } from './formatNames';
+import { formatOptional, joinSentences, selectVariant } from './phrasing';
+import { writeEvidenceParagraphs } from './writeEvidenceParagraphs';
 
 const MAX_SKILL_COUNT = 4;
-const EVIDENCE_COUNT = 5;
-const MAX_CLAUSES_PER_ENTRY = 3;
-const MAX_ENTRY_COUNT = 2;
 
 function writeOpening({ targetRole, company }: WritingFacts, variant: number): string {
   const formatVacancy = (noun: string): string =>
@@ -38,9 +26,9 @@ function writePosition(
   { title, employer, duration, isCurrent, hasSingleTitle }: Position,
   variant: number,
 ): string {
-  const role = addIndefiniteArticle(title);
-  if (!duration)
-    return `${isCurrent ? 'I currently work' : 'I have worked'} as ${role}${formatOptional(' at ', employer)}`;
+  // "Owner" alone says nothing, so such a title names its organization.
+  const role = formatRole(title) + (isUniqueTitle(title) ? formatOptional(' at ', employer) : '');
+  if (!duration) return `${isCurrent ? 'I currently work' : 'I have worked'} as ${role}`;
   const experience = `${selectVariant(['I have', 'I bring'], variant)} ${duration} of experience`;
   if (hasSingleTitle) return `${experience} as ${role}`;
   return isCurrent
@@ -51,7 +39,7 @@ function writePosition(
         ],
         variant,
       )
-    : `${experience}, including time as ${role}`;
+    : `${experience}, most recently as ${role}`;
 }
 
 function writeEducation({ qualification, isDegree, school, status }: Education): string {
@@ -62,6 +50,20 @@ function writeEducation({ qualification, isDegree, school, status }: Education):
     : `My education includes ${qualification}${formatOptional(' at ', school)}`;
 }
 
+function writeBackground(facts: WritingFacts, variant: number): string {
+  const { position, earlierPosition, education, leadsWithEducation } = facts;
+  if (education && leadsWithEducation) {
+    const career = isCareer(position)
+      ? `, and have ${position.duration} of experience as ${formatRole(position.title)}`
+      : '';
+    return writeEducation(education) + career;
+  }
+  if (!position) return '';
+  return earlierPosition
+    ? `${writePosition({ ...position, duration: '' }, variant)}, and was previously ${formatRole(earlierPosition.title)}`
+    : writePosition(position, variant);
+}
+
 function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: number): string {
   if (matchedSkills.length < 2) {
     return formatOptional(
@@ -70,74 +72,13 @@ function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: numb
     );
   }
   const skills = joinList(matchedSkills.slice(0, MAX_SKILL_COUNT));
-  const quantifier = matchedSkills.length === 2 ? 'both' : 'all';
   return selectVariant(
     [
-      `My skills include ${skills}, ${quantifier} of which your posting asks for`,
-      `The role calls for ${skills}, which are ${quantifier} part of my background`,
-      `I would bring skills in ${skills} to your team`,
+      `The skills I would bring to this job include ${skills}`,
+      `My skills in ${skills} are relevant to this work`,
+      `Among the skills you ask for, I can offer ${skills}`,
     ],
     variant,
-  );
-}
-
-/** The phrase that says where a bullet happened, such as "At Fernhill Markets". */
-function describeSetting({ entry, sectionType }: CitableEvidence, facts: WritingFacts): string {
-  const [title, organization] = [cleanTitle(entry.title), formatOrganization(entry.org)];
-  if (sectionType === 'education')
-    return `During my studies${formatOptional(' at ', organization)}`;
-  if (isCareerBreak(title)) return 'During a career break';
-  if (sectionType === 'volunteering')
-    return `As a volunteer${formatOptional(' with ', organization)}`;
-  if (sectionType === 'projects')
-    return title
-      ? `For my ${title.replace(/^(?:the|an?|my) | project$/gi, '')} project`
-      : 'In one project';
-  const isIntroduced =
-    !facts.leadsWithEducation &&
-    facts.position?.title === title &&
-    facts.position.employer === organization;
-  if (title && !isIntroduced)
-    return `As ${addIndefiniteArticle(title)}${formatOptional(' at ', organization)}`;
-  if (organization && facts.position?.duration) return `At ${organization}`;
-  return entry.endDate === 'present'
-    ? 'In my current role'
-    : `In ${isIntroduced ? 'that' : 'a previous'} role`;
-}
-
-function writeEvidenceParagraph(
-  items: readonly CitableEvidence[],
-  facts: WritingFacts,
-  variant: number,
-): string {
-  return joinSentences(
-    items.slice(0, MAX_CLAUSES_PER_ENTRY).map((item, index) => {
-      const { text, tense } = item.clause;
-      const statement = tense === 'infinitive' ? `my role was to ${text}` : `I ${text}`;
-      if (index === 0) return `${describeSetting(item, facts)}, ${statement}`;
-      if (index > 1)
-        return `${selectVariant(['In addition', 'Beyond that'], variant)}, ${tense === 'infinitive' ? `my duty was to ${text}` : statement}`;
-      if (tense === 'infinitive') return `It was also my job to ${text}`;
-      return text.startsWith('was ') ? `I was also ${text.slice(4)}` : `I also ${text}`;
-    }),
-  );
-}
-
-function writeEvidenceParagraphs(facts: WritingFacts, variant: number): string[] {
-  const entries = [
-    ...new Set(facts.evidence.filter((item) => item.clause).map((item) => item.entry)),
-  ].slice(0, MAX_ENTRY_COUNT);
-  const evidence = selectEvidence(
-    facts.evidence.filter((item) => entries.includes(item.entry)),
-    EVIDENCE_COUNT,
-    variant,
-  );
-  return entries.map((entry) =>
-    writeEvidenceParagraph(
-      evidence.filter((item) => item.entry === entry),
-      facts,
-      variant,
-    ),
   );
 }
 
@@ -147,7 +88,7 @@ function writeQualifications({
   certifications,
 }: WritingFacts): string {
   const mentionsEducation =
-    education?.isDegree && !leadsWithEducation && !/high school/i.test(education.qualification);
+    education?.isDegree && !leadsWithEducation && !education.isSecondarySchool;
   return joinSentences([
     mentionsEducation ? writeEducation(education) : '',
     formatOptional('My credentials include ', joinList(certifications)),
@@ -174,18 +115,17 @@ function writeClosing({ company }: WritingFacts, variant: number): string {
 
 /** Writes a cover letter from the resume's best evidence for the job. `variant` selects the wording. */
 export function writeCoverLetter(facts: WritingFacts, variant: number): string {
-  const { position, education, leadsWithEducation, name } = facts;
-  const background =
-    education && leadsWithEducation
-      ? writeEducation(education)
-      : position && writePosition(position, variant);
   return [
     'Dear Hiring Manager,',
-    joinSentences([writeOpening(facts, variant), background ?? '', writeSkills(facts, variant)]),
+    joinSentences([
+      writeOpening(facts, variant),
+      writeBackground(facts, variant),
+      writeSkills(facts, variant),
+    ]),
     ...writeEvidenceParagraphs(facts, variant),
     writeQualifications(facts),
     writeClosing(facts, variant),
-    `Sincerely,${formatOptional('\n', name)}`,
+    `Sincerely,${formatOptional('\n', facts.name)}`,
   ]
     .filter(Boolean)
     .join('\n\n');

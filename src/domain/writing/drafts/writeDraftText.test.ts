@@ -117,3 +117,32 @@ test('does not cite a hidden entry', () => {
 test('writes no summary for a blank resume', () => {
   expect(writeDraftText('summary', { resume: buildResume(), today }, [])).toBeUndefined();
 });
+
+test('keeps the first person and weak phrases out of a summary', () => {
+  const entry = buildEntry({
+    bullets: ['Cut costs 40% for my team', 'Worked on a ward of 30 beds'],
+  });
+  const resume = buildResume({ sections: [buildSection('experience', [entry])] });
+  expect(writeSummary({ resume, job: buildJob() })).not.toMatch(/40%|30 beds/);
+});
+
+test('does not name the introduced position twice', () => {
+  const entry = buildEntry({ title: 'Foreman', endDate: 'present', bullets: ['Lead a crew of 3'] });
+  const resume = buildResume({ sections: [buildSection('experience', [entry])] });
+  expect(writeSummary({ resume, job: buildJob() })).toContain('. Leads a crew of 3.');
+});
+
+test('names the role of current work outside the introduced position', () => {
+  const positions = [
+    buildEntry({ title: 'Teacher', startDate: '2012-09', endDate: '2026-07', bullets: [] }),
+    buildEntry({
+      title: 'Volunteer Treasurer',
+      endDate: 'present',
+      bullets: ['Prepare the annual accounts'],
+    }),
+  ];
+  const resume = buildResume({ sections: [buildSection('experience', positions)] });
+  expect(writeSummary({ resume, job: buildJob() })).toContain(
+    'As a Volunteer Treasurer, prepares the annual accounts.',
+  );
+});

@@ -4,8 +4,8 @@ import { writeSummary } from './writeSummary';
 
 export type DraftKind = 'summary' | 'coverLetter';
 
-/** The lists of phrasings have 2, 3, 4 and 5 items, so their combinations repeat after this many. */
-const VARIANT_COUNT = 60;
+/** The lists of phrasings have up to 4 items, so their combinations repeat after this many. */
+const VARIANT_COUNT = 12;
 const WRITERS = { summary: writeSummary, coverLetter: writeCoverLetter };
 
 /** Writes the first variant that is not in `existingTexts`. `undefined` when none is left. */

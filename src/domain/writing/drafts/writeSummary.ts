@@ -1,20 +1,27 @@
+import { findWeakPhrases } from '../findWeakPhrases';
 import { addIndefiniteArticle, capitalizeFirstLetter, joinList } from '../formatText';
-import type { WritingFacts } from './collectFacts';
-import { areTitlesRelated, type Education } from './describeBackground';
+import { isCareer, type WritingFacts } from './collectFacts';
+import type { Education } from './describeEducation';
+import type { Position } from './describePositions';
+import { formatRole, formatTitle, isUniqueTitle } from './formatNames';
 import {
   formatOptional,
+  isStrongEvidence,
   joinSentences,
-  selectEvidence,
+  listCitableEvidence,
   selectVariant,
   type CitableEvidence,
 } from './phrasing';
 
 const MAX_SKILL_COUNT = 5;
 const MIN_SKILL_COUNT = 4;
+/** Later drafts lead with one of this many bullets in place of the best one. */
+const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_EVIDENCE_LENGTH = 240;
+const FIRST_PERSON = /\b(?:I|[Mm]e|[Mm]y|[Ww]e|[Oo]ur|us)\b/;
 
 function describeStudies(
-  { qualification, isDegree, school, status }: Education,
+  { qualification, isDegree, isSecondarySchool, school, status }: Education,
   variant: number,
 ): string {
   if (status === 'inProgress') {
@@ -27,35 +34,51 @@ function describeStudies(
       variant,
     );
   }
-  return status === 'completed' && isDegree
-    ? `${selectVariant(['Graduate with', 'Holder of'], variant)} ${qualification}${formatOptional(' from ', school)}`
-    : `${selectVariant(['Education includes', 'Studies include'], variant)} ${qualification}${formatOptional(' at ', school)}`;
-}
-
-function writeIntroduction(
-  { position, education, leadsWithEducation }: WritingFacts,
-  variant: number,
-): string {
-  if (education && leadsWithEducation) return describeStudies(education, variant);
-  if (!position) return '';
-  const { title, employer, duration, isCurrent } = position;
-  const role = capitalizeFirstLetter(title);
-  const workplace = formatOptional(isCurrent ? ', currently at ' : ', most recently at ', employer);
+  if (status !== 'completed' || !isDegree)
+    return `Education includes ${qualification}${formatOptional(' at ', school)}`;
+  if (isSecondarySchool) return school ? `Graduate of ${school}` : 'High school graduate';
   return selectVariant(
-    duration
-      ? [
-          `${role} with ${duration} of experience`,
-          `${role} with ${duration} of experience${workplace}`,
-          `${role} bringing ${duration} of hands-on experience`,
-        ]
-      : [
-          employer
-            ? `${role} ${isCurrent ? 'at' : 'with experience at'} ${employer}`
-            : `Background as ${addIndefiniteArticle(title)}`,
-          `Experience as ${addIndefiniteArticle(title)}${formatOptional(' at ', employer)}`,
-        ],
+    [
+      `Graduate${formatOptional(' of ', school)} with ${qualification}`,
+      `Holds ${qualification}${formatOptional(' from ', school)}`,
+    ],
     variant,
   );
+}
+
+function describeWork({ title, employer, duration, isCurrent }: Position, variant: number): string {
+  const role = capitalizeFirstLetter(title);
+  if (duration) {
+    const experience = `with ${duration} of experience`;
+    const withEmployer = isCurrent
+      ? `${role}${employer ? ` at ${employer},` : ''} ${experience}`
+      : `${role} ${experience}${formatOptional(', most recently at ', employer)}`;
+    return isUniqueTitle(title)
+      ? withEmployer
+      : selectVariant([`${role} ${experience}`, withEmployer], variant);
+  }
+  const background = `${formatRole(title)}${formatOptional(' at ', employer)}`;
+  return selectVariant(
+    [
+      isCurrent && employer ? `${role} at ${employer}` : `Background as ${background}`,
+      `Experience as ${background}`,
+    ],
+    variant,
+  );
+}
+
+function writeIntroduction(facts: WritingFacts, variant: number): string {
+  const { position, earlierPosition, education, leadsWithEducation } = facts;
+  if (education && leadsWithEducation) {
+    const career = isCareer(position)
+      ? `, with ${position.duration} of experience as ${formatRole(position.title)}`
+      : '';
+    return describeStudies(education, variant) + career;
+  }
+  if (!position) return '';
+  if (!earlierPosition) return describeWork(position, variant);
+  const workplace = position.isCurrent ? formatOptional(' at ', position.employer) : '';
+  return `${capitalizeFirstLetter(position.title)}${workplace}, with earlier experience as ${formatRole(earlierPosition.title)}`;
 }
 
 function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: number): string {
@@ -67,42 +90,79 @@ function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: numb
   );
 }
 
-function writeAchievements(evidence: readonly CitableEvidence[]): string[] {
-  return evidence
-    .filter(
-      (item, index) =>
-        index === 0 || item.text.length + (evidence[0]?.text.length ?? 0) <= MAX_EVIDENCE_LENGTH,
-    )
-    .map(({ clause }) => clause)
-    .map(({ text, tense }, index, clauses) => {
-      if (tense === 'present')
-        return `${clauses[index - 1]?.tense === 'present' ? 'Also' : 'Currently'} ${text}`;
-      return capitalizeFirstLetter(text.replace(/^was /, ''));
-    });
+/** The summary goes into the resume, so it must not repeat what the report flags. */
+function suitsSummary({ clause: { text, tense } }: CitableEvidence): boolean {
+  return tense !== 'infinitive' && !FIRST_PERSON.test(text) && findWeakPhrases(text).length === 0;
+}
+
+/** Work in progress outside the introduced position names its role, or it would read as part of it. */
+function formatAchievement(
+  { clause, entry, sectionType }: CitableEvidence,
+  facts: WritingFacts,
+): string {
+  const { text, tense, thirdPersonText } = clause;
+  if (tense === 'past') return capitalizeFirstLetter(text.replace(/^was /, ''));
+  const statement = thirdPersonText ?? `currently ${text}`;
+  const title = sectionType === 'volunteering' ? 'volunteer' : formatTitle(entry.title);
+  const isOtherRole =
+    (sectionType === 'experience' || sectionType === 'volunteering') &&
+    (facts.leadsWithEducation || entry.id !== facts.position?.entryId);
+  return isOtherRole && title
+    ? `As ${formatRole(title)}, ${statement}`
+    : capitalizeFirstLetter(statement);
+}
+
+/** Two present-tense sentences may differ in person, and two with one verb are repetitive. */
+function canFollow(first: CitableEvidence, second: CitableEvidence): boolean {
+  const [left, right] = [first.clause, second.clause];
+  const areBothPresent = left.tense === 'present' && right.tense === 'present';
+  return (
+    left.text.split(' ')[0] !== right.text.split(' ')[0] &&
+    left.text.length + right.text.length <= MAX_EVIDENCE_LENGTH &&
+    (!areBothPresent ||
+      (first.entry === second.entry && Boolean(left.thirdPersonText && right.thirdPersonText)))
+  );
+}
+
+function writeAchievements(facts: WritingFacts, variant: number): string[] {
+  const [best, ...others] = listCitableEvidence(facts.evidence).filter(suitsSummary);
+  if (!best) return [];
+  const candidates = [
+    best,
+    ...others.filter(isStrongEvidence).slice(0, MAX_ALTERNATIVE_COUNT),
+  ] as const;
+  const first = selectVariant(candidates, variant);
+  const second = candidates.find((item) => canFollow(first, item));
+  return (second ? [first, second] : [first]).map((item) => formatAchievement(item, facts));
 }
 
 /** A change of field is stated, so that the summary does not imply experience in the target role. */
 function writeObjective(
-  { targetRole, position, leadsWithEducation }: WritingFacts,
+  { targetRole, position, earlierPosition, leadsWithEducation }: WritingFacts,
   variant: number,
 ): string {
-  const isSameField =
-    position && !leadsWithEducation && areTitlesRelated(position.title, targetRole);
+  const isSameField = !leadsWithEducation && (position?.isRelated || earlierPosition);
   if (!targetRole || isSameField) return '';
-  return `${selectVariant(['Seeking', 'Looking for'], variant)} ${addIndefiniteArticle(targetRole)} position`;
+  return selectVariant(
+    [
+      `Seeking a position as ${formatRole(targetRole)}`,
+      `Looking for ${addIndefiniteArticle(targetRole)} role`,
+    ],
+    variant,
+  );
 }
 
 /** Writes a resume summary. Empty when the resume has no position, education, skill or bullet. */
 export function writeSummary(facts: WritingFacts, variant: number): string {
+  const [achievements, skills] = [writeAchievements(facts, variant), writeSkills(facts, variant)];
   const sentences = [
     writeIntroduction(facts, variant),
-    writeSkills(facts, variant),
-    ...writeAchievements(
-      selectEvidence(
-        facts.evidence.filter(({ clause }) => clause?.tense !== 'infinitive'),
-        2,
-        variant,
-      ),
+    ...selectVariant(
+      [
+        [...achievements, skills],
+        [skills, ...achievements],
+      ],
+      variant,
     ),
     formatOptional('Credentials include ', joinList(facts.certifications)),
   ];

@@ -8,7 +8,7 @@ import type { JobPosting } from '@/types/job.types';
 import type { JobKeyword } from '@/types/keyword.types';
 import type { Resume } from '@/types/resume.types';
 
-import { cleanTitle } from '../drafts/describeBackground';
+import { formatOrganization, formatTitle } from '../drafts/formatNames';
 import { formatOptional, selectVariant } from '../drafts/phrasing';
 import { rankEvidence, type Evidence } from '../drafts/rankEvidence';
 import { addIndefiniteArticle } from '../formatText';
@@ -48,15 +48,16 @@ function listContentWords(text: string): string[] {
     .map(({ key }) => key);
 }
 
-/** The bullet that shares the most words with the posting's sentence, or else the strongest one. */
+/** The bullet that shares the most words with the keyword and its sentence, or else the strongest. */
 function findNearestEvidence(
-  { sentence }: JobKeyword,
+  { term, sentence }: JobKeyword,
   evidence: readonly Evidence[],
 ): Evidence | undefined {
-  const sentenceWords = new Set(listContentWords(sentence));
-  const overlapCounts = evidence.map(
-    ({ text }) => listContentWords(text).filter((word) => sentenceWords.has(word)).length,
-  );
+  const keywordWords = [...listContentWords(term), ...new Set(listContentWords(sentence))];
+  const overlapCounts = evidence.map(({ text }) => {
+    const bulletWords = new Set(listContentWords(text));
+    return keywordWords.filter((word) => bulletWords.has(word)).length;
+  });
   return evidence[overlapCounts.indexOf(Math.max(...overlapCounts))];
 }
 
@@ -73,41 +74,50 @@ function createKeywordQuestions(
   group: 'matched' | 'missing',
   evidence: readonly Evidence[],
 ): InterviewQuestion[] {
+  const citedEvidence = new Set<Evidence | undefined>();
   return sortRequiredFirst(keywords)
     .slice(0, MAX_QUESTIONS_PER_GROUP)
-    .map((keyword, index) => {
-      const { questions, advice } = QUESTION_TEMPLATES[group][keyword.kind];
-      const directEvidence = evidence.find((item) =>
+    .map((keyword, index, selectedKeywords) => {
+      const kindIndex = selectedKeywords
+        .slice(0, index)
+        .filter(({ kind }) => kind === keyword.kind).length;
+      const [question, advice] = selectVariant(QUESTION_TEMPLATES[group][keyword.kind], kindIndex);
+      // Among equally good bullets, one that no earlier answer uses comes first.
+      const candidates = [...evidence.filter((item) => !citedEvidence.has(item)), ...evidence];
+      const directEvidence = candidates.find((item) =>
         item.keywords.some(({ term }) => term === keyword.term),
       );
+      const answerEvidence = directEvidence ?? findNearestEvidence(keyword, candidates);
+      citedEvidence.add(answerEvidence);
       return {
-        question: selectVariant(questions, index).replace('{skill}', () => formatSkill(keyword)),
+        question: question.replace('{skill}', () => formatSkill(keyword)),
         advice,
-        bullet: citeBullet(
-          directEvidence ?? findNearestEvidence(keyword, evidence),
-          directEvidence !== undefined,
-        ),
+        bullet: citeBullet(answerEvidence, directEvidence !== undefined),
       };
     });
 }
 
-function createBulletQuestion(evidence: Evidence, index: number): InterviewQuestion {
-  const { questions, advice } =
-    QUESTION_TEMPLATES.bullets[evidence.hasNumber ? 'withNumber' : 'withoutNumber'];
-  return {
-    question: `Your resume says “${evidence.text.replace(/\.$/, '')}”. ${selectVariant(questions, index)}`,
-    advice,
-    bullet: citeBullet(evidence, true),
-  };
+function createBulletQuestions(evidence: readonly Evidence[]): InterviewQuestion[] {
+  return evidence.slice(0, MAX_QUESTIONS_PER_GROUP).map((item, index) => {
+    const [question, advice] = selectVariant(
+      QUESTION_TEMPLATES.bullets[item.hasNumber ? 'withNumber' : 'withoutNumber'],
+      evidence.slice(0, index).filter(({ hasNumber }) => hasNumber === item.hasNumber).length,
+    );
+    return {
+      question: `Your resume says “${item.text.replace(/\.$/, '')}”. ${question}`,
+      advice,
+      bullet: citeBullet(item, true),
+    };
+  });
 }
 
 function createMotivationQuestion(
   { role = '', company = '' }: JobPosting,
   evidence: Evidence | undefined,
 ): InterviewQuestion {
-  const title = cleanTitle(role);
+  const title = formatTitle(role);
   return {
-    question: `Why do you want ${title ? `the ${title} role` : 'this role'}${formatOptional(' at ', company.trim())}, and why are you right for it?`,
+    question: `Why do you want ${title ? `the ${title} role` : 'this role'}${formatOptional(' at ', formatOrganization(company))}, and why are you right for it?`,
     advice: 'Name one thing in the posting that draws you, then give your strongest result.',
     bullet: citeBullet(evidence, true),
   };
@@ -125,7 +135,7 @@ export function listInterviewQuestions(resume: Resume, job: JobPosting): Questio
     },
     {
       title: 'On your experience',
-      questions: evidence.slice(0, MAX_QUESTIONS_PER_GROUP).map(createBulletQuestion),
+      questions: createBulletQuestions(evidence),
     },
     { title: 'On the gaps', questions: createKeywordQuestions(missing, 'missing', evidence) },
   ].filter((group) => group.questions.length > 0);
