@@ -1,22 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DocumentKind, JobDocument } from '@/types/document.types';
+import type { JobDocument } from '@/types/document.types';
 
 import type { StoreDependencies } from './stores.types';
 
 export type Draft = Pick<JobDocument, 'id' | 'text' | 'source' | 'createdAt'>;
 
-/** What a draft is written for. Only a summary can have no `jobId`. */
-export interface DraftSubject {
-  kind: DocumentKind;
-  resumeId: string;
-  jobId?: string;
-}
+/** What a draft is written for. Only a summary can have a `jobId` of `null`. */
+export type DraftSubject = Pick<JobDocument, 'kind' | 'resumeId' | 'jobId'>;
 
 export interface WriterState {
-  /** Edited summaries that belong to no job, by resume id. They last until the app closes. */
-  summaryDrafts: Record<string, Draft[] | undefined>;
-  /** Saves `draft` as a document of its job, or else in `summaryDrafts`. */
   saveDraft: (subject: DraftSubject, draft: Draft) => void;
   /** Offers to undo the deletion. */
   deleteDraft: (subject: DraftSubject, draft: Draft) => void;
@@ -33,51 +26,29 @@ export function createWriterStore({
 }: StoreDependencies): WriterStore {
   const { showSnackbar } = snackbarStore.getState();
 
-  return createStore<WriterState>((set, get) => {
-    function replaceSummaryDraft(resumeId: string, draftId: string, replacements: Draft[]): void {
-      const otherDrafts = get().summaryDrafts[resumeId]?.filter(({ id }) => id !== draftId) ?? [];
-      set({
-        summaryDrafts: { ...get().summaryDrafts, [resumeId]: [...otherDrafts, ...replacements] },
+  return createStore<WriterState>((_set, get) => ({
+    saveDraft(subject, draft) {
+      recordStore.getState().saveRecords({ documents: [{ ...draft, ...subject }] });
+    },
+    deleteDraft(subject, draft) {
+      recordStore.getState().deleteRecords({ documents: [{ ...draft, ...subject }] });
+      showSnackbar('Draft deleted', {
+        label: 'Undo',
+        onPress: () => get().saveDraft(subject, draft),
       });
-    }
-
-    recordStore.subscribe((state, previousState) => {
-      if (state.changeOrigin === 'replacement' && state.records !== previousState.records)
-        set({ summaryDrafts: {} });
-    });
-
-    return {
-      summaryDrafts: {},
-      saveDraft({ kind, resumeId, jobId }, draft) {
-        if (jobId)
-          recordStore.getState().saveRecords({ documents: [{ ...draft, kind, resumeId, jobId }] });
-        else replaceSummaryDraft(resumeId, draft.id, [draft]);
-      },
-      deleteDraft(subject, draft) {
-        const { kind, resumeId, jobId } = subject;
-        if (jobId)
-          recordStore
-            .getState()
-            .deleteRecords({ documents: [{ ...draft, kind, resumeId, jobId }] });
-        else replaceSummaryDraft(resumeId, draft.id, []);
-        showSnackbar('Draft deleted', {
-          label: 'Undo',
-          onPress: () => get().saveDraft(subject, draft),
+    },
+    applySummary(resumeId, summary) {
+      const { editResume } = editorStore.getState();
+      const previousSummary = recordStore.getState().records.resumes[resumeId]?.summary ?? '';
+      const setSummary = (text: string): void =>
+        editResume(resumeId, (draft) => {
+          draft.summary = text;
         });
-      },
-      applySummary(resumeId, summary) {
-        const { editResume } = editorStore.getState();
-        const previousSummary = recordStore.getState().records.resumes[resumeId]?.summary ?? '';
-        const setSummary = (text: string): void =>
-          editResume(resumeId, (draft) => {
-            draft.summary = text;
-          });
-        setSummary(summary.trim());
-        showSnackbar('Summary saved to your resume', {
-          label: 'Undo',
-          onPress: () => setSummary(previousSummary),
-        });
-      },
-    };
-  });
+      setSummary(summary.trim());
+      showSnackbar('Summary saved to your resume', {
+        label: 'Undo',
+        onPress: () => setSummary(previousSummary),
+      });
+    },
+  }));
 }

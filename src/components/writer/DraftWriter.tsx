@@ -13,7 +13,6 @@ import { rankEvidence } from '@/domain/writing/drafts/rankEvidence';
 import type { DraftKind } from '@/domain/writing/drafts/writeDraftText';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStoreActions } from '@/hooks/useStores';
-import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -101,7 +100,6 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
     () => rankEvidence(resume, []).some(({ clause }) => clause),
     [resume],
   );
-  useUnloadWarning(!job && isSaved && draft?.text.trim() !== resume.summary);
   const header = job
     ? getWriterHeader(kind, job)
     : { title: 'Summary', subtitle: getResumeTitle(resume), fallbackHref: `/resumes/${resume.id}` };
@@ -124,7 +122,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
 
   const { text } = draft;
   const previousDraft = controls.drafts[controls.drafts.indexOf(draft) - 1];
-  const savedCaption = job ? 'Edits are saved to the job' : 'Kept until you close the app';
+  const savedCaption = job ? 'Edits are saved to the job' : 'Saved as a draft';
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { writeDraftText, type DraftKind } from '@/domain/writing/drafts/writeDraftText';
-import { useServices, useStoreActions, useStoreValue } from '@/hooks/useStores';
+import { useServices, useStoreActions } from '@/hooks/useStores';
 import type { Draft } from '@/store/writerStore';
 import type { DocumentSource } from '@/types/document.types';
 import type { Job } from '@/types/job.types';
@@ -29,10 +29,10 @@ export function useDrafts(kind: DraftKind, resume: Resume, job: Job | undefined)
   const { createId, getNow } = useServices();
   const actions = useStoreActions('writerStore');
   const { showSnackbar } = useStoreActions('snackbarStore');
-  const documents = useJobDocuments(job?.id, kind);
-  const summaryDrafts = useStoreValue('writerStore', (state) => state.summaryDrafts[resume.id]);
-  const savedDrafts: Draft[] = job ? documents : (summaryDrafts ?? []);
-  const subject = { kind, resumeId: resume.id, jobId: job?.id };
+  const subject = { kind, resumeId: resume.id, jobId: job?.id ?? null };
+  const savedDrafts: Draft[] = useJobDocuments(subject.jobId, kind).filter(
+    ({ resumeId }) => job !== undefined || resumeId === resume.id,
+  );
 
   const createDraft = (text: string, source: DocumentSource): Draft => ({
     id: createId(),

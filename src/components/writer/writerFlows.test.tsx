@@ -47,7 +47,7 @@ describe('Improve bullet', () => {
     await pressButton('Improve bullet 2');
     expect(screen.getByText(AI_FALLBACK_MESSAGE)).toBeOnTheScreen();
     expect(
-      screen.getByText('Managed weekly sales dashboards for store managers'),
+      screen.getByText('Maintained weekly sales dashboards for store managers'),
     ).toBeOnTheScreen();
     expect(getResumeJson(app)).toContain('Responsible for weekly sales dashboards');
   });
@@ -88,12 +88,15 @@ describe('a draft', () => {
   });
 
   test('keeps its edits after going back, also without a job', async () => {
-    await renderApp('/', seed);
+    const app = await renderApp('/', seed);
     act(() => router.push(`/resumes/${resume.id}/summary`));
     fireEvent.changeText(screen.getByLabelText('Summary text'), 'My own words');
     act(() => router.back());
     act(() => router.push(`/resumes/${resume.id}/summary`));
     expect(screen.getByText('My own words')).toBeOnTheScreen();
+    expect(Object.values(getRecords(app).documents)).toMatchObject([
+      { text: 'My own words', resumeId: resume.id, jobId: null },
+    ]);
   });
 
   test('saves a summary to the resume', async () => {
