@@ -4,7 +4,7 @@ import { addCalendarDays, toCalendarDate } from '@/domain/dates/calendarDates';
 import type { Stores } from '@/store/createStores';
 import type { JobStage } from '@/types/job.types';
 
-const SAMPLE_TEMPLATE_IDS = ['mosaic', 'harbor', 'meridian'];
+const SAMPLE_TEMPLATE_IDS = ['quill', 'harbor', 'meridian'];
 
 const SAMPLE_POSTING = `Requirements
 - Advanced SQL and Python for data analysis and forecasting

@@ -45,6 +45,8 @@ async function bundleForHermes(contents: string): Promise<string> {
     stdin: { contents, resolveDir: process.cwd() },
     bundle: true,
     write: false,
+    // Keeps the polyfills, which their packages mark as free of side effects.
+    ignoreAnnotations: true,
     target: 'es2020',
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
