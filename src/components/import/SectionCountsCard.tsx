@@ -59,5 +59,5 @@ export function SectionCountsCard({
 const styles = StyleSheet.create({
   toggle: { margin: -SPACING.md },
   counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  count: { minWidth: '25%', paddingRight: SPACING.xs },
+  count: { minWidth: '25%', paddingRight: SPACING.md },
 });

@@ -44,6 +44,12 @@ describe('contact details', () => {
     },
   );
 
+  test('rewrites a name in capitals', () => {
+    expect(parseText("ANN O'NEIL-MCLEOD III\nann@example.com").content.contact.name).toBe(
+      "Ann O'Neil-McLeod III",
+    );
+  });
+
   test('keeps an invalid phone number and marks it', () => {
     expect(parseText('Ana Ruiz\nana@example.com | (503) 555-O148')).toMatchObject({
       content: { contact: { phone: '(503) 555-O148' } },

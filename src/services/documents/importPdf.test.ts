@@ -155,6 +155,15 @@ test('keeps the word breaks of a letter-spaced name', async () => {
   expect(content.contact.name).toBe('Ana Maria Ruiz');
 });
 
+test('recognises a letter-spaced heading with a word of two letters', async () => {
+  const { content } = await importPdf([
+    ...HEADER,
+    [50, 100, 'Areas of Expertise', { ...HEADING, letterSpacing: 3 }],
+    [50, 120, 'Pastry'],
+  ]);
+  expect(content.sections).toMatchObject([{ type: 'skills', title: 'Areas of Expertise' }]);
+});
+
 test('reads skill chips', async () => {
   const { content } = await importPdf([
     ...HEADER,

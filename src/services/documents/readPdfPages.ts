@@ -39,7 +39,7 @@ async function readPage(pdfjs: Pdfjs, page: PDFPageProxy): Promise<PositionedPag
   const { Util } = pdfjs;
   const viewport = page.getViewport({ scale: 1 });
   const [{ items }, annotations] = await Promise.all([
-    page.getTextContent({ disableNormalization: true }),
+    page.getTextContent(),
     page.getAnnotations(),
   ]);
   const fragments = items.flatMap((item, index): TextFragment[] => {

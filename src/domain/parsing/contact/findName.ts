@@ -6,6 +6,7 @@ import { isLocation } from '../locations';
 import {
   convertCapitalsToTitleCase,
   isConnector,
+  isUpperCase,
   listWords,
   splitAtSpaces,
   trimSeparators,
@@ -109,6 +110,14 @@ function removeName(
     .filter((line) => line.cells.length > 0);
 }
 
+/** Rewrites a name in capitals as it is usually spelt, with "McLeod" and "III". */
+function convertNameCapitals(name: string): string {
+  if (!isUpperCase(name)) return name;
+  return convertCapitalsToTitleCase(name)
+    .replace(/\bMc(\p{Ll})/gu, (_, letter: string) => `Mc${letter.toUpperCase()}`)
+    .replace(/ I(?:ii?|v)$/, (suffix) => suffix.toUpperCase());
+}
+
 /** Chooses the name by its size, its position, its words and its likeness to the email address. */
 export function findName(lines: readonly DocumentLine[]): NameMatch {
   const topLines = lines.slice(0, MAX_CANDIDATE_LINE_COUNT);
@@ -140,7 +149,7 @@ export function findName(lines: readonly DocumentLine[]): NameMatch {
     .sort((first, second) => second.score - first.score);
   if (!best || best.score < 0) return { text: '', isDoubtful: true, remainingLines: [...lines] };
   return {
-    text: convertCapitalsToTitleCase(best.text),
+    text: convertNameCapitals(best.text),
     isDoubtful: best.score < MIN_CONFIDENT_SCORE || /^[\p{Lu}\p{Ll}]+$/u.test(best.text),
     remainingLines: removeName(lines, best),
   };

@@ -1,5 +1,5 @@
 import { isListMarker } from '../lines/listMarkers';
-import { removeLetterSpacing } from '../lines/removeLetterSpacing';
+import { isLetterSpaced, removeLetterSpacing } from '../lines/removeLetterSpacing';
 import type { Segment, TextFragment } from './pageLayout';
 
 /** A gap wider than this many font sizes is a space. */
@@ -31,6 +31,9 @@ export function joinFragments(
   const firstWord =
     run.find(({ text }) => /[\p{L}\d]/u.test(text) && !isListMarker(text.trim())) ?? run[0];
   const face = getFace(firstWord.font);
+  const isSpacedRun =
+    run.length > 1 &&
+    run.some((fragment) => fragment.isLetterSpaced || isLetterSpaced(fragment.text));
   let text = '';
   let leadLength = 0;
   for (const [index, fragment] of run.entries()) {
@@ -44,7 +47,11 @@ export function joinFragments(
     const startsField = hasSpace || /^[,:] /.test(fragment.text);
     if (!leadLength && startsField && changesFace && /\p{L}/u.test(fragment.text))
       leadLength = text.length;
-    text += (hasSpace ? ' ' : '') + removeLetterSpacing(fragment.text.trim());
+    // Alone, "o f" is too short to show that it is letter-spaced.
+    const words = isSpacedRun
+      ? fragment.text.trim().replace(/^(\S) (\S)$/, '$1$2')
+      : fragment.text.trim();
+    text += (hasSpace ? ' ' : '') + removeLetterSpacing(words);
   }
   return {
     text: combineAccents(removeLetterSpacing(text)).replace(/ {2,}/g, ' '),

@@ -1,5 +1,5 @@
-/** Latin ligatures, Arabic presentation forms, and the CJK radicals that fonts share with ideographs. */
-const LIGATURE_PATTERN = /[\u2f00-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]/g;
+/** Latin ligatures, and the CJK radicals that fonts share with ideographs. */
+const LIGATURE_PATTERN = /[\u2f00-\u2fd5\ufb00-\ufb06]/g;
 /** Control characters, zero-width spaces, direction marks and the byte order mark. */
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n]|[\u200b\u200e\u200f\u2060\ufeff\ufffc]/gu;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;

@@ -140,10 +140,15 @@ export function continuesParagraph(
       (firstLine.isListItem || lastCell.text.length > MIN_WRAPPED_LENGTH) &&
       !/[.!?]$/.test(lastCell.text) &&
       (lastLine !== firstLine || lastCell === lastLine.cells[lastLine.cells.length - 1]);
-    return isOpen || endsMidPhrase(lastCell.text) || isLastLineFull(end, cell);
+    return (
+      isOpen ||
+      /^(?:of|and) /.test(cell.text) ||
+      endsMidPhrase(lastCell.text) ||
+      isLastLineFull(end, cell)
+    );
   }
-  if (line.cells.length > 1) return false;
   if (endsMidPhrase(lastCell.text)) return true;
+  if (line.cells.length > 1) return false;
   if (excessDistance > 0 || containsContactDetail(cell.text)) return false;
 
   const indent = cell.left - (firstLine.cells[end.cellIndex]?.left ?? 0);
