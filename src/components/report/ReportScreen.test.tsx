@@ -33,6 +33,17 @@ test('picking a job shows the match, and No job returns to the score', async () 
   expect(screen.getByLabelText('ATS score: 89 out of 100')).toBeOnTheScreen();
 });
 
+test('the report of an original offers the copy that the job uses', async () => {
+  const copy = { ...resume, id: 'copy', parentId: resume.id, title: 'Tailored' };
+  await renderApp(`${reportUrl}?jobId=${job.id}`, {
+    resumes: [resume, copy],
+    jobs: [{ ...job, resumeId: copy.id }],
+  });
+  await press('button', 'Show copy');
+  expect(screen.getByText('Tailored')).toBeOnTheScreen();
+  expect(screen.queryByText(/This report is for your original/)).toBeNull();
+});
+
 test('the Parser view copies the plain text', async () => {
   const { services } = await renderApp(reportUrl, { resumes: [resume] });
   await press('tab', 'Parser view');

@@ -8,6 +8,7 @@ import type { Job } from '@/types/job.types';
 import { BreakdownCard } from './BreakdownCard';
 import { JobPicker } from './JobPicker';
 import { MatchCard } from './MatchCard';
+import { TailoredCopyNotice } from './TailoredCopyNotice';
 import { TotalCard } from './TotalCard';
 
 interface ScoreOverviewProps {
@@ -32,6 +33,7 @@ export function ScoreOverview({
         <TotalCard report={report} onShowFixes={onShowFixes} />
       )}
       <JobPicker resumeId={resumeId} job={job} onChange={(jobId) => router.setParams({ jobId })} />
+      {job && <TailoredCopyNotice resumeId={resumeId} job={job} />}
       {job && <MatchPanel resumeId={resumeId} jobId={job.id} />}
       <BreakdownCard report={report} />
     </>
