@@ -63,6 +63,6 @@ export function useBulletRewrite(
     setAnswer,
     text,
     unsupportedNumbers:
-      source === 'ai' && !numberPrompt ? findUnsupportedNumbers(text, bulletText) : [],
+      source === 'ai' ? findUnsupportedNumbers(text, `${bulletText}\n${answer}`) : [],
   };
 }

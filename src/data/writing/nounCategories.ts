@@ -86,8 +86,8 @@ export const NOUN_CATEGORIES = {
   ),
   projects: defineCategory(
     ['manage', 'lead', 'deliver', 'coordinate'],
-    `campaign care close design effort initiative launch maintenance migration operation plan
-    process product program programme project redesign release rollout setup strategy upgrade`,
+    `campaign care close design effort initiative launch maintenance migration move operation plan
+    process product program programme project redesign release rollout setup strategy transition upgrade`,
   ),
   standards: defineCategory(
     ['oversee', 'maintain', 'ensure', 'monitor'],

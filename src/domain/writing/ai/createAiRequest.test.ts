@@ -66,3 +66,11 @@ test.each([
 ])('reads the bullet from the reply %j', (reply) => {
   expect(createBulletRequest('Made an app', resume, false).readReply(reply)).toBe('Built an app');
 });
+
+test('keeps a qualification that also follows the name', () => {
+  const blankResume = buildResume();
+  const nurse = { ...blankResume, contact: { ...blankResume.contact, name: 'Maria Okafor, RN' } };
+  expect(createBulletRequest('Okafor led RN training', nurse, false).messages[1]?.content).toMatch(
+    /\[PRIVATE_1\] led RN training$/,
+  );
+});

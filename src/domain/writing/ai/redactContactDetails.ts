@@ -16,11 +16,18 @@ function escapeRegExp(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
+/** In "Maria Okafor, RN, BSN", the letters are qualifications that the model needs to read. */
+function removePostNominals(name: string): string {
+  return /[a-z]/.test(name) ? name.replace(/, ?(?:[A-Z]{2,5}|Ph\.?D\.?)(?=,|$)/g, '') : name;
+}
+
 function createDetailPattern({ name, email, phone, location, links }: Contact): RegExp {
   const bareLinks = links.map((link) =>
     link.replace(/^\s*https?:\/\/(?:www\.)?/i, '').replace(/\/\s*$/, ''),
   );
-  const nameParts = name.split(/[\s,]+/).filter((part) => part.length >= MIN_NAME_PART_LENGTH);
+  const nameParts = removePostNominals(name)
+    .split(/[\s,]+/)
+    .filter((part) => part.length >= MIN_NAME_PART_LENGTH);
   const literalPatterns = [name, email, phone, location, ...bareLinks, ...nameParts]
     .map((detail) => detail.trim())
     .filter(Boolean)
