@@ -29,6 +29,7 @@ export const DURATIONS_MS = {
   select: 150,
   collapse: 200,
   enter: 300,
+  exit: 200,
   change: 300,
   countUp: 600,
 } as const;

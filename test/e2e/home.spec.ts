@@ -2,17 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { buildResume } from '@test/fixtures/builders';
 
-import { DESKTOP, openApp } from './support/appDriver';
+import { DESKTOP, openApp, PHONE } from './support/appDriver';
+import { renameResume } from './support/homeDriver';
 
 const resume = buildResume({ title: 'Analyst' });
-
-async function renameResume(page, title, newTitle) {
-  await page.getByRole('button', { name: `More options for ${title}` }).click();
-  await page.getByRole('button', { name: 'Rename' }).click();
-  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
-  await page.getByRole('textbox', { name: 'Title' }).fill(newTitle);
-  await page.keyboard.press('Enter');
-}
 
 test('acceptance 1: a fresh install shows the empty state with New and Import', async ({
   page,
@@ -48,6 +41,23 @@ test.describe('on a wide screen', () => {
     await openApp(page, `/resumes/${resume.id}`, { resumes: [resume] });
     await page.getByRole('link', { name: 'Settings' }).click();
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Settings');
+  });
+
+  test('links, radios, switches and tabs work from the keyboard', async ({ page }) => {
+    await openApp(page);
+    await page.getByRole('link', { name: 'Settings' }).press('Enter');
+    await page.getByRole('radio', { name: 'Dark' }).press('ArrowRight');
+    await page.keyboard.press('Space');
+    const blackRadio = page.getByRole('radio', { name: 'Black' });
+    await expect(blackRadio).toBeChecked();
+    await expect(blackRadio).toHaveCSS('outline-style', 'solid');
+    await page.getByRole('switch').press('Space');
+    await expect(page.getByRole('switch')).toBeChecked();
+    await page.getByRole('switch').press('Enter');
+    await expect(page.getByRole('switch')).not.toBeChecked();
+    await page.setViewportSize(PHONE.viewport);
+    await page.getByRole('tab', { name: 'Resumes' }).press('Space');
+    await expect(page.getByRole('heading', { name: 'No resumes yet' })).toBeVisible();
   });
 
   test('Escape closes a menu and returns the focus to its button', async ({ page }) => {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SheetExit } from '@/components/common/SheetExit';
 import { FileDropTarget } from '@/components/import/FileDropTarget';
 import { useFollowUpSchedule } from '@/components/jobs/useFollowUpSchedule';
 import { useLayout } from '@/hooks/useLayout';
@@ -28,6 +29,7 @@ export function AppFrame(): ReactElement {
         <Stack screenOptions={{ headerShown: false }} />
         <SnackbarHost />
       </View>
+      <SheetExit />
       <FileDropTarget />
     </View>
   );

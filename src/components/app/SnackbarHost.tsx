@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     boxShadow: SHADOWS.floating,
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   withAction: { paddingRight: 0 },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '40%',

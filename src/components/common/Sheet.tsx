@@ -11,6 +11,14 @@ import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetDragArea } from './SheetDragArea';
+import { useSheetExit } from './useSheetExit';
+
+export const SHEET_SHAPE = {
+  width: '100%',
+  maxWidth: 560,
+  borderTopLeftRadius: RADII.sheet,
+  borderTopRightRadius: RADII.sheet,
+} as const;
 
 export interface SheetProps {
   visible?: boolean;
@@ -49,6 +57,7 @@ function SheetPanel({
   onDismiss,
   accessory,
   footer,
+  hasScrim = true,
   isScrollable = true,
   isFlush,
   children,
@@ -56,6 +65,7 @@ function SheetPanel({
   const { colors } = useVitaeTheme();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  const handleLayout = useSheetExit(hasScrim);
   const contentStyle = [styles.content, isFlush && styles.flushContent];
   const panelStyle = {
     backgroundColor: colors.surface,
@@ -66,6 +76,7 @@ function SheetPanel({
   return (
     <Entrance
       effect={isWide ? 'fade' : 'slideUp'}
+      onLayout={handleLayout}
       style={[styles.panel, isWide && styles.widePanel, panelStyle]}
     >
       <SheetDragArea onDismiss={onDismiss}>
@@ -99,12 +110,9 @@ const styles = StyleSheet.create({
   bottom: { justifyContent: 'flex-end' },
   centered: { justifyContent: 'center', paddingBottom: SPACING.xl },
   panel: {
-    width: '100%',
-    maxWidth: 560,
+    ...SHEET_SHAPE,
     flexShrink: 1,
     borderTopWidth: 1,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
     boxShadow: SHADOWS.sheet,
   },
   widePanel: {

@@ -10,6 +10,8 @@ import {
 
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { getKeyboardProps } from './getKeyboardProps';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   ref?: Ref<View>;
   children?: ReactNode;
@@ -22,6 +24,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({
   children,
   style,
+  role = 'button',
   verticalInset = 0,
   ...props
 }: TouchableProps): ReactElement {
@@ -36,7 +39,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...getKeyboardProps(role)}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       {...props}

@@ -14,8 +14,8 @@ import { selectResumes } from '@/store/recordSelectors';
 import { EmptyLibrary } from './EmptyLibrary';
 import { ResumeList } from './ResumeList';
 
-const openNewResume = (): void => router.push('/resumes/new');
-const openImport = (): void => router.push('/resumes/import');
+const openNewResume = (): void => router.navigate('/resumes/new');
+const openImport = (): void => router.navigate('/resumes/import');
 
 export function HomeScreen(): ReactElement {
   const resumes = useFocusedRecords(selectResumes);

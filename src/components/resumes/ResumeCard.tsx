@@ -22,7 +22,7 @@ export const ResumeCard = memo(function ResumeCard({ resume }: { resume: Resume 
 
   return (
     <Card isFlush style={styles.card}>
-      <Touchable onPress={() => router.push(`/resumes/${resume.id}`)} style={styles.content}>
+      <Touchable onPress={() => router.navigate(`/resumes/${resume.id}`)} style={styles.content}>
         {!hasLargeText && (
           <TemplateThumbnail
             templateId={template.id}

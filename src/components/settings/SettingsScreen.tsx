@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
             description={
               aiEndpoint ? `Using ${aiEndpoint.model}` : 'Not set up. Using offline rules.'
             }
-            onPress={() => router.push('/settings/ai')}
+            onPress={() => router.navigate('/settings/ai')}
           />
         </SettingsGroup>
         <SettingsGroup title="Your data">
@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
             icon="table-arrow-right"
             title="Export Center"
             description="CSV, Excel, PDF or Word"
-            onPress={() => router.push('/settings/export-center')}
+            onPress={() => router.navigate('/settings/export-center')}
           />
           <Divider />
           <DamagedItemsRow />
@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactElement {
             icon="shield-lock-outline"
             title="Privacy"
             description="What stays on this device, and what can leave it"
-            onPress={() => router.push('/settings/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <Divider />
           <ListRow

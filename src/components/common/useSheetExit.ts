@@ -1,0 +1,26 @@
+import { useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useStoreActions } from '@/hooks/useStores';
+
+/** Starts `SheetExit` when the calling sheet unmounts. Returns the panel's `onLayout` handler. */
+export function useSheetExit(hasScrim: boolean): (event: LayoutChangeEvent) => void {
+  const id = useId();
+  const height = useRef(0);
+  const { isWide } = useLayout();
+  const isMotionReduced = useReducedMotion();
+  const { setClosedSheet } = useStoreActions('overlayStore');
+
+  const startExit = useEffectEvent(() => {
+    if (height.current > 0 && !isWide && !isMotionReduced)
+      setClosedSheet({ id, height: height.current, hasScrim });
+  });
+  // A layout effect, so that no frame is drawn between the sheet and its exit.
+  useLayoutEffect(() => () => startExit(), []);
+
+  return ({ nativeEvent }) => {
+    height.current = nativeEvent.layout.height;
+  };
+}
