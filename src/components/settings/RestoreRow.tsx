@@ -8,7 +8,7 @@ import { useStoreActions } from '@/hooks/useStores';
 import type { Backup } from '@/types/backup.types';
 import { formatCount } from '@/utils/formatCount';
 
-import { BACKUP_PROBLEM_MESSAGES } from './backupMessages';
+import { describeRejection } from './backupMessages';
 
 export function RestoreRow(): ReactElement {
   const { pickBackup } = useStoreActions('backupStore');
@@ -37,7 +37,7 @@ export function RestoreRow(): ReactElement {
         ) : (
           <Dialog
             title="Backup not recognised"
-            message={`${BACKUP_PROBLEM_MESSAGES[selection.problem]} Nothing was changed.`}
+            message={describeRejection(selection)}
             onDismiss={closeDialog}
           />
         ))}

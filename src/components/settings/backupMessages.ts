@@ -1,6 +1,6 @@
-import type { BackupProblem } from '@/domain/backup/parseBackup';
+import type { BackupProblem, BackupRejection } from '@/domain/backup/parseBackup';
 
-export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
+const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   tooLarge: 'This file is over 100 MB, which is more than a backup can be.',
   unreadable: 'This file couldn’t be opened. If it’s in cloud storage, download it first.',
   notJson: 'This file is incomplete, or it isn’t a ClearVitae backup.',
@@ -9,3 +9,8 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
     'This backup comes from a newer version of ClearVitae. Update the app to restore it.',
   invalidRecords: 'Part of this backup is damaged.',
 };
+
+export function describeRejection({ problem, invalidPath }: BackupRejection): string {
+  const location = invalidPath ? ` The first problem is at “${invalidPath}”.` : '';
+  return `${BACKUP_PROBLEM_MESSAGES[problem]}${location} Nothing was changed.`;
+}

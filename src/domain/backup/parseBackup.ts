@@ -7,15 +7,23 @@ export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
 export type BackupProblem =
   'tooLarge' | 'unreadable' | 'notJson' | 'notBackup' | 'newerVersion' | 'invalidRecords';
-export type BackupParseResult = { backup: Backup } | { problem: BackupProblem };
+
+export interface BackupRejection {
+  problem: BackupProblem;
+  /** For `invalidRecords`, the path of the first invalid value, such as `jobs[2].stage`. */
+  invalidPath?: string;
+}
+
+export type BackupParseResult = { backup: Backup } | BackupRejection;
 
 const versionSchema = z.object({ schemaVersion: z.number() });
 
 /** A repeated id would make one record overwrite another. */
-function hasRepeatedId({ resumes, jobs, jobEvents, reports, documents }: Backup): boolean {
-  return [resumes, jobs, jobEvents, reports, documents].some(
-    (records) => new Set(records.map(({ id }) => id)).size < records.length,
-  );
+function findCollectionWithRepeatedId(backup: Backup): string | undefined {
+  const { schemaVersion, exportedAt, settings, ...collections } = backup;
+  return Object.entries(collections).find(
+    ([, records]) => new Set(records.map(({ id }) => id)).size < records.length,
+  )?.[0];
 }
 
 export function parseBackup(text: string): BackupParseResult {
@@ -24,6 +32,9 @@ export function parseBackup(text: string): BackupParseResult {
   const version = versionSchema.safeParse(json).data?.schemaVersion;
   if (version === undefined) return { problem: 'notBackup' };
   if (version > BACKUP_SCHEMA_VERSION) return { problem: 'newerVersion' };
-  const backup = backupSchema.safeParse(json).data;
-  return backup && !hasRepeatedId(backup) ? { backup } : { problem: 'invalidRecords' };
+  const { data: backup, error } = backupSchema.safeParse(json);
+  const invalidPath = backup
+    ? findCollectionWithRepeatedId(backup)
+    : z.core.toDotPath(error.issues[0]?.path ?? []);
+  return backup && !invalidPath ? { backup } : { problem: 'invalidRecords', invalidPath };
 }
