@@ -35,7 +35,7 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
           icon="cloud-remove-outline"
           tone="red"
           title="Delete cloud data"
-          description="Turns sync off and keeps what’s on your devices"
+          description="Your devices keep their copies"
           onPress={() => setOpenDialog('cloudData')}
         />
         <Divider />
@@ -43,7 +43,7 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
           icon="account-remove-outline"
           tone="red"
           title="Delete account"
-          description="Removes your account and its cloud data"
+          description="Also deletes your cloud data"
           onPress={() => setOpenDialog('account')}
         />
       </SettingsGroup>

@@ -23,7 +23,11 @@ export function DeleteCloudDataDialog({ onDismiss }: { onDismiss: () => void }):
       onConfirm={() => void handleConfirm()}
       onDismiss={onDismiss}
     >
-      {errorMessage && <Notice tone="red">{errorMessage}</Notice>}
+      {errorMessage && (
+        <Notice tone="red">
+          {errorMessage} Until it succeeds, some of your data may remain in the cloud.
+        </Notice>
+      )}
     </Dialog>
   );
 }
@@ -52,6 +56,7 @@ export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): R
         autoCapitalize="none"
         errorMessage={errorMessage}
         onChangeText={(text) => (password.current = text)}
+        onSubmitEditing={isBusy ? undefined : handleConfirm}
       />
     </Dialog>
   );

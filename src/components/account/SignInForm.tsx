@@ -56,8 +56,7 @@ export function SignInForm(): ReactElement {
           Sync your devices
         </AppText>
         <AppText tone="neutral" style={styles.centered}>
-          Edit on a laptop and apply from your phone. An account is optional: everything else works
-          without one.
+          Edit on a laptop and apply from your phone. Everything else works without an account.
         </AppText>
       </View>
       <Card style={styles.form}>
@@ -113,7 +112,7 @@ export function SignInForm(): ReactElement {
         )}
       </Card>
       <AppText variant="caption" tone="neutral" style={styles.centered}>
-        Signing in uploads the resumes and jobs on this device to your account.
+        Signing in uploads this device’s resumes and jobs.
       </AppText>
     </ScreenScroll>
   );
