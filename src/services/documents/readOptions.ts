@@ -6,8 +6,8 @@ export interface ReadOptions {
   onProgress?: (share: number) => void;
 }
 
-/** Work runs for at most this long before the screen gets a turn. */
-const MAX_BUSY_MS = 30;
+/** After this long, which browsers call a long task, the screen gets a turn at the next checkpoint. */
+const MAX_BUSY_MS = 50;
 
 /** Returns a function that reports progress, lets the screen update, and throws once cancelled. */
 export function createCheckpoint({ signal, onProgress }: ReadOptions): Checkpoint {
