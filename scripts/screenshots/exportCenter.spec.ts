@@ -17,6 +17,16 @@ const selectJobs = (page: Page): Promise<void> => page.getByRole('radio', { name
 
 captureScreen('export-center-empty', { path });
 captureScreen('export-center-jobs', { path, seed: { jobs }, prepare: selectJobs });
+captureScreen('export-center-long', {
+  path,
+  seed: { jobs: jobs.map((job) => ({ ...job, description: 'Duty\n'.repeat(4000) })) },
+  async prepare(page) {
+    await selectJobs(page);
+    await page.getByRole('checkbox', { name: 'Description' }).click();
+    await page.getByRole('radio', { name: 'PDF' }).click();
+    await page.getByRole('button', { name: 'Export 4 jobs' }).click();
+  },
+});
 captureScreen('export-center-refused', {
   path,
   seed: { jobs },

@@ -1,4 +1,4 @@
-import { buildResume } from '@test/fixtures/builders';
+import { buildJob, buildResume } from '@test/fixtures/builders';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -20,6 +20,22 @@ test('a PDF export hands the table to the print service', async () => {
       html: expect.stringContaining('Analyst &lt;v2&gt;'),
     },
   ]);
+});
+
+test('a PDF of hundreds of pages is exported only after a confirmation', async () => {
+  const jobs = Array.from({ length: 4 }, () => buildJob({ description: 'Duty\n'.repeat(4000) }));
+  const { services } = await renderApp(URL, { jobs });
+  fireEvent.press(screen.getByRole('radio', { name: 'Jobs' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Description' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'PDF' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Export 4 jobs as PDF' }));
+  await advanceTime(10);
+  expect(screen.getByText(/about \d+ pages/)).toBeOnTheScreen();
+  expect(services.print.requests).toHaveLength(0);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Export anyway' }));
+  await advanceTime(10);
+  expect(services.print.requests).toHaveLength(1);
 });
 
 test('a failed export is shown', async () => {

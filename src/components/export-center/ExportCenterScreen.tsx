@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
+  Dialog,
   Notice,
   Screen,
   ScreenScroll,
   SegmentedControl,
 } from '@/components/common';
+import { PRINT_DIALOG_DESCRIPTION } from '@/components/export/exportFormatOptions';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { ENTITY_NAMES, TABLE_ENTITIES, type EntityName } from '@/domain/tables/tableEntities';
 import { TABLE_FORMAT_LABELS, type TableFormat } from '@/domain/tables/tableFormats';
@@ -33,7 +35,8 @@ export function ExportCenterScreen(): ReactElement {
   const records = useFocusedRecords((state) => state.records);
   const { print } = useServices();
   const { screenMargin } = useLayout();
-  const { isExporting, errorMessage, startExport, clearError } = useTableExport();
+  const { isExporting, errorMessage, startExport, pendingExport, cancelPendingExport, clearError } =
+    useTableExport();
   const [entityName, setEntityName] = useState<EntityName>('resumes');
   const [format, setFormat] = useState<TableFormat>('csv');
   const [labelsByEntity, setLabelsByEntity] = useState<Partial<Record<EntityName, string[]>>>({});
@@ -49,7 +52,7 @@ export function ExportCenterScreen(): ReactElement {
         label={`Export ${formatCount(rowCount, entity.noun)} as ${TABLE_FORMAT_LABELS[format]}`}
         disabled={selectedLabels.length === 0}
         isLoading={isExporting}
-        onPress={() => void startExport(entity.buildTable(records, selectedLabels), format)}
+        onPress={() => startExport(entity.buildTable(records, selectedLabels), format)}
       />
     </View>
   );
@@ -87,7 +90,7 @@ export function ExportCenterScreen(): ReactElement {
           />
           {format === 'pdf' && print.usesPrintDialog && (
             <AppText variant="caption" tone="neutral">
-              Choose “Save as PDF” in the print dialog.
+              {PRINT_DIALOG_DESCRIPTION}
             </AppText>
           )}
           <TablePreview
@@ -95,6 +98,15 @@ export function ExportCenterScreen(): ReactElement {
             totalRowCount={rowCount}
           />
         </ScreenScroll>
+      )}
+      {pendingExport && (
+        <Dialog
+          title="Export a long document?"
+          message={pendingExport.warning}
+          confirmLabel="Export anyway"
+          onConfirm={pendingExport.confirm}
+          onDismiss={cancelPendingExport}
+        />
       )}
     </Screen>
   );

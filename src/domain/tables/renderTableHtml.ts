@@ -31,7 +31,7 @@ function renderCss({ width, height }: PrintPageSetup): string {
   const { header, border, mutedText } = PRINTED_COLORS;
   return `
 @page{size:${width}pt ${height}pt;margin:${PRINTED_MARGIN_PT}pt;@top-center{content:""}@bottom-center{content:counter(page);font:8pt Arial,sans-serif}}
-body{font:${PRINTED_FONT_SIZE_PT}pt/1.35 Arial,sans-serif;font-variant-ligatures:none;-webkit-print-color-adjust:exact}
+body{font:${PRINTED_FONT_SIZE_PT}pt/1.35 Arial,sans-serif;font-variant-ligatures:none;font-kerning:none;-webkit-print-color-adjust:exact}
 h1{margin:0;font-size:16pt}
 p{margin:0 0 8pt;color:${mutedText}}
 table{width:100%;table-layout:fixed;border-spacing:0}

@@ -1,5 +1,6 @@
+import { layOutPrintedTable } from './layOutPrintedTable';
 import type { Table } from './table.types';
-import { findFormatRefusal, MAX_XLSX_CELL_LENGTH } from './tableFormats';
+import { findFormatRefusal, findLengthWarning, MAX_XLSX_CELL_LENGTH } from './tableFormats';
 
 function buildTable(cellLength: number): Table {
   return {
@@ -19,4 +20,18 @@ test('XLSX refuses a longer cell and names its column', () => {
 
 test('CSV has no cell limit', () => {
   expect(findFormatRefusal(buildTable(MAX_XLSX_CELL_LENGTH + 1), 'csv')).toBeNull();
+});
+
+test.each([
+  ['pdf', 20_000, null],
+  ['pdf', 3_000_000, expect.stringContaining('about 400 pages')],
+  ['csv', 3_000_000, null],
+] as const)('%s with %i characters has the length warning %p', (format, textLength, expected) => {
+  const columns: Table['columns'] = [
+    { label: 'Company', kind: 'text' },
+    { label: 'Notes', kind: 'longText' },
+  ];
+  const table = { title: 'Jobs', columns, rows: [['Alder', 'a'.repeat(textLength)]] };
+
+  expect(findLengthWarning(layOutPrintedTable(table, '2027-01-11'), format)).toEqual(expected);
 });
