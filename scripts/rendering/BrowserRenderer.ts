@@ -19,6 +19,9 @@ declare global {
   }
 }
 
+/** Content that is only printed needs no screen layout or paint. */
+const PRINT_ONLY_CSS = '@media screen{#pages>.page{display:none}}';
+
 /** The `@font-face` rules of a bundled font, with the files embedded as the app embeds them. */
 export function readFontCss(family: string): string {
   const { packageName, files } = getResumeFont(family);
@@ -41,7 +44,7 @@ export class BrowserRenderer {
       deviceScaleFactor,
     });
     await page.setContent(
-      `<!DOCTYPE html><meta charset="utf-8"><style>body{margin:0}${PREVIEW_CSS}</style><div id="pages"></div><script>${PREVIEW_SCRIPT}</script>`,
+      `<!DOCTYPE html><meta charset="utf-8"><style>body{margin:0}${PREVIEW_CSS}${PRINT_ONLY_CSS}</style><div id="pages"></div><script>${PREVIEW_SCRIPT}</script>`,
     );
     for (const font of RESUME_FONTS) await page.addStyleTag({ content: readFontCss(font.family) });
     await page.evaluate(() =>

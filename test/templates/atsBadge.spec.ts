@@ -1,6 +1,7 @@
 import { TEMPLATES, getTemplate } from '@/data/templates';
+import type { DesignOptions } from '@/domain/rendering/createDesign';
 import { SPACINGS } from '@/types/resume.types';
-import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
+import { buildEntry, buildResume, buildSection, buildSkillSection } from '@test/fixtures/builders';
 import { NON_ASCII_RESUME, ONE_PAGE_RESUME, THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
 import { expect, test } from './support/fixtures';
@@ -8,11 +9,13 @@ import { findMisreadFields, listReadingSteps } from './support/readingOrder';
 import { readWithPdfjs, readWithPdftotext } from './support/readPdf';
 
 const ATS_SAFE_TEMPLATES = TEMPLATES.filter((template) => template.atsSafe);
-const RESUMES = {
-  'one-page': ONE_PAGE_RESUME,
-  'three-page': THREE_PAGE_RESUME,
-  'non-ASCII': NON_ASCII_RESUME,
-};
+const IOS_OPTIONS: DesignOptions = { canPaintMargins: false };
+const CASES = [
+  { label: 'one-page resume', resume: ONE_PAGE_RESUME },
+  { label: 'three-page resume', resume: THREE_PAGE_RESUME },
+  { label: 'non-ASCII resume', resume: NON_ASCII_RESUME },
+  { label: 'three-page resume in the iOS layout', resume: THREE_PAGE_RESUME, options: IOS_OPTIONS },
+];
 
 test('70 templates carry the badge', () => {
   expect(ATS_SAFE_TEMPLATES).toHaveLength(70);
@@ -50,12 +53,30 @@ for (const spacing of SPACINGS) {
   });
 }
 
+for (const template of ['meridian', 'basel', 'kernel', 'vital', 'grotesk'].map(getTemplate)) {
+  test(`${template.name}: a CJK word that ends a list of skills stays in its section`, async ({
+    renderer,
+  }) => {
+    const resume = buildResume({
+      summary: 'Planner.',
+      sections: [
+        buildSection('experience', [buildEntry()]),
+        buildSkillSection(['SQL', 'Demand forecasting', '数据分析']),
+        buildSkillSection(['English', 'Spanish', '中文'], 'languages'),
+      ],
+    });
+    const text = readWithPdftotext(await renderer.renderPdf(resume, template));
+
+    expect(findMisreadFields(text, listReadingSteps(resume, template))).toEqual([]);
+  });
+}
+
 for (const template of ATS_SAFE_TEMPLATES) {
-  for (const [label, resume] of Object.entries(RESUMES)) {
-    test(`${template.name}: every field of the ${label} resume is extracted in order`, async ({
+  for (const { label, resume, options } of CASES) {
+    test(`${template.name}: every field of the ${label} is extracted in order`, async ({
       renderer,
     }) => {
-      const pdf = await renderer.renderPdf(resume, template);
+      const pdf = await renderer.renderPdf(resume, template, template.defaultStyle, options);
       const steps = listReadingSteps(resume, template);
       const texts = { pdftotext: readWithPdftotext(pdf), pdfjs: (await readWithPdfjs(pdf)).text };
 

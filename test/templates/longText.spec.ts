@@ -73,6 +73,25 @@ test('long words wrap inside their column and overlap nothing, in every template
   }
 });
 
+test('a long name with credentials takes two lines at most, or three beside the contact details', async ({
+  renderer,
+}) => {
+  const name = 'María Fernanda Rodríguez-Villanueva, MSN, RN';
+  const resume = buildResume({ contact: { ...RESUME.contact, name } });
+  for (const template of TEMPLATES.filter(({ singleColumn }) => singleColumn)) {
+    await renderer.renderPreview(resume, template);
+    const lineCount = await renderer.page
+      .locator('.name')
+      .evaluate(
+        (heading) => heading.clientHeight / parseFloat(getComputedStyle(heading).lineHeight),
+      );
+
+    const maxLineCount = template.traits.headerAlign === 'split' ? 3 : 2;
+
+    expect.soft(lineCount, template.name).toBeLessThanOrEqual(maxLineCount);
+  }
+});
+
 for (const template of ['meridian', 'mosaic'].map(getTemplate)) {
   test(`${template.name}: a long link and email address lose no characters`, async ({
     renderer,

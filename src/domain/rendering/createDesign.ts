@@ -3,6 +3,7 @@ import type { ResumeLayout } from '@/types/layout.types';
 import type { ResumeStyle, Spacing } from '@/types/resume.types';
 import type { Template, TemplateTraits } from '@/types/template.types';
 
+import { isWrittenInCjk } from './cjkText';
 import { createPalette, type Palette } from './createPalette';
 import { getPageGeometry, type PageGeometry } from './pageGeometry';
 
@@ -19,8 +20,11 @@ const LINE_HEIGHT_SCALES: Record<string, number> = { 'EB Garamond': 0.88, 'Sourc
 
 /** pdftotext merges lines into one block when their baselines are less than 1.5 em apart. */
 const BLOCK_DISTANCE_RATIO = 1.51;
-/** Kana, Han and Hangul. They fill the em square, so they need taller lines than Latin text. */
-const CJK_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+/**
+ * Chromium embeds Noto Sans CJK as a Type 3 font, which pdftotext measures at twice its size. A
+ * word in it is read out of order unless the lines around it are this far from its baseline.
+ */
+const CJK_LINE_DISTANCE_RATIO = 1.75;
 
 export interface DesignOptions {
   /** False for a print engine that cannot draw in the page margins, as on iOS. Default: true. */
@@ -38,11 +42,24 @@ export interface Design {
   font: ResumeFont;
   fontSize: number;
   lineHeight: number;
+  /** The extra space above and below a line that quotes CJK text; 0 in a resume written in CJK. */
+  cjkClearance: number;
   /** The least distance between two baselines that extractors read as separate blocks. */
   blockDistance: number;
   canPaintMargins: boolean;
   /** Scales a vertical gap, given in pixels at normal spacing, to the style's spacing. */
   scaleGap: (pixels: number) => number;
+}
+
+/**
+ * Right-aligned dates are extracted in order only above the page footer (see `renderPageCss`).
+ * Where no footer can be drawn, an ATS-safe template prints them after the organisation.
+ */
+function getPrintableTraits(
+  { traits, atsSafe }: Template,
+  canPaintMargins: boolean,
+): TemplateTraits {
+  return atsSafe && !canPaintMargins ? { ...traits, dates: 'inline' } : traits;
 }
 
 export function createDesign(
@@ -58,14 +75,16 @@ export function createDesign(
     fontSize * scales.lineHeight * (LINE_HEIGHT_SCALES[font.family] ?? 1),
   );
   const blockDistance = Math.ceil(fontSize * BLOCK_DISTANCE_RATIO);
-  const hasCjkText = CJK_PATTERN.test(JSON.stringify(layout.sections));
+  const isCjk = isWrittenInCjk(layout);
+  const cjkLineDistance = Math.ceil(fontSize * CJK_LINE_DISTANCE_RATIO);
   return {
-    traits: template.traits,
+    traits: getPrintableTraits(template, canPaintMargins),
     page: getPageGeometry(template, style),
     palette: createPalette(style.accent),
     font,
     fontSize,
-    lineHeight: hasCjkText ? Math.max(lineHeight, blockDistance) : lineHeight,
+    lineHeight: isCjk ? Math.max(lineHeight, blockDistance) : lineHeight,
+    cjkClearance: isCjk ? 0 : cjkLineDistance - lineHeight,
     blockDistance,
     canPaintMargins,
     scaleGap: (pixels) => Math.round(pixels * scales.gap),

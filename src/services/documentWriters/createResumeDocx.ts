@@ -1,5 +1,6 @@
 import { HeadingLevel, Paragraph, Tab, TextRun } from 'docx';
 
+import { isOrganizationFirst } from '@/domain/rendering/isOrganizationFirst';
 import type { LayoutEntry, LayoutSection, LayoutSkillGroup } from '@/types/layout.types';
 import type { TemplateTraits } from '@/types/template.types';
 
@@ -12,21 +13,19 @@ const MAX_ONE_LINE_HEADING_LENGTH = 60;
 
 function getHeadingFields(
   { title, organization, location }: LayoutEntry,
-  traits: TemplateTraits,
+  startsWithOrganization: boolean,
 ): string[] {
-  const names =
-    traits.entry === 'organizationFirst' ? [organization, title] : [title, organization];
+  const names = startsWithOrganization ? [organization, title] : [title, organization];
   return [...names, location].filter(Boolean);
 }
 
 /** Without `isOneLine`, the fields after the first move to a second line. */
 function createEntryParagraphs(
   entry: LayoutEntry,
-  traits: TemplateTraits,
+  fields: string[],
   isOneLine: boolean,
 ): Paragraph[] {
   const { dates, details, bullets } = entry;
-  const fields = getHeadingFields(entry, traits);
   const [primaryField = '', ...otherFields] = fields;
   const detailLines = [
     isOneLine ? [] : otherFields.map((text) => ({ text, href: null })),
@@ -77,14 +76,16 @@ function createSectionBody(section: LayoutSection, traits: TemplateTraits): Para
     case 'summary':
       return section.paragraphs.map((text) => new Paragraph(text));
     case 'entries': {
+      const getFields = (entry: LayoutEntry): string[] =>
+        getHeadingFields(entry, isOrganizationFirst(section.type, traits));
       const isOneLine =
         traits.entry === 'oneLine' &&
         section.entries.every(
-          (entry) =>
-            getHeadingFields(entry, traits).join(FIELD_SEPARATOR).length <=
-            MAX_ONE_LINE_HEADING_LENGTH,
+          (entry) => getFields(entry).join(FIELD_SEPARATOR).length <= MAX_ONE_LINE_HEADING_LENGTH,
         );
-      return section.entries.flatMap((entry) => createEntryParagraphs(entry, traits, isOneLine));
+      return section.entries.flatMap((entry) =>
+        createEntryParagraphs(entry, getFields(entry), isOneLine),
+      );
     }
     case 'skills':
       return section.groups.map(createSkillParagraph);

@@ -61,6 +61,15 @@ function renderDateRowCss({ traits, lineHeight, blockDistance }: Design): string
 .entry-row+.bullets>li{padding-top:${Math.max(clearance, BULLET_GAP)}px}`;
 }
 
+/** Adds space around the lines that quote CJK text, and keeps each row on one baseline. */
+function renderCjkCss({ lineHeight, cjkClearance }: Design): string {
+  if (cjkClearance === 0) return '';
+  return `:is(.entry,.summary) .cjk{line-height:${lineHeight + 2 * cjkClearance}px}
+.entry-row:has(.cjk){align-items:baseline}
+.skill-group:has(.cjk)>.skill{vertical-align:baseline}
+.skill:has(.cjk){margin-block:${cjkClearance}px}`;
+}
+
 /** Gaps are top margins only: a bottom margin after the last line could start a blank page. */
 export function renderContentCss(design: Design): string {
   const { traits, lineHeight, scaleGap } = design;
@@ -84,6 +93,7 @@ export function renderContentCss(design: Design): string {
 .bullets>li::marker{color:var(--accent);font-variant-numeric:normal}
 .letter{margin-top:${scaleGap(32)}px}
 .letter>p+p{margin-top:${Math.round(lineHeight * 0.75)}px}
+${renderCjkCss(design)}
 ${renderDateRowCss(design)}
 ${renderSectionBodyCss(design)}`;
 }

@@ -30,13 +30,22 @@ function getNameColumnWidth({ traits: { sidebar, headerAlign }, page }: Design):
   return (page.width - 2 * page.marginX - sidebarWidth) * (headerAlign === 'split' ? 0.55 : 1);
 }
 
-/** Shrinks the name until its longest word fits the column, so that no word is broken. */
+/**
+ * Shrinks a long name toward one line, but not below the `small` size, and further if its longest
+ * word would otherwise be broken.
+ */
 function getNameFontSize(design: Design, name: string): number {
   const { traits, fontSize } = design;
   const isCapitals = traits.name === 'capitals' || traits.name === 'boldCapitals';
   const longestWordLength = name.split(' ').reduce((max, word) => Math.max(max, word.length), 1);
-  const fittingSize = getNameColumnWidth(design) / (longestWordLength * CHARACTER_WIDTH);
-  const size = Math.min(fontSize * NAME_SCALES[traits.nameSize], fittingSize);
+  const getFittingSize = (length: number): number =>
+    getNameColumnWidth(design) / (length * CHARACTER_WIDTH);
+  const isInSidebar = traits.sidebar?.nameColumn === 'sidebar';
+  const size = Math.min(
+    fontSize * NAME_SCALES[traits.nameSize],
+    isInSidebar ? Infinity : Math.max(fontSize * NAME_SCALES.small, getFittingSize(name.length)),
+    getFittingSize(longestWordLength),
+  );
   return Math.max(fontSize, size * (isCapitals ? 0.86 : 1));
 }
 
@@ -60,6 +69,7 @@ export function renderNameCss(design: Design, name: string): string {
   return `
 .name{${declareFontSize(getNameFontSize(design, name), 1.16)};color:var(--${traits.nameColor === 'accent' ? 'accent' : 'text'})}
 ${NAME_RULES[traits.name]}
+.name,.headline{text-wrap:balance}
 .name+.headline{margin-top:3px}
 ${renderHeadlineCss(design)}`;
 }

@@ -30,11 +30,11 @@ function renderEdgeFallbackCss({ traits, page, canPaintMargins }: Design): strin
  * Chromium stores this footer before the page's content, so it starts with the person's name.
  */
 function renderPageNumberCss(design: Design, layout: ResumeLayout): string {
-  const { traits, page, palette, font, canPaintMargins } = design;
+  const { traits, page, palette, font } = design;
   const hasDates = layout.sections.some(
     (section) => section.kind === 'entries' && section.entries.some((entry) => entry.dates),
   );
-  if (!canPaintMargins || traits.sidebar || traits.dates !== 'right' || !hasDates) return '';
+  if (traits.sidebar || traits.dates !== 'right' || !hasDates) return '';
   const prefix = quoteCssString(layout.name ? `${layout.name} – Page ` : 'Page ');
   const declarations = `padding:6px ${page.marginX}px 0 0;font:10px/14px "${font.family}",${font.category};font-kerning:none;font-variant-ligatures:none;white-space:nowrap;color:${palette.paper.muted};text-align:right`;
   return `

@@ -2,23 +2,15 @@ import type { LayoutSection } from '@/types/layout.types';
 import type { DetailSectionType } from '@/types/resume.types';
 import type { TemplateTraits } from '@/types/template.types';
 
+import { isOrganizationFirst } from '../isOrganizationFirst';
 import { renderEntryBlocks, type EntryFormat } from './renderEntry';
 import { renderSkillBlocks } from './renderSkills';
 import { renderText, renderTextWithBoldNumbers } from './renderText';
 
-/** The section types in which the organisation can matter more than the title. */
-const ORGANIZATION_FIRST_TYPES: readonly DetailSectionType[] = [
-  'experience',
-  'education',
-  'volunteering',
-];
-
 function getEntryFormat(type: DetailSectionType, traits: TemplateTraits): EntryFormat {
   if (type === 'publications' && traits.hangingPublications) return 'citation';
-  if (traits.entry === 'organizationFirst' && !ORGANIZATION_FIRST_TYPES.includes(type)) {
-    return 'titleFirst';
-  }
-  return traits.entry;
+  if (traits.entry === 'oneLine') return 'oneLine';
+  return isOrganizationFirst(type, traits) ? 'organizationFirst' : 'titleFirst';
 }
 
 function renderBlocks(

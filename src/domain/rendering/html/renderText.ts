@@ -1,5 +1,6 @@
 import type { LayoutText } from '@/types/layout.types';
 
+import { CJK_RUN_PATTERN } from '../cjkText';
 import { escapeHtml } from '../escapeHtml';
 
 const HYPHEN_PATTERN = /(-+ ?\S\p{M}*)/u;
@@ -21,13 +22,22 @@ function renderMatches(
     .join('');
 }
 
+function escapeAndMarkCjk(text: string): string {
+  return renderMatches(
+    text,
+    CJK_RUN_PATTERN,
+    (run) => `<span class="cjk">${run}</span>`,
+    escapeHtml,
+  );
+}
+
 /** Escapes `text` and prevents a line break after a hyphen, which extractors would delete. */
 export function renderText(text: string): string {
   return renderMatches(
     text,
     HYPHEN_PATTERN,
-    (match) => `<span class="no-break">${escapeHtml(match)}</span>`,
-    escapeHtml,
+    (match) => `<span class="no-break">${escapeAndMarkCjk(match)}</span>`,
+    escapeAndMarkCjk,
   );
 }
 
