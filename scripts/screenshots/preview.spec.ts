@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { waitForPreview } from '@test/e2e/support/previewDriver';
+import { buildJob } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME, THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
 import { captureScreen } from './captureScreen';
@@ -14,6 +15,7 @@ const longResume = {
   title: 'Principal research scientist, applied statistics '.repeat(4),
 };
 const threePages = { path: `/resumes/${longResume.id}/preview`, seed: { resumes: [longResume] } };
+const job = buildJob({ resumeId: ONE_PAGE_RESUME.id, description: 'Requirements: SQL.' });
 const RESUME_FONT_URL = /_400Regular_Italic.*\.ttf/;
 
 function pressButtons(...names: string[]): (page: Page) => Promise<void> {
@@ -41,6 +43,11 @@ captureScreen('style-too-long', {
 });
 captureScreen('style-color', { ...onePage, prepare: pressButtons('Style', 'Any colour') });
 captureScreen('export', { ...onePage, prepare: pressButtons('Export') });
+captureScreen('export-cover-letter', {
+  path: `/jobs/${job.id}/cover-letter`,
+  seed: { resumes: [ONE_PAGE_RESUME], jobs: [job] },
+  prepare: (page) => page.getByRole('button', { name: 'Export' }).click(),
+});
 captureScreen('export-failed', {
   ...onePage,
   setUp: (page) => page.route(RESUME_FONT_URL, (route) => route.abort()),

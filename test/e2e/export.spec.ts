@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { extractRawText } from 'mammoth';
 
 import type { Resume } from '@/types/resume.types';
-import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
+import { buildEntry, buildJob, buildResume, buildSection } from '@test/fixtures/builders';
 import { THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { listPdfFonts, readWithPdfjs, readWithPdftotext } from '@test/templates/support/readPdf';
 
@@ -55,6 +55,20 @@ test('the PDF has the page count that the preview shows', async ({ page }) => {
   );
   expect(pages.length).toBeGreaterThan(1);
   await expect(page.getByText(`· ${pages.length} pages`)).toBeVisible();
+});
+
+test('a cover letter prints under the header of its resume', async ({ page }) => {
+  const job = buildJob({ resumeId: resume.id, description: 'Requirements: SQL and Python.' });
+  await openApp(page, `/jobs/${job.id}/cover-letter`, { resumes: [resume], jobs: [job] });
+  await page
+    .getByRole('textbox', { name: 'Cover letter text' })
+    .fill('Dear Jo,\n\nR&D <b> suits me.');
+  await page.getByRole('button', { name: 'Export' }).click();
+  const { html, title } = await capturePrintedDocument(page);
+  const { text } = await readWithPdfjs(await printToPdf(page, html));
+
+  expect(title).toBe('Priya Raman - Senior Data Analyst - Cover letter');
+  expect(text).toMatch(/^Priya Raman\n.*example\.com.*\nDear Jo,\nR&D <b> suits me\.$/);
 });
 
 test('every other format downloads under a valid name', async ({ page }) => {

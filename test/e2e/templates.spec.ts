@@ -66,3 +66,12 @@ test('a user without resumes previews a sample and starts a resume from it', asy
   await page.getByRole('button', { name: 'Create resume' }).click();
   await expect(page.getByRole('heading', { name: 'Ward Manager', level: 1 })).toBeVisible();
 });
+
+test('changing the template after a reload ends on the preview of the resume', async ({ page }) => {
+  await openApp(page, `/templates/quill?resumeId=${ONE_PAGE_RESUME.id}`, {
+    resumes: [ONE_PAGE_RESUME],
+  });
+  await page.getByRole('button', { name: 'Use this template' }).click();
+
+  await expect(page.getByText('Quill · 1 page')).toBeVisible();
+});

@@ -68,7 +68,7 @@ function ResumePreviewPane({
               aria-expanded={isStyleOpen}
               onPress={() => setIsStyleOpen(!isStyleOpen)}
             />
-            <TemplateBadge template={template} />
+            <TemplateBadge isAtsSafe={template.atsSafe} />
           </View>
           <View style={styles.toolbarGroup}>
             <AppText variant="caption" tone="neutral">

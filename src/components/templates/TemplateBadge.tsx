@@ -1,17 +1,21 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/common';
-import type { Template } from '@/types/template.types';
 
-export function getTemplateBadgeLabel({ atsSafe }: Template): string {
-  return atsSafe ? 'ATS-safe' : 'Two columns';
+export function getTemplateBadgeLabel(isAtsSafe: boolean): string {
+  return isAtsSafe ? 'ATS-safe' : 'Two columns';
 }
 
-export function TemplateBadge({ template }: { template: Template }): ReactElement {
-  const label = getTemplateBadgeLabel(template);
-  return template.atsSafe ? (
+/** Memoized, so that a recycled gallery tile renders it only when the badge differs. */
+export const TemplateBadge = memo(function TemplateBadge({
+  isAtsSafe,
+}: {
+  isAtsSafe: boolean;
+}): ReactElement {
+  const label = getTemplateBadgeLabel(isAtsSafe);
+  return isAtsSafe ? (
     <Badge label={label} tone="green" icon="shield-check" />
   ) : (
     <Badge label={label} />
   );
-}
+});

@@ -9,6 +9,8 @@ import { TemplateTile, TILE_GAP } from './TemplateTile';
 
 const MIN_TILE_WIDTH = 210;
 const MIN_COLUMN_COUNT = 2;
+/** The narrowest tile in which the longest family name fits beside its badge. */
+const MIN_INLINE_DETAILS_WIDTH = 176;
 
 interface TemplateGridProps {
   templates: Template[];
@@ -21,11 +23,10 @@ export function TemplateGrid({
   selectedTemplateId,
   onPressTemplate,
 }: TemplateGridProps): ReactElement {
-  const { contentWidth, screenMargin } = useLayout();
-  const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
-    Math.floor((contentWidth - 2 * screenMargin) / MIN_TILE_WIDTH),
-  );
+  const { contentWidth, screenMargin, hasLargeText } = useLayout();
+  const gridWidth = contentWidth - 2 * screenMargin;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_TILE_WIDTH));
+  const hasStackedDetails = hasLargeText || gridWidth / columnCount < MIN_INLINE_DETAILS_WIDTH;
 
   return (
     <FlashList
@@ -36,6 +37,7 @@ export function TemplateGrid({
         <TemplateTile
           template={item}
           isSelected={item.id === selectedTemplateId}
+          hasStackedDetails={hasStackedDetails}
           onPress={onPressTemplate}
         />
       )}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,6 +23,7 @@ export function TemplatePreviewActions({
   resume,
   isChangingTemplate,
 }: TemplatePreviewActionsProps): ReactElement {
+  const navigation = useNavigation();
   const { editResume } = useStoreActions('editorStore');
   const { showSnackbar } = useStoreActions('snackbarStore');
   const startResume = (): void =>
@@ -38,7 +39,10 @@ export function TemplatePreviewActions({
         editResume(id, (draft) => Object.assign(draft, { templateId, style }));
       showSnackbar(`Switched to ${template.name}`, { label: 'Undo', onPress });
     }
-    if (isChangingTemplate) router.dismiss(CHANGE_TEMPLATE_SCREEN_COUNT);
+    // After a reload or a deep link, the screen that opened the gallery is not in the stack.
+    const openerRoute = navigation.getState()?.routes.slice(0, -CHANGE_TEMPLATE_SCREEN_COUNT).pop();
+    if (isChangingTemplate && openerRoute && openerRoute.name !== '(tabs)')
+      router.dismiss(CHANGE_TEMPLATE_SCREEN_COUNT);
     else router.replace(`/resumes/${id}/preview`);
   }
 

@@ -15,7 +15,7 @@ import { PageView } from '@/components/preview/PageView';
 import { MAX_PAGE_VIEW_WIDTH } from '@/components/preview/previewZoom';
 import { usePagePreview, type PreviewedResume } from '@/components/preview/usePagePreview';
 import { ZoomControl } from '@/components/preview/ZoomControl';
-import { SPACING } from '@/constants/designTokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { getTemplate } from '@/data/templates';
 import { FAMILY_SAMPLES } from '@/data/templates/samples';
 import { switchTemplate } from '@/domain/exporting/resumeStyles';
@@ -124,11 +124,11 @@ function TemplatePreview({
               )}
               {isSample && (
                 <AppText variant="chip" tone="neutral">
-                  Shown with sample content
+                  Sample content
                 </AppText>
               )}
             </View>
-            <TemplateBadge template={template} />
+            <TemplateBadge isAtsSafe={template.atsSafe} />
           </View>
           {!template.atsSafe && (
             <Notice tone="orange">
@@ -149,6 +149,17 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  source: { flex: 1, alignItems: 'flex-start' },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  source: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
 });

@@ -15,19 +15,22 @@ export const TILE_GAP = SPACING.md;
 interface TemplateTileProps {
   template: Template;
   isSelected: boolean;
+  /** Puts the badge under the family, where the two would not fit on one line in every tile. */
+  hasStackedDetails: boolean;
   onPress: (template: Template) => void;
 }
 
 export const TemplateTile = memo(function TemplateTile({
   template,
   isSelected,
+  hasStackedDetails,
   onPress,
 }: TemplateTileProps): ReactElement {
   const { colors } = useVitaeTheme();
   const label = [
     template.name,
     template.family,
-    getTemplateBadgeLabel(template),
+    getTemplateBadgeLabel(template.atsSafe),
     ...(isSelected ? ['selected'] : []),
   ].join(', ');
 
@@ -58,11 +61,11 @@ export const TemplateTile = memo(function TemplateTile({
         <AppText variant="label" numberOfLines={1}>
           {template.name}
         </AppText>
-        <View style={styles.details}>
+        <View style={hasStackedDetails ? styles.stackedDetails : styles.details}>
           <AppText variant="caption" tone="neutral">
             {template.family}
           </AppText>
-          <TemplateBadge template={template} />
+          <TemplateBadge isAtsSafe={template.atsSafe} />
         </View>
       </View>
     </Touchable>
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   caption: { paddingTop: 6, paddingHorizontal: 2 },
+  stackedDetails: { alignItems: 'flex-start', gap: SPACING.xs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
