@@ -64,7 +64,7 @@ function listEdits(draft: Resume, choice: number, targetChoice: number, text: st
     () => renameSection(draft, sectionId, text),
     () => moveSection(draft, sectionId, pickId(draft.sections, targetChoice)),
     () => deleteSection(draft, sectionId),
-    () => addEntry(draft, { sectionId, entryId: createTestId() }),
+    () => addEntry(draft, { sectionId, entryId: createTestId() }, createTestId),
     () => duplicateEntry(draft, entry, createTestId),
     () => setEntryHidden(draft, entry, true),
     () => moveEntry(draft, entry, pickId(entries, targetChoice)),

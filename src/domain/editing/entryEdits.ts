@@ -1,4 +1,5 @@
 import type { ExtraFieldKey } from '@/data/sectionTypes';
+import { WORK_SECTION_TYPES } from '@/domain/scoring/collectResumeFacts';
 import type { Entry, Resume } from '@/types/resume.types';
 
 import { insertItems, moveItem, removeItem } from './listEdits';
@@ -28,8 +29,16 @@ export function setEntryText(
   else delete entry.extra[field];
 }
 
-export function addEntry(draft: Resume, { sectionId, entryId }: EntryLocation): void {
-  findDetailSection(draft, sectionId)?.entries.push(createEntry(entryId));
+/** An entry of a work section starts with one blank bullet, since it is expected to have some. */
+export function addEntry(
+  draft: Resume,
+  { sectionId, entryId }: EntryLocation,
+  createId: () => string,
+): void {
+  const section = findDetailSection(draft, sectionId);
+  if (!section) return;
+  const bullets = WORK_SECTION_TYPES.includes(section.type) ? [{ id: createId(), text: '' }] : [];
+  section.entries.push({ ...createEntry(entryId), bullets });
 }
 
 /** Inserts a copy after the entry. The copy and its bullets get new ids. */

@@ -21,7 +21,7 @@ function resolveSectionType(draft: Resume, type: SectionType, createId: () => st
   if (!untitledEntry && section.entries.length > 0) return { kind: 'section', sectionId };
 
   const entryId = untitledEntry?.id ?? createId();
-  if (!untitledEntry) addEntry(draft, { sectionId, entryId });
+  if (!untitledEntry) addEntry(draft, { sectionId, entryId }, createId);
   return { kind: 'entry', sectionId, entryId, field: 'title' };
 }
 

@@ -1,5 +1,12 @@
 import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
-import type { DetailSection, ResumeContent, Section, SkillSection } from '@/types/resume.types';
+import type {
+  Bullet,
+  DetailSection,
+  Entry,
+  ResumeContent,
+  Section,
+  SkillSection,
+} from '@/types/resume.types';
 
 type SectionList = Pick<ResumeContent, 'sections' | 'sectionOrder'>;
 
@@ -17,11 +24,21 @@ export function getSectionTitle(section: Pick<Section, 'type' | 'title'>): strin
 
 /** Sorts by `sectionOrder`, which may name a section by id or type. Unlisted sections come last. */
 export function getOrderedSections({ sections, sectionOrder }: SectionList): Section[] {
-  const getOrderIndex = (section: Section): number =>
-    [sectionOrder.indexOf(section.id), sectionOrder.indexOf(section.type)].find(
-      (index) => index >= 0,
-    ) ?? sectionOrder.length;
+  const getOrderIndex = ({ id, type }: Section): number => {
+    const index = sectionOrder.indexOf(sectionOrder.includes(id) ? id : type);
+    return index >= 0 ? index : sectionOrder.length;
+  };
   return [...sections].sort((left, right) => getOrderIndex(left) - getOrderIndex(right));
+}
+
+function hasText({ text }: Bullet): boolean {
+  return text.trim() !== '';
+}
+
+function removeBlankBullets(entry: Entry): Entry {
+  return entry.bullets.every(hasText)
+    ? entry
+    : { ...entry, bullets: entry.bullets.filter(hasText) };
 }
 
 function removeInvisibleEntries(section: Section): Section {
@@ -33,7 +50,7 @@ function removeInvisibleEntries(section: Section): Section {
   }
   const entries = section.entries
     .filter((entry) => !entry.hidden)
-    .map((entry) => ({ ...entry, bullets: entry.bullets.filter((bullet) => bullet.text.trim()) }))
+    .map(removeBlankBullets)
     .filter(
       (entry) =>
         entry.bullets.length > 0 ||

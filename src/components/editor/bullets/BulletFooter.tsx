@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { BulletHint } from '@/domain/editing/findBulletHint';
 
 interface FooterText {
@@ -15,6 +15,10 @@ interface BulletFooterProps extends FooterText {
   /** Absent while the bullet has no text to improve. */
   onImprove?: () => void;
 }
+
+const ICON_SIZE = 18;
+/** Centres the icon under the drag handle. */
+const ICON_MARGIN = (TOUCH_TARGET_SIZE - ICON_SIZE) / 2;
 
 const ICONS = {
   red: 'alert-circle-outline',
@@ -46,7 +50,7 @@ export const BulletFooter = memo(function BulletFooter({
   return (
     <View style={styles.footer}>
       <View style={styles.hint}>
-        <Icon name={ICONS[tone]} size={18} tone={tone} />
+        <Icon name={ICONS[tone]} size={ICON_SIZE} tone={tone} />
         <AppText
           variant="caption"
           tone={tone}
@@ -70,14 +74,14 @@ export const BulletFooter = memo(function BulletFooter({
 
 const styles = StyleSheet.create({
   footer: {
-    minHeight: 48,
+    minHeight: TOUCH_TARGET_SIZE,
     marginTop: -SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
-    paddingLeft: 11,
+    paddingLeft: ICON_MARGIN,
     paddingRight: SPACING.sm,
     paddingBottom: 2,
     pointerEvents: 'box-none',
@@ -88,7 +92,7 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 11,
+    gap: ICON_MARGIN,
     paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },

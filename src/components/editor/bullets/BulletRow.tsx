@@ -82,7 +82,7 @@ export const BulletRow = memo(function BulletRow({
     >
       <View style={styles.row}>
         <View style={styles.control}>
-          <DragHandle itemKind="bullet" width={40} />
+          <DragHandle itemKind="bullet" />
         </View>
         <BulletInput
           ref={inputRef}

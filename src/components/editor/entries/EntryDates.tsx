@@ -14,6 +14,7 @@ import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
 
 import { FieldCell, FieldRow } from '../fields/FieldRow';
 import { useEditor, useResumeValue } from '../scope/useEditor';
+import { useLatchedCondition } from '../scope/useLatchedCondition';
 import { EntryDateField } from './EntryDateField';
 
 interface EntryDatesProps {
@@ -24,11 +25,11 @@ interface EntryDatesProps {
 }
 
 export function EntryDates({ location, form, children }: EntryDatesProps): ReactElement {
-  const { getResume, editResume } = useEditor();
+  const { editResume } = useEditor();
   const [typedField, setTypedField] = useState<DateField>();
   // An imported certificate or award may have a range, although its form has one date.
-  const [isRange] = useState(() => {
-    const entry = findEntry(getResume(), location);
+  const isRange = useLatchedCondition((resume) => {
+    const entry = findEntry(resume, location);
     return !form.singleDateLabel || Boolean(entry && getDateText(entry, 'startDate'));
   });
   const { isEndEmpty, ...errors } = useResumeValue((resume) => {

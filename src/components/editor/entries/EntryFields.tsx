@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/designTokens';
@@ -9,7 +9,7 @@ import type { DetailSectionType } from '@/types/resume.types';
 
 import { BulletList } from '../bullets/BulletList';
 import { FieldCell, FieldRow } from '../fields/FieldRow';
-import { useEditor } from '../scope/useEditor';
+import { useLatchedCondition } from '../scope/useLatchedCondition';
 import { EntryDates } from './EntryDates';
 import { EntryTextField } from './EntryTextField';
 
@@ -25,11 +25,10 @@ export const EntryFields = memo(function EntryFields({
   sectionType,
   ...location
 }: EntryFieldsProps): ReactElement {
-  const { getResume } = useEditor();
   const form = ENTRY_FORMS[sectionType];
   // An imported location is printed for every type, so it must be editable.
-  const [hasLocation] = useState(
-    () => form.hasLocation || Boolean(findEntry(getResume(), location)?.location),
+  const hasLocation = useLatchedCondition(
+    (resume) => form.hasLocation || Boolean(findEntry(resume, location)?.location),
   );
 
   const nameWidth = NAME_MIN_WIDTHS[sectionType === 'experience' ? 'short' : 'long'];

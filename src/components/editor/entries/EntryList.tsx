@@ -32,7 +32,7 @@ export function EntryList({ sectionId, sectionType }: EntryListProps): ReactElem
 
   function handleAdd(): void {
     const location = { sectionId, entryId: createId() };
-    editResume((draft) => addEntry(draft, location));
+    editResume((draft) => addEntry(draft, location, createId));
     openResumeField(resumeId, { kind: 'entry', ...location, field: 'title' });
   }
 

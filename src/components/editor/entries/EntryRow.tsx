@@ -63,7 +63,7 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
 
   return (
     <View style={[styles.row, { backgroundColor: colors.background }]}>
-      <DragHandle itemKind="entry" width={40} />
+      <DragHandle itemKind="entry" />
       <Touchable
         aria-label={label}
         aria-expanded={isWide ? isOpen : undefined}

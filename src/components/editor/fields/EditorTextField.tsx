@@ -1,22 +1,16 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TextField, type TextFieldProps } from '@/components/common';
 import { useStoreActions } from '@/hooks/useStores';
 
 import { useEditor } from '../scope/useEditor';
 import { FieldAnchor } from './FieldAnchor';
+import { NEXT_FIELD_PROPS } from './fieldFocus';
 
 export interface EditorTextFieldProps extends Omit<TextFieldProps, 'ref'> {
   path: string;
 }
-
-const NEXT_FIELD_PROPS = {
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-} as const;
 
 /** A text field that can be requested by `path`. Focusing it starts a new undo step. */
 export function EditorTextField({

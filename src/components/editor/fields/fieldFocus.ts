@@ -1,4 +1,14 @@
+import type { TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
 import type { FieldElements } from './fieldFocus.types';
+
+/** Makes Enter move the focus to the next field. */
+export const NEXT_FIELD_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} satisfies TextInputProps;
 
 export function focusField({ input }: FieldElements, caretIndex?: number): void {
   input?.focus();

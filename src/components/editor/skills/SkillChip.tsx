@@ -8,7 +8,8 @@ import type { SkillEntry } from '@/types/resume.types';
 
 import { DragHandle } from '../sorting/DragHandle';
 
-const HANDLE_WIDTH = 28;
+/** The space before a chip's outline. It is part of the drag handle's touch target. */
+export const CHIP_GAP = SPACING.sm;
 const CHIP_INSET = 5;
 
 interface SkillChipProps {
@@ -32,7 +33,7 @@ export function SkillChip({
           { backgroundColor: colors.background, borderColor: colors.outlineVariant },
         ]}
       />
-      <DragHandle itemKind="skill" width={HANDLE_WIDTH} />
+      <DragHandle itemKind="skill" />
       <Touchable
         aria-label={[`Edit ${label}`, level, hidden && 'hidden'].filter(Boolean).join(', ')}
         verticalInset={CHIP_INSET}
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: CHIP_INSET,
     bottom: CHIP_INSET,
-    left: 0,
+    left: CHIP_GAP,
     right: 0,
     borderWidth: 1,
     borderRadius: RADII.control,

@@ -13,7 +13,7 @@ import type { SkillEntry, SkillSectionType } from '@/types/resume.types';
 import { useEditor, useResumeValue } from '../scope/useEditor';
 import { CardBody } from '../sections/CardBody';
 import { useDragProps } from '../sorting/useDragProps';
-import { SkillChip } from './SkillChip';
+import { CHIP_GAP, SkillChip } from './SkillChip';
 import { SkillInput } from './SkillInput';
 import { SkillSheet } from './SkillSheet';
 
@@ -72,8 +72,11 @@ function SkillChips({ sectionId, skills, onEdit }: SkillChipsProps): ReactElemen
       editResume((draft) => moveEntry(draft, { sectionId, entryId }, targetId)),
   );
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || undefined)}>
-      <Sortable.Flex {...dragProps} columnGap={SPACING.sm}>
+    <View
+      style={styles.chips}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || undefined)}
+    >
+      <Sortable.Flex {...dragProps}>
         {skills.map((skill) => (
           <SkillChip
             key={skill.id}
@@ -89,4 +92,5 @@ function SkillChips({ sectionId, skills, onEdit }: SkillChipsProps): ReactElemen
 
 const styles = StyleSheet.create({
   groupName: { paddingTop: SPACING.xs },
+  chips: { marginLeft: -CHIP_GAP },
 });

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton, Sheet, SwitchRow } from '@/components/common';
 import type { SkillForm } from '@/data/entryForms';
 import { deleteEntry, moveEntry, setEntryHidden } from '@/domain/editing/entryEdits';
-import { setSkillText, type SkillField, type SkillGroup } from '@/domain/editing/skillEdits';
+import type { SkillGroup } from '@/domain/editing/skillEdits';
 import type { SkillEntry } from '@/types/resume.types';
 
 import { useEditor } from '../scope/useEditor';
 import { useUndoableDelete } from '../scope/useUndoableDelete';
 import { createMoveActions } from '../sorting/createMoveActions';
-import { SuggestionField } from './SuggestionField';
+import { SkillTextField } from './SkillTextField';
 
 interface SkillSheetProps {
   sectionId: string;
@@ -28,9 +28,10 @@ export function SkillSheet({
   form,
   onDismiss,
 }: SkillSheetProps): ReactElement {
-  const { editResume } = useEditor();
+  const { resumeId, editResume } = useEditor();
   const deleteWithUndo = useUndoableDelete();
   const location = { sectionId, entryId: skill.id };
+  const fieldProps = { resumeId, location };
   const siblingIds =
     groups.find((group) => group.skills.includes(skill))?.skills.map(({ id }) => id) ?? [];
   const moveActions = createMoveActions(siblingIds, skill.id, (targetId) =>
@@ -39,25 +40,6 @@ export function SkillSheet({
   const otherGroupNames = groups
     .filter((group) => group.name && group.skills.some((other) => other !== skill))
     .map((group) => group.name);
-
-  function renderField(
-    field: SkillField,
-    label: string,
-    suggestions: readonly string[],
-  ): ReactElement {
-    return (
-      <SuggestionField
-        label={label}
-        initialText={skill[field] ?? ''}
-        suggestions={suggestions}
-        onChangeText={(text) =>
-          editResume((draft) => setSkillText(draft, location, field, text), {
-            undoGroup: `${skill.id}.${field}`,
-          })
-        }
-      />
-    );
-  }
 
   function handleDelete(): void {
     onDismiss();
@@ -93,9 +75,11 @@ export function SkillSheet({
         </>
       }
     >
-      {renderField('name', form.nameLabel, [])}
-      {renderField('level', 'Level', form.levels)}
-      {form.hasGroups && renderField('group', 'Group', otherGroupNames)}
+      <SkillTextField {...fieldProps} field="name" label={form.nameLabel} />
+      <SkillTextField {...fieldProps} field="level" label="Level" suggestions={form.levels} />
+      {form.hasGroups && (
+        <SkillTextField {...fieldProps} field="group" label="Group" suggestions={otherGroupNames} />
+      )}
       <SwitchRow
         label="Show on resume"
         isOn={!skill.hidden}
