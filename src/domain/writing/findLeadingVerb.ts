@@ -49,5 +49,5 @@ export function findLeadingVerb(text: string): LeadingVerb | undefined {
   if (verb.form !== 'past' && (followsAdjective || NOUN_FOLLOWER.test(nextWord))) return undefined;
   const start = marker.length + adverb.length;
   if (TITLE_OPENING.test(text.slice(start))) return undefined;
-  return { ...verb, start, end: start + word.length };
+  return { start, end: start + word.length, ...verb };
 }

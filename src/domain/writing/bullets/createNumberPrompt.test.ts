@@ -11,6 +11,12 @@ test.each([
 });
 
 test.each([
+  ['Helped organise events', '6', 'Helped organise 6 events'],
+  [
+    'Built an app with shared and synchronized calendars',
+    '90 users',
+    'Built an app with shared and synchronized calendars (90 users)',
+  ],
   ['Built weekly dashboards for managers', '14', 'Built 14 weekly dashboards for managers'],
   ['Wrote several reports', '9 reports', 'Wrote 9 reports'],
   ['Answered customer calls', '80 a day', 'Answered 80 customer calls a day'],

@@ -7,8 +7,9 @@ import {
 import { containsResultNumber } from '@/domain/scoring/containsResultNumber';
 import { createWordSet } from '@/utils/createWordSet';
 
+import { hasForm, isSeparator } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
-import { findObject, isConjunction, isPluralNoun, type NounPhrase } from '../findObject';
+import { findObject, isPluralNoun, type NounPhrase } from '../findObject';
 import { splitWords, type Word } from '../splitWords';
 import { findVerb } from '../verbForms';
 
@@ -38,9 +39,12 @@ function findClauseEnd(text: string, startIndex: number): number {
 }
 
 /** True for "filed" in "and filed reports", and for "developing" in "to developing features". */
-function isInnerVerb(word: string, previousWord: string): boolean {
+function isInnerVerb(words: readonly Word[], index: number): boolean {
+  const [word, previousWord] = [words[index]?.text ?? '', words[index - 1]?.text ?? ''];
   const form = findVerb(word)?.form;
-  if (form === 'past') return previousWord === ',' || isConjunction(previousWord);
+  // In "with shared and synchronized calendars", both participles are adjectives.
+  const followsAdjective = index > 2 && /ed$/.test(words[index - 2]?.text ?? '');
+  if (form === 'past') return isSeparator(words[index - 1]) && !followsAdjective;
   return form === 'gerund' && PREPOSITIONS.has(previousWord) && !NOUN_GERUNDS.has(word);
 }
 
@@ -48,10 +52,7 @@ function isInnerVerb(word: string, previousWord: string): boolean {
 function listNounPhrases(words: readonly Word[]): NounPhrase[] {
   return words.flatMap((word, index) => {
     const nextWord = words[index + 1]?.text ?? '';
-    const opensPhrase =
-      index === 0 ||
-      PREPOSITIONS.has(word.text) ||
-      isInnerVerb(word.text, words[index - 1]?.text ?? '');
+    const opensPhrase = index === 0 || PREPOSITIONS.has(word.text) || isInnerVerb(words, index);
     const nextForm = index === 0 ? undefined : findVerb(nextWord)?.form;
     const precedesVerb = nextForm === 'gerund' || (word.text === 'to' && nextForm === 'base');
     return (
@@ -152,9 +153,10 @@ export function createNumberPrompt(text: string): NumberPrompt | undefined {
   if (CHANGE_VERBS.has(verb.conjugation.base) && isMeasurable)
     return createChangePrompt(text, verb.end);
 
-  for (const phrase of listNounPhrases(
-    splitWords(text).filter((word) => word.start >= verb.start),
-  )) {
+  const words = splitWords(text).filter((word) => word.start >= verb.start);
+  // In "helped organise events", the object belongs to the second verb.
+  const hasSecondVerb = verb.conjugation.base === 'help' && hasForm(words[1], 'base');
+  for (const phrase of listNounPhrases(hasSecondVerb ? words.slice(1) : words)) {
     const prompt = createCountPrompt(text, phrase) ?? createSizePrompt(text, phrase);
     if (prompt) return prompt;
   }

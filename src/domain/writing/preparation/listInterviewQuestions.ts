@@ -17,7 +17,7 @@ import { sortRequiredFirst } from './findSkillGap';
 export interface InterviewQuestion {
   question: string;
   advice: string;
-  /** The bullet to answer from. `isDirect` is false when it is only the nearest experience. */
+  /** The bullet to answer from, unless `question` quotes it. `isDirect` is false when it is only the nearest experience. */
   bullet?: { text: string; source: string; target: FieldTarget; isDirect: boolean };
 }
 
@@ -106,7 +106,6 @@ function createBulletQuestions(evidence: readonly Evidence[]): InterviewQuestion
     return {
       question: `Your resume says “${item.text.replace(/\.$/, '')}”. ${question}`,
       advice,
-      bullet: citeBullet(item, true),
     };
   });
 }
