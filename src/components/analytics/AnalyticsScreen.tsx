@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -40,6 +40,8 @@ function openExportCenter(): void {
 
 export function AnalyticsScreen(): ReactElement {
   const jobs = useFocusedRecords(selectJobs);
+  // The charts mount in a deferred render, which React splits into short tasks.
+  const canShowCharts = useDeferredValue(true, false);
   return (
     <Screen
       title="Analytics"
@@ -49,7 +51,7 @@ export function AnalyticsScreen(): ReactElement {
       }
     >
       {jobs.length > 0 ? (
-        <AnalyticsCharts jobs={jobs} />
+        canShowCharts && <AnalyticsCharts jobs={jobs} />
       ) : (
         <EmptyState
           illustration={<AnalyticsIllustration />}

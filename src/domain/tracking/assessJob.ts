@@ -1,6 +1,6 @@
 import { getTemplate } from '@/data/templates';
-import { matchJob } from '@/domain/keywords/matchJob';
-import { calculateAtsTotal } from '@/domain/scoring/calculateAtsTotal';
+import { collectResumeFacts } from '@/domain/scoring/collectResumeFacts';
+import { evaluateResume, findJobMatch } from '@/domain/scoring/evaluateResume';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -14,12 +14,18 @@ export interface JobAssessment {
 
 /** Null when the description has no keywords to match. */
 export function assessJob(job: Job, resume: Resume, now: Date): JobAssessment | null {
-  const { matched, missing, percentage } = matchJob(resume, job);
-  if (matched.length + missing.length === 0) return null;
-  const atsTotal = calculateAtsTotal(resume, getTemplate(resume.templateId), job, now);
+  const match = findJobMatch(resume, job);
+  if (!match) return null;
+  const { total } = evaluateResume({
+    resume,
+    match,
+    facts: collectResumeFacts(resume),
+    template: getTemplate(resume.templateId),
+    today: now,
+  });
   return {
-    matchPercentage: percentage,
-    atsTotal,
-    likelihood: estimateInterviewLikelihood(percentage, atsTotal),
+    matchPercentage: match.percentage,
+    atsTotal: total,
+    likelihood: estimateInterviewLikelihood(match.percentage, total),
   };
 }
