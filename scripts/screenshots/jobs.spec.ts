@@ -73,6 +73,19 @@ captureScreen('jobs-long-text', { path: '/jobs', seed: longSeed });
 captureScreen('jobs-drag', { path: '/jobs', seed, prepare: holdCard });
 captureScreen('jobs-filter', { path: '/jobs', seed, prepare: clickButtons('Filter') });
 captureScreen('jobs-follow-ups', { path: '/jobs', seed, prepare: clickButtons(/follow-ups due/) });
+captureScreen('jobs-follow-up-done', {
+  path: '/jobs',
+  seed,
+  prepare: clickButtons(/follow-ups due/, /^Done/),
+});
+captureScreen('jobs-no-match', {
+  path: '/jobs',
+  seed: { jobs: [buildJob()] },
+  async prepare(page) {
+    await clickButtons('Filter')(page);
+    await page.getByText('No reply').click();
+  },
+});
 captureScreen('job-new', { path: '/jobs/new', seed });
 captureScreen('job-new-duplicate', {
   path: '/jobs/new',
@@ -90,6 +103,8 @@ captureScreen('job-detail-blank', {
   seed: { jobs: [buildJob({ id: 'new-job' })] },
 });
 captureScreen('job-detail-long-text', { path: `/jobs/${longJob.id}`, seed: longSeed });
+captureScreen('job-edit', { path: `${jobPath}/edit`, seed });
+captureScreen('job-not-found', { path: '/jobs/deleted' });
 captureScreen('job-note', { path: jobPath, seed, prepare: clickButtons('Add note') });
 captureScreen('job-date-picker', {
   path: jobPath,

@@ -7,7 +7,7 @@ import type { Job } from '@/types/job.types';
 
 import { openJobEditor } from '../jobRoutes';
 
-const PREVIEW_LENGTH = 36;
+const PREVIEW_LENGTH = 32;
 
 function formatPreview(text: string): string {
   const characters = [...text.slice(0, 4 * PREVIEW_LENGTH).replace(/\s+/g, ' ')];

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, DiscardChangesGuard, Screen, ScreenScroll } from '@/components/common';
 import { FormTextField } from '@/components/common/FormTextField';
+import { SPACING } from '@/constants/designTokens';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
 
 import { PostingFields } from './PostingFields';
@@ -53,7 +54,7 @@ export function JobFormScreen({
       }
     >
       <DiscardChangesGuard hasChanges={hasChanges} />
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={styles.content}>
         {!isSaved && notices}
         <PostingFields form={form} />
         {children}
@@ -80,6 +81,8 @@ export function JobFormScreen({
 }
 
 const styles = StyleSheet.create({
+  /** The first field's floating label extends above its outline. */
+  content: { paddingTop: SPACING.sm },
   submit: { flexGrow: 1 },
   notes: { minHeight: 112, maxHeight: 200 },
 });
