@@ -11,7 +11,7 @@ import {
 } from './phraseIndex';
 import { findSkillSpelling, listAliases } from './skillDictionary';
 import { meansSpelling } from './spellingContext';
-import { tokenizeText, type Token } from './tokenizeText';
+import type { Token } from './tokenizeText';
 
 export interface KeywordRange {
   keyword: JobKeyword;
@@ -61,7 +61,7 @@ function buildKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   const index: KeywordIndex = createPhraseIndex();
   for (const keyword of keywords) {
     const aliases = keyword.aliases ?? listAliases(findSkillSpelling(keyword.term)?.value.skill);
-    for (const spelling of [keyword.term, ...aliases, ...listInflections(keyword)]) {
+    for (const spelling of [keyword.term].concat(aliases, listInflections(keyword))) {
       // Only a single word can be mistaken for an ordinary one.
       const entry = spelling.includes(' ') ? undefined : findSkillSpelling(spelling);
       addPhrase(index, spelling, { keyword, isAmbiguous: entry?.value.isAmbiguous ?? false });
@@ -77,24 +77,29 @@ export function getKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   return index;
 }
 
-function listRanges(tokens: readonly Token[], match: PhraseMatch<KeywordSpelling>): KeywordRange[] {
+/** Adds `match` and the shorter matches from the same token to `ranges`. */
+function addRanges(
+  ranges: KeywordRange[],
+  tokens: readonly Token[],
+  match: PhraseMatch<KeywordSpelling>,
+): void {
   const start = tokens[match.startIndex]?.start ?? 0;
   const end = tokens[match.endIndex - 1]?.end ?? start;
-  const ranges = match.phrases
-    .filter((phrase) => meansSpelling(tokens, match, phrase))
-    .map(({ value }) => ({ keyword: value.keyword, start, end }));
-  return match.shorterMatch ? ranges.concat(listRanges(tokens, match.shorterMatch)) : ranges;
+  for (const phrase of match.phrases) {
+    if (meansSpelling(tokens, match, phrase))
+      ranges.push({ keyword: phrase.value.keyword, start, end });
+  }
+  if (match.shorterMatch) addRanges(ranges, tokens, match.shorterMatch);
 }
 
-/** Every occurrence of a keyword of `index` in `text`. Occurrences may overlap. */
-export function searchKeywords(text: string, index: KeywordIndex): KeywordRange[] {
-  const tokens = tokenizeText(text);
+/** Every occurrence of a keyword of `index` among `tokens`. Occurrences may overlap. */
+export function searchKeywords(tokens: readonly Token[], index: KeywordIndex): KeywordRange[] {
   const ranges: KeywordRange[] = [];
   for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
     const match = findPhraseAt(index, tokens, startIndex);
-    if (match) ranges.push(...listRanges(tokens, match));
+    if (match) addRanges(ranges, tokens, match);
     const rewordedMatch = findRewordedPhrase(index, tokens, startIndex);
-    if (rewordedMatch) ranges.push(...listRanges(tokens, rewordedMatch));
+    if (rewordedMatch) addRanges(ranges, tokens, rewordedMatch);
   }
   return ranges;
 }

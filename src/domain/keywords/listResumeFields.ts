@@ -1,43 +1,37 @@
 import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
-import type { EntryField, FieldTarget } from '@/domain/editing/fieldPath';
-import { getVisibleSections, isSkillSection } from '@/domain/editing/resumeSections';
-import type { DetailSection, Entry, ResumeContent, Section } from '@/types/resume.types';
+import type { FieldTarget } from '@/domain/editing/fieldPath';
+import {
+  getVisibleSections,
+  isDetailSection,
+  isSkillSection,
+} from '@/domain/editing/resumeSections';
+import type { DetailSection, Entry, ResumeContent, SkillSection } from '@/types/resume.types';
 
 export interface ResumeField {
   text: string;
   target: FieldTarget;
 }
 
-function listEntryFields(section: DetailSection, entry: Entry): ResumeField[] {
+function addEntryFields(fields: ResumeField[], section: DetailSection, entry: Entry): void {
   const sectionId = section.id;
   const entryId = entry.id;
-  const texts: [EntryField, string][] = [
-    ['title', entry.title],
-    ['org', entry.org],
-    ...EXTRA_FIELD_KEYS[section.type].map((key): [EntryField, string] => [
-      key,
-      entry.extra[key] ?? '',
-    ]),
-  ];
-  return [
-    ...entry.bullets.map(({ id, text }): ResumeField => ({
-      text,
-      target: { kind: 'bullet', sectionId, entryId, bulletId: id },
-    })),
-    ...texts.map(([field, text]): ResumeField => ({
-      text,
-      target: { kind: 'entry', sectionId, entryId, field },
-    })),
-  ];
+  for (const { id, text } of entry.bullets) {
+    fields.push({ text, target: { kind: 'bullet', sectionId, entryId, bulletId: id } });
+  }
+  for (const field of ['title', 'org', ...EXTRA_FIELD_KEYS[section.type]] as const) {
+    const text = field === 'title' || field === 'org' ? entry[field] : entry.extra[field];
+    if (text) fields.push({ text, target: { kind: 'entry', sectionId, entryId, field } });
+  }
 }
 
-function listSectionFields(section: Section): ResumeField[] {
-  if (!isSkillSection(section)) {
-    return section.entries.flatMap((entry) => listEntryFields(section, entry));
-  }
+function addSkillFields(fields: ResumeField[], section: SkillSection): void {
   const target: FieldTarget = { kind: 'section', sectionId: section.id };
-  const texts = new Set(section.entries.flatMap(({ name, group }) => [name, group ?? '']));
-  return [...texts].map((text) => ({ text, target }));
+  const texts = new Set<string>();
+  for (const { name, group } of section.entries) {
+    texts.add(name);
+    if (group) texts.add(group);
+  }
+  for (const text of texts) fields.push({ text, target });
 }
 
 /**
@@ -46,11 +40,12 @@ function listSectionFields(section: Section): ResumeField[] {
  */
 export function listResumeFields(resume: ResumeContent): ResumeField[] {
   const sections = getVisibleSections(resume);
-  const fields: ResumeField[] = [
-    ...sections.filter((section) => !isSkillSection(section)).flatMap(listSectionFields),
-    { text: resume.summary, target: { kind: 'summary' } },
-    { text: resume.headline ?? '', target: { kind: 'headline' } },
-    ...sections.filter(isSkillSection).flatMap(listSectionFields),
-  ];
-  return fields.filter((field) => field.text !== '');
+  const fields: ResumeField[] = [];
+  for (const section of sections.filter(isDetailSection)) {
+    for (const entry of section.entries) addEntryFields(fields, section, entry);
+  }
+  if (resume.summary) fields.push({ text: resume.summary, target: { kind: 'summary' } });
+  if (resume.headline) fields.push({ text: resume.headline, target: { kind: 'headline' } });
+  for (const section of sections.filter(isSkillSection)) addSkillFields(fields, section);
+  return fields;
 }

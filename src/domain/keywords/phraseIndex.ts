@@ -48,7 +48,8 @@ function insertPhrase<Value>(
     }
     node = child;
   }
-  node.phrases = node.phrases ? [...node.phrases, phrase] : [phrase];
+  if (node.phrases) node.phrases.push(phrase);
+  else node.phrases = [phrase];
 }
 
 /** A name or a hyphenated word is also found without its break: "PowerBI", "frontend". */
@@ -69,8 +70,9 @@ export function getPhrases<Value>(
   index: PhraseIndex<Value>,
   keys: readonly string[],
 ): Phrase<Value>[] | undefined {
-  return keys.reduce<PhraseIndex<Value> | undefined>((node, key) => node?.children?.get(key), index)
-    ?.phrases;
+  let node: PhraseIndex<Value> | undefined = index;
+  for (const key of keys) node = node?.children?.get(key);
+  return node?.phrases;
 }
 
 export function getTokenKeys(text: string): string[] {
@@ -115,8 +117,9 @@ export function findPhraseAt<Value>(
   if (!first) return undefined;
   const node = index.children?.get(first.key);
   const match = node && extendMatch(node, tokens, startIndex, startIndex + 1);
+  if (match) return match;
   const second = tokens[startIndex + 1];
-  if (match || second?.separator !== 'hyphen') return match;
+  if (second?.separator !== 'hyphen') return undefined;
   // A hyphen may split a word: "trouble-shooting".
   return extendMatch(
     index.children?.get(first.word + second.key),

@@ -29,7 +29,8 @@ export interface SkillSpelling {
   isInformal: boolean;
 }
 
-const MARKERS = /^[!?~]+/;
+const MARKERS = '!?~';
+const LEADING_MARKERS = /^[!?~]+/;
 /** One or two letters need their capitals even without a marker: "R", "BI". */
 const SHORT_SPELLING = /^[A-Z][A-Za-z]?$/;
 
@@ -39,13 +40,15 @@ const unindexedFields = Object.keys(SKILL_FIELDS);
 function parseSkill(entry: string, kind: KeywordKind, field: string): Skill {
   const skill: Skill = { spellings: [], kind, field };
   skill.spellings = entry.split('|').map((source) => {
-    const text = source.replace(MARKERS, '');
+    const hasMarkers = MARKERS.includes(source.charAt(0));
+    const text = hasMarkers ? source.replace(LEADING_MARKERS, '') : source;
     return {
       text,
       skill,
-      isAmbiguous: source.includes('!') || SHORT_SPELLING.test(text),
-      isGeneral: source.includes('?'),
-      isInformal: source.includes('~'),
+      isAmbiguous:
+        (hasMarkers && source.includes('!')) || (text.length <= 2 && SHORT_SPELLING.test(text)),
+      isGeneral: hasMarkers && source.includes('?'),
+      isInformal: hasMarkers && source.includes('~'),
     };
   });
   return skill;

@@ -1,3 +1,5 @@
+import { memoizeShortText } from '@/utils/memoizeShortText';
+
 import { normalizeWord } from './normalizeWord';
 
 /** The strongest punctuation between a token and the one before it. `stop` starts a sentence. */
@@ -25,15 +27,13 @@ const TOKEN =
   /\d{3}\([a-zA-Z]\)(?:\(\d\))?|(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
 /** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
 const SHORT_PLURAL = /^[A-Z]{2}s$/;
-const MAX_VOCABULARY_SIZE = 20_000;
+const SENTENCE_MARKS = /[.!?•●▪■◦·]/g;
 const SPECIAL_CHARACTER = /[^\da-z]/;
 /** The full stop after "e.g", "B.S" or "incl" ends no sentence. */
 const ABBREVIATION = /^(?:(?:[a-z]{1,2}\.)+[a-z]|eg|ie|vs|incl|approx|min|sr|jr|st)$/i;
 
-type WordForms = Pick<Token, 'word' | 'key'>;
-
-/** Most words of a text have been seen before, so each distinct word is normalized once. */
-const formsByText = new Map<string, WordForms>();
+/** A token of a chunk, which is the text between two spaces. `start` is relative to the chunk. */
+type ChunkToken = Pick<Token, 'text' | 'word' | 'key' | 'start'>;
 
 function simplifyWord(lowerCaseText: string): string {
   if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
@@ -43,46 +43,57 @@ function simplifyWord(lowerCaseText: string): string {
     .replace('&', 'and');
 }
 
-function classifySeparator(gap: string, previousText: string): Separator {
-  if (gap === '') return 'space';
-  if (gap === ', ') return 'comma';
+const classifyGap = memoizeShortText((gap): Separator => {
   if (/^[-‐‑]$/.test(gap)) return 'hyphen';
-  if (gap.includes('\n')) return 'stop';
-  if (/[.!?•●▪■◦·]/.test(gap) && !ABBREVIATION.test(previousText)) return 'stop';
+  if (gap.includes('\n') || gap.search(SENTENCE_MARKS) >= 0) return 'stop';
   if (/[([]/.test(gap)) return 'open';
   if (gap.includes(':')) return 'colon';
   if (/[,;|]/.test(gap)) return 'comma';
   if (/[)\]]/.test(gap)) return 'close';
   if (gap.includes('/')) return 'slash';
   return /[-–—+]/.test(gap) ? 'comma' : 'space';
+});
+
+function classifySeparator(text: string, previous: Token | undefined, start: number): Separator {
+  if (!previous) return 'stop';
+  if (start === previous.end + 1 && text[previous.end] === ' ') return 'space';
+  const gap = text.slice(previous.end, start);
+  const separator = classifyGap(gap);
+  return separator === 'stop' && ABBREVIATION.test(previous.text)
+    ? classifyGap(gap.replace(SENTENCE_MARKS, ' '))
+    : separator;
 }
 
-function getWordForms(text: string): WordForms {
-  const knownForms = formsByText.get(text);
-  if (knownForms) return knownForms;
-  const word = simplifyWord(text.toLowerCase());
-  const forms = { word, key: SHORT_PLURAL.test(text) ? word.slice(0, -1) : normalizeWord(word) };
-  if (formsByText.size >= MAX_VOCABULARY_SIZE) formsByText.clear();
-  formsByText.set(text, forms);
-  return forms;
-}
+const tokenizeChunk = memoizeShortText((chunk): ChunkToken[] => {
+  let end = 0;
+  return (chunk.match(TOKEN) ?? []).map((text) => {
+    const start = chunk.indexOf(text, end);
+    const word = simplifyWord(text.toLowerCase());
+    const isShortPlural = text.length === 3 && SHORT_PLURAL.test(text);
+    end = start + text.length;
+    return { text, word, key: isShortPlural ? word.slice(0, -1) : normalizeWord(word), start };
+  });
+});
 
 /** Splits `text` into words. "C++", "C#", ".NET", "Node.js" and "R&D" are one token each. */
 export function tokenizeText(text: string): Token[] {
-  const tokenTexts = text.match(TOKEN) ?? [];
   const tokens: Token[] = [];
-  let end = 0;
-  for (let index = 0; index < tokenTexts.length; index++) {
-    const tokenText = tokenTexts[index] ?? '';
-    const start = text.indexOf(tokenText, end);
-    let separator: Separator = 'space';
-    if (index === 0) separator = 'stop';
-    else if (start !== end + 1 || text[end] !== ' ') {
-      separator = classifySeparator(text.slice(end, start), tokenTexts[index - 1] ?? '');
+  let previous: Token | undefined;
+  let chunkStart = 0;
+  for (const chunk of text.split(' ')) {
+    for (const chunkToken of tokenizeChunk(chunk)) {
+      const start = chunkStart + chunkToken.start;
+      previous = {
+        text: chunkToken.text,
+        word: chunkToken.word,
+        key: chunkToken.key,
+        start,
+        end: start + chunkToken.text.length,
+        separator: classifySeparator(text, previous, start),
+      };
+      tokens.push(previous);
     }
-    const { word, key } = getWordForms(tokenText);
-    end = start + tokenText.length;
-    tokens.push({ text: tokenText, word, key, start, end, separator });
+    chunkStart += chunk.length + 1;
   }
   return tokens;
 }

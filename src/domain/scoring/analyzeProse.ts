@@ -1,23 +1,21 @@
 import { findWeakPhrases } from '@/domain/writing/findWeakPhrases';
 import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
 
+import { analyzeWords, type WordAnalysis } from './analyzeWords';
 import { containsResultNumber } from './containsResultNumber';
-import { countWords } from './countWords';
-import { listLowerCaseWords } from './findStuffedTerms';
 
 /** Everything that the score reads from the text of a summary or a bullet. */
-export interface ProseAnalysis {
-  wordCount: number;
-  lowerCaseWords: string[];
+export interface ProseAnalysis extends WordAnalysis {
   weakPhrases: string[];
   hasActionVerb: boolean;
   hasResultNumber: boolean;
 }
 
 export function analyzeProse(text: string): ProseAnalysis {
+  const { wordCount, lowerCaseWords } = analyzeWords(text);
   return {
-    wordCount: countWords(text),
-    lowerCaseWords: listLowerCaseWords(text),
+    wordCount,
+    lowerCaseWords,
     weakPhrases: findWeakPhrases(text).map(({ phrase }) => phrase),
     hasActionVerb: startsWithActionVerb(text),
     hasResultNumber: containsResultNumber(text),

@@ -11,8 +11,8 @@ interface MonthRange {
 
 /** A date without a month is read as January, so "2014 – 2018" is four years. */
 function getMonthIndex(date: string): number {
-  const [year, month = '1'] = date.split('-');
-  return Number(year) * MONTHS_PER_YEAR + Number(month) - 1;
+  const month = Number(date.slice('YYYY-'.length)) || 1;
+  return parseInt(date, 10) * MONTHS_PER_YEAR + month - 1;
 }
 
 function getMonthRange({ startDate, endDate }: Entry, currentMonthEnd: number): MonthRange[] {

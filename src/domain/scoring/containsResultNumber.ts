@@ -82,7 +82,8 @@ function isQuantity(numeral: Numeral, continuesName: boolean): boolean {
 export function containsResultNumber(text: string): boolean {
   if (PLAIN_AMOUNT_PATTERN.test(text)) return true;
   let previousEnd: number | null = null;
-  for (const match of text.matchAll(NUMERAL_PATTERN)) {
+  NUMERAL_PATTERN.lastIndex = 0;
+  for (let match = NUMERAL_PATTERN.exec(text); match; match = NUMERAL_PATTERN.exec(text)) {
     const [token, digits = '', suffix = ''] = match;
     const end = match.index + token.length;
     const before = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);

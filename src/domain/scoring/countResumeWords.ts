@@ -2,7 +2,7 @@ import { formatDateRange } from '@/domain/dates/resumeDates';
 import { getSectionTitle, isSkillSection } from '@/domain/editing/resumeSections';
 import type { Entry, ResumeContent, Section } from '@/types/resume.types';
 
-import { countWords } from './countWords';
+import { analyzeWords } from './analyzeWords';
 
 function getEntryText(entry: Entry): string {
   const { title, org, location, extra } = entry;
@@ -28,5 +28,6 @@ export function countResumeWords(
   const { name, email, phone, location, links } = contact;
   const summaryHeading = summary.trim() && 'Summary';
   const texts = [name, headline, email, phone, location, ...links, summaryHeading];
-  return proseWordCount + countWords([...texts, ...visibleSections.map(getSectionText)].join(' '));
+  const text = [...texts, ...visibleSections.map(getSectionText)].join(' ');
+  return proseWordCount + analyzeWords(text).wordCount;
 }

@@ -1,7 +1,8 @@
-import { findStuffedTerms, listLowerCaseWords } from './findStuffedTerms';
+import { analyzeWords } from './analyzeWords';
+import { findStuffedTerms } from './findStuffedTerms';
 
 function listTerms(text: string, wordCount: number, skillNames: string[] = []): string[] {
-  return findStuffedTerms([listLowerCaseWords(text)], skillNames, wordCount).map(
+  return findStuffedTerms([analyzeWords(text).lowerCaseWords], skillNames, wordCount).map(
     ({ term }) => term,
   );
 }

@@ -1,5 +1,7 @@
 import { STOP_WORDS } from '@/data/stopWords';
 
+import { analyzeWords } from './analyzeWords';
+
 /** A term is stuffed when it occurs more often than this. */
 export const MAX_TERM_COUNT = 6;
 /** A term is also stuffed when it is more than this share of the resume's words. */
@@ -7,20 +9,10 @@ export const MAX_TERM_SHARE = 0.03;
 /** The share rule needs this many occurrences, or any word would break it in a short resume. */
 export const MIN_COUNT_FOR_SHARE_RULE = 3;
 
-/**
- * A word, with "c++", "node.js" and "$2m" as one each. Counting needs none of the positions and
- * inflections of `tokenizeText`, which would double the time that a score takes.
- */
-const WORD_PATTERN = /[\da-z\u00DF-\u1FFF]+(?:[.'’&][\da-z\u00DF-\u1FFF]+)*[+#]*/g;
-
 export interface StuffedTerm {
   /** In lower case. */
   term: string;
   count: number;
-}
-
-export function listLowerCaseWords(text: string): string[] {
-  return text.toLowerCase().match(WORD_PATTERN) ?? [];
 }
 
 /** The highest count that a term may have in a resume of `wordCount` words. */
@@ -34,7 +26,7 @@ export function getMaxTermCount(wordCount: number): number {
  * itself repeats a word.
  */
 function listSkillTerms(name: string): string[] {
-  const words = listLowerCaseWords(name);
+  const words = analyzeWords(name).lowerCaseWords;
   const repeatsWord = words.some(
     (word, index) => !STOP_WORDS.has(word) && word === words[index - 1],
   );

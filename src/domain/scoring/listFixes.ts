@@ -25,10 +25,10 @@ function createFix(issue: Issue, { deductions, input, total }: Evaluation): Scor
   const advice = issue.createAdvice();
   const resolvedScores = scoreCategories(deductions, issue.id);
   return {
-    ...advice,
     id: issue.id,
     target: advice.locations[0]?.target ?? { kind: 'title' },
     points: calculateWeightedTotal(resolvedScores, input.match !== null) - total,
+    ...advice,
   };
 }
 

@@ -41,11 +41,11 @@ export function findDeductions(input: ScoringInput): CategoryDeductions {
   };
 }
 
-function applyDeductions(deductions: Deduction[]): number {
-  const score = deductions.reduce(
-    (remainder, { points = 0, cap = MAX_SCORE }) => Math.min(remainder - points, cap),
-    MAX_SCORE,
-  );
+function applyDeductions(deductions: Deduction[], resolvedIssueId?: string): number {
+  let score = MAX_SCORE;
+  for (const { issue, points = 0, cap = MAX_SCORE } of deductions) {
+    if (issue.id !== resolvedIssueId) score = Math.min(score - points, cap);
+  }
   return Math.max(0, Math.round(score));
 }
 
@@ -54,11 +54,10 @@ export function scoreCategories(
   deductions: CategoryDeductions,
   resolvedIssueId?: string,
 ): CategoryScores {
-  const isOpen = ({ issue }: Deduction): boolean => issue.id !== resolvedIssueId;
   return Object.fromEntries(
     SCORE_CATEGORIES.map((category) => [
       category,
-      applyDeductions(deductions[category].filter(isOpen)),
+      applyDeductions(deductions[category], resolvedIssueId),
     ]),
   ) as CategoryScores;
 }

@@ -62,14 +62,16 @@ export function findCandidates(
   const roleKey = getTokenKeys(role).join('');
 
   const skillsByField: SkillsByField = new Map();
-  const scoredMentions = sentences
-    .filter(({ zone }) => !isIgnoredZone(zone))
-    .flatMap((sentence) => {
-      const skillMentions = findSkillMentions(sentence, skillsByField);
-      return scoreMentions([...skillMentions, ...findContextMentions(sentence, skillMentions)]);
-    })
-    .filter(
-      ({ mention }) => !namesEmployer(mention, employerNames) && !namesRole(mention, roleKey),
-    );
+  const scoredMentions: ScoredMention[] = [];
+  for (const sentence of sentences) {
+    if (isIgnoredZone(sentence.zone)) continue;
+    const skillMentions = findSkillMentions(sentence, skillsByField);
+    const mentions = skillMentions.concat(findContextMentions(sentence, skillMentions));
+    for (const scored of scoreMentions(mentions)) {
+      if (namesEmployer(scored.mention, employerNames) || namesRole(scored.mention, roleKey))
+        continue;
+      scoredMentions.push(scored);
+    }
+  }
   return groupMentions(scoredMentions).map((group) => createCandidate(group, skillsByField));
 }

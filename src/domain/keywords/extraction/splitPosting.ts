@@ -24,15 +24,17 @@ const MIN_CONTENT_WORD_LENGTH = 4;
 const MAX_SENTENCE_LENGTH = 160;
 
 function splitSentences(tokens: readonly Token[]): Token[][] {
-  const startIndexes: number[] = [];
-  let length = 0;
-  tokens.forEach(({ separator }, index) => {
-    const maxLength = separator === 'comma' ? MAX_SENTENCE_LENGTH / 2 : MAX_SENTENCE_LENGTH;
-    if (separator !== 'stop' && ++length < maxLength) return;
-    startIndexes.push(index);
-    length = 0;
-  });
-  return startIndexes.map((startIndex, index) => tokens.slice(startIndex, startIndexes[index + 1]));
+  const sentences: Token[][] = [];
+  let sentence: Token[] = [];
+  for (const token of tokens) {
+    const maxLength = token.separator === 'comma' ? MAX_SENTENCE_LENGTH / 2 : MAX_SENTENCE_LENGTH;
+    if (token.separator === 'stop' || sentence.length >= maxLength) {
+      sentence = [];
+      sentences.push(sentence);
+    }
+    sentence.push(token);
+  }
+  return sentences;
 }
 
 /** The text of `tokens` with the punctuation mark after it. */

@@ -15,6 +15,7 @@ const ENTITY_TEXTS = new Map(
   }),
 );
 const LINK = /https?:\/\/\S+|www\.\S+|@\S+|\B#[A-Za-z]\S+/g;
+const LINK_MARKERS = ['://', 'www.', '@', '#'];
 const INNER_CAPITAL = /\B[A-Z](?=[a-z]{2})/g;
 const FIRST_WORD_OF_ITEM =
   /^(?:Experience|Ability|Strong|Excellent|Knowledge|Proficien|Familiar|Understanding|Must|Bachelor|Minimum|Preferred|Require|Responsib|Qualifications|Benefits|(?:Perform|Work|Develop|Manage|Support|Maintain|Ensure|Assist|Provide|Collaborate) )/;
@@ -24,11 +25,17 @@ const CONTEXT_LENGTH = 20;
 const MIN_WRAPPED_LINE_LENGTH = 55;
 
 function removeMarkup(text: string): string {
-  return text
-    .replace(BLOCK_TAG, '\n')
-    .replace(INLINE_TAG, '')
+  const untagged = text.includes('<')
+    ? text.replace(BLOCK_TAG, '\n').replace(INLINE_TAG, '')
+    : text;
+  return untagged
     .replace(ENTITY, (_, name: string) => ENTITY_TEXTS.get(name) ?? ' ')
     .replace(/\*\*|[\u00AD\u200B]/g, '');
+}
+
+/** Hermes tries each alternative of `LINK` at every offset, so only a text with a marker is searched. */
+function removeLinks(text: string): string {
+  return LINK_MARKERS.some((marker) => text.includes(marker)) ? text.replace(LINK, '') : text;
 }
 
 /** Copying from a web page can drop the break between list items: "in PythonExperience with". */
@@ -43,7 +50,7 @@ function restoreLineBreaks(text: string): string {
 
 /** The non-empty lines of a pasted posting, without markup and links, and with wraps joined. */
 export function splitPostingLines(description: string): string[] {
-  const text = restoreLineBreaks(removeMarkup(description).replace(LINK, ''));
+  const text = restoreLineBreaks(removeLinks(removeMarkup(description)));
   const lines: string[] = [];
   let previousLine = '';
   for (const line of text
