@@ -1,8 +1,11 @@
 import { RESUME_FONTS } from '@/data/resumeFonts';
+import { calculateAtsReport } from '@/domain/scoring/calculateAtsReport';
 import { resumeStyleSchema } from '@/types/resume.types';
 import { TEMPLATE_FAMILIES, type Template, type TemplateTraits } from '@/types/template.types';
+import { buildResume } from '@test/fixtures/builders';
 
 import { DEFAULT_TEMPLATE_ID, TEMPLATES, getTemplate } from '.';
+import { FAMILY_SAMPLES } from './samples';
 import { THUMBNAIL_ASSETS } from './thumbnailAssets';
 
 /** Traits that change only a colour or one character do not make a different design. */
@@ -70,6 +73,14 @@ describe('TEMPLATES', () => {
 
   it('has a thumbnail for every template', () => {
     expect(Object.keys(THUMBNAIL_ASSETS)).toEqual(TEMPLATES.map(({ id }) => id));
+  });
+});
+
+describe('FAMILY_SAMPLES', () => {
+  it.each(TEMPLATE_FAMILIES)('gives the %s sample a full score for dates', (family) => {
+    const resume = buildResume(FAMILY_SAMPLES[family]);
+
+    expect(calculateAtsReport(resume, getTemplate(DEFAULT_TEMPLATE_ID)).categories.dates).toBe(100);
   });
 });
 

@@ -13,8 +13,13 @@ export const ACADEMIC_SAMPLE = defineSample({
     'Freshwater ecologist studying how warming winters change lake food webs, through long-term monitoring and whole-lake experiments.',
   sections: [
     defineEntrySection('education', [
-      { title: 'Ph.D. Ecology', org: 'Halden University', startDate: '2010', endDate: '2015' },
-      { title: 'B.S. Biology', org: 'Westmere College', startDate: '2006', endDate: '2010' },
+      {
+        title: 'Ph.D. Ecology',
+        org: 'Halden University',
+        startDate: '2010-09',
+        endDate: '2015-05',
+      },
+      { title: 'B.S. Biology', org: 'Westmere College', startDate: '2006-09', endDate: '2010-05' },
     ]),
     defineEntrySection('experience', [
       {

@@ -57,10 +57,10 @@ export const CLASSIC_SAMPLE = defineSample({
       {
         title: 'M.Ed. Science Education',
         org: 'Halden University',
-        startDate: '2012',
-        endDate: '2014',
+        startDate: '2012-09',
+        endDate: '2014-05',
       },
-      { title: 'B.S. Biology', org: 'Westmere College', startDate: '2008', endDate: '2012' },
+      { title: 'B.S. Biology', org: 'Westmere College', startDate: '2008-09', endDate: '2012-05' },
     ]),
     defineSkillSection('skills', {
       '': [

@@ -111,12 +111,12 @@ export const COMPACT_SAMPLE = defineSample({
       Systems: ['SAP', 'Manhattan WMS', 'Power BI', 'Excel'],
     }),
     defineEntrySection('education', [
-      { title: 'MBA', org: 'Halden University', startDate: '2012', endDate: '2014' },
+      { title: 'MBA', org: 'Halden University', startDate: '2012-09', endDate: '2014-05' },
       {
         title: 'B.S. Industrial Engineering',
         org: 'Westmere University',
-        startDate: '2003',
-        endDate: '2007',
+        startDate: '2003-09',
+        endDate: '2007-05',
       },
     ]),
     defineEntrySection('certifications', [

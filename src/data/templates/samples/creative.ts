@@ -56,7 +56,7 @@ export const CREATIVE_SAMPLE = defineSample({
       {
         title: 'Corner Stories',
         org: 'Podcast',
-        startDate: '2023',
+        startDate: '2023-03',
         endDate: 'present',
         bullets: ['Host and produce interviews with shopkeepers for 40,000 monthly listeners'],
       },
@@ -79,8 +79,8 @@ export const CREATIVE_SAMPLE = defineSample({
       {
         title: 'B.A. Communications',
         org: 'Halden University',
-        startDate: '2012',
-        endDate: '2016',
+        startDate: '2012-09',
+        endDate: '2016-05',
       },
     ]),
     defineSkillSection('languages', {
@@ -96,7 +96,7 @@ export const CREATIVE_SAMPLE = defineSample({
       {
         title: 'Portfolio Mentor',
         org: 'Open Door Creatives',
-        startDate: '2021',
+        startDate: '2021-03',
         endDate: 'present',
         bullets: ['Coach 8 students a year toward their first agency job'],
       },

@@ -68,8 +68,8 @@ export const DESIGNER_SAMPLE = defineSample({
       {
         title: 'Ferro Sans',
         org: 'Open-source typeface',
-        startDate: '2024',
-        endDate: '2025',
+        startDate: '2024-09',
+        endDate: '2025-05',
         bullets: [
           'Drew a signage typeface in 6 weights, downloaded 30,000 times',
           'Documented the process in a series of essays for students',
@@ -88,7 +88,12 @@ export const DESIGNER_SAMPLE = defineSample({
       ],
     }),
     defineEntrySection('education', [
-      { title: 'B.A. Visual Design', org: 'Accademia Nord', startDate: '2013', endDate: '2016' },
+      {
+        title: 'B.A. Visual Design',
+        org: 'Accademia Nord',
+        startDate: '2013-09',
+        endDate: '2016-05',
+      },
     ]),
     defineEntrySection('awards', [
       { title: 'Best Travel App', org: 'Interface Awards', endDate: '2025' },

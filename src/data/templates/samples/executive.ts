@@ -54,7 +54,7 @@ export const EXECUTIVE_SAMPLE = defineSample({
       },
     ]),
     defineEntrySection('education', [
-      { title: 'MBA, Finance', org: 'Halden University', startDate: '2004', endDate: '2006' },
+      { title: 'MBA, Finance', org: 'Halden University', startDate: '2004-09', endDate: '2006-05' },
     ]),
     defineSkillSection('skills', {
       '': [
@@ -81,7 +81,7 @@ export const EXECUTIVE_SAMPLE = defineSample({
       {
         title: 'Audit Committee Chair',
         org: 'Lakefront Arts Trust',
-        startDate: '2019',
+        startDate: '2019-03',
         endDate: 'present',
         bullets: ['Oversee the audit and a $60M endowment'],
       },

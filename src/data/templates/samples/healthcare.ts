@@ -58,7 +58,7 @@ export const HEALTHCARE_SAMPLE = defineSample({
       },
     ]),
     defineEntrySection('education', [
-      { title: 'B.S. Nursing', org: 'Halden College', startDate: '2013', endDate: '2017' },
+      { title: 'B.S. Nursing', org: 'Halden College', startDate: '2013-09', endDate: '2017-05' },
     ]),
     defineSkillSection('skills', {
       '': ['Ventilator care', 'Triage', 'Telemetry', 'Wound care', 'Patient education', 'Epic'],
@@ -74,7 +74,7 @@ export const HEALTHCARE_SAMPLE = defineSample({
         title: 'First Aid Lead',
         org: 'Riverside Marathon',
         location: 'Portland, OR',
-        startDate: '2021',
+        startDate: '2021-03',
         endDate: 'present',
         bullets: [
           'Run a medical tent of 8 volunteers for 12,000 runners',

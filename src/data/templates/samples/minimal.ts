@@ -55,8 +55,8 @@ export const MINIMAL_SAMPLE = defineSample({
       {
         title: 'B.A. English Literature',
         org: 'Halden University',
-        startDate: '2012',
-        endDate: '2016',
+        startDate: '2012-09',
+        endDate: '2016-05',
       },
     ]),
     defineSkillSection('skills', {
@@ -82,7 +82,7 @@ export const MINIMAL_SAMPLE = defineSample({
       {
         title: 'The Slow Read',
         org: 'Newsletter',
-        startDate: '2020',
+        startDate: '2020-03',
         endDate: 'present',
         bullets: [
           'Write a monthly essay on editing for 9,000 subscribers',
@@ -95,7 +95,7 @@ export const MINIMAL_SAMPLE = defineSample({
         title: 'Writing Mentor',
         org: 'Lakeside Library',
         location: 'Minneapolis, MN',
-        startDate: '2021',
+        startDate: '2021-03',
         endDate: 'present',
         bullets: ['Lead a weekly workshop for 15 first-time authors'],
       },

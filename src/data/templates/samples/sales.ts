@@ -68,7 +68,12 @@ export const SALES_SAMPLE = defineSample({
       ],
     }),
     defineEntrySection('education', [
-      { title: 'B.B.A. Marketing', org: 'Westmere University', startDate: '2014', endDate: '2018' },
+      {
+        title: 'B.B.A. Marketing',
+        org: 'Westmere University',
+        startDate: '2014-09',
+        endDate: '2018-05',
+      },
     ]),
     defineSkillSection('languages', {
       '': [
@@ -92,7 +97,7 @@ export const SALES_SAMPLE = defineSample({
       {
         title: 'Fundraising Chair',
         org: 'Hill Country Youth Fund',
-        startDate: '2021',
+        startDate: '2021-03',
         endDate: 'present',
         bullets: ['Raised $420,000 from 55 local sponsors'],
       },

@@ -89,8 +89,8 @@ export const TECH_SAMPLE = defineSample({
       {
         title: 'B.S. Computer Science',
         org: 'Westmere University',
-        startDate: '2014',
-        endDate: '2018',
+        startDate: '2014-09',
+        endDate: '2018-05',
       },
     ]),
     defineEntrySection('certifications', [
