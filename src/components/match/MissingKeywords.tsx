@@ -23,7 +23,7 @@ export function MissingKeywords({ resumeId, jobId, keywords }: MissingKeywordsPr
         hint={
           keywords.length > 0
             ? 'Tap to add. Only add skills you truly have.'
-            : 'Your resume has every keyword in this posting.'
+            : 'Your resume has every keyword that counts for this job.'
         }
         keywords={keywords}
         renderChip={(keyword) => (

@@ -26,7 +26,8 @@ export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): Reac
         variant="tonal"
         icon="auto-fix"
         label="Tailor for this job"
-        onPress={() => setCopy(createTailoredCopy(resumeId, jobId))}
+        // The button stays within reach while the sheet slides in.
+        onPress={() => setCopy(copy ?? createTailoredCopy(resumeId, jobId))}
       />
       {copy && (
         <TailoredCopySheet copy={copy} keywords={keywords} onDismiss={() => setCopy(null)} />

@@ -9,7 +9,7 @@ export const DUTY_VERBS = `
   consult continue contribute convert coordinate create cultivate deal define deliver demonstrate
   deploy describe determine develop discuss distribute drive driven educate embrace empower enable
   encourage engage enhance enjoy ensure enter escalate establish evaluate exceed execute expand
-  expect explain explore facilitate find follow foster fulfill gain gather generate get give given
+  expect explain explore facilitate file find follow foster fulfill gain gather generate get give given
   go greet grow guide handle help hold identify implement improve include incorporate increase
   influence inform initiate inspect inspire install integrate interact interpret investigate involve
   join keep know lead learn led leverage lift limited listen live look love made maintain make
@@ -106,8 +106,8 @@ export const GENERIC_NOUNS = `
 export const SKILL_NOUNS = `
   accounting administration analysis analytics architecture assessment audit auditing automation
   calibration care certification coding compliance design diagram drafting drawing engineering
-  equipment estimating fabrication forecasting inspection installation instruction integration
-  licence license machine maintenance management mapping marketing migration modeling monitoring
+  equipment estimating fabrication forecasting handling inspection installation instruction
+  integration licence license machine maintenance management mapping marketing migration modeling monitoring
   negotiation nursing optimization planning processing programming reconciliation repair reporting
   research sales scheduling screening software surgery testing therapy underwriting validation
   welding

@@ -35,6 +35,19 @@ describe('dictionary terms', () => {
     expect(listTerms('Experience with React Native')).toEqual(['React Native']);
   });
 
+  test('lists a tool and its use once', () => {
+    expect(
+      listTerms('Experience with ventilator management. Comfortable with ventilators.'),
+    ).toEqual(['Ventilators']);
+  });
+
+  test('reads the licence class C+E as one term', () => {
+    expect(listTerms('You must have: C+E licence, Driver CPC')).toEqual([
+      'Driver CPC',
+      'C+E licence',
+    ]);
+  });
+
   test('finds no second skill inside a phrase', () => {
     expect(listTerms('Experience with UI/UX design')).toEqual(['UI/UX design']);
   });
@@ -75,6 +88,14 @@ describe('dictionary terms', () => {
 });
 
 describe('terms that the dictionary lacks', () => {
+  test('lists a product without the word "software"', () => {
+    expect(listTerms('Requirements\nExperience with Passare software')).toEqual(['Passare']);
+  });
+
+  test('lists the handling of something as a skill', () => {
+    expect(listTerms('Art handling experience required')).toEqual(['Art handling']);
+  });
+
   test.each([
     ['Experience with hammer voicing is essential', 'Hammer voicing'],
     ['Requirements\n- Proficient in Word, Outlook and Worldox', 'Worldox'],

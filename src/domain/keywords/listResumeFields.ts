@@ -36,7 +36,8 @@ function addSkillFields(fields: ResumeField[], section: SkillSection): void {
 
 /**
  * The printed text that can hold a keyword, strongest evidence first: entries, then the summary
- * and headline, then skill lists. Contact details are left out: a person named Ruby is no match.
+ * and headline, skill lists and the user's own headings. Contact details are left out: a person
+ * named Ruby is no match.
  */
 export function listResumeFields(resume: ResumeContent): ResumeField[] {
   const sections = getVisibleSections(resume);
@@ -47,5 +48,8 @@ export function listResumeFields(resume: ResumeContent): ResumeField[] {
   if (resume.summary) fields.push({ text: resume.summary, target: { kind: 'summary' } });
   if (resume.headline) fields.push({ text: resume.headline, target: { kind: 'headline' } });
   for (const section of sections.filter(isSkillSection)) addSkillFields(fields, section);
+  for (const { id, title } of sections) {
+    if (title) fields.push({ text: title, target: { kind: 'section', sectionId: id } });
+  }
   return fields;
 }

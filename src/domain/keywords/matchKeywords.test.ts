@@ -117,3 +117,17 @@ test('finds ranges without overlaps', () => {
   const ranges = findKeywordRanges(text, extractJobKeywords('SQL, SQL Server'));
   expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual(['SQL Server', 'SQL']);
 });
+
+test('matches a keyword in a heading that the user wrote', () => {
+  const section = { ...buildSkillSection(['Jira']), title: 'Project Management' };
+  expect(matchSkill(buildResume({ sections: [section] }), 'project management').percentage).toBe(
+    100,
+  );
+});
+
+test('matches the new text of a mutated resume', () => {
+  const resume = buildResume({ summary: 'Tuned SQL' });
+  matchSkill(resume, 'Python');
+  resume.summary = 'Wrote Python';
+  expect(matchSkill(resume, 'Python').percentage).toBe(100);
+});

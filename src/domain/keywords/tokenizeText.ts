@@ -20,11 +20,11 @@ export interface Token {
 
 /**
  * Letters and digits, joined by an apostrophe, an ampersand or a full stop ("Node.js", "P&L"), with
- * the signs of "C++", "C#", ".NET" and "510(k)". A full stop before a capitalized word ends a
- * sentence.
+ * the signs of "C++", "C#", ".NET", "510(k)" and the licence class "C+E". A full stop before a
+ * capitalized word ends a sentence.
  */
 const TOKEN =
-  /\d{3}\([a-zA-Z]\)(?:\(\d\))?|(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
+  /\d{3}\([a-zA-Z]\)(?:\(\d\))?|[B-D]1?\+E\b|(?:\.(?=net\b|NET\b|Net\b))?[\da-zA-Z\u00C0-\u00D6\u00D8-\u00F6\u00F8-\u1FFF\u3040-\uD7FF]+(?:(?:['’&]|\.(?![A-Z][a-z]))[\da-zA-Z\u00C0-\u024F]+)*(?:\+\+|[+#](?![a-zA-Z]))?|&/g;
 /** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
 const SHORT_PLURAL = /^[A-Z]{2}s$/;
 const SENTENCE_MARKS = /[.!?•●▪■◦·]/g;

@@ -30,9 +30,13 @@ export const MULTI_COLUMN_ISSUE: Issue = {
   }),
 };
 
+function listWorkEntries({ entries }: ResumeFacts): SectionEntry[] {
+  return entries.filter(({ section }) => WORK_SECTION_TYPES.includes(section.type));
+}
+
 /** The cause of a resume having no bullets about work. */
-export function createNoBulletsIssue({ entries }: ResumeFacts): Issue {
-  const workEntries = entries.filter(({ section }) => WORK_SECTION_TYPES.includes(section.type));
+export function createNoBulletsIssue(facts: ResumeFacts): Issue {
+  const workEntries = listWorkEntries(facts);
   if (workEntries.length === 0) return NO_EXPERIENCE_ISSUE;
   return {
     id: 'noBullets',
@@ -45,8 +49,9 @@ export function createNoBulletsIssue({ entries }: ResumeFacts): Issue {
   };
 }
 
-export function createTooShortIssue({ wordCount, entries, jobs }: ResumeFacts): Issue {
-  const firstEntry = jobs[0] ?? entries[0];
+export function createTooShortIssue(facts: ResumeFacts): Issue {
+  const { wordCount, jobs } = facts;
+  const firstEntry = jobs[0] ?? listWorkEntries(facts)[0];
   const missingWordCount = Math.max(10, Math.ceil((MIN_WORD_COUNT - wordCount) / 10) * 10);
   return {
     id: 'tooShort',

@@ -141,7 +141,8 @@ function findMention(
   }
   // One unknown word is a candidate only where skills are listed.
   if (type === 'word' && !hasCue(sentence.cues, 'skillList')) return undefined;
-  return type && createMention(sentence, span, type);
+  const isProduct = type === 'name' && sentence.tokens[span.endIndex]?.text === 'software';
+  return type && createMention(sentence, span, isProduct ? 'productName' : type);
 }
 
 /** The acronyms, names and noun phrases of `sentence` that the dictionary lacks. */

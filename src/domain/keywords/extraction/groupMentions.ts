@@ -1,9 +1,14 @@
+import { createWordSet } from '@/utils/createWordSet';
+
 import type { Skill } from '../skillDictionary';
 
 import { getMentionKeys, type Mention } from './mention';
 import type { ScoredMention } from './scoreMentions';
 
 const SHORT_FORM = /^[A-Z][A-Za-z&]?[A-Z]+s?$/;
+const USAGE_NOUNS = createWordSet('handling management operation usage');
+
+type TermKey = Skill | string;
 
 /** Whether one mention abbreviates the other in brackets: "Fair Labor Standards Act (FLSA)". */
 function definesAcronym(first: Mention | undefined, second: Mention): boolean {
@@ -19,23 +24,41 @@ function definesAcronym(first: Mention | undefined, second: Mention): boolean {
   );
 }
 
-function getKey({ mention }: ScoredMention): Skill | string {
+function getKey(mention: Mention): TermKey {
   return mention.skill ?? getMentionKeys(mention).join('');
+}
+
+/** The mention of the tool whose use `mention` names: "ventilators" for "ventilator management". */
+function findUsedTool(mention: Mention, toolsByName: Map<string, Mention>): Mention | undefined {
+  if (!USAGE_NOUNS.has(mention.sentence.tokens[mention.endIndex - 1]?.key ?? '')) return undefined;
+  return toolsByName.get(getMentionKeys(mention).slice(0, -1).join(''));
+}
+
+/** Maps the key of each term that repeats another term of `mentions` to the key of that one. */
+function findMergedKeys(mentions: readonly Mention[]): Map<TermKey, TermKey> {
+  const toolsByName = new Map<string, Mention>();
+  for (const mention of mentions) {
+    if (mention.kind === 'tool' && mention.type === 'skill') {
+      toolsByName.set(getMentionKeys(mention).join(''), mention);
+    }
+  }
+  const mergedKeys = new Map<TermKey, TermKey>();
+  mentions.forEach((mention, index) => {
+    const previous = mentions[index - 1];
+    const original = definesAcronym(previous, mention)
+      ? previous
+      : findUsedTool(mention, toolsByName);
+    if (original) mergedKeys.set(getKey(mention), getKey(original));
+  });
+  return mergedKeys;
 }
 
 /** Groups the mentions of the same term, in the order of their first occurrence. */
 export function groupMentions(scoredMentions: readonly ScoredMention[]): ScoredMention[][] {
-  const mergedKeys = new Map<Skill | string, Skill | string>();
-  scoredMentions.forEach((scored, index) => {
-    const previous = scoredMentions[index - 1];
-    if (previous && definesAcronym(previous.mention, scored.mention)) {
-      mergedKeys.set(getKey(scored), getKey(previous));
-    }
-  });
-
-  const groups = new Map<Skill | string, ScoredMention[]>();
+  const mergedKeys = findMergedKeys(scoredMentions.map(({ mention }) => mention));
+  const groups = new Map<TermKey, ScoredMention[]>();
   for (const scored of scoredMentions) {
-    const ownKey = getKey(scored);
+    const ownKey = getKey(scored.mention);
     const key = mergedKeys.get(ownKey) ?? ownKey;
     const group = groups.get(key);
     if (group) group.push(scored);

@@ -1,9 +1,19 @@
 import type { TokenSpan } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
-import { isAdjective, isSkillNoun, type WordClass } from './wordClasses';
+import { isAdjective, isSkillNoun, startsWithCapital, type WordClass } from './wordClasses';
 
 const LEADING_FILLERS: readonly (WordClass | undefined)[] = ['modifier', 'verb', 'stop'];
+
+/** A resume that says "Passare" matches a posting's "Passare software". */
+function isSoftwareAfterName(tokens: readonly Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  return (
+    tokens[index]?.text === 'software' &&
+    previous?.separator === 'space' &&
+    startsWithCapital(previous)
+  );
+}
 
 /** Removes generic words from both ends: "various rendering platforms" becomes "rendering". */
 function trimSpan(
@@ -22,7 +32,9 @@ function trimSpan(
   for (; endIndex > startIndex; endIndex--) {
     // An adjective needs its noun: "pneumatic tools" is not "pneumatic".
     const isSuffix = classes[endIndex - 1] === 'suffix' && !isAdjective(tokens[endIndex - 2]);
-    if (!isSuffix && classes[endIndex - 1] !== 'modifier') break;
+    const isFiller =
+      classes[endIndex - 1] === 'modifier' || isSoftwareAfterName(tokens, endIndex - 1);
+    if (!isSuffix && !isFiller) break;
   }
   return { startIndex, endIndex };
 }

@@ -80,7 +80,7 @@ function createRemoveMonthsAdvice(entries: SectionEntry[]): Advice {
   return {
     category: 'dates',
     message: 'Use one date format',
-    detail: `Change ${quoteText(text)} to ${quoteText(replacement)}, or add months to your other dates`,
+    detail: `Add months to your other dates, or change ${quoteText(text)} to ${quoteText(replacement)}`,
     locations,
     automaticEdit: {
       confirmation: 'Date ranges now show years only',

@@ -43,3 +43,11 @@ test('a weak phrase in the summary has no automatic rewrite', () => {
   const resume = buildCompleteResume(undefined, { summary: 'Responsible for training analysts' });
   expect(findFix(resume, 'weakPhrases')).toMatchObject({ target: { kind: 'summary' } });
 });
+
+test('the manual and the automatic weak phrase fixes have distinct messages', () => {
+  const resume = {
+    ...buildResumeWithBullets(['Responsible for training 12 analysts']),
+    summary: 'Responsible for training analysts',
+  };
+  expect(findFix(resume, 'weakPhrases')?.message).toBe('Reword 1 other weak phrase');
+});

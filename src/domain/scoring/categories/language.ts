@@ -35,11 +35,11 @@ function listWeakPhrases(fields: ProseField[]): string[] {
   return fields.flatMap(({ analysis }) => analysis.weakPhrases);
 }
 
-function createWeakPhraseAdvice(fields: WeakField[], verb: string): Advice {
+function createWeakPhraseAdvice(fields: WeakField[], verb: string, noun = 'weak phrase'): Advice {
   const phrases = listWeakPhrases(fields);
   return {
     category: 'language',
-    message: `${verb} ${formatCount(phrases.length, 'weak phrase')}`,
+    message: `${verb} ${formatCount(phrases.length, noun)}`,
     detail: formatShortList(phrases.map(quoteText)),
     locations: fields.map((field) => ({
       ...createProseLocation(field),
@@ -68,13 +68,17 @@ function findWeakPhraseDeductions({ proseFields }: ResumeFacts): Deduction[] {
     .map(addReplacement);
   const rewritable = fields.filter(({ replacement }) => replacement);
   const remaining = fields.filter(({ replacement }) => !replacement);
+  const remainingNoun = rewritable.length > 0 ? 'other weak phrase' : 'weak phrase';
   return [
     {
       issue: { id: 'rewritableWeakPhrases', createAdvice: () => createRewriteAdvice(rewritable) },
       points: listWeakPhrases(rewritable).length * WEAK_PHRASE_PENALTY,
     },
     {
-      issue: { id: 'weakPhrases', createAdvice: () => createWeakPhraseAdvice(remaining, 'Reword') },
+      issue: {
+        id: 'weakPhrases',
+        createAdvice: () => createWeakPhraseAdvice(remaining, 'Reword', remainingNoun),
+      },
       points: listWeakPhrases(remaining).length * WEAK_PHRASE_PENALTY,
     },
   ].filter(({ points }) => points > 0);

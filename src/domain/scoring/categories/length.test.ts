@@ -1,5 +1,10 @@
-import { buildEntry } from '@test/fixtures/builders';
-import { buildCompleteResume, buildFillerText, scoreResume } from '@test/fixtures/scoringFixtures';
+import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
+import {
+  buildCompleteResume,
+  buildFillerText,
+  findFix,
+  scoreResume,
+} from '@test/fixtures/scoringFixtures';
 
 function scoreLength(wordCount: number, startDate = '2022-01'): number {
   const jobs = [buildEntry({ startDate, endDate: '2025-12' })];
@@ -29,4 +34,9 @@ test.each([
 
 test('one month short of 10 years keeps the lower limit', () => {
   expect(scoreLength(1300, '2016-02')).toBeLessThan(100);
+});
+
+test('a short resume with only a degree is asked for bullets under experience', () => {
+  const resume = buildResume({ sections: [buildSection('education', [buildEntry()])] });
+  expect(findFix(resume, 'tooShort')?.target).toMatchObject({ sectionType: 'experience' });
 });

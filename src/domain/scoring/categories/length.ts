@@ -1,7 +1,7 @@
 import { formatCount } from '@/utils/formatCount';
 
-import { countCoveredYears } from '../calculateExperienceYears';
 import type { ResumeFacts } from '../collectResumeFacts';
+import { countCoveredYears } from '../countCoveredYears';
 import { createEntryLocation, SUMMARY_LOCATION } from '../fixLocations';
 import type { Deduction, Issue, ScoringInput } from '../scoring.types';
 import { createTooShortIssue, MIN_WORD_COUNT } from '../sharedIssues';

@@ -1,5 +1,5 @@
 import { NUMBER_WORDS } from '@/data/writing/functionWords';
-import { countCoveredYears } from '@/domain/scoring/calculateExperienceYears';
+import { countCoveredYears } from '@/domain/scoring/countCoveredYears';
 import type { Entry, ResumeContent } from '@/types/resume.types';
 
 import { areTitlesRelated, isSameProfession } from './compareTitles';

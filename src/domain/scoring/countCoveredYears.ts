@@ -1,5 +1,4 @@
-import { getVisibleSections } from '@/domain/editing/resumeSections';
-import type { Entry, ResumeContent } from '@/types/resume.types';
+import type { Entry } from '@/types/resume.types';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -38,12 +37,4 @@ export function countCoveredYears(jobs: Entry[], today: Date): number {
     coveredEnd = Math.max(coveredEnd, end);
   }
   return Math.floor(monthCount / MONTHS_PER_YEAR);
-}
-
-/** Whole years that the visible jobs of `resume` cover up to `today`. */
-export function calculateExperienceYears(resume: ResumeContent, today: Date): number {
-  const jobs = getVisibleSections(resume).flatMap((section) =>
-    section.type === 'experience' ? section.entries : [],
-  );
-  return countCoveredYears(jobs, today);
 }

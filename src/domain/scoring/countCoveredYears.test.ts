@@ -1,7 +1,7 @@
 import { buildEntry } from '@test/fixtures/builders';
-import { buildCompleteResume, SCORING_DATE } from '@test/fixtures/scoringFixtures';
+import { SCORING_DATE } from '@test/fixtures/scoringFixtures';
 
-import { calculateExperienceYears } from './calculateExperienceYears';
+import { countCoveredYears } from './countCoveredYears';
 
 test.each<[string, [string, string | null][], number]>([
   ['January to December as one year', [['2020-01', '2020-12']], 1],
@@ -34,5 +34,5 @@ test.each<[string, [string, string | null][], number]>([
   ],
 ])('counts %s', (_, ranges, expectedYears) => {
   const jobs = ranges.map(([startDate, endDate]) => buildEntry({ startDate, endDate }));
-  expect(calculateExperienceYears(buildCompleteResume(jobs), SCORING_DATE)).toBe(expectedYears);
+  expect(countCoveredYears(jobs, SCORING_DATE)).toBe(expectedYears);
 });
