@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common';
-import { useStoreValue } from '@/hooks/useStores';
+import { useThrottledRecords } from '@/hooks/useThrottledRecords';
 
 const STATUS_LABELS = { saved: 'Saved on this device', saving: 'Saving…', failed: 'Not saved' };
 
@@ -10,7 +10,7 @@ const STATUS_LABELS = { saved: 'Saved on this device', saving: 'Saving…', fail
 const MIN_FULL_LABEL_WIDTH = 360;
 
 export function SaveStatusText(): ReactElement {
-  const saveStatus = useStoreValue('recordStore', (state) => state.saveStatus);
+  const saveStatus = useThrottledRecords((state) => state.saveStatus);
   const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   return (
     <AppText variant="caption" tone={saveStatus === 'failed' ? 'red' : 'neutral'}>
