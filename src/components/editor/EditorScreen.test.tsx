@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { produce } from 'immer';
 import { Text, TextInput } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
+import { setDateText } from '@/domain/editing/dateEdits';
+import { setEntryText } from '@/domain/editing/entryEdits';
 import { findDetailSection } from '@/domain/editing/resumeLookup';
 import { getOrderedSections, getSectionTitle } from '@/domain/editing/resumeSections';
+import { setSkillText } from '@/domain/editing/skillEdits';
 import { selectResume } from '@/store/recordSelectors';
 import type { Resume } from '@/types/resume.types';
 import { throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
@@ -27,6 +31,12 @@ async function openEditor(shownResume = resume, entryId?: string) {
     getEntries,
     getBulletTexts: () => getEntries()[0]?.bullets.map(({ text }) => text),
     getSkills: () => getResume().sections.find(({ id }) => id === skills.id)?.entries,
+    receiveFromSync: (applyEdit: (draft: Resume) => void) =>
+      act(() =>
+        app.recordStore
+          .getState()
+          .writeRecords({ resumes: { [shownResume.id]: produce(getResume(), applyEdit) } }, 'sync'),
+      ),
     getStoredText: () => [...app.services.keyValueStore.entries.values()].join('\n'),
   };
 }
@@ -63,12 +73,13 @@ describe('sections and entries', () => {
     expect(getOrderedSections(getResume()).map(getSectionTitle)).toEqual(['Skills', 'Experience']);
   });
 
-  test('a custom section is added under the typed heading', async () => {
+  test('a custom section opens its first entry under the typed heading', async () => {
     await openEditor();
     pressButtons('Add section', 'Custom section');
     typeText('Heading', 'Interests');
     pressButtons('Add');
-    expect(screen.getByRole('button', { name: 'Interests, Empty' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Interests' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Subtitle')).toBeOnTheScreen();
   });
 
   test('a deletion offers Undo only until the next edit', async () => {
@@ -136,6 +147,43 @@ describe('an entry', () => {
     await advanceTime(500);
     expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Bullet 1')).toHaveDisplayValue('Hired 4 analysts');
+  });
+});
+
+describe('a change from another device', () => {
+  test('replaces the text of a date that is being typed', async () => {
+    const { receiveFromSync } = await openJob();
+    typeText('Start', '3/2021');
+    receiveFromSync((draft) =>
+      setDateText(draft, { sectionId: experience.id, entryId: job.id }, 'startDate', '2019'),
+    );
+    expect(screen.getByLabelText('Start')).toHaveDisplayValue('2019');
+  });
+
+  test('shows in the open skill sheet', async () => {
+    const { receiveFromSync } = await openEditor();
+    const location = { sectionId: skills.id, entryId: skills.entries[0]?.id ?? '' };
+    pressButtons('Edit SQL');
+    receiveFromSync((draft) => setSkillText(draft, location, 'name', 'PostgreSQL'));
+    expect(screen.getByLabelText('Skill')).toHaveDisplayValue('PostgreSQL');
+  });
+
+  test('adds the field for a location that the form did not have', async () => {
+    const award = buildEntry({ location: '' });
+    const awards = buildSection('awards', [award]);
+    const { receiveFromSync } = await openEditor(buildResume({ sections: [awards] }), award.id);
+    receiveFromSync((draft) =>
+      setEntryText(draft, { sectionId: awards.id, entryId: award.id }, 'location', 'Leeds'),
+    );
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('Leeds');
+  });
+
+  test('is held back for the resume of an entry that was opened from the editor', async () => {
+    const { editorStore } = await openEditor();
+    pressButtons(/^Data Analyst, Fernhill/);
+    expect(editorStore.getState().openResumeId).toBe(resume.id);
+    pressButtons('Done');
+    expect(editorStore.getState().openResumeId).toBe(resume.id);
   });
 });
 

@@ -23,6 +23,8 @@ test.each([
   ['March 2024', '2024-03'],
   ['3/2024', '2024-03'],
   ['2024', '2024'],
+  ['Expected June 2027', '2027-06'],
+  ['2027 (expected)', '2027'],
   ['now', 'present'],
   ['', null],
 ])('stores the end date "%s" as %s, with no draft left', (text, expectedDate) => {

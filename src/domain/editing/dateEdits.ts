@@ -7,6 +7,9 @@ import { findEntry, type EntryLocation } from './resumeLookup';
 
 export type DateField = 'startDate' | 'endDate';
 
+/** Students write this before or after a graduation date. */
+const EXPECTED_NOTE_PATTERN = /\(?\b(?:expected|anticipated)\b[:)]?/i;
+
 /** The text of a date field: its date, or else what was typed that is not a date. */
 export function getDateText(entry: Entry, field: DateField): string {
   return formatResumeDate(entry[field]) || (entry.dateDrafts?.[field] ?? '');
@@ -21,7 +24,7 @@ export function setDateText(
 ): void {
   const entry = findEntry(draft, location);
   if (!entry) return;
-  const parsedDate = parseResumeDate(text);
+  const parsedDate = parseResumeDate(text.replace(EXPECTED_NOTE_PATTERN, ''));
   entry[field] = field === 'startDate' && parsedDate === 'present' ? null : parsedDate;
 
   const dateDrafts = { ...entry.dateDrafts, [field]: text };

@@ -2,7 +2,7 @@ import { produce } from 'immer';
 
 import { buildEntry, buildResume, buildSection, createTestId } from '@test/fixtures/builders';
 
-import { duplicateEntry, moveEntry, setEntryText } from './entryEdits';
+import { addEntry, duplicateEntry, moveEntry, setEntryText } from './entryEdits';
 import { findDetailSection, findEntry } from './resumeLookup';
 
 const degree = buildEntry({ title: 'BSc', extra: { grade: '3.8' }, bullets: ['Wrote a thesis'] });
@@ -10,6 +10,18 @@ const diploma = buildEntry({ title: 'Diploma' });
 const section = buildSection('education', [degree, diploma]);
 const resume = buildResume({ sections: [section] });
 const location = { sectionId: section.id, entryId: degree.id };
+
+test.each([
+  ['experience', ['']],
+  ['education', []],
+] as const)('a new %s entry starts with the bullets %j', (type, expectedTexts) => {
+  const emptySection = buildSection(type, []);
+  const newLocation = { sectionId: emptySection.id, entryId: 'new' };
+  const edited = produce(buildResume({ sections: [emptySection] }), (draft) =>
+    addEntry(draft, newLocation, createTestId),
+  );
+  expect(findEntry(edited, newLocation)?.bullets.map(({ text }) => text)).toEqual(expectedTexts);
+});
 
 test('inserts a duplicate after its source', () => {
   const edited = produce(resume, (draft) => duplicateEntry(draft, location, createTestId));

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionMenu, Button, TextPromptDialog, type IconName } from '@/components/common';
 import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
+import { addEntry } from '@/domain/editing/entryEdits';
+import { findEntry } from '@/domain/editing/resumeLookup';
 import { addSection, getAddableSectionTypes, renameSection } from '@/domain/editing/sectionEdits';
 import { useOpenResumeField } from '@/hooks/useOpenResumeField';
 import { useServices } from '@/hooks/useStores';
@@ -23,20 +25,28 @@ const SECTION_ICONS: Record<SectionType, IconName> = {
 };
 
 export function AddSectionButton(): ReactElement {
-  const { resumeId, editResume } = useEditor();
+  const { resumeId, getResume, editResume } = useEditor();
   const { createId } = useServices();
   const openResumeField = useOpenResumeField();
   const sectionTypes = useResumeValue(getAddableSectionTypes);
   const [isNamingSection, setIsNamingSection] = useState(false);
 
+  /** Opens the section's first entry or, for skills and languages, its input. */
   function handleAdd(type: SectionType, title = ''): void {
-    const sectionId = createId();
+    const location = { sectionId: createId(), entryId: createId() };
+    const { sectionId } = location;
     setIsNamingSection(false);
     editResume((draft) => {
       addSection(draft, sectionId, type);
       renameSection(draft, sectionId, title);
+      addEntry(draft, location, createId);
     });
-    openResumeField(resumeId, { kind: 'section', sectionId });
+    openResumeField(
+      resumeId,
+      findEntry(getResume(), location)
+        ? { kind: 'entry', ...location, field: 'title' }
+        : { kind: 'section', sectionId },
+    );
   }
 
   return (
