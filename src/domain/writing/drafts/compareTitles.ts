@@ -1,3 +1,4 @@
+import { TITLE_FAMILIES } from '@/data/writing/titleFamilies';
 import { createWordSet } from '@/utils/createWordSet';
 
 import { formatTitle } from './formatNames';
@@ -10,8 +11,6 @@ const BROAD_PROFESSIONS = createWordSet(`
   administrator advisor agent analyst assistant associate clerk consultant coordinator designer
   director engineer executive lead manager officer operator representative specialist supervisor
   technician worker`);
-const SOFTWARE_TITLE =
-  /\b(?:software|back-?end|front-?end|full[ -]?stack|platform|devops|web|mobile|ios|android) (?:engineer|developer)|^(?:(?:senior|junior|lead|game) )*developer\b|\bprogrammer\b/i;
 const STEM_LENGTH = 5;
 
 function listTitleWords(title: string): string[] {
@@ -34,8 +33,8 @@ function getProfession(title: string): string {
   return words[(words.includes('of') ? words.indexOf('of') : words.length) - 1] ?? '';
 }
 
-function areSoftwareTitles(left: string, right: string): boolean {
-  return SOFTWARE_TITLE.test(left) && SOFTWARE_TITLE.test(right);
+function areInSameFamily(left: string, right: string): boolean {
+  return TITLE_FAMILIES.some((family) => family.test(left) && family.test(right));
 }
 
 /** True for titles in one field, such as "Teaching Assistant" and "Teacher". */
@@ -43,7 +42,7 @@ export function areTitlesRelated(left: string, right: string): boolean {
   const rightStems = listFieldStems(right);
   return (
     formatTitle(left) === formatTitle(right) ||
-    areSoftwareTitles(left, right) ||
+    areInSameFamily(left, right) ||
     listFieldStems(left).some((stem) => rightStems.includes(stem))
   );
 }
@@ -51,7 +50,7 @@ export function areTitlesRelated(left: string, right: string): boolean {
 /** True when years under one title are experience in the other, as for two kinds of nurse. */
 export function isSameProfession(left: string, right: string): boolean {
   if (/\bintern\b/i.test(left) !== /\bintern\b/i.test(right)) return false;
-  if (areSoftwareTitles(left, right)) return true;
+  if (areInSameFamily(left, right)) return true;
   if (getProfession(left) !== getProfession(right)) return false;
   const lacksField = listFieldStems(left).length === 0 || listFieldStems(right).length === 0;
   return lacksField || areTitlesRelated(left, right);

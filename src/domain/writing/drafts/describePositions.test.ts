@@ -19,6 +19,8 @@ test.each([
   ['Data Analyst', 'Data Entry Clerk', 3],
   ['Marketing Manager', 'Marketing Intern', 3],
   ['Software Engineer', 'Frontend Developer', 7],
+  ['Data Analyst', 'Reporting Analyst', 7],
+  ['IT Support Specialist', 'Help Desk Technician', 7],
   ['Charge Nurse', 'Staff Nurse', 7],
   ['Charge Nurse', 'ICU Nurse', 7],
 ])('a %s who was a %s has %d years', (title, earlierTitle, expected) => {
