@@ -35,7 +35,7 @@ export class AutosaveQueue {
    * Runs `replaceRecords` while no write can start, since a write would put a replaced record among
    * the new ones. Replacements run one at a time.
    */
-  async runReplacement(replaceRecords: () => Promise<void>): Promise<void> {
+  async runReplacement<Result>(replaceRecords: () => Promise<Result>): Promise<Result> {
     while (this.pendingReplacement) await this.pendingReplacement;
     const replacement = replaceRecords();
     this.pendingReplacement = Promise.allSettled([replacement]).then(() => {

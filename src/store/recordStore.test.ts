@@ -1,10 +1,13 @@
 import { createEmptyRecordSet } from '@/domain/records/recordSets';
 import { MANIFEST_KEY } from '@/services/storage/storageKeys';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { createFakeCloud, FIRST_LOGIN } from '@test/fakes/fakeCloud';
 import { createFakeKeyValueStore, throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
 import { buildJob, buildResume } from '@test/fixtures/builders';
 import { createTestStores, relaunchStores } from '@test/support/createTestStores';
 
 import { SAVE_RETRY_DELAY_MS } from './autosaveQueue';
+import { createStores } from './createStores';
 import { selectJobs, selectResume, selectResumes } from './recordSelectors';
 
 const resume = buildResume({ lastScore: 20 });
@@ -160,6 +163,71 @@ describe('loading', () => {
     const keyValueStore = { ...createFakeKeyValueStore(), listKeys: throwDiskFullError };
     const { recordStore } = await createTestStores({}, { keyValueStore });
     expect(recordStore.getState().loadStatus).toBe('failed');
+  });
+});
+
+describe('while the jobs load', () => {
+  const job = buildJob();
+
+  /** A second tab whose first read of the jobs has not returned yet. */
+  async function startLaunch(serviceOverrides = {}) {
+    const firstTab = await createTestStores(
+      {
+        resumes: [resume],
+        jobs: [job],
+        settings: { signedIn: true, accountId: FIRST_LOGIN.email },
+      },
+      { loadCloud: () => new Promise(() => undefined) },
+    );
+    const connection = firstTab.services.keyValueStore.openConnection();
+    let resumeRead;
+    async function readValues(keys) {
+      const values = await connection.readValues(keys);
+      if (!resumeRead && keys.some((key) => key.includes('/jobs/')))
+        await new Promise((resolve) => (resumeRead = resolve));
+      return values;
+    }
+    const keyValueStore = { ...connection, readValues };
+    const stores = createStores({ ...createFakeServices(), keyValueStore, ...serviceOverrides });
+    void stores.recordStore.getState().loadRecords();
+    await jest.advanceTimersByTimeAsync(0);
+    async function finishLaunch() {
+      resumeRead();
+      await jest.advanceTimersByTimeAsync(0);
+      return stores.recordStore.getState();
+    }
+    return { firstTab, stores, finishLaunch };
+  }
+
+  test('a resume can be edited and is saved', async () => {
+    const { firstTab, stores, finishLaunch } = await startLaunch();
+    saveSummary(stores, 'Edited');
+    await jest.advanceTimersByTimeAsync(500);
+    expect(getResume(firstTab).summary).toBe('Edited');
+    expect(selectJobs(await finishLaunch())).toEqual([job]);
+    expect(getResume(stores).summary).toBe('Edited');
+  });
+
+  test('an edit of a job in another tab is kept', async () => {
+    const { firstTab, finishLaunch } = await startLaunch();
+    firstTab.jobTrackerStore.getState().updateJob(job.id, { notes: 'Edited' });
+    await jest.advanceTimersByTimeAsync(500);
+    expect(selectJobs(await finishLaunch())).toMatchObject([{ notes: 'Edited' }]);
+  });
+
+  test('deleting all data in another tab leaves no job', async () => {
+    const { firstTab, finishLaunch } = await startLaunch();
+    await firstTab.recordStore.getState().replaceRecords(createEmptyRecordSet());
+    expect(selectJobs(await finishLaunch())).toEqual([]);
+  });
+
+  test('sync waits', async () => {
+    const client = createFakeCloud().createClient();
+    client.setAccount(FIRST_LOGIN.email);
+    const { stores, finishLaunch } = await startLaunch({ loadCloud: client.loadCloud });
+    expect(client.requestNames).toEqual([]);
+    await finishLaunch();
+    expect(stores.syncStore.getState().status).toBe('synced');
   });
 });
 

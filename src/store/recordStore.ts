@@ -8,15 +8,15 @@ import {
 } from '@/domain/records/recordSets';
 import { createConflictCopy, hasSameContent } from '@/domain/records/resumeConflicts';
 import { createNextRevision } from '@/domain/records/revisions';
-import { createTombstone, createTombstonePurge } from '@/domain/records/tombstones';
+import { createTombstone } from '@/domain/records/tombstones';
 import type { Services } from '@/services/services.types';
 import type { KeyValueEntry } from '@/services/storage/keyValueStore.types';
-import { NewerFormatError, RecordRepository } from '@/services/storage/recordRepository';
+import { RecordRepository } from '@/services/storage/recordRepository';
 import { MANIFEST_KEY } from '@/services/storage/storageKeys';
 import type { CollectionName, RecordChanges, RecordSet, RecordTypes } from '@/types/records.types';
 
 import { AutosaveQueue, type SaveStatus } from './autosaveQueue';
-import { selectSettings } from './recordSelectors';
+import { createRecordLoader } from './recordLoader';
 
 export type ChangeOrigin = 'load' | 'user' | 'derived' | 'otherTab' | 'sync' | 'replacement';
 export type RecordLists = {
@@ -24,7 +24,8 @@ export type RecordLists = {
 };
 
 export interface RecordState {
-  loadStatus: 'loading' | 'ready' | 'failed' | 'newerFormat';
+  /** During `loadingJobs`, `records` holds everything except the jobs and their events. */
+  loadStatus: 'loading' | 'loadingJobs' | 'ready' | 'failed' | 'newerFormat';
   saveStatus: SaveStatus;
   records: RecordSet;
   /** What caused the latest change to `records`. */
@@ -102,18 +103,6 @@ export function createRecordStore(services: Services): RecordStore {
         set({ records: applyRecordChanges(get().records, changes), changeOrigin: 'otherTab' });
     }
 
-    async function readStoredRecords(): Promise<void> {
-      const { records, invalidCount, quarantineCount } = await repository.loadRecords();
-      autosaveQueue.clear();
-      set({
-        records,
-        invalidRecordCount: invalidCount,
-        quarantineCount,
-        loadStatus: 'ready',
-        changeOrigin: 'load',
-      });
-    }
-
     services.keyValueStore.subscribeToExternalChanges?.((keys) => {
       adoptExternalChanges(keys).catch(() => set({ loadStatus: 'failed' }));
     });
@@ -128,17 +117,13 @@ export function createRecordStore(services: Services): RecordStore {
       changeOrigin: 'load',
       invalidRecordCount: 0,
       quarantineCount: 0,
-      async loadRecords() {
-        try {
-          await autosaveQueue.runReplacement(readStoredRecords);
-          // On a device that syncs, a tombstone stays until the cloud has received it.
-          const { signedIn, lastSync } = selectSettings(get());
-          if (!signedIn && !lastSync)
-            get().writeRecords(createTombstonePurge(get().records, services.getNow()), 'derived');
-        } catch (error) {
-          set({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'failed' });
-        }
-      },
+      loadRecords: createRecordLoader({
+        services,
+        repository,
+        autosaveQueue,
+        getState: get,
+        setState: set,
+      }),
       saveRecords: (lists) => writeNextRevisions(lists, false),
       deleteRecords: (lists) => writeNextRevisions(lists, true),
       writeRecords(changes, changeOrigin) {

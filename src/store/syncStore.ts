@@ -93,6 +93,8 @@ export function createSyncStore({
     }
 
     async function runSync({ uid, database }: SyncSession, signal: AbortSignal): Promise<void> {
+      // The end of the load starts another run.
+      if (recordStore.getState().loadStatus !== 'ready') return;
       const ledger = await loadLedger(uid, signal);
       if (!ledger?.isEnabled) return set({ status: ledger ? 'off' : 'otherAccount' });
       set({ status: 'syncing' });

@@ -14,6 +14,7 @@ export async function run(): Promise<void> {
     jobs: indexById([buildJob()]),
   };
   await new RecordRepository(storage, createTestId).replaceRecords(records);
-  const loaded = await new RecordRepository(storage, createTestId).loadRecords();
+  const repository = new RecordRepository(storage, createTestId);
+  const loaded = await repository.loadRecords((await repository.openStorage()).recordKeys);
   assertEqual('The loaded record set', loaded.records, JSON.parse(JSON.stringify(records)));
 }

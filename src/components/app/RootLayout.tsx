@@ -22,7 +22,7 @@ export function RootLayout(): ReactElement | null {
   if (isLoading) return null;
   return (
     <AppProviders>
-      {loadStatus === 'ready' ? (
+      {loadStatus === 'ready' || loadStatus === 'loadingJobs' ? (
         <AppFrame />
       ) : (
         <LoadFailureScreen isNewerFormat={loadStatus === 'newerFormat'} />

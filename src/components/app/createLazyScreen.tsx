@@ -1,5 +1,9 @@
 import { use, type ComponentType, type ReactElement } from 'react';
 
+import { useStoreValue } from '@/hooks/useStores';
+
+import { RouteFallback } from './RouteFallback';
+
 type FeatureScreens = typeof import('./featureScreens');
 
 let loadedScreens: FeatureScreens | undefined;
@@ -15,10 +19,11 @@ export function resetFeatureScreens(): void {
   screensPromise = undefined;
 }
 
-/** A route component that suspends only until the first of these screens has loaded. */
+/** A route component that waits until these screens, and every record, have loaded. */
 export function createLazyScreen(name: keyof FeatureScreens): ComponentType {
   return function LazyScreen(): ReactElement {
+    const isDataLoaded = useStoreValue('recordStore', (state) => state.loadStatus === 'ready');
     const FeatureScreen = (loadedScreens ?? use(loadFeatureScreens()))[name];
-    return <FeatureScreen />;
+    return isDataLoaded ? <FeatureScreen /> : <RouteFallback />;
   };
 }

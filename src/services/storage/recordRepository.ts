@@ -26,6 +26,9 @@ import {
 
 export const STORAGE_FORMAT_VERSION = 1;
 
+/** The UI can draw between two batches. */
+const READ_BATCH_SIZE = 32;
+
 const manifestSchema = z.object({
   formatVersion: z.int().positive(),
   generation: z.int().nonnegative(),
@@ -51,26 +54,32 @@ export class RecordRepository {
     private readonly createId: () => string,
   ) {}
 
-  /** Loads the valid records and moves the invalid ones to quarantine. */
-  async loadRecords(): Promise<{
-    records: RecordSet;
-    invalidCount: number;
-    quarantineCount: number;
-  }> {
+  /** Reads the manifest and lists the stored records. It precedes every other call. */
+  async openStorage(): Promise<{ recordKeys: RecordKey[]; quarantineCount: number }> {
     await this.loadManifest();
     const keys = await this.storage.listKeys();
     const recordKeys = parseRecordKeys(keys);
-    const { changes, invalidEntries } = await this.readRecords(recordKeys);
-    // A full disk must not block the launch. After a failure, the next launch repeats both steps.
-    await Promise.allSettled([
-      this.quarantineEntries(invalidEntries),
-      this.removeOlderGenerations(recordKeys),
-    ]);
-    return {
-      records: applyRecordChanges(createEmptyRecordSet(), changes),
-      invalidCount: invalidEntries.length,
-      quarantineCount: keys.filter(isQuarantineKey).length + invalidEntries.length,
-    };
+    // A full disk must not block the launch. After a failure, the next launch repeats the cleanup.
+    await Promise.allSettled([this.removeOlderGenerations(recordKeys)]);
+    return { recordKeys, quarantineCount: keys.filter(isQuarantineKey).length };
+  }
+
+  /** Loads the valid records of `recordKeys` and moves the invalid ones to quarantine. */
+  async loadRecords(
+    recordKeys: readonly RecordKey[],
+  ): Promise<{ records: RecordSet; invalidCount: number }> {
+    let records = createEmptyRecordSet();
+    let invalidCount = 0;
+    for (let start = 0; start < recordKeys.length; start += READ_BATCH_SIZE) {
+      const { changes, invalidEntries } = await this.readRecords(
+        recordKeys.slice(start, start + READ_BATCH_SIZE),
+      );
+      // After a failure the entries keep their keys, and the next launch moves them.
+      await Promise.allSettled([this.quarantineEntries(invalidEntries)]);
+      records = applyRecordChanges(records, changes);
+      invalidCount += invalidEntries.length;
+    }
+    return { records, invalidCount };
   }
 
   /** Reads the records that `keys` name. A removed record has the value `undefined`. */
@@ -99,7 +108,7 @@ export class RecordRepository {
       serializeRecords(records, listRecordAddresses(records), nextGeneration),
     );
     await this.writeManifest(nextGeneration);
-    // The replacement is complete. If this cleanup fails, `loadRecords` repeats it.
+    // The replacement is complete. If this cleanup fails, `openStorage` repeats it.
     await Promise.allSettled([this.removeOlderGenerations(recordKeys)]);
   }
 
@@ -132,9 +141,9 @@ export class RecordRepository {
     recordKeys: readonly RecordKey[],
   ): Promise<{ changes: RecordChanges; invalidEntries: KeyValueEntry[] }> {
     const currentKeys = recordKeys.filter(({ generation }) => generation === this.generation);
-    const values = await this.storage.readValues(currentKeys.map(({ key }) => key));
     const changes: RecordChanges = {};
     const invalidEntries: KeyValueEntry[] = [];
+    const values = await this.storage.readValues(currentKeys.map(({ key }) => key));
     currentKeys.forEach((recordKey, index) => {
       const text = values[index];
       if (text === undefined) return addRecordChange(changes, recordKey, undefined);
