@@ -34,6 +34,14 @@ test('the link of a deleted resume leads back to the list', async ({ page }) => 
   await expect(page.getByRole('heading', { name: 'No resumes yet' })).toBeVisible();
 });
 
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await openApp(page, '/', { resumes: [resume] });
+  await page.getByRole('button', { name: 'More options for Analyst' }).tap();
+  await page.getByRole('dialog').tap({ position: { x: 100, y: 200 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL('/');
+});
+
 test.describe('on a wide screen', () => {
   test.use(DESKTOP);
 
@@ -60,11 +68,13 @@ test.describe('on a wide screen', () => {
     await expect(page.getByRole('heading', { name: 'No resumes yet' })).toBeVisible();
   });
 
-  test('Escape closes a menu and returns the focus to its button', async ({ page }) => {
+  test('a menu focuses its first action, and Escape returns the focus to its button', async ({
+    page,
+  }) => {
     await openApp(page, '/', { resumes: [resume] });
     const menuButton = page.getByRole('button', { name: 'More options for Analyst' });
     await menuButton.press('Enter');
-    await expect(page.getByRole('dialog')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'ATS report' })).toBeFocused();
     await page.keyboard.press('Escape');
     await expect(menuButton).toBeFocused();
   });

@@ -14,7 +14,7 @@ import {
   SegmentedControl,
 } from '@/components/common';
 import { FormTextField } from '@/components/common/FormTextField';
-import { SPACING } from '@/constants/designTokens';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { useStoreActions } from '@/hooks/useStores';
 import { signInSchema, signUpSchema, type Credentials } from '@/types/account.types';
 
@@ -88,6 +88,7 @@ export function SignInForm(): ReactElement {
               icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
               accessibilityLabel={isPasswordVisible ? 'Hide password' : 'Show password'}
               onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+              style={styles.visibilityButton}
             />
           }
         />
@@ -121,5 +122,10 @@ export function SignInForm(): ReactElement {
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   centered: { textAlign: 'center' },
+  visibilityButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: RADII.full,
+  },
   form: { gap: SPACING.md },
 });

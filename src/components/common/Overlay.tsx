@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/designTokens';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { Backdrop } from './Backdrop';
 import { Entrance } from './Entrance';
 import { KeyboardAvoidingView } from './keyboardViews';
 import type { OverlayHostProps } from './overlay.types';
@@ -33,12 +34,7 @@ export function Overlay({
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.content, { paddingTop: insets.top + SPACING.xl }, style]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onDismiss}
-            style={StyleSheet.absoluteFill}
-          />
+          <Backdrop onPress={onDismiss} />
           {children}
         </View>
       </KeyboardAvoidingView>

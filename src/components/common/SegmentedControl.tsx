@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ export interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With enlarged text, the segments become separate buttons that wrap. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -23,8 +25,13 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useVitaeTheme();
+  const { hasLargeText } = useLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, hasLargeText && styles.wrappingGroup, style]}
+    >
       {options.map((option, index) => {
         const isSelected = option.value === value;
         const shapeColors = {
@@ -38,13 +45,14 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             verticalInset={SPACING.xs}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasLargeText ? styles.wrappingTarget : styles.equalTarget]}
           >
             <View
               style={[
                 styles.shape,
                 index === 0 && styles.first,
                 index === options.length - 1 && styles.last,
+                hasLargeText && styles.separateShape,
                 shapeColors,
               ]}
             >
@@ -65,7 +73,10 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
-  target: { flex: 1, paddingVertical: SPACING.xs, borderRadius: RADII.control },
+  wrappingGroup: { flexWrap: 'wrap', columnGap: SPACING.sm },
+  target: { paddingVertical: SPACING.xs, borderRadius: RADII.control },
+  equalTarget: { flex: 1 },
+  wrappingTarget: { flexGrow: 1, maxWidth: '100%' },
   shape: {
     flexGrow: 1,
     minHeight: 40,
@@ -76,5 +87,6 @@ const styles = StyleSheet.create({
   },
   first: { borderLeftWidth: 1, borderTopLeftRadius: 20, borderBottomLeftRadius: 20 },
   last: { borderTopRightRadius: 20, borderBottomRightRadius: 20 },
+  separateShape: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRadius: 20 },
   label: { textAlign: 'center' },
 });
