@@ -5,7 +5,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildEntry, buildResume, buildSection, buildSkillSection } from '@test/fixtures/builders';
 
 import { DESKTOP, openApp } from './support/appDriver';
-import { dragHandle, getBulletTexts, getField } from './support/editorDriver';
+import { dragHandle, getBulletTexts, getButton, getField } from './support/editorDriver';
 import { getPreviewFrame } from './support/previewDriver';
 
 const BULLETS = ['Cut costs by 12%', 'Built 4 dashboards', 'Trained 9 analysts'];
@@ -27,8 +27,6 @@ const resume = buildResume({
 const openEditor = (page: Page) => openApp(page, `/resumes/${resume.id}`, { resumes: [resume] });
 const openJob = (page: Page) =>
   openApp(page, `/resumes/${resume.id}/entries/${job.id}`, { resumes: [resume] });
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function typeAtEnd(page: Page, label: string, text: string) {
   await getField(page, label).click();
@@ -58,6 +56,30 @@ test('entries and sections are reordered by their handles', async ({ page }) => 
     /^Education/,
     /^Experience/,
   ]);
+});
+
+test('every drag handle is a 48 dp touch target', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openEditor(page);
+  await getButton(page, /^Skills,/).tap();
+  for (const itemKind of ['section', 'entry', 'bullet', 'skill']) {
+    const handle = page.getByTestId(`${itemKind}-drag-handle`).first();
+    await expect.poll(() => handle.boundingBox()).toMatchObject({ width: 48, height: 48 });
+  }
+});
+
+test('an edit in another tab shows in the focused field and survives the next keystroke', async ({
+  page,
+  context,
+}) => {
+  await openJob(page);
+  await getField(page, 'Bullet 1').click();
+  const otherPage = await context.newPage();
+  await openApp(otherPage, page.url());
+  await getField(otherPage, 'Bullet 1').fill('Hired 3 people');
+  await expect(getField(page, 'Bullet 1')).toHaveValue('Hired 3 people');
+  await typeAtEnd(page, 'Bullet 1', ' in May');
+  await expect(getField(otherPage, 'Bullet 1')).toHaveValue('Hired 3 people in May');
 });
 
 test('a meter item scrolls to its field and focuses it', async ({ page }) => {

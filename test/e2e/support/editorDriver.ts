@@ -10,6 +10,10 @@ export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export function getBulletTexts(page: Page): Promise<string[]> {
   return page
     .getByRole('textbox', { name: /^Bullet \d+$/ })
