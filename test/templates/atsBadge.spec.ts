@@ -71,6 +71,20 @@ for (const template of ['meridian', 'basel', 'kernel', 'vital', 'grotesk'].map(g
   });
 }
 
+for (const template of ATS_SAFE_TEMPLATES.filter(({ traits }) => traits.headerAlign === 'split')) {
+  test(`${template.name}: contact details stay whole and first with a long link or little text`, async ({
+    renderer,
+  }) => {
+    const links = ['https://www.linkedin.com/in/maria-fernanda-rodriguez-8a7b6c5d4/'];
+    const longLinkResume = { ...ONE_PAGE_RESUME, contact: { ...ONE_PAGE_RESUME.contact, links } };
+    for (const resume of [longLinkResume, buildResume({ summary: 'Student.' })]) {
+      const text = readWithPdftotext(await renderer.renderPdf(resume, template));
+
+      expect(findMisreadFields(text, listReadingSteps(resume, template))).toEqual([]);
+    }
+  });
+}
+
 for (const template of ATS_SAFE_TEMPLATES) {
   for (const { label, resume, options } of CASES) {
     test(`${template.name}: every field of the ${label} is extracted in order`, async ({

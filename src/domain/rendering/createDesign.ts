@@ -3,11 +3,14 @@ import type { ResumeLayout } from '@/types/layout.types';
 import type { ResumeStyle, Spacing } from '@/types/resume.types';
 import type { Template, TemplateTraits } from '@/types/template.types';
 
+import { adaptTraits } from './adaptTraits';
 import { isWrittenInCjk } from './cjkText';
 import { createPalette, type Palette } from './createPalette';
 import { getPageGeometry, type PageGeometry } from './pageGeometry';
 
 const PIXELS_PER_POINT = 4 / 3;
+/** In body text of the widest bundled font, as a share of the font size. */
+const MEAN_CHARACTER_WIDTH = 0.54;
 
 const SPACING_SCALES: Record<Spacing, { lineHeight: number; gap: number }> = {
   compact: { lineHeight: 1.28, gap: 0.72 },
@@ -51,17 +54,6 @@ export interface Design {
   scaleGap: (pixels: number) => number;
 }
 
-/**
- * Right-aligned dates are extracted in order only above the page footer (see `renderPageCss`).
- * Where no footer can be drawn, an ATS-safe template prints them after the organisation.
- */
-function getPrintableTraits(
-  { traits, atsSafe }: Template,
-  canPaintMargins: boolean,
-): TemplateTraits {
-  return atsSafe && !canPaintMargins ? { ...traits, dates: 'inline' } : traits;
-}
-
 export function createDesign(
   layout: ResumeLayout,
   template: Template,
@@ -75,11 +67,13 @@ export function createDesign(
     fontSize * scales.lineHeight * (LINE_HEIGHT_SCALES[font.family] ?? 1),
   );
   const blockDistance = Math.ceil(fontSize * BLOCK_DISTANCE_RATIO);
+  const page = getPageGeometry(template, style);
+  const lineLength = (page.width - 2 * page.marginX) / (fontSize * MEAN_CHARACTER_WIDTH);
   const isCjk = isWrittenInCjk(layout);
   const cjkLineDistance = Math.ceil(fontSize * CJK_LINE_DISTANCE_RATIO);
   return {
-    traits: getPrintableTraits(template, canPaintMargins),
-    page: getPageGeometry(template, style),
+    traits: adaptTraits(layout, template, { canPaintMargins, lineLength }),
+    page,
     palette: createPalette(style.accent),
     font,
     fontSize,

@@ -29,7 +29,7 @@ export function renderCoverLetterHtml(
   options: CoverLetterOptions,
 ): string {
   const headerLayout = { ...layout, sections: [] };
-  const design = createDesign(headerLayout, template, style, options);
+  const design = createDesign(layout, template, style, options);
   return renderHtmlDocument(
     {
       title: layout.name ? `${layout.name} – Cover letter` : 'Cover letter',

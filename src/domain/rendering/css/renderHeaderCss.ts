@@ -1,3 +1,4 @@
+import { SPLIT_CONTACTS_WIDTH_RATIO } from '../adaptTraits';
 import type { Design } from '../createDesign';
 import { declareDoubleRule, declareRule } from './cssHelpers';
 import { getBandImage } from './pageBackgrounds';
@@ -14,7 +15,7 @@ function renderAlignmentCss({ traits }: Design): string {
       return '.header,.contact-bar{text-align:right}.identity::after{margin-left:auto}';
     case 'split':
       // Top alignment keeps the name the first text that an extractor meets.
-      return '.page>.header{align-items:flex-start}.header>.contacts{max-width:44%;padding-top:6px;text-align:right}';
+      return `.page>.header{align-items:flex-start}.header>.contacts{max-width:${SPLIT_CONTACTS_WIDTH_RATIO * 100}%;padding-top:6px;text-align:right}`;
   }
 }
 

@@ -1,5 +1,6 @@
 import type { ResumeLayout } from '@/types/layout.types';
 
+import { hasPageFooter } from '../adaptTraits';
 import type { Design } from '../createDesign';
 import { declareRule, quoteCssString } from './cssHelpers';
 import { getPageBackgrounds } from './pageBackgrounds';
@@ -31,10 +32,7 @@ function renderEdgeFallbackCss({ traits, page, canPaintMargins }: Design): strin
  */
 function renderPageNumberCss(design: Design, layout: ResumeLayout): string {
   const { traits, page, palette, font } = design;
-  const hasDates = layout.sections.some(
-    (section) => section.kind === 'entries' && section.entries.some((entry) => entry.dates),
-  );
-  if (traits.sidebar || traits.dates !== 'right' || !hasDates) return '';
+  if (!hasPageFooter(layout, traits)) return '';
   const prefix = quoteCssString(layout.name ? `${layout.name} – Page ` : 'Page ');
   const declarations = `padding:6px ${page.marginX}px 0 0;font:10px/14px "${font.family}",${font.category};font-kerning:none;font-variant-ligatures:none;white-space:nowrap;color:${palette.paper.muted};text-align:right`;
   return `
