@@ -10,6 +10,7 @@ import type { ExportFormat } from '@/services/documentWriters/exportDocument';
 
 import { EXPORT_FORMAT_OPTIONS } from './exportFormatOptions';
 import { ExportFormatRow } from './ExportFormatRow';
+import { ExportWarnings } from './ExportWarnings';
 
 interface ExportSheetProps {
   title: string;
@@ -56,11 +57,7 @@ export function ExportSheet({
           autoCorrect={false}
           returnKeyType="done"
         />
-        {!resume.contact.name.trim() && (
-          <Notice tone="orange">
-            Your name is missing. Add it under Contact before you send this.
-          </Notice>
-        )}
+        <ExportWarnings resume={resume} isCoverLetter={letterText !== undefined} />
         {status.state === 'failed' && (
           <Notice
             tone="red"

@@ -4,7 +4,7 @@ import { MAX_RESUME_COUNT } from '@/constants/limits';
 import { selectResume, selectResumes } from '@/store/recordSelectors';
 import { RESUME_LIMIT_MESSAGE } from '@/store/resumeLibraryStore';
 import { createFakePrintService } from '@test/fakes/fakePrintService';
-import { buildJob, buildResume } from '@test/fixtures/builders';
+import { buildEntry, buildJob, buildResume, buildSection } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
@@ -120,4 +120,16 @@ test('a resume past the limit is refused and its title is kept', async () => {
   expect(screen.getByText(RESUME_LIMIT_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText('Resume title')).toHaveDisplayValue('Ward Manager');
   expect(selectResumes(recordStore.getState())).toHaveLength(MAX_RESUME_COUNT);
+});
+
+test('the export sheet names an entry whose date cannot be printed', async () => {
+  const entry = buildEntry({
+    title: 'Barista',
+    endDate: null,
+    dateDrafts: { endDate: 'last May' },
+  });
+  const resume = buildResume({ sections: [buildSection('experience', [entry])] });
+  await renderApp(`/resumes/${resume.id}/preview`, { resumes: [resume] });
+  await pressButton('Export');
+  expect(screen.getByText(/A date in “Barista” needs correcting/)).toBeOnTheScreen();
 });

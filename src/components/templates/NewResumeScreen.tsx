@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, DiscardChangesGuard, Notice, TextField } from '@/components/common';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { DEFAULT_TEMPLATE_ID, getTemplate } from '@/data/templates';
+import { useLayout } from '@/hooks/useLayout';
 import { useStoreActions } from '@/hooks/useStores';
 import { RESUME_LIMIT_MESSAGE } from '@/store/resumeLibraryStore';
 
@@ -13,6 +14,7 @@ import { TemplateGalleryScreen } from './TemplateGalleryScreen';
 export function NewResumeScreen(): ReactElement {
   const { templateId = DEFAULT_TEMPLATE_ID } = useLocalSearchParams<{ templateId?: string }>();
   const { addResume } = useStoreActions('resumeLibraryStore');
+  const { isWide } = useLayout();
   const [title, setTitle] = useState('');
   const [template, setTemplate] = useState(() => getTemplate(templateId));
   const [isAtLimit, setIsAtLimit] = useState(false);
@@ -55,6 +57,8 @@ export function NewResumeScreen(): ReactElement {
           onChangeText={setTitle}
           autoCapitalize="words"
           returnKeyType="done"
+          // On a phone the key only closes the keyboard, which covers the templates.
+          onSubmitEditing={isWide ? createResume : undefined}
         />
         {isAtLimit && <Notice tone="red">{RESUME_LIMIT_MESSAGE}</Notice>}
       </View>
