@@ -1,4 +1,5 @@
 import { memoizeShortText } from '@/utils/memoizeShortText';
+import { splitAtSpaces } from '@/utils/splitAtSpaces';
 
 import { normalizeWord } from './normalizeWord';
 
@@ -80,7 +81,7 @@ export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
   let chunkStart = 0;
-  for (const chunk of text.split(' ')) {
+  for (const chunk of splitAtSpaces(text)) {
     for (const chunkToken of tokenizeChunk(chunk)) {
       const start = chunkStart + chunkToken.start;
       previous = {

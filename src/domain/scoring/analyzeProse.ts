@@ -12,10 +12,10 @@ export interface ProseAnalysis extends WordAnalysis {
 }
 
 export function analyzeProse(text: string): ProseAnalysis {
-  const { wordCount, lowerCaseWords } = analyzeWords(text);
+  const { wordCount, terms } = analyzeWords(text);
   return {
     wordCount,
-    lowerCaseWords,
+    terms,
     weakPhrases: findWeakPhrases(text).map(({ phrase }) => phrase),
     hasActionVerb: startsWithActionVerb(text),
     hasResultNumber: containsResultNumber(text),

@@ -1,4 +1,6 @@
+import { STOP_WORDS } from '@/data/stopWords';
 import { memoizeShortText } from '@/utils/memoizeShortText';
+import { splitAtSpaces } from '@/utils/splitAtSpaces';
 
 import { countWords } from './countWords';
 
@@ -6,24 +8,32 @@ import { countWords } from './countWords';
 const WORD_PATTERN = /[\da-z\u00DF-\u1FFF]+(?:[.'’&][\da-z\u00DF-\u1FFF]+)*[+#]*/g;
 
 export interface WordAnalysis {
-  /** As `countWords`, for which "follow-up" is one word. */
+  /** Equal to `countWords(text)`. */
   wordCount: number;
-  /** The terms that stuffing counts, of which "follow-up" has two. */
-  lowerCaseWords: string[];
+  /** The words that count toward stuffing, in lower case: neither stop words nor numbers. */
+  terms: string[];
+}
+
+export function listLowerCaseWords(text: string): string[] {
+  return text.toLowerCase().match(WORD_PATTERN) ?? [];
+}
+
+export function isMeaningfulTerm(term: string): boolean {
+  return !/^\d/.test(term) && !STOP_WORDS.has(term.replace(/['’.]/g, ''));
 }
 
 const analyzeChunk = memoizeShortText((chunk): WordAnalysis => ({
   wordCount: countWords(chunk),
-  lowerCaseWords: chunk.toLowerCase().match(WORD_PATTERN) ?? [],
+  terms: listLowerCaseWords(chunk).filter(isMeaningfulTerm),
 }));
 
 export function analyzeWords(text: string): WordAnalysis {
-  const lowerCaseWords: string[] = [];
+  const terms: string[] = [];
   let wordCount = 0;
-  for (const chunk of text.split(' ')) {
+  for (const chunk of splitAtSpaces(text)) {
     const analysis = analyzeChunk(chunk);
     wordCount += analysis.wordCount;
-    for (const word of analysis.lowerCaseWords) lowerCaseWords.push(word);
+    for (const term of analysis.terms) terms.push(term);
   }
-  return { wordCount, lowerCaseWords };
+  return { wordCount, terms };
 }

@@ -32,9 +32,11 @@ export const WORK_SECTION_TYPES: readonly SectionType[] = [
 ];
 
 export function listEntries(sections: Section[]): SectionEntry[] {
-  return sections
-    .filter(isDetailSection)
-    .flatMap((section) => section.entries.map((entry) => ({ section, entry })));
+  const entries: SectionEntry[] = [];
+  for (const section of sections.filter(isDetailSection)) {
+    for (const entry of section.entries) entries.push({ section, entry });
+  }
+  return entries;
 }
 
 export function listSkillNames(sections: Section[]): string[] {

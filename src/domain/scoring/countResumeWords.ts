@@ -1,22 +1,48 @@
-import { formatDateRange } from '@/domain/dates/resumeDates';
 import { getSectionTitle, isSkillSection } from '@/domain/editing/resumeSections';
-import type { Entry, ResumeContent, Section } from '@/types/resume.types';
+import type { Entry, ResumeContent, Section, SkillSection } from '@/types/resume.types';
 
 import { analyzeWords } from './analyzeWords';
 
-function getEntryText(entry: Entry): string {
-  const { title, org, location, extra } = entry;
-  return `${title} ${org} ${location} ${formatDateRange(entry)} ${Object.values(extra).join(' ')}`;
+function countTextWords(text: string | undefined): number {
+  return text ? analyzeWords(text).wordCount : 0;
 }
 
-function getSectionText(section: Section): string {
-  const texts = isSkillSection(section)
-    ? [
-        ...new Set(section.entries.map(({ group }) => group)),
-        ...section.entries.map(({ name, level = '' }) => `${name} ${level}`),
-      ]
-    : section.entries.map(getEntryText);
-  return `${getSectionTitle(section)} ${texts.join(' ')}`;
+function sumCounts<Item>(items: readonly Item[], getCount: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += getCount(item);
+  return sum;
+}
+
+/** `YYYY-MM` is printed as two words, and `YYYY` and `present` as one. */
+function countDateWords(date: string | null): number {
+  if (date === null) return 0;
+  return date.includes('-') ? 2 : 1;
+}
+
+function countEntryWords({ title, org, location, extra, startDate, endDate }: Entry): number {
+  return (
+    sumCounts([title, org, location], countTextWords) +
+    sumCounts(Object.values(extra), countTextWords) +
+    countDateWords(startDate) +
+    (endDate === startDate ? 0 : countDateWords(endDate))
+  );
+}
+
+function countSkillWords({ entries }: SkillSection): number {
+  const groups = [...new Set(entries.map(({ group }) => group))];
+  return (
+    sumCounts(groups, countTextWords) +
+    sumCounts(entries, ({ name, level }) => countTextWords(name) + countTextWords(level))
+  );
+}
+
+function countSectionWords(section: Section): number {
+  return (
+    countTextWords(getSectionTitle(section)) +
+    (isSkillSection(section)
+      ? countSkillWords(section)
+      : sumCounts(section.entries, countEntryWords))
+  );
 }
 
 /** Counts the header, the headings and `visibleSections`, and adds `proseWordCount`. */
@@ -28,6 +54,9 @@ export function countResumeWords(
   const { name, email, phone, location, links } = contact;
   const summaryHeading = summary.trim() && 'Summary';
   const texts = [name, headline, email, phone, location, ...links, summaryHeading];
-  const text = [...texts, ...visibleSections.map(getSectionText)].join(' ');
-  return proseWordCount + analyzeWords(text).wordCount;
+  return (
+    proseWordCount +
+    sumCounts(texts, countTextWords) +
+    sumCounts(visibleSections, countSectionWords)
+  );
 }

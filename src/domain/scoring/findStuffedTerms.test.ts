@@ -2,7 +2,7 @@ import { analyzeWords } from './analyzeWords';
 import { findStuffedTerms } from './findStuffedTerms';
 
 function listTerms(text: string, wordCount: number, skillNames: string[] = []): string[] {
-  return findStuffedTerms([analyzeWords(text).lowerCaseWords], skillNames, wordCount).map(
+  return findStuffedTerms([analyzeWords(text).terms], skillNames, wordCount).map(
     ({ term }) => term,
   );
 }

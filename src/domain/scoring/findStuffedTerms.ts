@@ -1,6 +1,6 @@
 import { STOP_WORDS } from '@/data/stopWords';
 
-import { analyzeWords } from './analyzeWords';
+import { isMeaningfulTerm, listLowerCaseWords } from './analyzeWords';
 
 /** A term is stuffed when it occurs more often than this. */
 export const MAX_TERM_COUNT = 6;
@@ -26,27 +26,23 @@ export function getMaxTermCount(wordCount: number): number {
  * itself repeats a word.
  */
 function listSkillTerms(name: string): string[] {
-  const words = analyzeWords(name).lowerCaseWords;
+  const words = listLowerCaseWords(name);
   const repeatsWord = words.some(
     (word, index) => !STOP_WORDS.has(word) && word === words[index - 1],
   );
   return repeatsWord || words.length === 0 ? words : [words.join(' ')];
 }
 
-function isMeaningfulTerm(term: string): boolean {
-  return !/^\d/.test(term) && !STOP_WORDS.has(term.replace(/['’.]/g, ''));
-}
-
-/** Finds the overused terms of `wordLists` and `skillNames`, most frequent first. */
+/** Finds the overused terms of `termLists` and `skillNames`, most frequent first. */
 export function findStuffedTerms(
-  wordLists: string[][],
+  termLists: string[][],
   skillNames: string[],
   wordCount: number,
 ): StuffedTerm[] {
   const maxCount = getMaxTermCount(wordCount);
   const countsByTerm = new Map<string, number>();
   const frequentTerms: string[] = [];
-  for (const terms of [...wordLists, ...skillNames.map(listSkillTerms)]) {
+  for (const terms of termLists.concat(skillNames.map(listSkillTerms))) {
     for (const term of terms) {
       const count = (countsByTerm.get(term) ?? 0) + 1;
       countsByTerm.set(term, count);

@@ -19,6 +19,10 @@ export function createBulletTarget(
   return { kind: 'bullet', sectionId: section.id, entryId: entry.id, bulletId };
 }
 
+function getAnalysis(text: string, previous: ProseField | undefined): ProseAnalysis {
+  return previous?.text === text ? previous.analysis : analyzeProse(text);
+}
+
 /** A text that equals the one at the same index of `previousFields` is not analyzed again. */
 export function listProseFields(
   summary: string,
@@ -26,15 +30,14 @@ export function listProseFields(
   previousFields: ProseField[] = [],
 ): ProseField[] {
   const fields: ProseField[] = [];
-  function addField(text: string, target: FieldTarget, parent?: SectionEntry): void {
-    const previous = previousFields[fields.length];
-    const analysis = previous?.text === text ? previous.analysis : analyzeProse(text);
-    fields.push({ text, target, parent, analysis });
+  if (summary.trim()) {
+    const analysis = getAnalysis(summary, previousFields[0]);
+    fields.push({ text: summary, target: { kind: 'summary' }, parent: undefined, analysis });
   }
-  if (summary.trim()) addField(summary, { kind: 'summary' });
   for (const parent of entries) {
     for (const { id, text } of parent.entry.bullets) {
-      addField(text, createBulletTarget(parent, id), parent);
+      const analysis = getAnalysis(text, previousFields[fields.length]);
+      fields.push({ text, target: createBulletTarget(parent, id), parent, analysis });
     }
   }
   return fields;

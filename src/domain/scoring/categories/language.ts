@@ -28,7 +28,7 @@ function addReplacement(field: ProseField): WeakField {
   if (!field.parent) return field;
   const isCurrentRole = usesPresentTense(field.parent.entry);
   const replacement = rewriteWeakPhrases(field.text, { isCurrentRole });
-  return findWeakPhrases(replacement).length === 0 ? { ...field, replacement } : field;
+  return findWeakPhrases(replacement).length === 0 ? { replacement, ...field } : field;
 }
 
 function listWeakPhrases(fields: ProseField[]): string[] {
@@ -85,9 +85,9 @@ function findWeakPhraseDeductions({ proseFields }: ResumeFacts): Deduction[] {
 }
 
 function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice {
-  const stuffedWords = new Set(terms.map(({ term }) => term));
+  const stuffedTerms = new Set(terms.map(({ term }) => term));
   const fields = facts.proseFields.filter(({ analysis }) =>
-    analysis.lowerCaseWords.some((word) => stuffedWords.has(word)),
+    analysis.terms.some((term) => stuffedTerms.has(term)),
   );
   const counts = terms.map(({ term, count }) => `${quoteText(term)} ${count} times`);
   return {
@@ -101,8 +101,8 @@ function createStuffingAdvice(terms: StuffedTerm[], facts: ResumeFacts): Advice 
 
 /** Job titles, employers and places are facts that the user cannot reword, so they do not count. */
 function findStuffingDeductions(facts: ResumeFacts): Deduction[] {
-  const wordLists = facts.proseFields.map(({ analysis }) => analysis.lowerCaseWords);
-  const terms = findStuffedTerms(wordLists, facts.skillNames, facts.wordCount);
+  const termLists = facts.proseFields.map(({ analysis }) => analysis.terms);
+  const terms = findStuffedTerms(termLists, facts.skillNames, facts.wordCount);
   if (terms.length === 0) return [];
   return [
     {
