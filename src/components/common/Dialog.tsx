@@ -50,7 +50,9 @@ export function Dialog({
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
+        {/* Takes the initial focus on the web, so that Enter triggers no action by accident. */}
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           style={styles.body}
@@ -92,7 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
   },
   wideDialog: { maxWidth: 420 },
-  body: { flexGrow: 0 },
+  body: { flexGrow: 0, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.sm },
   actions: {
     flexDirection: 'row',
