@@ -49,6 +49,8 @@ module.exports = defineConfig([
     plugins: { regexp },
     rules: {
       'regexp/no-super-linear-backtracking': 'error',
+      // A Playwright fixture must destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'max-params': ['error', 4],
       // tsc checks imports; these rules would parse every dependency again.
       'import/namespace': 'off',
