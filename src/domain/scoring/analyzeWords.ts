@@ -1,4 +1,5 @@
 import { STOP_WORDS } from '@/data/stopWords';
+import { hasWeakPhraseAnchor } from '@/domain/writing/findWeakPhrases';
 import { memoizeShortText } from '@/utils/memoizeShortText';
 import { splitAtSpaces } from '@/utils/splitAtSpaces';
 
@@ -12,6 +13,7 @@ export interface WordAnalysis {
   wordCount: number;
   /** The words that count toward stuffing, in lower case: neither stop words nor numbers. */
   terms: string[];
+  mayHaveWeakPhrase: boolean;
 }
 
 export function listLowerCaseWords(text: string): string[] {
@@ -25,15 +27,18 @@ export function isMeaningfulTerm(term: string): boolean {
 const analyzeChunk = memoizeShortText((chunk): WordAnalysis => ({
   wordCount: countWords(chunk),
   terms: listLowerCaseWords(chunk).filter(isMeaningfulTerm),
+  mayHaveWeakPhrase: hasWeakPhraseAnchor(chunk),
 }));
 
 export function analyzeWords(text: string): WordAnalysis {
   const terms: string[] = [];
   let wordCount = 0;
+  let mayHaveWeakPhrase = false;
   for (const chunk of splitAtSpaces(text)) {
     const analysis = analyzeChunk(chunk);
     wordCount += analysis.wordCount;
+    mayHaveWeakPhrase ||= analysis.mayHaveWeakPhrase;
     for (const term of analysis.terms) terms.push(term);
   }
-  return { wordCount, terms };
+  return { wordCount, terms, mayHaveWeakPhrase };
 }

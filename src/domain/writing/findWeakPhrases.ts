@@ -17,13 +17,27 @@ interface PhrasePattern {
   mustOpenText: boolean;
 }
 
-function buildPhraseIndex(): Map<string, PhrasePattern[]> {
+interface PhraseIndex {
+  patternsByFirstWord: Map<string, PhrasePattern[]>;
+  /** The longest word of each phrase. */
+  anchorWords: Set<string>;
+}
+
+function listLetterRuns(text: string): string[] {
+  return text.toLowerCase().match(/[a-z]+/g) ?? [];
+}
+
+function buildPhraseIndex(): PhraseIndex {
   const index = new Map<string, PhrasePattern[]>();
+  const anchorWords = new Set<string>();
   const addPhrase = (phrase: string, rule: WeakPhraseRule, mustOpenText: boolean): void => {
     const words = phrase.split(/[ -]/);
     const pattern = new RegExp(`${words.join('[\\s-]{1,3}')}(?![\\w-])`, 'iy');
     const firstWord = words[0] ?? '';
     index.set(firstWord, [...(index.get(firstWord) ?? []), { pattern, rule, mustOpenText }]);
+    anchorWords.add(
+      listLetterRuns(phrase).sort((left, right) => right.length - left.length)[0] ?? '',
+    );
   };
   const longestFirst = [...WEAK_PHRASES].sort(([left], [right]) => right.length - left.length);
   for (const [phrase, rule] of longestFirst) {
@@ -35,19 +49,26 @@ function buildPhraseIndex(): Map<string, PhrasePattern[]> {
       addPhrase(conjugateVerbPhrase(phrase.slice(1), form), rule, form !== 'past');
     }
   }
-  return index;
+  return { patternsByFirstWord: index, anchorWords };
 }
 
-let phraseIndex: Map<string, PhrasePattern[]> | undefined;
+let phraseIndex: PhraseIndex | undefined;
+
+/** False when `text` has no anchor word. A sentence without one needs no `findWeakPhrases`. */
+export function hasWeakPhraseAnchor(text: string): boolean {
+  const { anchorWords } = (phraseIndex ??= buildPhraseIndex());
+  return listLetterRuns(text).some((word) => anchorWords.has(word));
+}
 
 /** Finds the bundled weak phrases in `text`, in order and without overlaps. */
 export function findWeakPhrases(text: string): WeakPhrase[] {
-  phraseIndex ??= buildPhraseIndex();
+  const { patternsByFirstWord } = (phraseIndex ??= buildPhraseIndex());
   const phrases: WeakPhrase[] = [];
   const wordPattern = /[a-z]+/gi;
   let isFirstWord = true;
   for (let word = wordPattern.exec(text); word; word = wordPattern.exec(text)) {
-    for (const { pattern, rule, mustOpenText } of phraseIndex.get(word[0].toLowerCase()) ?? []) {
+    for (const { pattern, rule, mustOpenText } of patternsByFirstWord.get(word[0].toLowerCase()) ??
+      []) {
       if (mustOpenText && !isFirstWord) continue;
       pattern.lastIndex = word.index;
       if (!pattern.test(text)) continue;
