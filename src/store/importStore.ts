@@ -130,8 +130,8 @@ export function createImportStore({
         await fileStore.remove(file).catch(() => undefined);
       },
       importText: (text) =>
-        runImport(PASTED_TEXT_NAME, async () =>
-          (await loadImporter()).importResumeText(text, createId),
+        runImport(PASTED_TEXT_NAME, async (options) =>
+          (await loadImporter()).importResumeText(text, options),
         ),
       cancelImport() {
         abortController.abort();

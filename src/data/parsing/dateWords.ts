@@ -14,7 +14,7 @@ export const MONTH_SPELLINGS: readonly string[] = [
   'december dec dezember dez décembre déc diciembre dic dezembro dicembre',
 ];
 
-export const SEASON_WORDS = 'spring|summer|autumn|fall|winter|q[1-4]';
+export const SEASON_WORDS = 'spring|summers?|autumn|fall|winter|q[1-4]';
 
 export const PRESENT_WORDS =
   "present day|presently|present|currently|current|now|today|ongoing|on-going|in progress|till date|to date|date|heute|aktuell|présent|aujourd['’]hui|actualidad|presente|atual|oggi|heden";

@@ -45,7 +45,8 @@ export interface Paragraph extends Pick<
 }
 
 export function getLineText(line: Pick<DocumentLine, 'cells'>): string {
-  return line.cells.map((cell) => cell.text).join('\t');
+  const [first, second] = line.cells;
+  return first && !second ? first.text : line.cells.map((cell) => cell.text).join('\t');
 }
 
 /** Equal for text that looks alike. */

@@ -9,7 +9,7 @@ import {
   isPresent,
   parseResumeDate,
 } from './parseResumeDate';
-import { trimSeparators } from './textShape';
+import { listMatches, trimSeparators } from './textShape';
 
 export interface DateRangeMatch extends Pick<Entry, 'startDate' | 'endDate'> {
   /** The bounds of the match in the text, with labels such as "Graduated" and brackets. */
@@ -36,6 +36,9 @@ const RANGE_PATTERN = new RegExp(
     `(${DATE_SOURCE}|${SHORT_DATE}|${PRESENT_WORDS}|\\d\\d(?![/.]\\d))(?![\\w%+])${NOTE}${DURATION}`,
   'gi',
 );
+/** "Summers 2014, 2015 and 2016", with the groups of `RANGE_PATTERN`. */
+const SUMMERS_PATTERN = /(^|\W)summers? (\d{4})(?:, \d{4}){0,8}(?:,|,? and| &) (\d{4})\b/gi;
+const NUMERIC_DATE_PATTERN = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d{4})$/;
 const SINGLE_PATTERN = new RegExp(
   `${BOUNDARY}${LABEL}(${DATE_SOURCE})(?![\\w%+@]|[.:/-]\\d)( ?${DASH}(?=\\t|\\)|$)| onwards?)?${NOTE}`,
   'gi',
@@ -44,6 +47,23 @@ const SINGLE_PATTERN = new RegExp(
 const DURATION_PATTERN = new RegExp(`^\\(?${DURATION_UNIT}(?:,? ${DURATION_UNIT})?\\)?$`, 'i');
 
 type Dates = Pick<DateRangeMatch, 'startDate' | 'endDate'>;
+
+/**
+ * Rewrites "01/09/2018" as "09/2018" when the range shows which number is the day: one above 12, or
+ * else the 1 of its start, since jobs and courses start on the first of a month.
+ */
+function removeDays(startText: string, endText: string): [startText: string, endText: string] {
+  const [start, end] = [NUMERIC_DATE_PATTERN.exec(startText), NUMERIC_DATE_PATTERN.exec(endText)];
+  const dayGroup =
+    [1, 2].find((group) => Number(start?.[group]) > 12 || Number(end?.[group]) > 12) ??
+    [1, 2].find((group) => Number(start?.[group]) === 1);
+  if (!dayGroup) return [startText, endText];
+  const replacement = dayGroup === 1 ? '$2/$3' : '$1/$3';
+  return [
+    startText.replace(NUMERIC_DATE_PATTERN, replacement),
+    endText.replace(NUMERIC_DATE_PATTERN, replacement),
+  ];
+}
 
 /** Completes "Jan – Mar 2020" and "2019–21", where one date borrows from the other. */
 function parseRange(startText: string, endText: string): Dates | null {
@@ -60,16 +80,21 @@ function parseRange(startText: string, endText: string): Dates | null {
   return { startDate: `${startYear}-${String(startMonth).padStart(2, '0')}`, endDate };
 }
 
-function createMatch(text: string, match: RegExpExecArray, dates: Dates): DateRangeMatch {
+function createMatch(
+  text: string,
+  match: RegExpExecArray,
+  { startDate, endDate }: Dates,
+): DateRangeMatch {
   const start = match.index + (match[1] ?? '').length;
   const end = match.index + match[0].length;
   const bracketLength =
     /[([]/.test(text.charAt(start - 1)) && /[)\]]/.test(text.charAt(end)) ? 1 : 0;
   return {
-    ...dates,
+    startDate,
+    endDate,
     start: start - bracketLength,
     end: end + bracketLength,
-    isRange: dates.startDate !== null,
+    isRange: startDate !== null,
   };
 }
 
@@ -79,21 +104,16 @@ function isSetApart(text: string, { start, end }: DateRangeMatch): boolean {
   return !isBareYear || !/^ [\p{L}\d]/u.test(text.slice(end, end + 2)) || start === 0;
 }
 
-/** `matchAll` would compile these large patterns again on every call. */
-function listMatches(text: string, pattern: RegExp, startIndex: number): RegExpExecArray[] {
-  const matches: RegExpExecArray[] = [];
-  pattern.lastIndex = startIndex;
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
-  return matches;
-}
-
 /** Finds the first date range in `text`, or else its last single date, which becomes `endDate`. */
 export const findDateRange = memoizeByText((text): DateRangeMatch | null => {
   const yearIndex = text.search(YEAR_PATTERN);
   if (yearIndex < 0) return null;
   const startIndex = Math.max(0, yearIndex - MAX_LENGTH_BEFORE_YEAR);
-  for (const match of listMatches(text, RANGE_PATTERN, startIndex)) {
-    const dates = parseRange(match[2] ?? '', match[3] ?? '');
+  for (const match of [
+    ...listMatches(text, SUMMERS_PATTERN, startIndex),
+    ...listMatches(text, RANGE_PATTERN, startIndex),
+  ]) {
+    const dates = parseRange(...removeDays(match[2] ?? '', match[3] ?? ''));
     if (dates) return createMatch(text, match, dates);
   }
   const singleDates = listMatches(text, SINGLE_PATTERN, startIndex).map((match) => {

@@ -76,9 +76,14 @@ export function countLocationParts(parts: readonly string[]): number {
   // In "New York, NY" the second region is the city.
   const hasCity = count === 2 && !isRegionCode(getName(1)) && isRegionCode(getName(0));
   if (count > 0 && !hasCity && hasPlaceNameShape(city)) return count + 1;
-  // "Austin TX" has no comma.
-  const lastWords = /^(.{2,30}) ([A-Z]{2}(?: \d{5})?)$/.exec(getName(0));
-  if (count === 0 && isKnownCity(lastWords?.[1] ?? '') && isRegionCode(lastWords?.[2] ?? ''))
+  // "Austin TX" and "Brunswick VIC 3056" have no comma.
+  const [, town = '', code = '', postcode] =
+    /^(.{2,30}) ([A-Z]{2,3})( \d{4,5})?$/.exec(getName(0)) ?? [];
+  if (
+    count === 0 &&
+    isRegionCode(code) &&
+    (isKnownCity(town) || (postcode && hasPlaceNameShape(town)))
+  )
     return 1;
   // A lone code, such as "MA" or "MD", is as likely to be a degree.
   return count === 1 && /^[A-Z]{2}$/.test(getName(0)) && !/^U[KS]$/.test(getName(0)) ? 0 : count;

@@ -54,16 +54,18 @@ function listDoubtfulContactPaths({ contact, isNameDoubtful }: ParsedHeader): st
     .map((field) => formatFieldPath({ kind: 'contact', field }));
 }
 
-/** Parses the lines of any reader. Text that fits no field is returned in `notes`. */
-export function parseResumeLines(
+/** Parses the lines of any reader. Yields between stages and sections, so that a caller can pause. */
+export function* parseLinesInSteps(
   documentLines: readonly DocumentLine[],
   createId: () => string,
-): ResumeDraft {
+): Generator<void, ResumeDraft> {
   const lines = joinWrappedHeadings(
     moveWrappedSeparators(documentLines).flatMap(extractListMarkers),
   );
+  yield;
   const wrapStyle = findWrapStyle(lines);
   const sections = groupIntoSections(lines);
+  yield;
   const getLines = (type: LineSection['type']): DocumentLine[] =>
     sections.filter((section) => section.type === type).flatMap((section) => section.lines);
   const [headerLines, untitledLines] = splitHeader(getLines('header'));
@@ -89,14 +91,27 @@ export function parseResumeLines(
   addNote(draft, '', convertTextToParagraphs(header.leftovers.join('\n\n')), createId);
   addNote(draft, '', joinWrappedLines(untitledLines, wrapStyle), createId);
   for (const { type, heading, lines: sectionLines } of bodySections) {
+    yield;
     const paragraphs = joinWrappedLines(
       sectionLines,
       getSectionWrapStyle(wrapStyle, type, sectionLines),
     );
+    yield;
     if (type === 'unknown' || type === 'header' || type === 'contact')
       addNote(draft, heading, paragraphs, createId);
     else addSectionContent(draft, { type, heading, paragraphs }, createId);
   }
   clearTextCaches();
   return draft;
+}
+
+/** Parses without a pause. Text that fits no field is returned in `notes`. */
+export function parseResumeLines(
+  lines: readonly DocumentLine[],
+  createId: () => string,
+): ResumeDraft {
+  const steps = parseLinesInSteps(lines, createId);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -24,7 +24,7 @@ export function createFoldedWordSet(wordList: string): ReadonlySet<string> {
 }
 
 export function splitAtSpaces(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
+  return text.match(/\S+/g) ?? [];
 }
 
 export function isConnector(word: string): boolean {
@@ -41,7 +41,7 @@ export function startsInLowerCase(text: string): boolean {
 }
 
 export function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function trimSeparators(text: string): string {
@@ -57,11 +57,19 @@ export function maskBrackets(text: string): string {
   return text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
 }
 
+/** The matches of the global `pattern`. `matchAll` would copy and compile it again on every call. */
+export function listMatches(text: string, pattern: RegExp, startIndex = 0): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  pattern.lastIndex = startIndex;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 /** Splits at each match of the global `separator` that is outside brackets. Omits blank parts. */
 export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
   const parts: string[] = [];
   let start = 0;
-  for (const match of maskBrackets(text).matchAll(separator)) {
+  for (const match of listMatches(maskBrackets(text), separator)) {
     parts.push(text.slice(start, match.index));
     start = match.index + match[0].length;
   }

@@ -179,6 +179,32 @@ test('reads skill chips', async () => {
   ]);
 });
 
+test('keeps a gutter heading apart from the one-line section above it', async () => {
+  const { content } = await importPdf([
+    ...HEADER,
+    [50, 100, 'Summary', BOLD],
+    [170, 100, 'Primary teacher with a focus on literacy.'],
+    [50, 117, 'Experience', BOLD],
+    [170, 117, 'Teacher, Merri Creek School, 2020 – 2022'],
+  ]);
+  expect(content.sections).toMatchObject([{ type: 'experience', entries: [{ title: 'Teacher' }] }]);
+});
+
+test('does not take gutter labels with the words of a heading for a column', async () => {
+  const { content } = await importPdf([
+    ...HEADER,
+    [150, 100, 'Skills', HEADING],
+    [90, 120, 'Statistics'],
+    [150, 120, 'Stan, JAGS'],
+    [90, 134, 'Other'],
+    [150, 134, 'QGIS, LaTeX'],
+    [150, 160, 'Languages', HEADING],
+    [90, 180, 'Swedish'],
+    [150, 180, 'Native'],
+  ]);
+  expect(content.sections[1]?.entries).toMatchObject([{ name: 'Swedish', level: 'Native' }]);
+});
+
 test('reports progress for each page', async () => {
   const onProgress = jest.fn();
   await importResumeFile(createPdf([HEADER, [], []]), { createId: createTestId, onProgress });

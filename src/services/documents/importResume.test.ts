@@ -19,7 +19,7 @@ import {
 import { RESUME_TEXT } from '@test/fixtures/import/resumeText';
 import { THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
-import { importResumeFile } from './importResume';
+import { importResumeFile, importResumeText } from './importResume';
 
 const importFile = (bytes: Uint8Array) => importResumeFile(bytes, { createId: createTestId });
 const describeFile = async (bytes: Uint8Array) =>
@@ -203,4 +203,15 @@ test.each<[string, string, () => Uint8Array]>([
   ['other JSON', 'This JSON file isn’t a resume', () => strToU8('{"name": "package"}')],
 ])('rejects %s with "%s"', async (_, message, createBytes) => {
   await expect(importFile(createBytes())).rejects.toThrow(message);
+});
+
+test('lets a timer cancel the parse of a long text', async () => {
+  let time = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 30));
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 0);
+  await expect(
+    importResumeText(RESUME_TEXT, { createId: createTestId, signal: controller.signal }),
+  ).rejects.toThrow('aborted');
+  clock.mockRestore();
 });

@@ -6,8 +6,9 @@ import {
 } from '@/domain/parsing/ImportError';
 import { isJsonText, parseResumeJson } from '@/domain/parsing/json/parseResumeJson';
 import { convertPagesToLines } from '@/domain/parsing/layout/convertPagesToLines';
-import { parseResumeLines } from '@/domain/parsing/parseResumeLines';
-import { parseResumeText } from '@/domain/parsing/parseResumeText';
+import { convertTextToLines } from '@/domain/parsing/lines/convertTextToLines';
+import { parseLinesInSteps } from '@/domain/parsing/parseResumeLines';
+
 import type { ResumeDraft } from '@/domain/parsing/resumeDraft';
 
 import { decodeText } from './decodeText';
@@ -21,7 +22,9 @@ const MIN_PDF_LETTER_COUNT = 8;
 const SCANNER_MARK_PATTERN = /^scanned (?:by|with) /i;
 
 async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<DocumentLine[]> {
-  const lines = convertPagesToLines(await readPdfPages(bytes, checkpoint));
+  const pages = await readPdfPages(bytes, checkpoint);
+  await checkpoint(1);
+  const lines = convertPagesToLines(pages);
   const text = lines
     .slice(0, 50)
     .map(getLineText)
@@ -39,12 +42,26 @@ async function readWordLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise
   return lines;
 }
 
-/** Imports plain text, Markdown or JSON. Throws `ImportError` when it cannot be read. */
-export function importResumeText(text: string, createId: () => string): ResumeDraft {
+async function parseLines(
+  lines: readonly DocumentLine[],
+  createId: () => string,
+  checkpoint: Checkpoint,
+): Promise<ResumeDraft> {
+  const steps = parseLinesInSteps(lines, createId);
+  for (;;) {
+    await checkpoint(1);
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Imports plain text, Markdown or JSON. Rejects with `ImportError` when it cannot be read. */
+export async function importResumeText(text: string, options: ReadOptions): Promise<ResumeDraft> {
+  const checkpoint = createCheckpoint(options);
   if (!text.trim()) throw new ImportError('empty');
-  if (isJsonText(text)) return parseResumeJson(text, createId);
+  if (isJsonText(text)) return parseResumeJson(text, options.createId);
   if (text.length > MAX_IMPORT_TEXT_LENGTH) throw new ImportError('tooLong');
-  return parseResumeText(text, createId);
+  return parseLines(convertTextToLines(text), options.createId, checkpoint);
 }
 
 /** Imports a PDF, DOCX, text or JSON file. Rejects with `ImportError` when it cannot be read. */
@@ -55,7 +72,7 @@ export async function importResumeFile(
   assertImportableSize(bytes.length);
   const format = detectFileFormat(bytes);
   if (format === 'text') {
-    return importResumeText(decodeText(bytes), options.createId);
+    return importResumeText(decodeText(bytes), options);
   }
   const checkpoint = createCheckpoint(options);
   const lines = await (format === 'pdf' ? readPdfLines : readWordLines)(bytes, checkpoint).catch(
@@ -65,6 +82,5 @@ export async function importResumeFile(
         : new ImportError('damaged', { cause: error });
     },
   );
-  await checkpoint(1);
-  return parseResumeLines(lines, options.createId);
+  return parseLines(lines, options.createId, checkpoint);
 }

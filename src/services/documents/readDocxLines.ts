@@ -26,5 +26,6 @@ export async function readDocxLines(
       return { ...document, children: [] };
     },
   });
+  await checkpoint(0.8);
   return convertWordBodyToLines(body);
 }

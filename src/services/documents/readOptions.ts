@@ -12,8 +12,10 @@ const MAX_BUSY_MS = 50;
 /** Returns a function that reports progress, lets the screen update, and throws once cancelled. */
 export function createCheckpoint({ signal, onProgress }: ReadOptions): Checkpoint {
   let lastYieldTime = Date.now();
+  let lastShare = 0;
   return async (share) => {
-    onProgress?.(share);
+    if (share !== lastShare) onProgress?.(share);
+    lastShare = share;
     if (Date.now() - lastYieldTime > MAX_BUSY_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = Date.now();

@@ -1,4 +1,4 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy, PageViewport } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import {
   ImportError,
@@ -11,6 +11,7 @@ import { hasLostWordSpaces, restoreWordSpaces } from '@/domain/parsing/layout/re
 import type { Checkpoint } from './readOptions';
 
 type Pdfjs = typeof import('pdfjs-dist/legacy/build/pdf.mjs');
+type PageItem = Awaited<ReturnType<PDFPageProxy['getTextContent']>>['items'][number];
 
 let loadedPdfjs: Pdfjs | undefined;
 
@@ -35,6 +36,22 @@ async function readDrawnText({ AnnotationMode, OPS }: Pdfjs, page: PDFPageProxy)
     .join('');
 }
 
+function convertTextItem(
+  { Util }: Pdfjs,
+  viewport: PageViewport,
+  item: PageItem,
+  nextItem?: PageItem,
+): TextFragment | null {
+  if (!('str' in item) || !item.str.trim()) return null;
+  const [, , skewX = 0, scaleY = 0, left = 0, baseline = 0]: number[] = Util.transform(
+    viewport.transform,
+    item.transform,
+  );
+  const size = Math.hypot(skewX, scaleY) || 1;
+  const text = nextItem && 'str' in nextItem && nextItem.str === ' ' ? `${item.str} ` : item.str;
+  return { text, left, right: left + item.width, baseline, size, font: item.fontName };
+}
+
 async function readPage(pdfjs: Pdfjs, page: PDFPageProxy): Promise<PositionedPage> {
   const { Util } = pdfjs;
   const viewport = page.getViewport({ scale: 1 });
@@ -42,17 +59,9 @@ async function readPage(pdfjs: Pdfjs, page: PDFPageProxy): Promise<PositionedPag
     page.getTextContent(),
     page.getAnnotations(),
   ]);
-  const fragments = items.flatMap((item, index): TextFragment[] => {
-    if (!('str' in item) || !item.str.trim()) return [];
-    const [, , skewX = 0, scaleY = 0, left = 0, baseline = 0]: number[] = Util.transform(
-      viewport.transform,
-      item.transform,
-    );
-    const size = Math.hypot(skewX, scaleY) || 1;
-    const next = items[index + 1];
-    const text = next && 'str' in next && next.str === ' ' ? `${item.str} ` : item.str;
-    return [{ text, left, right: left + item.width, baseline, size, font: item.fontName }];
-  });
+  const fragments = items
+    .map((item, index) => convertTextItem(pdfjs, viewport, item, items[index + 1]))
+    .filter((fragment) => fragment !== null);
   const links = annotations.flatMap(
     ({ url, rect }: { url?: string; rect: number[] }): PageLink[] => {
       const [left = 0, top = 0, right = 0, bottom = 0]: number[] = Util.normalizeRect(

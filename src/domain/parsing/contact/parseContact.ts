@@ -73,8 +73,11 @@ function readHeaderLine(text: string, contact: Contact, locations: Set<string>):
     .flatMap((item) => takeContactDetails(item, contact))
     .filter((item) => {
       const isLocationItem = LOCATION_LABEL_PATTERN.test(item) || isAddress(item);
-      if (isLocationItem) locations.add(item.replace(LOCATION_LABEL_PATTERN, ''));
-      return !isLocationItem && item.toLowerCase() !== contact.name.toLowerCase();
+      if (isLocationItem)
+        locations.add(item.replace(LOCATION_LABEL_PATTERN, '').replace(/ \((?:home|work)\)$/i, ''));
+      return (
+        !isLocationItem && !isPageLabel(item) && item.toLowerCase() !== contact.name.toLowerCase()
+      );
     });
   return { text, items, isIntact: items.join() === allItems.join() };
 }

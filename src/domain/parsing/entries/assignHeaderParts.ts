@@ -48,7 +48,7 @@ function holdsBothNames(part: HeaderPart, type: DetailSectionType): boolean {
 }
 
 /** Splits the part that holds both names, unless another part names the organisation. */
-function listNameParts(parts: readonly HeaderPart[], type: DetailSectionType): HeaderPart[] {
+export function listNameParts(parts: readonly HeaderPart[], type: DetailSectionType): HeaderPart[] {
   const combinedPart =
     parts.length === 1 ? parts[0] : parts.find((part) => holdsBothNames(part, type));
   const hasOtherOrganization = parts.some(
@@ -80,37 +80,43 @@ function chooseNames(
     const isOrganization = (evidences[0] ?? 0) + Math.sign(orderBias) / 4 < 0;
     return { [isOrganization ? 'orgPart' : 'titlePart']: firstPart, orderEvidence: 0 };
   }
-  const [best] = evidences
-    .flatMap((titleEvidence, titleIndex) =>
-      evidences.map((orgEvidence, orgIndex) => {
-        const order = Math.sign(orgIndex - titleIndex);
-        const evidence = titleEvidence - orgEvidence;
-        const score =
-          order === 0
-            ? -Infinity
-            : evidence + order * orderBias - (titleIndex + orgIndex) * POSITION_COST;
-        return {
-          titlePart: parts[titleIndex],
-          orgPart: parts[orgIndex],
-          orderEvidence: evidence * order,
-          score,
-        };
-      }),
-    )
-    .sort((first, second) => second.score - first.score);
-  return best ?? { orderEvidence: 0 };
+  let bestChoice: NameChoice = { orderEvidence: 0 };
+  let bestScore = -Infinity;
+  evidences.forEach((titleEvidence, titleIndex) => {
+    evidences.forEach((orgEvidence, orgIndex) => {
+      const order = Math.sign(orgIndex - titleIndex);
+      const evidence = titleEvidence - orgEvidence;
+      const score = evidence + order * orderBias - (titleIndex + orgIndex) * POSITION_COST;
+      if (order === 0 || score <= bestScore) return;
+      bestScore = score;
+      bestChoice = {
+        titlePart: parts[titleIndex],
+        orgPart: parts[orgIndex],
+        orderEvidence: evidence * order,
+      };
+    });
+  });
+  return bestChoice;
+}
+
+/** Positive when the words of `parts` suggest that the title comes first. */
+export function getOrderEvidence(
+  parts: readonly HeaderPart[],
+  type: DetailSectionType,
+  orderBias: number,
+): number {
+  return chooseNames(parts, type, orderBias).orderEvidence;
 }
 
 /**
- * Decides which part is the title and which the organisation. `orderBias` is what the section's
+ * Decides which of the parts from `listNameParts` is the title and which the organisation. `orderBias` is what the section's
  * other entries suggest: positive when titles come first.
  */
 export function assignHeaderParts(
-  headerParts: readonly HeaderPart[],
+  parts: readonly HeaderPart[],
   type: DetailSectionType,
   orderBias: number,
 ): HeaderNames {
-  const parts = listNameParts(headerParts, type);
   const { titlePart, orgPart, orderEvidence } = chooseNames(parts, type, orderBias);
   const title = titlePart?.text ?? '';
   const others = parts

@@ -15,7 +15,11 @@ export const FIELD_LABEL_PATTERN =
   /^(?:company(?: name)?|employer|organi[sz]ation|role|position|(?:job )?title|designation|location|degree|school|institution|university|issuer|issued by|project(?: name)?)\s?:\s/i;
 
 export const DESCRIPTION_LABEL_PATTERN =
-  /^(?:tech|tools|stack|built|relevant|course|skills|key|environment|description|responsibilit|features|outcome|result)/i;
+  /^(?:tech|tools|stack|built|relevant|course|skills|key|environment|description|responsibilit|features|outcome|result|activit|honou?rs|advis[eo]rs?:|supervisors?:|thesis|dissertation|reason|reported|reports)/i;
+
+/** Europass writes these labels without a colon. */
+export const EUROPASS_LABEL_PATTERN =
+  /^(?:level in eqf|eqf level|business or sector|fields? of study|field\(s\) of study)\b/i;
 
 const GRADE_VALUE = '\\d{1,3}(?:[.,]\\d{1,2})?(?: ?(?:/|out of) ?\\d{1,3}(?:[.,]\\d{1,2})?| ?%)?';
 const PART_SEPARATOR_PATTERN = /\t| [|·•] /;
@@ -27,7 +31,7 @@ const DETAIL_PATTERNS: Record<Exclude<ExtraFieldKey, 'url'>, RegExp> = {
     'i',
   ),
   credentialId:
-    /\bcredential id:? ([^\t|·•]+)|\b(?:licen[cs]e|id)(?: no\.?| number)?:? ?#? ?[A-Z-]{0,8}\d[\w-]{4,}/i,
+    /\bcredential id:? ([^\t|·•]+)|\b(?:licen[cs]e|id)(?: no\.?| number)?:? ?#? ?[A-Z-]{0,8}\d[\w-]{4,}|#[A-Z-]{0,8}\d[\w-]{4,}/i,
   authors: /\bauthors?: ([^\t|·•]+)/i,
 };
 

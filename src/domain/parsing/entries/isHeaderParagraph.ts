@@ -1,6 +1,11 @@
 import type { Paragraph } from '../documentLine';
 import { findDateRange, isDateText } from '../findDateRange';
-import { DESCRIPTION_LABEL_PATTERN, FIELD_LABEL_PATTERN, startsWithDetail } from './entryDetails';
+import {
+  DESCRIPTION_LABEL_PATTERN,
+  EUROPASS_LABEL_PATTERN,
+  FIELD_LABEL_PATTERN,
+  startsWithDetail,
+} from './entryDetails';
 import { getDegreeScore, getOrganizationScore, getSchoolScore, getTitleScore } from './fieldScores';
 import { hasHeaderDate } from './hasHeaderDate';
 import { MAX_HEADER_LENGTH, isProse } from './isProse';
@@ -37,7 +42,7 @@ function isIndentedHeader(paragraph: Paragraph, shape: SectionShape): boolean {
 /** True for a line such as "Technologies: Go, Redis". "Acme: Engineer" names an entry instead. */
 function isLabeledDescription(paragraph: Paragraph, shape: SectionShape): boolean {
   const { text } = paragraph;
-  if (!LABEL_PATTERN.test(text)) return false;
+  if (!LABEL_PATTERN.test(text)) return EUROPASS_LABEL_PATTERN.test(text);
   if (text.endsWith(':') || DESCRIPTION_LABEL_PATTERN.test(text)) return true;
   const namesEntry = getTitleScore(text) + getDegreeScore(text) > 0 && !isProse(text);
   return (

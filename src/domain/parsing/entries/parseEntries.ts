@@ -1,17 +1,17 @@
 import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
-import { createEntry } from '@/domain/editing/resumeFactories';
+
 import type { DetailSectionType, Entry } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
 
-import { assignHeaderParts } from './assignHeaderParts';
+import { assignHeaderParts, getOrderEvidence, listNameParts } from './assignHeaderParts';
 import { getOrganizationScore } from './fieldScores';
 import { groupIntoEntries } from './groupIntoEntries';
 import { prepareParagraphs } from './prepareParagraphs';
 import { readEntryBody } from './readEntryBody';
 import { hasReversibleNames } from './sectionShape';
 import { type HeaderFields, splitHeaderFields } from './splitHeaderFields';
-import { takeUnknownTown } from './takeLocation';
+import { splitTrailingLocation, takeUnknownTown } from './takeLocation';
 
 export interface ParsedEntry {
   entry: Entry;
@@ -81,6 +81,17 @@ function completeLocations(
   );
 }
 
+/** The location stands inside the header in "Owens College, Toledo, OH – Diploma". */
+function splitOrganizationLocation(text: string): [org: string, location: string] {
+  const [org, location] = splitTrailingLocation(text);
+  return org && location.includes(',') ? [org, location] : [text, ''];
+}
+
+/** "Lund, Sweden." ends a sentence; "Washington, D.C." does not. */
+function removeFullStop(location: string): string {
+  return location.replace(/(\p{L}{3})\.$/u, '$1');
+}
+
 /** Reads the entries of one section. */
 export function parseEntries(
   paragraphs: readonly Paragraph[],
@@ -92,27 +103,31 @@ export function parseEntries(
     blocks.map(({ header }) => splitHeaderFields(header, type)),
     type,
   );
-  const sectionEvidence = allFields.reduce(
-    (sum, { parts }) => sum + assignHeaderParts(parts, type, DEFAULT_ORDER_BIAS).orderEvidence,
+  const allNameParts = allFields.map(({ parts }) => listNameParts(parts, type));
+  const sectionEvidence = allNameParts.reduce(
+    (sum, parts) => sum + getOrderEvidence(parts, type, DEFAULT_ORDER_BIAS),
     0,
   );
   const orderBias =
     Math.max(-MAX_ORDER_BIAS, Math.min(MAX_ORDER_BIAS, sectionEvidence)) || DEFAULT_ORDER_BIAS;
 
   const parsedEntries = allFields.map(
-    ({ parts, remarks, location, extra, ...dates }, index): ParsedEntry => {
+    ({ parts, remarks, location, extra, startDate, endDate }, index): ParsedEntry => {
       const { header = [], body = [] } = blocks[index] ?? {};
-      const names = assignHeaderParts(parts, type, orderBias);
-      const { title, org, texts } = readEntryBody(body, names, type);
+      const names = assignHeaderParts(allNameParts[index] ?? [], type, orderBias);
+      const { title, org: orgText, texts } = readEntryBody(body, names, type);
+      const [org, orgLocation] =
+        location || names.location ? [orgText, ''] : splitOrganizationLocation(orgText);
       const url = header.flatMap(({ links }) => links).find((link) => /^https?:/i.test(link));
       const bulletTexts = [location && names.location, ...names.remarks, ...remarks, ...texts];
       return {
         entry: {
-          ...createEntry(createId()),
-          ...dates,
+          id: createId(),
+          startDate,
+          endDate,
           title,
           org,
-          location: location || names.location,
+          location: removeFullStop(location || names.location || orgLocation),
           extra: url && EXTRA_FIELD_KEYS[type].includes('url') ? { url, ...extra } : extra,
           bullets: bulletTexts.filter(Boolean).map((text) => ({ id: createId(), text })),
         },

@@ -1,6 +1,7 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
+import { isDateText } from '../findDateRange';
 import { splitAtSpaces } from '../textShape';
 import { DESCRIPTION_LABEL_PATTERN, FIELD_LABEL_PATTERN } from './entryDetails';
 import { isProse } from './isProse';
@@ -8,6 +9,8 @@ import { isProse } from './isProse';
 const COLUMN_LABEL_PATTERN =
   /^(?:degree|course|qualification|exam|institut|school|college|university|board|year|percentage|marks|grade|c?gpa|result|dates?|period|duration|company|employer|organi[sz]ation|position|role|title|designation|name of|s\.? ?no)/i;
 const NAMED_DESCRIPTION_PATTERN = /^([\p{Lu}\d][^:\t]{1,60}?)(?::| [–—-]) (.+)$/u;
+const JOB_SENTENCE_PATTERN =
+  /^(?:(?:currently|presently) )?work(?:ed|ing) as (?:an? )?(.{2,60}?) (?:at|in|with|for) (.{2,80}?),? ((?:from|since) .{4,50}?)\.?$/i;
 const MIN_COLUMN_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 7;
 
@@ -47,7 +50,15 @@ function splitNamedDescription(paragraph: Paragraph): Paragraph[] {
   ];
 }
 
-/** Removes the header row of a table, and gives one-line projects a header and a body. */
+/** Turns "Worked as a Clerk in Acme from 2016 to 2019." into a header. */
+function convertJobSentence(paragraph: Paragraph): Paragraph {
+  const [, title, org, dates = ''] = JOB_SENTENCE_PATTERN.exec(paragraph.text) ?? [];
+  return isDateText(dates)
+    ? { ...paragraph, text: `Title: ${title}\tEmployer: ${org}\t${dates}`, leadLength: 0 }
+    : paragraph;
+}
+
+/** Removes the header row of a table, and gives one-line jobs and projects a header. */
 export function prepareParagraphs(
   paragraphs: readonly Paragraph[],
   type: DetailSectionType,
@@ -57,6 +68,9 @@ export function prepareParagraphs(
     isListItem === first?.isListItem && left <= first.left + 1;
   return paragraphs
     .filter((paragraph) => !isTableHeaderRow(paragraph))
+    .map((paragraph) =>
+      type === 'experience' && isTopLevel(paragraph) ? convertJobSentence(paragraph) : paragraph,
+    )
     .flatMap((paragraph) =>
       type === 'projects' && isTopLevel(paragraph) ? splitNamedDescription(paragraph) : [paragraph],
     );

@@ -27,7 +27,9 @@ interface HeaderDate extends DateRangeMatch {
 }
 
 const FIELD_SEPARATOR_PATTERN =
-  /\t|\s?\|\s?|\s[·•∙⋅◦▪◆♦](?:\s|$)|\s\/\/\s|, (?=expected|anticipated|graduat)/gi;
+  /\t|\s?\|\s?|\s[·•∙⋅◦▪◆♦](?:\s|$)|\s\/\/\s|, (?=expected|anticipated|graduat|exp\.|expir|valid )/gi;
+const EXPIRY_PATTERN =
+  /\b(?:exp\.?|expires|expiry|expiration|valid (?:until|through|thru|to))(?: date| on| in)?:? [^\t|·•()]{4,20}$/i;
 const TITLE_LABEL_PATTERN = /^(?:role|position|job title|title|designation|degree|project)/i;
 const REMARK_PATTERN =
   /^\(?(?:(?:full|part)[ -]time|contract|permanent|temporary|seasonal|internship|(?:expected|anticipated|graduat)\D*\d+)\)?$/i;
@@ -42,11 +44,12 @@ function findLineDate(text: string): DateRangeMatch | null {
     : findDateRange(text);
 }
 
-/** The header's first date range, or else the first date that is a field of its own, or else any. */
+/** The header's first date range, or else the first date that is a field of its own, or else any but an expiry date. */
 function findHeaderDate(texts: readonly string[]): HeaderDate | undefined {
   const dates = texts.flatMap((text, lineIndex) => {
     const date = findLineDate(text);
-    return date ? [{ ...date, lineIndex }] : [];
+    const isExpiry = date && !date.isRange && EXPIRY_PATTERN.test(text.slice(0, date.end));
+    return date && !isExpiry ? [{ ...date, lineIndex }] : [];
   });
   const standsAlone = ({ lineIndex, start }: HeaderDate): boolean =>
     /(?:^|[\t|·•] ?)$/.test(texts[lineIndex]?.slice(Math.max(0, start - 3), start) ?? '');
@@ -119,12 +122,14 @@ export function splitHeaderFields(
     AUTHOR_LIST_PATTERN.test(parts[0]?.text ?? '');
   if (hasLeadingAuthors) extra.authors = parts.shift()?.text ?? '';
   const isRemark = ({ text }: HeaderPart, index: number): boolean =>
-    index > 0 && REMARK_PATTERN.test(text);
+    index > 0 && (REMARK_PATTERN.test(text) || EXPIRY_PATTERN.exec(text)?.index === 0);
+  const located = takeLocation(
+    parts.filter((part, index) => !isRemark(part, index)),
+    type,
+  );
   return {
-    ...takeLocation(
-      parts.filter((part, index) => !isRemark(part, index)),
-      type,
-    ),
+    location: located.location,
+    parts: located.parts,
     startDate: date?.startDate ?? null,
     endDate: date?.endDate ?? null,
     extra,

@@ -57,11 +57,21 @@ function isSchool({ text }: Paragraph): boolean {
   return getSchoolScore(text) > 0 && !/^(?:faculty|school of|college of|high school d)/i.test(text);
 }
 
+function isCourse(paragraph: Paragraph): boolean {
+  return (
+    /\b(?:course|training|programme|program)\b/i.test(paragraph.text) && hasSecondField(paragraph)
+  );
+}
+
 /** A dated line such as "Dean's List 2015–2017" names no degree or school, and stays with its entry. */
 function splitEducation(header: Header, shape: SectionShape): Paragraph[][] {
   const namesEntry = (part: Header): boolean =>
     part.some(
-      (paragraph) => isDegree(paragraph) || isSchool(paragraph) || hasLeadStyle(paragraph, shape),
+      (paragraph) =>
+        isDegree(paragraph) ||
+        isSchool(paragraph) ||
+        isCourse(paragraph) ||
+        hasLeadStyle(paragraph, shape),
     ) || part.length > 1;
   const headers = header[0]?.isListItem ? [[...header]] : splitDatedEntries(header);
   return splitIntoRuns(headers, namesEntry).flatMap((parts) =>
@@ -91,8 +101,16 @@ function splitPlainEntries(header: Header, shape: SectionShape): Paragraph[][] {
   const spacedHeaders = splitAtSpacing(header);
   if (spacedHeaders.length > 1) return spacedHeaders.flatMap(splitAtDates);
   const lineCount = header.length / countDates(header);
+  const dateIndex = header.findIndex(({ text }) => hasHeaderDate(text));
+  // Only details follow the issuer and date of a stacked entry. Other text is an undated entry.
+  const hasEntryAfterDate =
+    dateIndex > 0 &&
+    dateIndex < lineCount - 1 &&
+    !isDateText(header[dateIndex]?.text ?? '') &&
+    !isDetailLine(header[dateIndex + 1]?.text ?? '', shape.type);
   const isStacked =
     first &&
+    !hasEntryAfterDate &&
     Number.isInteger(lineCount) &&
     lineCount <= MAX_STACKED_LINE_COUNT &&
     ((!hasSecondField(first) && !first.text.endsWith(')')) ||

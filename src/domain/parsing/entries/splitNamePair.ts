@@ -1,6 +1,6 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
-import { maskBrackets, trimSeparators } from '../textShape';
+import { listMatches, maskBrackets, trimSeparators } from '../textShape';
 import {
   getDegreeScore,
   getOrganizationScore,
@@ -45,7 +45,7 @@ export function getTitleEvidence(text: string, type: DetailSectionType): number 
 function listCuts(text: string, leadLength: number): Cut[] {
   const maskedText = maskBrackets(text);
   const cuts = SEPARATORS.flatMap(([pattern, weight]) =>
-    [...maskedText.matchAll(pattern)].map(({ index, 0: separator }) => ({
+    listMatches(maskedText, pattern).map(({ index, 0: separator }) => ({
       start: index,
       end: index + separator.length,
       weight,

@@ -14,7 +14,7 @@ const PIECE_SEPARATOR_PATTERN = /(, | [–—-] )/;
 const STATE_CODE_PATTERN = /^(?!U[KS]A?$)[A-Z]{2,3}\b/;
 
 /** Splits "Acme, Austin, TX", "Acme – Austin, TX" and "Acme (Remote)" into name and location. */
-function splitTrailingLocation(text: string): [name: string, location: string] {
+export function splitTrailingLocation(text: string): [name: string, location: string] {
   const [, name, bracketed] = /^(.+) \(([^()]+)\)$/.exec(text) ?? [];
   if (name && bracketed && isLocation(bracketed) && !isLocation(text)) {
     const [org, town] = splitTrailingLocation(`${name}, ${bracketed}`);
@@ -51,18 +51,24 @@ function recoverOrganization(
 ): LocatedParts {
   const [name = '', ...regions] = location.split(', ');
   const [first] = parts;
+  const lacksOrganization =
+    first && countNames(parts, type) === 1 && getTitleEvidence(first.text, type) > 0;
+  if (!lacksOrganization) return { location, parts };
+  // Indeed writes "Globex-Austin, TX".
+  const [, employer, town] = isLocation(name) ? [] : (/^([^-]+)-(\p{Lu}[^-]+)$/u.exec(name) ?? []);
   const isUnknownTown =
     regions.length > 0 && !isLocation(name) && !STATE_CODE_PATTERN.test(regions[0] ?? '');
-  if (
-    !first ||
-    !isUnknownTown ||
-    countNames(parts, type) > 1 ||
-    getTitleEvidence(first.text, type) <= 0
-  )
-    return { location, parts };
+  if (!isUnknownTown && !town) return { location, parts };
   return {
-    location: regions.join(', '),
-    parts: [first, { text: name, lineIndex: first.lineIndex, leadLength: 0 }],
+    location: [...(isUnknownTown ? [] : [town]), ...regions].join(', '),
+    parts: [
+      first,
+      {
+        text: isUnknownTown ? name : (employer ?? name),
+        lineIndex: first.lineIndex,
+        leadLength: 0,
+      },
+    ],
   };
 }
 

@@ -33,6 +33,14 @@ function getContentShare(rows: readonly Row[]): number {
   return rows.filter(([first]) => getSegmentKind(first) === 'content').length / rows.length;
 }
 
+/** The share of `rows` that are on the baseline of one of `otherRows`. */
+function getAlignedShare(rows: readonly Row[], otherRows: readonly Row[]): number {
+  const alignedRows = rows.filter(([{ baseline, size }]) =>
+    otherRows.some(([other]) => Math.abs(other.baseline - baseline) < size * BASELINE_TOLERANCE),
+  );
+  return alignedRows.length / rows.length;
+}
+
 /** A sidebar without headings has contact details, or lines that ignore the main column's baselines. */
 function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]): boolean {
   const mainStart = mainRows[MAX_SIDEBAR_OFFSET]?.[0].baseline ?? 0;
@@ -40,15 +48,13 @@ function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]
     return false;
   const isOnLeft = (sidebarRows[0]?.[0].left ?? 0) < (mainRows[0]?.[0].left ?? 0);
   if (isOnLeft && sidebarRows.some(([first]) => containsContactDetail(first.text))) return true;
-  const alignedRows = sidebarRows.filter(([{ baseline, size }]) =>
-    mainRows.some(([main]) => Math.abs(main.baseline - baseline) < size * BASELINE_TOLERANCE),
-  );
+
   return (
     sidebarRows.length >= MIN_SIDEBAR_ROW_COUNT &&
     // A grid of skills has several items in a row.
     sidebarRows.filter((row) => row.length > 1).length < sidebarRows.length / 2 &&
     (sidebarRows[0]?.[0].baseline ?? 0) < mainStart &&
-    alignedRows.length < sidebarRows.length * MAX_ALIGNED_SHARE
+    getAlignedShare(sidebarRows, mainRows) < MAX_ALIGNED_SHARE
   );
 }
 
@@ -61,7 +67,9 @@ export function areColumns(
   rightRows: readonly Row[],
   continuesColumns: boolean,
 ): boolean {
-  const contentShare = Math.min(getContentShare(leftRows), getContentShare(rightRows));
+  // The right side is usually a few dates, so it is the cheaper one to rule out.
+  const rightShare = getContentShare(rightRows);
+  const contentShare = rightShare > 0 ? Math.min(getContentShare(leftRows), rightShare) : 0;
   if (!(contentShare > 0)) return false;
   const leftHeadings = listColumnHeadings(leftRows);
   const rightHeadings = listColumnHeadings(rightRows);
@@ -70,7 +78,12 @@ export function areColumns(
   if (contentShare < MIN_CONTENT_SHARE) return false;
   if (continuesColumns) return true;
   const headingCounts = [leftHeadings.length, rightHeadings.length];
-  if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) return true;
+  // A gutter label such as "Other" has the words of a heading, but is on the baseline of its text.
+  if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) {
+    const rightTop = rightRows[0]?.[0].baseline ?? 0;
+    const rowsBeside = leftRows.filter(([first]) => first.baseline >= rightTop);
+    return getAlignedShare(rowsBeside, rightRows) !== 1;
+  }
   return leftRows.length < rightRows.length
     ? isUntitledSidebar(leftRows, rightRows)
     : isUntitledSidebar(rightRows, leftRows);

@@ -34,9 +34,11 @@ function touches(left?: TextFragment, right?: TextFragment): boolean {
 function removeIcons(fragments: readonly TextFragment[], getFace: GetFace): TextFragment[] {
   const textFaces = new Set<string>();
   fragments.forEach((fragment, index) => {
-    const isInWord =
-      touches(fragments[index - 1], fragment) || touches(fragment, fragments[index + 1]);
-    if (isInWord || fragment.text.length >= MIN_WORD_LENGTH) textFaces.add(getFace(fragment.font));
+    const isText =
+      fragment.text.length >= MIN_WORD_LENGTH ||
+      touches(fragments[index - 1], fragment) ||
+      touches(fragment, fragments[index + 1]);
+    if (isText) textFaces.add(getFace(fragment.font));
   });
   // Beyond Latin-1 a character is what it claims to be, as are separators.
   const isIcon = ({ font, text }: TextFragment): boolean =>
@@ -62,10 +64,7 @@ function isOverprint(fragment: TextFragment, previous?: TextFragment): boolean {
   return fragment.text === previous?.text && fragment.left - previous.left < fragment.size * 0.1;
 }
 
-function findLinks(
-  links: readonly PageLink[],
-  { left, right, baseline, size }: Omit<Segment, 'links'>,
-): string[] {
+function findLinks(links: readonly PageLink[], { left, right, baseline, size }: Segment): string[] {
   const middle = baseline - size / 3;
   return links
     .filter(
@@ -74,15 +73,18 @@ function findLinks(
     .map((link) => link.url);
 }
 
+function cleanFragment(fragment: TextFragment): TextFragment {
+  const text = cleanText(fragment.text);
+  return text === fragment.text ? fragment : { ...fragment, text };
+}
+
 /** Joins the fragments of a page into segments, without icons, and groups them by baseline. */
 export function buildRows(page: PositionedPage, getFace: GetFace): Row[] {
-  const fragments = page.fragments
-    .map((fragment) => ({ ...fragment, text: cleanText(fragment.text) }))
-    .filter((fragment) => fragment.text.trim());
+  const fragments = page.fragments.map(cleanFragment).filter((fragment) => fragment.text.trim());
   const segments = groupIntoRows(removeIcons(fragments, getFace))
     .map((row) => row.filter((fragment, index) => !isOverprint(fragment, row[index - 1])))
     .flatMap((row) => splitIntoRuns(row, startsSegment))
-    .map((run) => joinFragments(run, getFace))
-    .map((segment) => ({ ...segment, links: findLinks(page.links, segment) }));
+    .map((run) => joinFragments(run, getFace));
+  for (const segment of segments) segment.links = findLinks(page.links, segment);
   return groupIntoRows(segments);
 }

@@ -47,7 +47,7 @@ function joinStretchedWords(cells: TextCell[]): TextCell[] {
   ];
 }
 
-function convertRow(row: Row, previousRow: Row | undefined): Omit<DocumentLine, 'rightEdge'> {
+function convertRow(row: Row, previousRow: Row | undefined, rightEdge: number): DocumentLine {
   // A date in the gutter says nothing about the style of its entry.
   const main = row[1] && isDateText(row[0].text) ? row[1] : row[0];
   const previousBaseline = previousRow?.reduce(
@@ -62,7 +62,9 @@ function convertRow(row: Row, previousRow: Row | undefined): Omit<DocumentLine, 
     spaceBefore:
       previousBaseline === undefined ? null : (main.baseline - previousBaseline) / main.size,
     secondCellStyle: row.slice(1).find((segment) => !isDateText(segment.text)) ?? row[1],
-    links: row.flatMap((segment) => segment.links),
+    links: row.length === 1 ? row[0].links : row.flatMap((segment) => segment.links),
+    rightEdge,
+    startsColumn: false,
   };
 }
 
@@ -72,10 +74,10 @@ function convertBlock(block: TextBlock): DocumentLine[] {
     block.rows.filter((row) => endsAt(row, rightEdge)).length >= MIN_JUSTIFIED_ROW_COUNT;
   return mergeLeftGutter(mergeRightGutter(block.rows, rightEdge), rightEdge).map(
     (row, index, rows) => {
-      const line = convertRow(row, rows[index - 1]);
-      const cells =
-        isJustified && endsAt(row, rightEdge) ? joinStretchedWords(line.cells) : line.cells;
-      return { ...line, cells, rightEdge, startsColumn: index === 0 && block.startsColumn };
+      const line = convertRow(row, rows[index - 1], rightEdge);
+      if (isJustified && endsAt(row, rightEdge)) line.cells = joinStretchedWords(line.cells);
+      if (index === 0) line.startsColumn = block.startsColumn;
+      return line;
     },
   );
 }

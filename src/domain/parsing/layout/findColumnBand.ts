@@ -1,6 +1,6 @@
 import { splitIntoRuns } from '../textShape';
 import { areColumns } from './areColumns';
-import type { Row } from './pageLayout';
+import type { Row, Segment } from './pageLayout';
 import { getSegmentKind, isHeadingSegment } from './segmentKind';
 
 /** Consecutive rows that a vertical gap divides into two independent columns. */
@@ -38,12 +38,8 @@ export function crossesBoundary(row: Row, boundary: number): boolean {
 
 /** The part of each row on one side of `boundary`. */
 export function takeSide(rows: readonly Row[], boundary: number, side: Side): Row[] {
-  return rows.flatMap((row): Row[] => {
-    const [first, ...rest] = row.filter(
-      ({ left }) => (left < boundary ? 'left' : 'right') === side,
-    );
-    return first ? [[first, ...rest]] : [];
-  });
+  const isOnSide = ({ left }: Segment): boolean => left < boundary === (side === 'left');
+  return rows.map((row) => row.filter(isOnSide)).filter((row): row is Row => row.length > 0);
 }
 
 function hasOnlyEntryDetails(rows: readonly Row[]): boolean {
@@ -84,10 +80,15 @@ function trimBand(
 }
 
 function listBands(rows: readonly Row[], boundary: number): ColumnBand[] {
-  const freeIndexes = rows.flatMap((row, index) => (crossesBoundary(row, boundary) ? [] : [index]));
-  return splitIntoRuns(freeIndexes, (index, previous) => index > previous + 1)
-    .filter((run) => run.length >= MIN_BAND_ROW_COUNT)
-    .map((run) => ({ boundary, startIndex: run[0], endIndex: run[0] + run.length }));
+  const bands: ColumnBand[] = [];
+  let startIndex = 0;
+  for (let endIndex = 0; endIndex <= rows.length; endIndex += 1) {
+    const row = rows[endIndex];
+    if (row && !crossesBoundary(row, boundary)) continue;
+    if (endIndex - startIndex >= MIN_BAND_ROW_COUNT) bands.push({ boundary, startIndex, endIndex });
+    startIndex = endIndex + 1;
+  }
+  return bands;
 }
 
 function getRowCount({ startIndex, endIndex }: ColumnBand): number {

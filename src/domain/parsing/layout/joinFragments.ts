@@ -18,48 +18,54 @@ const COMBINING_ACCENTS: Record<string, string> = {
 const LOOSE_ACCENT_PATTERN = /([´¨˜ˆˇ¸]|\b`) ?([aeiouıyncszr])/gi;
 
 function combineAccents(text: string): string {
+  if (!/[´`¨˜ˆˇ¸]/.test(text)) return text;
   return text.replace(LOOSE_ACCENT_PATTERN, (_, accent: string, letter: string) =>
     `${letter.replace('ı', 'i')}${COMBINING_ACCENTS[accent] ?? ''}`.normalize('NFC'),
   );
+}
+
+function isWord({ text }: TextFragment): boolean {
+  return /[\p{L}\d]/u.test(text) && !isListMarker(text.trim());
 }
 
 /** Joins fragments that follow each other. The style is that of the first word. */
 export function joinFragments(
   run: readonly [TextFragment, ...TextFragment[]],
   getFace: (font: string) => string,
-): Omit<Segment, 'links'> {
-  const firstWord =
-    run.find(({ text }) => /[\p{L}\d]/u.test(text) && !isListMarker(text.trim())) ?? run[0];
+): Segment {
+  const firstWord = run.length === 1 ? run[0] : (run.find(isWord) ?? run[0]);
   const face = getFace(firstWord.font);
   const isSpacedRun =
     run.length > 1 &&
     run.some((fragment) => fragment.isLetterSpaced || isLetterSpaced(fragment.text));
   let text = '';
   let leadLength = 0;
-  for (const [index, fragment] of run.entries()) {
-    const previous = run[index - 1];
+  let previous: TextFragment | undefined;
+  for (const fragment of run) {
     const hasSpace =
       previous !== undefined &&
       (fragment.left - previous.right > MIN_WORD_GAP * fragment.size ||
         previous.text.endsWith(' ') ||
         fragment.text.startsWith(' '));
-    const changesFace = fragment.left > firstWord.left && getFace(fragment.font) !== face;
-    const startsField = hasSpace || /^[,:] /.test(fragment.text);
-    if (!leadLength && startsField && changesFace && /\p{L}/u.test(fragment.text))
+    const changesFace =
+      !leadLength && fragment.left > firstWord.left && getFace(fragment.font) !== face;
+    if (changesFace && (hasSpace || /^[,:] /.test(fragment.text)) && /\p{L}/u.test(fragment.text))
       leadLength = text.length;
     // Alone, "o f" is too short to show that it is letter-spaced.
     const words = isSpacedRun
       ? fragment.text.trim().replace(/^(\S) (\S)$/, '$1$2')
       : fragment.text.trim();
     text += (hasSpace ? ' ' : '') + removeLetterSpacing(words);
+    previous = fragment;
   }
   return {
-    text: combineAccents(removeLetterSpacing(text)).replace(/ {2,}/g, ' '),
+    text: combineAccents(run.length > 1 ? removeLetterSpacing(text) : text).replace(/ {2,}/g, ' '),
     left: run[0].left,
     right: (run[run.length - 1] ?? run[0]).right,
     baseline: firstWord.baseline,
     size: firstWord.size,
     face,
     leadLength,
+    links: [],
   };
 }

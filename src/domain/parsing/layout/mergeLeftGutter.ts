@@ -1,5 +1,6 @@
 import { classifyHeading } from '../classifyHeading';
 import { completesDate, findDateRange } from '../findDateRange';
+import { endsMidPhrase } from '../lines/continuesParagraph';
 import type { Row, Segment } from './pageLayout';
 import { getSegmentKind } from './segmentKind';
 
@@ -15,14 +16,29 @@ const MAX_GUTTER_SHARE = 0.42;
 const MAX_LABEL_LINE_DISTANCE = 1.9;
 const BODY_LOOKAHEAD_ROW_COUNT = 4;
 const POSITION_TOLERANCE = 2;
+/** Types whose nouns never qualify the noun of another heading. */
+const COMPLETE_HEADING_TYPES = ['summary', 'contact', 'education', 'skills'] as const;
 
 function isHeadingText(segment: Segment): boolean {
   return getSegmentKind(segment).startsWith('heading');
 }
 
+/** True for "Summary" above "Experience". "Volunteer" above "Experience" is one heading. */
+function areSeparateHeadings(text: string, nextText: string): boolean {
+  const [type, nextType] = [classifyHeading(text)?.type, classifyHeading(nextText)?.type];
+  return (
+    COMPLETE_HEADING_TYPES.some((completeType) => completeType === type) &&
+    ![undefined, type, 'summary'].includes(nextType) &&
+    !endsMidPhrase(text) &&
+    !/^(?:and|&) /i.test(nextText)
+  );
+}
+
 function isWrappedLabel(label: Segment, next: Segment): boolean {
   const isWrappedHeading =
-    label.face === next.face && classifyHeading(`${label.text} ${next.text}`)?.isExact === true;
+    label.face === next.face &&
+    !areSeparateHeadings(label.text, next.text) &&
+    classifyHeading(`${label.text} ${next.text}`)?.isExact === true;
   return isWrappedHeading || completesDate(label.text, next.text);
 }
 

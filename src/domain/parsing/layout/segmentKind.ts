@@ -4,6 +4,7 @@ import { classifyHeading, hasOnlyHeadingWords } from '../classifyHeading';
 import { findPhone } from '../contactPatterns';
 import { isDateText } from '../findDateRange';
 import { isLocation } from '../locations';
+import { memoizeByText } from '../memoizeByText';
 import { MONTH_SOURCE } from '../parseResumeDate';
 import type { Segment } from './pageLayout';
 
@@ -11,23 +12,19 @@ export type SegmentKind = 'heading' | 'headingPart' | 'entryDetail' | 'content';
 
 const MAX_DETAIL_LENGTH = 50;
 const DATE_WORD_PATTERN = new RegExp(`\\b(?:${MONTH_SOURCE}|${PRESENT_WORDS}|to)(?!\\w)`, 'gi');
-const kindCache = new WeakMap<Segment, SegmentKind>();
 
-function classifyText(text: string): SegmentKind {
-  if (text.length > MAX_DETAIL_LENGTH) return 'content';
+const classifyText = memoizeByText((text): SegmentKind => {
   if (!/[.,]$/.test(text) && hasOnlyHeadingWords(text)) {
     return classifyHeading(text) ? 'heading' : 'headingPart';
   }
   const isPartOfDate =
     /\d/.test(text) && !/\p{L}/u.test(text.replace(DATE_WORD_PATTERN, '')) && !findPhone(text);
   return isPartOfDate || isDateText(text) || isLocation(text) ? 'entryDetail' : 'content';
-}
+});
 
 /** What a segment is by its words: a heading, a line of a wrapped one, a date or location, or other text. */
 export function getSegmentKind(segment: Segment): SegmentKind {
-  const kind = kindCache.get(segment) ?? classifyText(segment.text);
-  kindCache.set(segment, kind);
-  return kind;
+  return segment.text.length > MAX_DETAIL_LENGTH ? 'content' : classifyText(segment.text);
 }
 
 export function isHeadingSegment(segment: Segment): boolean {

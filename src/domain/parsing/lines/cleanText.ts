@@ -1,3 +1,5 @@
+/** Outside ASCII, the accented Latin letters and common punctuation, none of which needs cleaning. */
+const UNCOMMON_CHARACTER_PATTERN = /[^\t -~\u00ae-\u017f–—‘’“”•]/;
 /** Latin ligatures, and the CJK radicals that fonts share with ideographs. */
 const LIGATURE_PATTERN = /[\u2f00-\u2fd5\ufb00-\ufb06]/g;
 /** Control characters, zero-width spaces, direction marks and the byte order mark. */
@@ -17,7 +19,7 @@ const SHARED_GLYPHS: Record<string, string> = {
 
 /** Replaces typographic forms with plain characters, and icon-font glyphs with spaces. */
 export function cleanText(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text;
+  if (!UNCOMMON_CHARACTER_PATTERN.test(text)) return text;
   return text
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))
     .replace(INVISIBLE_PATTERN, '')

@@ -42,6 +42,7 @@ function attachMarkers(cells: readonly TextCell[]): TextCell[] {
  * or beside a date gutter, starts a line of its own.
  */
 export function extractListMarkers(line: DocumentLine): DocumentLine[] {
+  if (!line.cells.some(({ text }) => startsWithListMarker(text))) return [line];
   const lines: DocumentLine[] = [];
   for (const cell of attachMarkers(line.cells)) {
     const currentLine = lines[lines.length - 1];

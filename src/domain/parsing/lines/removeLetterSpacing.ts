@@ -6,7 +6,7 @@ const MIN_SINGLE_CHARACTER_SHARE = 0.6;
 const MIN_LETTER_COUNT = 3;
 
 export function isLetterSpaced(text: string): boolean {
-  if (/\S{5}/.test(text)) return false;
+  if (text.length < 2 * MIN_LETTER_COUNT - 1 || /\S{5}/.test(text)) return false;
   const tokens = text.trim().split(' ');
   const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
   return (

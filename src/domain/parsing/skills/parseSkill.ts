@@ -7,7 +7,8 @@ export type Skill = Omit<SkillEntry, 'id'>;
 
 const LANGUAGES = createFoldedWordSet(SPOKEN_LANGUAGES);
 const LEVELS = createFoldedWordSet(LEVEL_WORDS);
-const NUMERIC_LEVEL_PATTERN = /^(?:\d{1,3} ?%|\d{1,2} ?\/ ?\d{1,2}|\d{1,2}\+? (?:years?|yrs?))$/i;
+const NUMERIC_LEVEL_PATTERN =
+  /^(?:\d{1,3} ?%|\d{1,2} ?\/ ?\d{1,2}|(?:less than )?\d{1,2}\+? (?:years?|yrs?))$/i;
 /** Words of a level that are a skill when they stand alone. */
 const SKILL_WORD_PATTERN = /^(?:business|speaker|working|level|or|full|very)$/i;
 const MAX_LEVEL_LENGTH = 50;

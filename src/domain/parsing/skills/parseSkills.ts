@@ -3,6 +3,7 @@ import type { SkillSectionType } from '@/types/resume.types';
 import { classifyHeading } from '../classifyHeading';
 import { type Paragraph, getStyleKey } from '../documentLine';
 import { splitAtSpaces, splitIntoRuns, trimSeparators } from '../textShape';
+import { flattenLanguageGrid } from './flattenLanguageGrid';
 import {
   type Skill,
   isLevel,
@@ -141,7 +142,9 @@ export function parseSkills(
   sectionParagraphs: readonly Paragraph[],
   sectionType: SkillSectionType,
 ): ParsedSkills {
-  const paragraphs = prepareParagraphs(sectionParagraphs);
+  const paragraphs = prepareParagraphs(
+    sectionType === 'languages' ? flattenLanguageGrid(sectionParagraphs) : sectionParagraphs,
+  );
   const isTable = paragraphs.some(isSkillTableRow);
   const groups: SkillGroup[] = [];
   const remarks: Paragraph[] = [];
