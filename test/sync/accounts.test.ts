@@ -26,6 +26,10 @@ function isSignedIn(device) {
   return selectSettings(device.recordStore.getState()).signedIn;
 }
 
+function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+}
+
 /** A loopback server that accepts connections and never answers. */
 async function startSilentServer() {
   const sockets = [];
@@ -71,13 +75,15 @@ describe('a failed sign-in leaves a guest with all local data', () => {
     const { addresses, close } = await startSilentServer();
     close();
     const device = await createDevice(seed, addresses);
+    // After a failed request, Firebase leaves a 30 s timer that would keep the process alive.
+    installFakeTimers();
     await expectFailure(device, device.account.signIn(createCredentials()), 'unreachable');
   });
 
   test('when the server takes more than 15 s', async () => {
     const { server, addresses, close } = await startSilentServer();
     const device = await createDevice(seed, addresses);
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    installFakeTimers();
     const request = device.account.signIn(createCredentials());
     await once(server, 'connection');
     jest.advanceTimersByTime(15_000);
@@ -225,7 +231,7 @@ test('a sign-in that completes after its timeout is undone', async () => {
     const emails = [];
     auth.onAuthStateChanged((user) => emails.push(user?.email) === 3 && resolve(emails));
   });
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  installFakeTimers();
   const request = device.account.signIn(credentials);
   await new Promise(setImmediate);
   jest.advanceTimersByTime(15_000);
