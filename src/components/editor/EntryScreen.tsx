@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Screen } from '@/components/common';
+import { Button, EmptyState, IconButton, Screen } from '@/components/common';
 import { findEntry, findSectionOfEntry } from '@/domain/editing/resumeLookup';
 import { getSectionTitle } from '@/domain/editing/resumeSections';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLayout } from '@/hooks/useLayout';
 
 import { BulletImprover } from './bullets/BulletImprover';
 import { BulletToolbar } from './bullets/BulletToolbar';
@@ -26,16 +27,17 @@ export function EntryScreen(): ReactElement {
 
 function EntryLayout({ entryId }: { entryId: string }): ReactElement {
   const { resumeId } = useEditor();
+  const { hasLargeText } = useLayout();
   const editorPath = `/resumes/${resumeId}`;
   const goBack = useGoBack(editorPath);
   const section = useResumeValue((resume) => {
-    const found = findSectionOfEntry(resume, entryId);
+    const storedSection = findSectionOfEntry(resume, entryId);
     return (
-      found && {
-        id: found.id,
-        type: found.type,
-        title: getSectionTitle(found),
-        org: findEntry(resume, { sectionId: found.id, entryId })?.org,
+      storedSection && {
+        id: storedSection.id,
+        type: storedSection.type,
+        title: getSectionTitle(storedSection),
+        org: findEntry(resume, { sectionId: storedSection.id, entryId })?.org,
       }
     );
   });
@@ -50,7 +52,11 @@ function EntryLayout({ entryId }: { entryId: string }): ReactElement {
       actions={
         <>
           <UndoButtons />
-          <Button label="Done" variant="text" onPress={goBack} />
+          {hasLargeText ? (
+            <IconButton icon="check" label="Done" tone="primary" onPress={goBack} />
+          ) : (
+            <Button label="Done" variant="text" onPress={goBack} />
+          )}
         </>
       }
     >

@@ -11,7 +11,8 @@ const MIN_FULL_LABEL_WIDTH = 360;
 
 export function SaveStatusText(): ReactElement {
   const saveStatus = useThrottledRecords((state) => state.saveStatus);
-  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_FULL_LABEL_WIDTH * fontScale;
   return (
     <AppText variant="caption" tone={saveStatus === 'failed' ? 'red' : 'neutral'}>
       {saveStatus === 'saved' && isNarrow ? 'Saved' : STATUS_LABELS[saveStatus]}

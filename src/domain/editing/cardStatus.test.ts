@@ -1,7 +1,12 @@
 import type { Section } from '@/types/resume.types';
 import { buildEntry, buildResume, buildSection, buildSkillSection } from '@test/fixtures/builders';
 
-import { formatNumberShare, getContactStatus, getSectionStatus } from './cardStatus';
+import {
+  formatNumberShare,
+  formatYearRange,
+  getContactStatus,
+  getSectionStatus,
+} from './cardStatus';
 
 test.each([
   [{ name: '' }, 'Name missing'],
@@ -28,4 +33,13 @@ test.each<[string, Section]>([
 test('leaves blank bullets out of the share with a number', () => {
   const entry = buildEntry({ bullets: ['Cut costs by 12%', 'Built reports', ''] });
   expect(formatNumberShare(entry)).toBe('1 of 2 has a number');
+});
+
+test.each([
+  ['2023-03', 'present', '2023 – Present'],
+  ['2023-03', '2023-08', '2023'],
+  [null, '2021-05', '2021'],
+  [null, null, ''],
+])('shortens the dates %s to %s to "%s"', (startDate, endDate, expectedText) => {
+  expect(formatYearRange(buildEntry({ startDate, endDate }))).toBe(expectedText);
 });

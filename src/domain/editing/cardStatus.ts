@@ -1,3 +1,4 @@
+import { formatDateRange } from '@/domain/dates/resumeDates';
 import { MIN_SKILL_COUNT } from '@/domain/scoring/categories/sections';
 import { countDistinctSkills, listSkillNames } from '@/domain/scoring/collectResumeFacts';
 import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
@@ -60,6 +61,14 @@ export function getSectionStatus(resume: Resume, sectionId: string): CardStatus 
   }
   const error = section.entries.map(findEntryError).find(Boolean);
   return error ? createWarning(error) : createStatus(formatCount(entryCount, 'entry', 'entries'));
+}
+
+/** The entry's dates without their months, such as "2023 – Present", for a narrow row. */
+export function formatYearRange(entry: Entry): string {
+  const [startYear = null, endYear = null] = [entry.startDate, entry.endDate].map(
+    (date) => date?.split('-')[0],
+  );
+  return formatDateRange({ startDate: startYear === endYear ? null : startYear, endDate: endYear });
 }
 
 /** Such as "2 of 5 have a number". Blank bullets are not counted. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon } from '@/components/common';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { BulletHint } from '@/domain/editing/findBulletHint';
+import { useLayout } from '@/hooks/useLayout';
 
 interface FooterText {
   title: string;
@@ -47,9 +48,10 @@ export const BulletFooter = memo(function BulletFooter({
   tone,
   onImprove,
 }: BulletFooterProps): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <View style={styles.footer}>
-      <View style={styles.hint}>
+      <View style={[styles.hint, hasLargeText && styles.fullWidth]}>
         <Icon name={ICONS[tone]} size={ICON_SIZE} tone={tone} />
         <AppText
           variant="caption"
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
     gap: ICON_MARGIN,
     paddingVertical: SPACING.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { AppText, Button, IconButton, KeyboardStickyView } from '@/components/co
 import { SPACING } from '@/constants/designTokens';
 import { MAX_BULLET_LENGTH } from '@/constants/limits';
 import { findBullet, type BulletLocation } from '@/domain/editing/resumeLookup';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useEditor, useResumeValue, useViewValue } from '../scope/useEditor';
@@ -15,11 +16,18 @@ import { useBulletActions } from './useBulletActions';
 export function BulletToolbar(): ReactElement | null {
   const { colors } = useVitaeTheme();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useLayout();
   const { updateView } = useEditor();
   const { addBullet, removeBullet } = useBulletActions();
   const location = useViewValue(({ activeBullet }) => activeBullet);
   const hasBullet = useResumeValue((resume) => Boolean(location && findBullet(resume, location)));
   if (!location || !hasBullet) return null;
+
+  const addButtonProps = {
+    label: 'Add bullet',
+    icon: 'plus',
+    onPress: () => addBullet(location, location.bulletId),
+  } as const;
 
   function finishEditing(): void {
     Keyboard.dismiss();
@@ -36,13 +44,11 @@ export function BulletToolbar(): ReactElement | null {
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        <Button
-          label="Add bullet"
-          variant="text"
-          icon="plus"
-          style={styles.addButton}
-          onPress={() => addBullet(location, location.bulletId)}
-        />
+        {hasLargeText ? (
+          <IconButton {...addButtonProps} tone="primary" />
+        ) : (
+          <Button {...addButtonProps} variant="text" style={styles.addButton} />
+        )}
         <CharacterCount {...location} />
         <IconButton
           icon="trash-can-outline"
@@ -61,7 +67,7 @@ function CharacterCount(location: BulletLocation): ReactElement {
     <AppText
       variant="caption"
       tone={length > MAX_BULLET_LENGTH ? 'red' : 'neutral'}
-      maxFontSizeMultiplier={1.5}
+
       style={styles.count}
     >
       {length} / {MAX_BULLET_LENGTH}

@@ -30,7 +30,7 @@ export function EntryDateField({
   const { colors } = useVitaeTheme();
   const { getResume, editResume } = useEditor();
   const path = formatFieldPath({ kind: 'entry', ...location, field });
-  const [typing, setTyping] = useState<{ text: string; storedText: string }>();
+  const [typedInput, setTypedInput] = useState<{ text: string; storedText: string }>();
 
   function selectText(resume: Resume): string {
     const entry = findEntry(resume, location);
@@ -40,12 +40,12 @@ export function EntryDateField({
 
   function handleChange(text: string): void {
     editResume((draft) => setDateText(draft, location, field, text), { undoGroup: path });
-    setTyping({ text, storedText: selectText(getResume()) });
+    setTypedInput({ text, storedText: selectText(getResume()) });
     onTypingChange(true);
   }
 
   function handleBlur(): void {
-    setTyping(undefined);
+    setTypedInput(undefined);
     onTypingChange(false);
   }
 
@@ -55,7 +55,7 @@ export function EntryDateField({
       label={label}
       placeholder="Mar 2023"
       // An undo changes `storedText`, and then replaces what was typed.
-      value={typing?.storedText === storedText ? typing.text : storedText}
+      value={typedInput?.storedText === storedText ? typedInput.text : storedText}
       autoCorrect={false}
       aria-invalid={hasError}
       {...(hasError && { outlineColor: colors.error, activeOutlineColor: colors.error })}

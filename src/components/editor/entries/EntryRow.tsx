@@ -6,7 +6,7 @@ import { AppText, Badge, Icon, Touchable } from '@/components/common';
 import { RADII, SPACING } from '@/constants/designTokens';
 import { ENTRY_FORMS } from '@/data/entryForms';
 import { formatDateRange } from '@/domain/dates/resumeDates';
-import { findEntryError } from '@/domain/editing/cardStatus';
+import { findEntryError, formatYearRange } from '@/domain/editing/cardStatus';
 import { countBulletHints } from '@/domain/editing/findBulletHint';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
 import { useLayout } from '@/hooks/useLayout';
@@ -27,14 +27,15 @@ interface EntryRowProps {
 
 export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): ReactElement {
   const { colors } = useVitaeTheme();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const { resumeId, updateView } = useEditor();
-  const { title, org, dates, error, hintCount, isHidden } = useResumeValue((resume) => {
+  const { title, org, dates, years, error, hintCount, isHidden } = useResumeValue((resume) => {
     const entry = findEntry(resume, location);
     return {
       title: entry?.title.trim() || ENTRY_FORMS[sectionType].untitledLabel,
       org: entry?.org.trim() ?? '',
       dates: entry ? formatDateRange(entry) : '',
+      years: entry ? formatYearRange(entry) : '',
       error: entry && findEntryError(entry),
       hintCount: entry && !entry.hidden ? countBulletHints(entry, sectionType) : 0,
       isHidden: Boolean(entry?.hidden),
@@ -51,10 +52,14 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
     .filter(Boolean)
     .join(', ');
 
-  // No-break spaces and a word joiner move the date range to the next line as a whole.
-  const details = [org, dates.replace(/ /g, '\u00A0').replace('–', '–\u2060')]
-    .filter(Boolean)
-    .join(' · ');
+  const details = [org, isWide ? dates : years].filter(Boolean).join(' · ');
+
+  const badge = isHidden ? (
+    <Badge label="Hidden" icon="eye-off-outline" />
+  ) : (
+    hintCount > 0 && <Badge label={String(hintCount)} icon="lightbulb-outline" tone="orange" />
+  );
+  const maxLineCount = hasLargeText ? 4 : 2;
 
   function handlePress(): void {
     if (isWide) updateView({ openEntryId: isOpen ? null : location.entryId, activeBullet: null });
@@ -71,11 +76,15 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
         onPress={handlePress}
       >
         <View style={styles.text}>
-          <AppText variant="label" tone={isHidden ? 'neutral' : 'default'} numberOfLines={2}>
+          <AppText
+            variant="label"
+            tone={isHidden ? 'neutral' : 'default'}
+            numberOfLines={maxLineCount}
+          >
             {title}
           </AppText>
           {details !== '' && (
-            <AppText variant="caption" tone="neutral" numberOfLines={2}>
+            <AppText variant="caption" tone="neutral" numberOfLines={maxLineCount}>
               {details}
             </AppText>
           )}
@@ -84,11 +93,9 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
               {error}
             </AppText>
           )}
+          {hasLargeText && badge}
         </View>
-        {isHidden && <Badge label="Hidden" icon="eye-off-outline" />}
-        {hintCount > 0 && (
-          <Badge label={String(hintCount)} icon="lightbulb-outline" tone="orange" />
-        )}
+        {!hasLargeText && badge}
         {isWide && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />}
       </Touchable>
       <EntryMenu location={location} title={title} isHidden={isHidden} />
@@ -109,5 +116,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { AppText, Icon, Touchable, type IconName } from '@/components/common';
 import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { CardStatus } from '@/domain/editing/cardStatus';
+import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Resume } from '@/types/resume.types';
 
@@ -33,7 +34,9 @@ export function CardHeader({
   menu,
 }: CardHeaderProps): ReactElement {
   const status = useResumeValue(selectStatus);
-  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.collapse;
+  const { hasLargeText } = useLayout();
+  // A large title needs the chevron's width, or it would break inside a word.
+  const hasChevron = !(menu && hasLargeText);
   return (
     <View style={styles.header}>
       {!icon && <DragHandle itemKind="section" />}
@@ -61,19 +64,26 @@ export function CardHeader({
           </AppText>
         </View>
         <View style={menu ? styles.menuSpace : styles.gap} />
-        <View style={styles.chevron}>
-          <Animated.View
-            style={{
-              transitionProperty: 'transform',
-              transitionDuration,
-              transform: [{ rotate: isExpanded ? '180deg' : '0deg' }],
-            }}
-          >
-            <Icon name="chevron-down" />
-          </Animated.View>
-        </View>
+        {hasChevron && <Chevron isExpanded={isExpanded} />}
       </Touchable>
-      {menu && <View style={styles.menu}>{menu}</View>}
+      {menu && <View style={[styles.menu, hasChevron && styles.beforeChevron]}>{menu}</View>}
+    </View>
+  );
+}
+
+function Chevron({ isExpanded }: { isExpanded: boolean }): ReactElement {
+  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.collapse;
+  return (
+    <View style={styles.chevron}>
+      <Animated.View
+        style={{
+          transitionProperty: 'transform',
+          transitionDuration,
+          transform: [{ rotate: isExpanded ? '180deg' : '0deg' }],
+        }}
+      >
+        <Icon name="chevron-down" />
+      </Animated.View>
     </View>
   );
 }
@@ -101,6 +111,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   gap: { width: SPACING.md },
   menuSpace: { width: TOUCH_TARGET_SIZE },
-  menu: { position: 'absolute', right: CHEVRON_WIDTH },
+  menu: { position: 'absolute', right: 0 },
+  beforeChevron: { right: CHEVRON_WIDTH },
   chevron: { width: CHEVRON_WIDTH, alignItems: 'flex-start' },
 });

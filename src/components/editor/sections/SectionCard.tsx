@@ -26,13 +26,13 @@ export const SectionCard = memo(function SectionCard({
   const { setSectionCollapsed } = useStoreActions('editorStore');
   const [isRenaming, setIsRenaming] = useState(false);
   const section = useResumeValue((resume) => {
-    const found = findSection(resume, sectionId);
+    const storedSection = findSection(resume, sectionId);
     return (
-      found && {
-        type: found.type,
-        title: getSectionTitle(found),
-        isExpanded: !found.collapsed,
-        isHidden: Boolean(found.hidden),
+      storedSection && {
+        type: storedSection.type,
+        title: getSectionTitle(storedSection),
+        isExpanded: !storedSection.collapsed,
+        isHidden: Boolean(storedSection.hidden),
       }
     );
   });
