@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { produce } from 'immer';
-import { Text, TextInput } from 'react-native';
+import { Platform, Text, TextInput } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { setDateText } from '@/domain/editing/dateEdits';
@@ -50,6 +50,13 @@ function pressButtons(...names: (string | RegExp)[]) {
 function typeText(label: string, text: string) {
   fireEvent(screen.getByLabelText(label), 'focus');
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function pressBackspace(label: string) {
+  fireEvent(screen.getByLabelText(label), 'keyPress', {
+    nativeEvent: { key: 'Backspace' },
+    preventDefault: jest.fn(),
+  });
 }
 
 // React Native's mock of TextInput lacks this method.
@@ -109,6 +116,18 @@ describe('an entry', () => {
     ]);
     pressButtons('Undo');
     expect(getBulletTexts()).toEqual(['Cut costs by 12%', 'Responsible for weekly reports']);
+  });
+
+  test('the Backspace that empties a bullet keeps it, and the next one removes it', async () => {
+    const { getBulletTexts } = await openJob();
+    // Android reports the key after the change, and iOS before it.
+    if (Platform.OS === 'ios') pressBackspace('Bullet 2');
+    typeText('Bullet 2', '');
+    if (Platform.OS === 'android') pressBackspace('Bullet 2');
+    expect(getBulletTexts()).toEqual(['Cut costs by 12%', '']);
+    await advanceTime(100);
+    pressBackspace('Bullet 2');
+    expect(getBulletTexts()).toEqual(['Cut costs by 12%']);
   });
 
   test('a bullet past 500 characters is kept whole and says so', async () => {
