@@ -68,7 +68,7 @@ export function formatYearRange(entry: Entry): string {
   const [startYear = null, endYear = null] = [entry.startDate, entry.endDate].map(
     (date) => date?.split('-')[0],
   );
-  return formatDateRange({ startDate: startYear === endYear ? null : startYear, endDate: endYear });
+  return formatDateRange({ startDate: startYear, endDate: endYear });
 }
 
 /** Such as "2 of 5 have a number". Blank bullets are not counted. */

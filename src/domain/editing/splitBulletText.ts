@@ -1,7 +1,7 @@
 import { cleanText } from '@/domain/parsing/lines/cleanText';
 import { removeListMarker, startsWithListMarker } from '@/domain/parsing/lines/listMarkers';
 
-export interface BulletSplit {
+interface BulletSplit {
   /** The text of the edited bullet, followed by the texts of the bullets to insert after it. */
   texts: string[];
   /** The caret's index in the last of `texts`. */
