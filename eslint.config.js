@@ -83,5 +83,9 @@ module.exports = defineConfig([
     },
   },
   ...LAYERS.map(createLayerConfig),
-  { files: TEST_FILES, languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: { jest: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -2,13 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import {
-  selectJob,
-  selectJobs,
-  selectResume,
-  selectResumes,
-  selectSettings,
-} from '@/store/recordSelectors';
+import { selectJob, selectJobs, selectResume, selectSettings } from '@/store/recordSelectors';
 import type { RecordState } from '@/store/recordStore';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
@@ -30,10 +24,6 @@ export function useFocusedRecords<Value>(selectValue: (state: RecordState) => Va
     [isFocused, recordStore],
   );
   return useSyncExternalStore(subscribe, () => selectValue(recordStore.getState()));
-}
-
-export function useResumes(): Resume[] {
-  return useStoreValue('recordStore', selectResumes);
 }
 
 export function useResume(resumeId: OptionalId): Resume | undefined {

@@ -38,5 +38,4 @@ export const atsReportSchema = optionalRevisionSchema.extend({
 });
 
 export type ScoreCategory = z.infer<typeof scoreCategorySchema>;
-export type Fix = z.infer<typeof fixSchema>;
 export type AtsReport = z.infer<typeof atsReportSchema>;

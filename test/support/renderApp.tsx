@@ -2,6 +2,8 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { loadFeatureScreens } from '@/components/app/createLazyScreen';
+// Imported here, so that transforming every screen does not count toward the first test's timeout.
+import '@/components/app/featureScreens';
 import { StoresContext } from '@/hooks/useStores';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 
