@@ -17,7 +17,7 @@ import {
   getEntryText,
   setEntryText,
 } from '@/domain/editing/entryEdits';
-import { setBulletLines } from '@/domain/parsing/reviewEdits';
+import { restoreEntry, setBulletLines } from '@/domain/parsing/reviewEdits';
 import { useServices, useStoreActions } from '@/hooks/useStores';
 import type { DetailSectionType, Entry } from '@/types/resume.types';
 
@@ -27,6 +27,8 @@ export interface EntryReviewProps {
   sectionId: string;
   type: DetailSectionType;
   entry: Entry;
+  /** The index of `entry` in its section. */
+  entryIndex: number;
   doubtfulFields: readonly ('title' | 'org' | 'endDate')[];
 }
 
@@ -34,13 +36,23 @@ export function EntryReviewFields({
   sectionId,
   type,
   entry,
+  entryIndex,
   doubtfulFields,
 }: EntryReviewProps): ReactElement {
   const { createId } = useServices();
   const { editReview } = useStoreActions('importStore');
+  const { showSnackbar } = useStoreActions('snackbarStore');
   const location = { sectionId, entryId: entry.id };
   const form = ENTRY_FORMS[type];
   const hasStartDate = !form.singleDateLabel || entry.startDate !== null;
+
+  function removeEntry(): void {
+    editReview((draft) => deleteEntry(draft, location));
+    showSnackbar('Left out of the import', {
+      label: 'Undo',
+      onPress: () => editReview((draft) => restoreEntry(draft, sectionId, entry, entryIndex)),
+    });
+  }
 
   const renderTextField = (field: EntryTextField, label: string): ReactElement => (
     <ReviewField
@@ -85,7 +97,7 @@ export function EntryReviewFields({
         variant="destructive"
         isCompact
         style={styles.remove}
-        onPress={() => editReview((draft) => deleteEntry(draft, location))}
+        onPress={removeEntry}
       />
     </View>
   );

@@ -33,6 +33,19 @@ test('swaps a title and its employer in one tap', async () => {
   });
 });
 
+test('restores an entry that was left out', async () => {
+  const { recordStore } = await importFile(RESUME_TEXT);
+  await pressButton('Review');
+  await pressButton(/^Dispatcher/);
+  await pressButton('Leave this out');
+  expect(screen.queryByText('Dispatcher')).toBeNull();
+  await pressButton('Undo');
+  await pressButton('Confirm');
+  expect(selectResumes(recordStore.getState())[0]?.sections[0]?.entries[1]).toMatchObject({
+    title: 'Dispatcher',
+  });
+});
+
 test('marks a doubtful field until it is corrected', async () => {
   await importFile(RESUME_TEXT.replace('50 01', '5O 01'));
   expect(screen.getByText('1 to check')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, DiscardChangesGuard, Screen, ScreenScroll } from '@/components/common';
@@ -20,6 +20,8 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
   const sourceName = useStoreValue('importStore', (state) => state.sourceName);
   const goBack = useGoBack();
   const [isExpanded, setIsExpanded] = useState(false);
+  // Hundreds of entries render without blocking the screen.
+  const showsAllEntries = useDeferredValue(isExpanded);
   /** Undefined before Confirm, and null when the resume limit refused it. */
   const [savedResumeId, setSavedResumeId] = useState<string | null>();
   const { resume, notes, placements, doubtfulPaths } = review;
@@ -79,7 +81,7 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
             key={section.id}
             section={section}
             doubtfulPaths={doubtfulPaths}
-            showsAllEntries={isExpanded}
+            showsAllEntries={showsAllEntries}
           />
         ))}
       </ScreenScroll>

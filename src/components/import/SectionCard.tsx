@@ -60,6 +60,7 @@ export const SectionCard = memo(function SectionCard({
             sectionId={section.id}
             type={section.type}
             entry={entry}
+            entryIndex={section.entries.indexOf(entry)}
             doubtfulFields={listDoubtfulFields(entry)}
           />
         </Fragment>

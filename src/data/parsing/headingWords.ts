@@ -5,11 +5,11 @@ export type HeadingType = SectionType | 'summary' | 'contact';
 /** Whole headings whose type differs from the type of their words, and headings in other languages. */
 export const HEADING_PHRASES: Record<HeadingType, string> = {
   summary:
-    'about me, who i am, research interests, summary of qualifications, qualifications summary, qualification summary, highlights of qualifications, qualifications profile, career goal, career goals, professional background summary, profil, perfil, resumen, perfil profesional, über mich, kurzprofil, à propos, sobre mí, profilo, profiel, objetivo',
+    'about me, who i am, what i bring, what i offer, research interests, summary of qualifications, qualifications summary, qualification summary, highlights of qualifications, qualifications profile, career goal, career goals, professional background summary, profil, perfil, resumen, perfil profesional, über mich, kurzprofil, à propos, sobre mí, profilo, profiel, objetivo',
   contact:
     'personal details, personal information, personal info, personal data, get in touch, online presence, social media, find me online, on the web, profiles, social profiles, details, info, kontakt, contacto, coordonnées, contato, contatti, persönliche daten, datos personales',
   experience:
-    'work, work history, job history, career history, career, earlier career, early career, previous roles, other roles, professional history, professional background, career background, military service, recent roles, work placements, clinical rotations, clinical placements, berufserfahrung, beruflicher werdegang, praxiserfahrung, expérience professionnelle, expériences professionnelles, expériences, experiencia, experiencia laboral, experiencia profesional, experiência profissional, esperienza, esperienza professionale, esperienza lavorativa, esperienze lavorative, werkervaring',
+    'work, where i’ve worked, current post, previous posts, posts held, current role, past roles, jobs, work history, job history, career history, career, earlier career, early career, previous roles, other roles, professional history, professional background, career background, military service, recent roles, work placements, clinical rotations, clinical placements, berufserfahrung, beruflicher werdegang, praxiserfahrung, expérience professionnelle, expériences professionnelles, expériences, experiencia, experiencia laboral, experiencia profesional, experiência profissional, esperienza, esperienza professionale, esperienza lavorativa, esperienze lavorative, werkervaring',
   education:
     'qualifications, qualification, academic qualification, academic qualifications, academic background, academic history, academic record, academic details, academic credentials, academic profile, educational background, educational qualifications, educational qualification, educational history, educational details, ausbildung, bildung, bildungsweg, studium, formation, formations, formación, formación académica, formação, formação acadêmica, istruzione, formazione, istruzione e formazione, opleiding, opleidingen, educación',
   projects:
@@ -25,7 +25,7 @@ export const HEADING_PHRASES: Record<HeadingType, string> = {
   languages:
     'language skills, language proficiency, languages known, sprachen, sprachkenntnisse, langues, idiomas, lingue, talen',
   custom:
-    'additional, other, additional information, other information, further information, relevant coursework, teaching, research, service, professional service, academic service, leadership, hobbys, interessen, intereses, loisirs, centres d intérêt',
+    'additional, other, additional information, other information, further information, relevant coursework, teaching, research, service, professional service, academic service, board service, leadership, hobbys, interessen, intereses, loisirs, centres d intérêt',
 };
 
 /** The nouns that give a heading its type. */
@@ -59,4 +59,5 @@ export const HEADING_MODIFIERS = `
   peer reviewed refereed journal conference open source military management transferable
   interpersonal development service services continued cont contd programs frameworks platforms
   knowledge qualifications contributions held curricular extra co public engagements board bar
+  current past attended completed tickets
 `;

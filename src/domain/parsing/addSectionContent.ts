@@ -29,7 +29,9 @@ function findOrAddSection(
   heading: string,
   createId: () => string,
 ): Section {
-  const title = convertCapitalsToTitleCase(heading.replace(/\W{1,3}cont(?:inued|'?d|\.)\)?$/i, ''));
+  const title = convertCapitalsToTitleCase(
+    heading.replace(/\W{1,3}cont(?:inued|'?d|\.)\)?$/i, ''),
+  ).replace(/\b(?:It|Ict|Hr)\b/, (acronym) => acronym.toUpperCase());
   const isDefaultTitle =
     !title || title.toLowerCase() === DEFAULT_SECTION_TITLES[type].toLowerCase();
   const existing = content.sections.find(

@@ -73,14 +73,14 @@ function chooseType(types: HeadingType[], words: readonly string[]): HeadingType
 export const classifyHeading = memoizeByText((text): HeadingMatch | null => {
   if (text.length > MAX_HEADING_LENGTH) return null;
   const words = listWords(text.replace(/^\d{1,2}[.)]?\s/, ''));
-  if (words.length > MAX_HEADING_WORD_COUNT || words.some((word) => /\d/.test(word))) return null;
-  const phraseType = PHRASE_TYPES.get(words.join(''));
+  if (words.length > MAX_HEADING_WORD_COUNT) return null;
+  const letters = words.join('');
+  if (/\d/.test(letters)) return null;
+  const phraseType = PHRASE_TYPES.get(letters);
   if (phraseType) return { type: phraseType, isExact: true };
 
-  const type = chooseType(
-    words.flatMap((word) => NOUN_TYPES.get(word) ?? []),
-    words,
-  );
+  const types = words.map((word) => NOUN_TYPES.get(word)).filter((type) => type !== undefined);
+  const type = chooseType(types, words);
   return type ? { type, isExact: words.every(isHeadingWord) } : null;
 });
 

@@ -43,7 +43,8 @@ function getLook(
 
 export function createHeadingCandidate(line: DocumentLine, index: number): HeadingCandidate | null {
   const cellText = line.cells[0]?.text ?? '';
-  const text = /^[^:]{3,40}(?=: \S)/.exec(cellText)?.[0] ?? cellText;
+  const label = cellText.includes(': ') ? /^[^:]{3,40}(?=: \S)/.exec(cellText)?.[0] : undefined;
+  const text = label ?? cellText;
   if (text.length > MAX_HEADING_LENGTH || /[.,;]$/.test(text) || !/\p{L}/u.test(text)) return null;
   const isInline = text !== cellText || line.cells.length > 1;
   return { line, index, text, match: classifyHeading(text), look: getLook(line, text), isInline };

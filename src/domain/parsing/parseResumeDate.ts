@@ -27,6 +27,7 @@ const WHOLE_DATE_PATTERN = new RegExp(
   `^(?:${DATE_SOURCE}|(?:1[0-2]|0?[1-9])[/ ](?:${YEAR}|\\d\\d)|${MONTH_SOURCE} \\d\\d|${YEAR} ${MONTH_SOURCE})$`,
   'i',
 );
+const YEAR_PATTERN = new RegExp(`^${YEAR}$`);
 const PRESENT_PATTERN = new RegExp(`^(?:${PRESENT_WORDS})$`, 'i');
 
 export function isPresent(text: string): boolean {
@@ -57,6 +58,7 @@ function findNumericMonth(numbers: string[]): number | undefined {
  * Returns null when `text` is not a date. A season gives only its year.
  */
 export function parseResumeDate(text: string): string | null {
+  if (YEAR_PATTERN.test(text)) return text;
   const date = text.trim().replace(/\s+/g, ' ');
   if (isPresent(date)) return 'present';
   if (!WHOLE_DATE_PATTERN.test(date)) return null;

@@ -37,6 +37,27 @@ describe('jobs', () => {
     ).toMatchObject([{ org: 'Globex', location: 'Winston-Salem, NC' }]);
   });
 
+  test('reads jobs in lower case', () => {
+    const jobs =
+      'experience\nglobex - cashier\n2020 - 2022\nran the register\n\ninitech - warehouse associate\n2022 - now';
+    expect(parseEntries(jobs)).toMatchObject([
+      { title: 'cashier' },
+      { title: 'warehouse associate', org: 'initech' },
+    ]);
+  });
+
+  test('reads a client as the employer', () => {
+    expect(parseEntries('EXPERIENCE\nClient: Globex\t2020 – 2022\nRole: Developer')).toMatchObject([
+      { title: 'Developer', org: 'Globex' },
+    ]);
+  });
+
+  test('keeps the employer above a client', () => {
+    expect(
+      parseEntries('EXPERIENCE\nDeveloper, Initech\t2020 – 2022\nClient: Globex'),
+    ).toMatchObject([{ org: 'Initech' }]);
+  });
+
   test('keeps an advisor out of the employer', () => {
     expect(
       parseEntries('EXPERIENCE\nFellow, Lund University\t2016 – 2021\nAdvisor: Prof. Berg'),
@@ -73,6 +94,12 @@ describe('education', () => {
         'EDUCATION\nColumbia Law School\nJ.D., May 2015\nActivities: Law Review, Editor',
       ),
     ).toMatchObject([{ title: 'J.D.', bullets: [{ text: 'Activities: Law Review, Editor' }] }]);
+  });
+
+  test('starts an entry at a professional licence', () => {
+    expect(
+      parseEntries('EDUCATION\nBBA – University of Michigan\nCertified Public Accountant'),
+    ).toMatchObject([{ title: 'BBA' }, { title: 'Certified Public Accountant' }]);
   });
 
   test('starts an entry at a dated course', () => {
@@ -123,6 +150,35 @@ test('reads a Europass language grid as one entry a language', () => {
     { name: 'Romanian', level: 'Mother tongue' },
     { name: 'English', level: 'C1/B2' },
   ]);
+});
+
+test.each([
+  ['CURRENT POST', 'experience', 'Current Post'],
+  ['WHERE I’VE WORKED', 'experience', 'Where I’ve Worked'],
+  ['IT SKILLS', 'skills', 'IT Skills'],
+])('reads the heading %s', (heading, type, title) => {
+  expect(parseSections(`${heading}\nRegistrar`)).toMatchObject([{ type, title }]);
+});
+
+test('splits skills at tildes, and keeps "bilingual" as a skill', () => {
+  expect(parseSkills('SKILLS\nTreasury ~ Audit ~ Bilingual').map(({ name }) => name)).toEqual([
+    'Treasury',
+    'Audit',
+    'Bilingual',
+  ]);
+});
+
+test('takes the letters after a name out of it', () => {
+  expect(
+    parseResumeText('Fatima Al-Sayed MBBS MRCP\nfatima@example.com', createTestId).content,
+  ).toMatchObject({ contact: { name: 'Fatima Al-Sayed' }, headline: 'MBBS MRCP' });
+});
+
+test('does not take a registration number for the phone number', () => {
+  expect(parseText('GMC No: 7012345\nPh: 07700 900111').contact).toMatchObject({
+    phone: '07700 900111',
+    location: '',
+  });
 });
 
 test('reads "Less than 1 year" as a level', () => {

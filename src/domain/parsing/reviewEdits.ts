@@ -1,9 +1,16 @@
 import { type EntryLocation, findEntry } from '@/domain/editing/resumeLookup';
-import type { Resume } from '@/types/resume.types';
+import { isDetailSection } from '@/domain/editing/resumeSections';
+import type { Entry, Resume } from '@/types/resume.types';
 
 export function swapTitleAndOrganization(draft: Resume, location: EntryLocation): void {
   const entry = findEntry(draft, location);
   if (entry) [entry.title, entry.org] = [entry.org, entry.title];
+}
+
+/** Puts `entry` back at `index` of its section, unless the section is gone or has it. */
+export function restoreEntry(draft: Resume, sectionId: string, entry: Entry, index: number): void {
+  const section = draft.sections.filter(isDetailSection).find(({ id }) => id === sectionId);
+  if (section?.entries.every(({ id }) => id !== entry.id)) section.entries.splice(index, 0, entry);
 }
 
 export function splitNonBlankLines(text: string): string[] {

@@ -32,7 +32,7 @@ export function isConnector(word: string): boolean {
 }
 
 export function isUpperCase(text: string): boolean {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
+  return !/[a-z]/.test(text) && text === text.toUpperCase() && text !== text.toLowerCase();
 }
 
 /** False for names such as "iOS" and for addresses, which start in lower case anywhere. */
@@ -54,6 +54,7 @@ export function trimSeparators(text: string): string {
 
 /** Overwrites bracketed text, keeping its length, so that a search skips it. */
 export function maskBrackets(text: string): string {
+  if (!text.includes('(') && !text.includes('[')) return text;
   return text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (group) => '_'.repeat(group.length));
 }
 
@@ -82,7 +83,7 @@ export function convertCapitalsToTitleCase(text: string): string {
   if (!isUpperCase(text)) return text;
   return text
     .toLowerCase()
-    .replace(/\p{L}+/gu, (word, index: number) =>
+    .replace(/\p{L}+(?:['’](?:s|ve)\b)?/gu, (word, index: number) =>
       index > 0 && word.length > 1 && /^(?:and|of|the|in)$/.test(word)
         ? word
         : word.charAt(0).toUpperCase() + word.slice(1),

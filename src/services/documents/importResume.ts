@@ -17,8 +17,8 @@ import { readDocxLines } from './readDocxLines';
 import { type Checkpoint, type ReadOptions, createCheckpoint } from './readOptions';
 import { readPdfPages } from './readPdfPages';
 
-/** A scan may carry a few words of real text, such as a scanner app's watermark. */
-const MIN_PDF_LETTER_COUNT = 8;
+/** A scan may carry a few letters of real text, or a scanner app's watermark. */
+const READABLE_TEXT_PATTERN = /^(?:\P{L}*\p{L}){8}/u;
 const SCANNER_MARK_PATTERN = /^scanned (?:by|with) /i;
 
 async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<DocumentLine[]> {
@@ -30,7 +30,7 @@ async function readPdfLines(bytes: Uint8Array, checkpoint: Checkpoint): Promise<
     .map(getLineText)
     .filter((lineText) => !SCANNER_MARK_PATTERN.test(lineText))
     .join('');
-  if (text.replace(/\P{L}/gu, '').length < MIN_PDF_LETTER_COUNT) throw new ImportError('noText');
+  if (!READABLE_TEXT_PATTERN.test(text)) throw new ImportError('noText');
   return lines;
 }
 

@@ -4,8 +4,11 @@ import { containsContactDetail, findEmail, findPhone, findUrl } from '../contact
 import { trimSeparators } from '../textShape';
 
 const LABEL_WORDS =
-  'e-?mail(?: address| id)?|mail|(?:tele)?phone(?: number| no)?|tel|mobile(?: number| no)?|mob|cell|home|contact(?: number| no)?|address|location|linkedin|github|gitlab|twitter|web(?:site)?|portfolio|blog|url|[emptwahc]';
+  'e-?mail(?: address| id)?|mail|(?:tele)?phone(?: number| no)?|ph|tel|mobile(?: number| no)?|mob|cell|home|contact(?: number| no)?|address|location|linkedin|github|gitlab|twitter|web(?:site)?|portfolio|blog|url|[emptwahc]';
 const LABEL_PATTERN = new RegExp(`^\\(?(?:${LABEL_WORDS})\\.?\\)?$`, 'i');
+/** A labelled number that is not a phone number, although it has as many digits. */
+const REGISTRATION_PATTERN =
+  /^(?:gmc|nmc|hcpc|gdc|npi|ahpra|pin|licen[cs]e|registration|passport|bar|student|id)\b[^\d:]{0,20}:? ?#?[\w -]+$/i;
 const MAX_ITEM_LENGTH = 600;
 
 /** Equal for two spellings of one address, such as with and without the scheme or percent-encoding. */
@@ -18,7 +21,7 @@ export function takeContactDetails(item: string, contact: Contact): string[] {
   if (item.length > MAX_ITEM_LENGTH) return [item];
   const email = findEmail(item);
   const url = email ? undefined : findUrl(item);
-  const detail = email ?? url ?? findPhone(item);
+  const detail = email ?? url ?? (REGISTRATION_PATTERN.test(item) ? undefined : findPhone(item));
   if (!detail) {
     const text = trimSeparators(item);
     return /[\p{L}\d]/u.test(text) && !LABEL_PATTERN.test(text) ? [text] : [];

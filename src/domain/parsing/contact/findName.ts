@@ -35,6 +35,9 @@ const PREFIX_PATTERN =
   /^(?:(?:r[eé]sum[eé]|cv|curriculum vitae)(?: of|:| [–—-]) |(?:full )?name ?:(?: |$))/i;
 const SUFFIX_PATTERN = /(?: [–—-])? (?:r[eé]sum[eé]|cv|curriculum vitae)$/i;
 const NAME_END_PATTERN = / ?[|•·,]| [–—-] | (?=\S+@|[+(]?\d)/;
+/** Letters after a full name without a comma, as in "Ana Ruiz RN BSN". */
+const POST_NOMINALS_PATTERN =
+  /^(\S+ .*?\S) (?:RN|MD|CPA|CFA|PMP|MBA|PhD|Ph\.D\.|MBBS|MBChB|MSc|BSc|BSN|MSN|LPN|ACCA|CEng)(?: .*)?$/;
 const MONOGRAM_PATTERN = /^\p{Lu}(?: ?\p{Lu})?$/u;
 
 function hasNameShape(text: string): boolean {
@@ -83,7 +86,9 @@ function listCandidates(line: DocumentLine, displayCells: TextCell[]): NameCandi
   }
   return line.cells.map((cell) => {
     const content = cell.text.slice(0, 300).replace(PREFIX_PATTERN, '').replace(SUFFIX_PATTERN, '');
-    const text = content.slice(0, NAME_END_PATTERN.exec(content)?.index);
+    const text = content
+      .slice(0, NAME_END_PATTERN.exec(content)?.index)
+      .replace(POST_NOMINALS_PATTERN, '$1');
     const remainder = cell.text
       .slice(cell.text.indexOf(text) + text.length)
       .replace(SUFFIX_PATTERN, '');

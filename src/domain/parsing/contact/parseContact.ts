@@ -36,7 +36,7 @@ interface HeaderLine {
 }
 
 const ITEM_SEPARATOR_PATTERN =
-  /\t|[|•·∙⋅◦▪●◆♦◇❖⋄]|\s,\s|\s\/\s|[\u2600-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
+  /\t|[|•·∙⋅◦▪●◆♦◇❖⋄]|\s[,/~]\s|[\u2600-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 const LOCATION_LABEL_PATTERN = /^(?:(?:address|location|city|a):|based in) ?/i;
 const CREDENTIALS_PATTERN = /^[A-Z][A-Za-z.-]{1,6}(?:, [A-Z][A-Za-z.-]{1,6})*$/;
 const PERSONAL_DETAIL_PATTERN =

@@ -22,18 +22,17 @@ const ABBREVIATIONS = createWordSet(
   `${DEGREE_ABBREVIATIONS} ${DEGREE_ABBREVIATIONS.toUpperCase()}`,
 );
 
-/** The words of the phrase that carries the head noun: "Director" in "Director of Sales (EMEA)". */
-function listHeadWords(text: string): readonly string[] {
-  return listWords(text.split(/[,(]| (?:of|for|in|to|[–—-]) /i)[0] ?? '');
+/** "director" in "Sales Director II (EMEA)" and in "Director of Sales". */
+function findHeadNoun(text: string): string {
+  const phraseEnd = text.search(/[,(]| (?:of|for|in|to|[–—-]) /i);
+  const words = listWords(phraseEnd < 0 ? text : text.slice(0, phraseEnd));
+  return words.filter((word) => !/^(?:i{1,3}|iv|\d+)$/.test(word)).pop() ?? '';
 }
 
 /** 2 when the head noun of `text` is in `vocabulary`, 1 when another word is, else 0. */
 function scoreVocabulary(text: string, vocabulary: ReadonlySet<string>): number {
-  const headNoun = listHeadWords(text)
-    .filter((word) => !/^(?:i{1,3}|iv|\d+)$/.test(word))
-    .pop();
-  if (vocabulary.has(headNoun ?? '')) return 2;
-  return listWords(text).some((word) => vocabulary.has(word)) ? 1 : 0;
+  if (!listWords(text).some((word) => vocabulary.has(word))) return 0;
+  return vocabulary.has(findHeadNoun(text)) ? 2 : 1;
 }
 
 export function isLegalForm(text: string): boolean {
@@ -48,11 +47,8 @@ export const getTitleScore = memoizeByText((text): number => {
 
 /** Evidence, from 0 to 3, that `text` names an organisation. */
 export const getOrganizationScore = memoizeByText((text): number => {
-  const lastWord =
-    text
-      .replace(/ \([^()]*\)$/, '')
-      .split(' ')
-      .pop() ?? '';
+  const name = text.endsWith(')') ? text.replace(/ \([^()]*\)$/, '') : text;
+  const lastWord = name.slice(name.lastIndexOf(' ') + 1);
   if (text.includes(' ') && isLegalForm(lastWord)) return 3;
   return Math.max(scoreVocabulary(text, ORGANIZATIONS), scoreVocabulary(text, SCHOOLS));
 });

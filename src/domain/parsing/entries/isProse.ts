@@ -10,6 +10,8 @@ const ADJECTIVE_PATTERN =
   /^(?:certified|licensed|registered|advanced|united|applied|chartered|embedded|distributed|distinguished|associated|allied|integrated|self-employed|qualified|enrolled|skilled|expected|graduated|issued|mixed)$/i;
 const PAST_TENSE_PATTERN =
   /^(?:\p{L}[\p{L}-]{2,}ed|led|ran|built|cut|grew|won|made|wrote|drove|taught|kept|sold|took|held|oversaw|brought|responsible)$/iu;
+/** One or two words before a dash, as in "globex - warehouse associate". */
+const LEADING_EMPLOYER_PATTERN = /^\S+(?: \S+)? [|–—-] /;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_LOWER_CASE_SHARE = 0.3;
@@ -40,7 +42,9 @@ export const isProse = memoizeByText((text): boolean => {
   if (/[.!?]$/.test(text)) return true;
 
   const isLowerCase = lowerCaseCount >= words.length * MIN_LOWER_CASE_SHARE;
-  if (startsWithTitle(text)) return isLowerCase && lowerCaseCount > MAX_TITLE_WORD_COUNT;
+  const afterEmployer = text.replace(LEADING_EMPLOYER_PATTERN, '');
+  if (startsWithTitle(text) || (afterEmployer !== text && startsWithTitle(afterEmployer)))
+    return isLowerCase && lowerCaseCount > MAX_TITLE_WORD_COUNT;
   const startsWithVerb =
     !isAdjective && /^\S+ [\p{Ll}\d]/u.test(text) && startsWithActionVerb(text);
   return startsWithVerb || (isLowerCase && lowerCaseCount >= MIN_SENTENCE_WORD_COUNT);

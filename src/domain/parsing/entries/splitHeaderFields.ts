@@ -85,15 +85,21 @@ function takeDetails(
   }, text);
 }
 
+function isRemark({ text }: HeaderPart): boolean {
+  return REMARK_PATTERN.test(text) || EXPIRY_PATTERN.exec(text)?.index === 0;
+}
+
 function createPart(text: string, paragraph: Paragraph | undefined, lineIndex: number): HeaderPart {
-  const label = FIELD_LABEL_PATTERN.exec(`${text} `)?.[0] ?? '';
+  // A client stands for the employer only when no employer is named above it.
+  const clientLabel = lineIndex === 0 ? /^client ?: /i.exec(text) : null;
+  const label = (clientLabel ?? FIELD_LABEL_PATTERN.exec(`${text} `))?.[0] ?? '';
   const isMainCell = paragraph?.text.startsWith(text, paragraph.mainCellIndex);
   const labeledField = TITLE_LABEL_PATTERN.test(label) ? 'title' : 'org';
   return {
     text: trimSeparators(text.slice(label.length)),
     lineIndex,
     leadLength: !label && paragraph && isMainCell ? paragraph.leadLength : 0,
-    ...(label && !/^location/i.test(label) && { labeledField }),
+    labeledField: label && !/^location/i.test(label) ? labeledField : undefined,
   };
 }
 
@@ -121,10 +127,9 @@ export function splitHeaderFields(
     parts.length > 1 &&
     AUTHOR_LIST_PATTERN.test(parts[0]?.text ?? '');
   if (hasLeadingAuthors) extra.authors = parts.shift()?.text ?? '';
-  const isRemark = ({ text }: HeaderPart, index: number): boolean =>
-    index > 0 && (REMARK_PATTERN.test(text) || EXPIRY_PATTERN.exec(text)?.index === 0);
+  const remarkParts = parts.slice(1).filter(isRemark);
   const located = takeLocation(
-    parts.filter((part, index) => !isRemark(part, index)),
+    parts.filter((part) => !remarkParts.includes(part)),
     type,
   );
   return {
@@ -133,6 +138,6 @@ export function splitHeaderFields(
     startDate: date?.startDate ?? null,
     endDate: date?.endDate ?? null,
     extra,
-    remarks: parts.filter(isRemark).map(({ text }) => text),
+    remarks: remarkParts.map(({ text }) => text),
   };
 }

@@ -12,6 +12,7 @@ type Header = readonly Paragraph[];
 const MIN_ENTRY_SPACING = 0.3;
 const MAX_HEADER_PARAGRAPH_COUNT = 8;
 const MAX_STACKED_LINE_COUNT = 3;
+const LICENSE_PATTERN = /^(?:Certified|Chartered|Licensed) \p{Lu}/u;
 
 function countDates(header: Header): number {
   return header.filter(({ text }) => hasHeaderDate(text)).length;
@@ -80,7 +81,9 @@ function splitEducation(header: Header, shape: SectionShape): Paragraph[][] {
       (paragraph, _, run) =>
         run.length >= MAX_HEADER_PARAGRAPH_COUNT ||
         (run.some(isDegree) &&
-          (isDegree(paragraph) || (isSchool(paragraph) && run.some(isSchool)))),
+          (isDegree(paragraph) ||
+            LICENSE_PATTERN.test(paragraph.text) ||
+            (isSchool(paragraph) && run.some(isSchool)))),
     ),
   );
 }

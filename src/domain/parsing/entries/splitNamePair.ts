@@ -44,13 +44,13 @@ export function getTitleEvidence(text: string, type: DetailSectionType): number 
 
 function listCuts(text: string, leadLength: number): Cut[] {
   const maskedText = maskBrackets(text);
-  const cuts = SEPARATORS.flatMap(([pattern, weight]) =>
-    listMatches(maskedText, pattern).map(({ index, 0: separator }) => ({
-      start: index,
-      end: index + separator.length,
-      weight,
-    })),
-  ).slice(0, MAX_CUT_COUNT);
+  const cuts: Cut[] = [];
+  for (const [pattern, weight] of SEPARATORS) {
+    for (const { index, 0: separator } of listMatches(maskedText, pattern)) {
+      if (cuts.length < MAX_CUT_COUNT)
+        cuts.push({ start: index, end: index + separator.length, weight });
+    }
+  }
   if (leadLength <= 0 || leadLength >= text.length) return cuts;
   const cutAtFaceChange = cuts.find(
     ({ start, end }) => start - 1 <= leadLength && leadLength <= end,

@@ -64,6 +64,7 @@ function convertRow(row: Row, previousRow: Row | undefined, rightEdge: number): 
     secondCellStyle: row.slice(1).find((segment) => !isDateText(segment.text)) ?? row[1],
     links: row.length === 1 ? row[0].links : row.flatMap((segment) => segment.links),
     rightEdge,
+    isListItem: false,
     startsColumn: false,
   };
 }

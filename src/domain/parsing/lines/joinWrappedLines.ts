@@ -49,7 +49,7 @@ function closeParagraph({ firstLine, cellTexts, lines }: OpenParagraph): Paragra
     mainCellIndex: mainCell === cells[0] ? 0 : firstText.length + 1,
     left: mainCell?.left ?? 0,
     isListItem: Boolean(firstLine.isListItem),
-    links: lines.flatMap((line) => line.links),
+    links: lines.length === 1 ? firstLine.links : lines.flatMap((line) => line.links),
     size,
     face,
     leadLength,

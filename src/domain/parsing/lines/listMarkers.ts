@@ -9,7 +9,8 @@ const MARKER_PATTERN = new RegExp(`^(?:${GLYPH_MARKER} *|${TEXT_MARKER}|${NUMBER
 const RATING_PATTERN = new RegExp(`^${GLYPH_MARKER} ?${GLYPH_MARKER}`);
 
 function getMarkerLength(text: string): number {
-  return RATING_PATTERN.test(text) ? 0 : (MARKER_PATTERN.exec(text)?.[0].length ?? 0);
+  const marker = MARKER_PATTERN.exec(text);
+  return marker && !RATING_PATTERN.test(text) ? marker[0].length : 0;
 }
 
 export function isListMarker(text: string): boolean {
@@ -44,7 +45,9 @@ function attachMarkers(cells: readonly TextCell[]): TextCell[] {
 export function extractListMarkers(line: DocumentLine): DocumentLine[] {
   if (!line.cells.some(({ text }) => startsWithListMarker(text))) return [line];
   const lines: DocumentLine[] = [];
-  for (const cell of attachMarkers(line.cells)) {
+  for (const cell of line.cells.some(({ text }) => isListMarker(text))
+    ? attachMarkers(line.cells)
+    : line.cells) {
     const currentLine = lines[lines.length - 1];
     const isMarked =
       startsWithListMarker(cell.text) && !(currentLine && /^[–—+\d]/.test(cell.text));
@@ -53,7 +56,8 @@ export function extractListMarkers(line: DocumentLine): DocumentLine[] {
     } else {
       lines.push({
         ...line,
-        ...(currentLine && { links: [], startsColumn: false }),
+        links: currentLine ? [] : line.links,
+        startsColumn: !currentLine && line.startsColumn,
         cells: [isMarked ? removeMarker(cell) : cell],
         leadLength: currentLine ? 0 : Math.max(0, line.leadLength - getMarkerLength(cell.text)),
         isListItem: isMarked || line.isListItem,

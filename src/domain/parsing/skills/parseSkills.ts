@@ -132,7 +132,8 @@ function assignLevels(text: string, skills: readonly Skill[]): boolean {
 function parseItems(items: readonly string[], type: SkillGroup['type']): Skill[] {
   const skills: Skill[] = [];
   for (const item of items) {
-    if (!assignLevels(item, skills)) skills.push(parseSkill(item, type));
+    const isSkillName = type === 'skills' && /^(?:bi|tri|multi)lingual$/i.test(item);
+    if (isSkillName || !assignLevels(item, skills)) skills.push(parseSkill(item, type));
   }
   return skills;
 }
