@@ -22,15 +22,11 @@ export function findEmail(text: string): string | undefined {
 export function findPhone(text: string): string | undefined {
   return text.match(PHONE_PATTERN)?.find((candidate) => {
     const digitCount = candidate.replace(/[^\dXx]/g, '').length;
+    if (digitCount < MIN_PHONE_DIGIT_COUNT || digitCount > MAX_PHONE_DIGIT_COUNT) return false;
     const date = findDateRange(candidate);
     const isDate = date !== null && date.end - date.start >= candidate.length - 1;
     const isPostcode = /^\d{5}-\d{4}$/.test(candidate);
-    return (
-      digitCount >= MIN_PHONE_DIGIT_COUNT &&
-      digitCount <= MAX_PHONE_DIGIT_COUNT &&
-      !isDate &&
-      !isPostcode
-    );
+    return !isDate && !isPostcode;
   });
 }
 

@@ -109,10 +109,10 @@ export const findDateRange = memoizeByText((text): DateRangeMatch | null => {
   const yearIndex = text.search(YEAR_PATTERN);
   if (yearIndex < 0) return null;
   const startIndex = Math.max(0, yearIndex - MAX_LENGTH_BEFORE_YEAR);
-  for (const match of [
-    ...listMatches(text, SUMMERS_PATTERN, startIndex),
-    ...listMatches(text, RANGE_PATTERN, startIndex),
-  ]) {
+  const rangePattern = /summers? \d{4}(?:,| and| &) \d{4}\b/i.test(text)
+    ? SUMMERS_PATTERN
+    : RANGE_PATTERN;
+  for (const match of listMatches(text, rangePattern, startIndex)) {
     const dates = parseRange(...removeDays(match[2] ?? '', match[3] ?? ''));
     if (dates) return createMatch(text, match, dates);
   }

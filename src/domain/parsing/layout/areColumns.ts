@@ -67,17 +67,20 @@ export function areColumns(
   rightRows: readonly Row[],
   continuesColumns: boolean,
 ): boolean {
-  // The right side is usually a few dates, so it is the cheaper one to rule out.
-  const rightShare = getContentShare(rightRows);
-  const contentShare = rightShare > 0 ? Math.min(getContentShare(leftRows), rightShare) : 0;
-  if (!(contentShare > 0)) return false;
   const leftHeadings = listColumnHeadings(leftRows);
   const rightHeadings = listColumnHeadings(rightRows);
+  const headingCounts = [leftHeadings.length, rightHeadings.length];
+  // Most gaps are those before right-aligned dates, which this rules out before any date is parsed.
+  const mayHaveSidebar =
+    Math.max(leftRows.length, rightRows.length) >= MIN_MAIN_ROW_COUNT &&
+    Math.max(...headingCounts) > 0;
+  if (!continuesColumns && !mayHaveSidebar && Math.min(...headingCounts) === 0) return false;
+  const contentShare = Math.min(getContentShare(leftRows), getContentShare(rightRows));
+  if (!(contentShare > 0)) return false;
   if (leftHeadings.some((left) => rightHeadings.some((right) => isSameLevel(left, right))))
     return true;
   if (contentShare < MIN_CONTENT_SHARE) return false;
   if (continuesColumns) return true;
-  const headingCounts = [leftHeadings.length, rightHeadings.length];
   // A gutter label such as "Other" has the words of a heading, but is on the baseline of its text.
   if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) {
     const rightTop = rightRows[0]?.[0].baseline ?? 0;

@@ -11,8 +11,8 @@ const INDENT_TOLERANCE = 3;
 
 function findDetail(row: Row, rightEdge: number): Segment | undefined {
   const last = row[row.length - 1];
-  const isDetail = last && (getSegmentKind(last) === 'entryDetail' || isDurationText(last.text));
-  return isDetail && last.left > rightEdge * MIN_GUTTER_POSITION ? last : undefined;
+  if (!last || last.left <= rightEdge * MIN_GUTTER_POSITION) return undefined;
+  return getSegmentKind(last) === 'entryDetail' || isDurationText(last.text) ? last : undefined;
 }
 
 /** True when the text left of a detail is not part of the entry's header. */

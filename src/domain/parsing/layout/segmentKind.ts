@@ -13,8 +13,12 @@ export type SegmentKind = 'heading' | 'headingPart' | 'entryDetail' | 'content';
 const MAX_DETAIL_LENGTH = 50;
 const DATE_WORD_PATTERN = new RegExp(`\\b(?:${MONTH_SOURCE}|${PRESENT_WORDS}|to)(?!\\w)`, 'gi');
 
+function isHeadingText(text: string): boolean {
+  return text.length <= MAX_DETAIL_LENGTH && !/[.,]$/.test(text) && hasOnlyHeadingWords(text);
+}
+
 const classifyText = memoizeByText((text): SegmentKind => {
-  if (!/[.,]$/.test(text) && hasOnlyHeadingWords(text)) {
+  if (isHeadingText(text)) {
     return classifyHeading(text) ? 'heading' : 'headingPart';
   }
   const isPartOfDate =
@@ -27,6 +31,6 @@ export function getSegmentKind(segment: Segment): SegmentKind {
   return segment.text.length > MAX_DETAIL_LENGTH ? 'content' : classifyText(segment.text);
 }
 
-export function isHeadingSegment(segment: Segment): boolean {
-  return getSegmentKind(segment) === 'heading';
+export function isHeadingSegment({ text }: Segment): boolean {
+  return isHeadingText(text) && classifyHeading(text) !== null;
 }

@@ -24,9 +24,9 @@ function findWrappedSeparator(
 
 /** A separator that wrapped to the start of a line looks like a list marker. This moves it back. */
 export function moveWrappedSeparators(lines: readonly DocumentLine[]): DocumentLine[] {
+  const separators = lines.map((line, index) => findWrappedSeparator(lines[index - 1], line));
   return lines.map((line, index) => {
-    const leading = findWrappedSeparator(lines[index - 1], line);
-    const trailing = findWrappedSeparator(line, lines[index + 1]);
+    const [leading, trailing] = [separators[index], separators[index + 1]];
     if (!leading && !trailing) return line;
     const cells = line.cells.map((cell, cellIndex) => {
       const text = leading && cellIndex === 0 ? cell.text.slice(2) : cell.text;
