@@ -9,6 +9,9 @@ import { chooseFile, openApp } from './support/appDriver';
 import { getField } from './support/editorDriver';
 import { getPreviewFrame, waitForPreview } from './support/previewDriver';
 
+/** The service worker downloads every file of the build, one at a time. */
+const PRECACHE_TIMEOUT_MS = 100_000;
+
 const seed = { resumes: [ONE_PAGE_RESUME] };
 const resumePath = `/resumes/${ONE_PAGE_RESUME.id}`;
 
@@ -16,7 +19,9 @@ test.use({ serviceWorkers: 'allow' });
 
 async function visitAndCache(page: Page, path = '/') {
   await openApp(page, path, seed);
-  await page.waitForFunction('navigator.serviceWorker.controller?.state === "activated"');
+  await page.waitForFunction('navigator.serviceWorker.controller?.state === "activated"', null, {
+    timeout: PRECACHE_TIMEOUT_MS,
+  });
 }
 
 function openSummary(page: Page) {
