@@ -9,9 +9,12 @@ export interface SnackbarState {
   snackbar: { id: number; message: string; action?: SnackbarAction } | null;
   /** The height of a floating button that the snackbar must stay above. */
   floatingButtonHeight: number;
+  /** The height of the focused screen's footer, without the safe area. */
+  footerHeight: number;
   showSnackbar: (message: string, action?: SnackbarAction) => void;
   dismissSnackbar: () => void;
   setFloatingButtonHeight: (height: number) => void;
+  setFooterHeight: (height: number) => void;
 }
 
 export type SnackbarStore = StoreApi<SnackbarState>;
@@ -21,8 +24,10 @@ export function createSnackbarStore(): SnackbarStore {
   return createStore<SnackbarState>((set) => ({
     snackbar: null,
     floatingButtonHeight: 0,
+    footerHeight: 0,
     showSnackbar: (message, action) => set({ snackbar: { id: nextId++, message, action } }),
     dismissSnackbar: () => set({ snackbar: null }),
     setFloatingButtonHeight: (floatingButtonHeight) => set({ floatingButtonHeight }),
+    setFooterHeight: (footerHeight) => set({ footerHeight }),
   }));
 }

@@ -9,7 +9,7 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 export const SNACKBAR_DURATION_MS = 5000;
 
-/** The height of the tab bar or an action bar, without the safe area. */
+/** The height of the tab bar or a one-row action bar, without the safe area. */
 const BOTTOM_BAR_HEIGHT = 72;
 
 export function SnackbarHost(): ReactElement {
@@ -19,6 +19,9 @@ export function SnackbarHost(): ReactElement {
   const floatingButtonHeight = useStoreValue(
     'snackbarStore',
     (state) => state.floatingButtonHeight,
+  );
+  const bottomBarHeight = useStoreValue('snackbarStore', (state) =>
+    Math.max(BOTTOM_BAR_HEIGHT, state.footerHeight),
   );
   const { dismissSnackbar } = useStoreActions('snackbarStore');
 
@@ -40,7 +43,7 @@ export function SnackbarHost(): ReactElement {
       offset={{ opened: insets.bottom }}
       style={[
         styles.host,
-        { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + floatingButtonHeight + SPACING.sm },
+        { bottom: insets.bottom + bottomBarHeight + floatingButtonHeight + SPACING.sm },
       ]}
     >
       <View role="status" aria-live="polite" style={styles.region}>

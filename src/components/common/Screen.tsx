@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
-import { KeyboardStickyView } from './keyboardViews';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageNotice } from './StorageNotice';
 
@@ -41,39 +40,11 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       <StorageNotice />
       <View style={styles.fill}>{children}</View>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            style={[
-              styles.footerBar,
-              {
-                paddingBottom: insets.bottom,
-                backgroundColor: colors.surface,
-                borderColor: colors.outlineVariant,
-              },
-            ]}
-          >
-            <View style={styles.footerContent}>{footer}</View>
-          </View>
-        </KeyboardStickyView>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footerBar: { alignItems: 'center', borderTopWidth: 1 },
-  footerContent: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTHS.form,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-    rowGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
 });

@@ -1,0 +1,64 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
+import { useStoreActions } from '@/hooks/useStores';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
+
+import { KeyboardStickyView } from './keyboardViews';
+
+/** The action bar of a screen. Reports its height, so that the snackbar stays above it. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useVitaeTheme();
+  const { screenMargin } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { setFooterHeight } = useStoreActions('snackbarStore');
+  const [contentHeight, setContentHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(contentHeight);
+      return () => setFooterHeight(0);
+    }, [contentHeight, setFooterHeight]),
+  );
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[
+          styles.bar,
+          {
+            paddingBottom: insets.bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.outlineVariant,
+          },
+        ]}
+      >
+        <View
+          style={[styles.content, { paddingHorizontal: screenMargin }]}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+        >
+          {children}
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', borderTopWidth: 1 },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTHS.form,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+});
