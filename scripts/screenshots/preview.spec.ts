@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { createBlankContent } from '@/domain/editing/resumeFactories';
 import { waitForPreview } from '@test/e2e/support/previewDriver';
-import { buildJob } from '@test/fixtures/builders';
+import { buildJob, buildResume, createTestId } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME, THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
 import { captureScreen } from './captureScreen';
@@ -15,6 +16,7 @@ const longResume = {
   title: 'Principal research scientist, applied statistics '.repeat(4),
 };
 const threePages = { path: `/resumes/${longResume.id}/preview`, seed: { resumes: [longResume] } };
+const blankResume = buildResume(createBlankContent(['experience'], createTestId));
 const job = buildJob({ resumeId: ONE_PAGE_RESUME.id, description: 'Requirements: SQL.' });
 const RESUME_FONT_URL = /_400Regular_Italic.*\.ttf/;
 
@@ -26,6 +28,11 @@ function pressButtons(...names: string[]): (page: Page) => Promise<void> {
 }
 
 captureScreen('preview', { ...onePage, prepare: waitForPreview });
+captureScreen('preview-blank', {
+  path: `/resumes/${blankResume.id}/preview`,
+  seed: { resumes: [blankResume] },
+  prepare: waitForPreview,
+});
 captureScreen('preview-long', { ...threePages, prepare: pressButtons('Zoom out', 'Zoom out') });
 captureScreen('preview-loading', {
   ...onePage,

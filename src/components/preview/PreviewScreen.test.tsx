@@ -1,10 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_RESUME_COUNT } from '@/constants/limits';
+import { createBlankContent } from '@/domain/editing/resumeFactories';
 import { selectResume, selectResumes } from '@/store/recordSelectors';
 import { RESUME_LIMIT_MESSAGE } from '@/store/resumeLibraryStore';
 import { createFakePrintService } from '@test/fakes/fakePrintService';
-import { buildEntry, buildJob, buildResume, buildSection } from '@test/fixtures/builders';
+import {
+  buildEntry,
+  buildJob,
+  buildResume,
+  buildSection,
+  createTestId,
+} from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
@@ -57,6 +64,16 @@ describe('the WebView', () => {
       editorStore.getState().editResume(ONE_PAGE_RESUME.id, (draft) => (draft.summary = 'Edited')),
     );
     expect(listCommands()).toEqual(['addFont', 'render', 'highlight', 'render']);
+  });
+
+  test('has a hint until the resume has text', async () => {
+    const resume = buildResume(createBlankContent(['experience'], createTestId));
+    const { editorStore } = await renderApp(`/resumes/${resume.id}/preview`, { resumes: [resume] });
+    expect(screen.getByText(/appears on this page/)).toBeOnTheScreen();
+    await act(async () =>
+      editorStore.getState().editResume(resume.id, (draft) => (draft.summary = 'Edited')),
+    );
+    expect(screen.queryByText(/appears on this page/)).toBeNull();
   });
 
   test('reports the page count', async () => {

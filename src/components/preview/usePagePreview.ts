@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { getTemplate } from '@/data/templates';
 import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
 import type { RenderedDocument } from '@/domain/rendering/renderHtmlDocument';
 import { renderResumeParts } from '@/domain/rendering/renderResumeHtml';
+import { renderResumeText } from '@/domain/rendering/renderResumeText';
 import { useServices } from '@/hooks/useStores';
 import { loadFontCss } from '@/services/fonts/loadFontCss';
 import type { Resume, ResumeContent, ResumeStyle } from '@/types/resume.types';
@@ -18,6 +19,8 @@ export interface PagePreview {
   /** Changes when the frame must be mounted again. */
   frameKey: number;
   hasFailed: boolean;
+  /** True when the resume has no visible text. */
+  isBlank: boolean;
   /** Null until the first page is on screen. */
   pageCount: number | null;
   zoomPercent: number;
@@ -52,6 +55,7 @@ export function usePagePreview(
     resolve: (pageCount: number) => void;
     reject: (error: Error) => void;
   }>(null);
+  const isBlank = useMemo(() => renderResumeText(buildResumeLayout(resume)) === '', [resume]);
   const family = resume.style.font;
   // The previous page stays on screen until the frame has the font, so no fallback font shows.
   const readyConnection =
@@ -127,6 +131,7 @@ export function usePagePreview(
     frameProps: { onConnect, onEvent },
     frameKey,
     hasFailed,
+    isBlank,
     pageCount,
     zoomPercent,
     setZoom: (percent) => connection?.sendCommand({ type: 'zoom', zoomPercent: percent }),
