@@ -16,6 +16,12 @@ test('acceptance 1: a fresh install shows the empty state with New and Import', 
   await expect(page.getByRole('button', { name: 'Import resume' })).toBeVisible();
 });
 
+test('the empty state shows Import without scrolling on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page);
+  await expect(page.getByRole('button', { name: 'Import resume' })).toBeInViewport({ ratio: 1 });
+});
+
 test('two tabs keep the edits of both', async ({ page, context }) => {
   await openApp(page, '/', { resumes: [resume, buildResume({ title: 'Nurse' })] });
   const otherPage = await context.newPage();
