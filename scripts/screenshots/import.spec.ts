@@ -12,6 +12,19 @@ const LONG_TEXT = (RESUME_TEXT + UNKNOWN_SECTION_TEXT.repeat(2))
   .replace('ines@', `${LONG_WORD.slice(0, 60)}@`)
   .replace('Dispatcher | Iberia Parcels', `Dispatcher for ${LONG_WORD}`)
   .replace('8 volunteers.', `${LONG_WORD} `.repeat(8));
+const EXTRA_SECTIONS_TEXT = `
+CERTIFICATIONS
+Forklift Operator | Safety Board | 2020
+
+PUBLICATIONS
+Routing at scale | Freight Weekly | 2022
+
+VOLUNTEERING
+Driver | Food Bank | 2019 - 2020
+
+LANGUAGES
+Spanish, English
+`;
 
 async function pickFile(page: Page, name: string, content: string | Uint8Array) {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
@@ -41,6 +54,10 @@ captureScreen('import-failed', {
 captureScreen('import-review', {
   path,
   prepare: (page) => openReview(page, RESUME_TEXT.replace('50 01', '5O 01') + UNKNOWN_SECTION_TEXT),
+});
+captureScreen('import-review-sections', {
+  path,
+  prepare: (page) => openReview(page, RESUME_TEXT + EXTRA_SECTIONS_TEXT),
 });
 captureScreen('import-review-entries', {
   path,

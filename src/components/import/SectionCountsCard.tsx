@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card } from '@/components/common';
 import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
 import { SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import type { Section, SectionType } from '@/types/resume.types';
 
 export interface SectionCountsCardProps {
@@ -17,6 +18,7 @@ export function SectionCountsCard({
   isExpanded,
   onToggle,
 }: SectionCountsCardProps): ReactElement {
+  const { isWide } = useLayout();
   const counts = new Map<SectionType, number>();
   for (const { type, entries } of sections)
     counts.set(type, (counts.get(type) ?? 0) + entries.length);
@@ -42,7 +44,7 @@ export function SectionCountsCard({
       )}
       <View style={styles.counts}>
         {[...counts].map(([type, count]) => (
-          <View key={type} accessible style={styles.count}>
+          <View key={type} accessible style={[styles.count, isWide && styles.wideCount]}>
             <AppText variant="titleLarge" weight="bold">
               {count}
             </AppText>
@@ -59,5 +61,6 @@ export function SectionCountsCard({
 const styles = StyleSheet.create({
   toggle: { margin: -SPACING.md },
   counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  count: { minWidth: '25%', paddingRight: SPACING.md },
+  count: { minWidth: '33%', paddingRight: SPACING.xs },
+  wideCount: { minWidth: '25%' },
 });
