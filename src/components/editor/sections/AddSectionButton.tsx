@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu, Button, TextPromptDialog, type IconName } from '@/components/common';
 import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
@@ -50,7 +51,7 @@ export function AddSectionButton(): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <ActionMenu
         title="Add a section"
         actions={sectionTypes.map((type) => ({
@@ -72,6 +73,8 @@ export function AddSectionButton(): ReactElement {
           onDismiss={() => setIsNamingSection(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { alignItems: 'center' } });
