@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { Button, Chip, ChipGroup } from '@/components/common';
 import { FormTextField } from '@/components/common/FormTextField';
@@ -13,6 +12,7 @@ import type { JobEvent } from '@/types/job.types';
 
 import { CalendarDatePicker } from '../CalendarDatePicker';
 import { GuardedSheet } from '../GuardedSheet';
+import { textAreaStyles } from '../textAreaStyles';
 import { useToday } from '../useToday';
 
 interface JobEventSheetProps {
@@ -69,7 +69,7 @@ export function JobEventSheet({ jobId, event, onDismiss }: JobEventSheetProps): 
         label="Note"
         multiline
         autoFocus={!event}
-        contentStyle={styles.note}
+        contentStyle={textAreaStyles.note}
       />
       <ChipGroup>
         <Chip
@@ -91,7 +91,3 @@ export function JobEventSheet({ jobId, event, onDismiss }: JobEventSheetProps): 
     </GuardedSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { minHeight: 112, maxHeight: 200 },
-});

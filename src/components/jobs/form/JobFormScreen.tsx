@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { SPACING } from '@/constants/designTokens';
 import type { JobFormValues } from '@/domain/tracking/jobFormSchema';
 
+import { textAreaStyles } from '../textAreaStyles';
 import { PostingFields } from './PostingFields';
 import type { JobForm } from './useJobForm';
 
@@ -73,7 +74,7 @@ export function JobFormScreen({
           name="notes"
           label="Notes"
           multiline
-          contentStyle={styles.notes}
+          contentStyle={textAreaStyles.note}
         />
       </ScreenScroll>
     </Screen>
@@ -84,5 +85,4 @@ const styles = StyleSheet.create({
   /** The first field's floating label extends above its outline. */
   content: { paddingTop: SPACING.sm },
   submit: { flexGrow: 1 },
-  notes: { minHeight: 112, maxHeight: 200 },
 });

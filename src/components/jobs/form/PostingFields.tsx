@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common';
 import { FormTextField } from '@/components/common/FormTextField';
@@ -8,6 +7,7 @@ import { MAX_JOB_DESCRIPTION_LENGTH } from '@/constants/limits';
 import { getOpenableUrl } from '@/domain/tracking/jobFormSchema';
 import { formatNumber } from '@/utils/formatCount';
 
+import { textAreaStyles } from '../textAreaStyles';
 import type { JobForm } from './useJobForm';
 
 function getDescriptionHint(description: string): string {
@@ -39,14 +39,10 @@ export function PostingFields({ form }: { form: JobForm }): ReactElement {
         hint={getDescriptionHint(description)}
         multiline
         onChangeText={changeDescription}
-        contentStyle={styles.description}
+        contentStyle={textAreaStyles.description}
       />
       <FormTextField control={control} name="role" label="Role" autoCapitalize="words" />
       <FormTextField control={control} name="company" label="Company" autoCapitalize="words" />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { minHeight: 144, maxHeight: 200 },
-});
