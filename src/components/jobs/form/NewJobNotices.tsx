@@ -41,7 +41,7 @@ export function NewJobNotices({
     <>
       {jobs.length >= MAX_JOB_COUNT && (
         <Notice tone="red" action={onOpenJob && { label: 'View oldest', onPress: openOldestJob }}>
-          {`You’ve reached the limit of ${MAX_JOB_COUNT} jobs. Delete one that you no longer need to add another.`}
+          {`You’ve reached the limit of ${MAX_JOB_COUNT} jobs. Delete one to add another.`}
         </Notice>
       )}
       {duplicate && (
