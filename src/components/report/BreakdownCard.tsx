@@ -43,8 +43,14 @@ function CategoryBar({ label, score, isCounted, index }: CategoryBarProps): Reac
   );
 }
 
-export function BreakdownCard({ report }: { report: ScoreReport }): ReactElement {
+interface BreakdownCardProps {
+  report: ScoreReport;
+  hasJob: boolean;
+}
+
+export function BreakdownCard({ report, hasJob }: BreakdownCardProps): ReactElement {
   const { categories, jobMatch, keywordRole } = report;
+  const countingCondition = hasJob ? 'the posting has keywords' : 'you pick a job';
   return (
     <Card title="Breakdown" style={styles.card}>
       <View>
@@ -64,7 +70,7 @@ export function BreakdownCard({ report }: { report: ScoreReport }): ReactElement
       </View>
       {!jobMatch && (
         <AppText variant="caption" tone="neutral">
-          {`* ${keywordRole ? `Usual ${keywordRole} skills. ` : ''}Counts toward the score once you pick a job.`}
+          {`* ${keywordRole ? `Usual ${keywordRole} skills. ` : ''}Counts toward the score once ${countingCondition}.`}
         </AppText>
       )}
     </Card>

@@ -33,6 +33,14 @@ test('picking a job shows the match, and No job returns to the score', async () 
   expect(screen.getByLabelText('ATS score: 89 out of 100')).toBeOnTheScreen();
 });
 
+test('a job without keywords explains why the Keywords category is not counted', async () => {
+  await renderApp(`${reportUrl}?jobId=${job.id}`, {
+    resumes: [resume],
+    jobs: [{ ...job, description: '' }],
+  });
+  expect(screen.getByText(/once the posting has keywords/)).toBeOnTheScreen();
+});
+
 test('the report of an original offers the copy that the job uses', async () => {
   const copy = { ...resume, id: 'copy', parentId: resume.id, title: 'Tailored' };
   await renderApp(`${reportUrl}?jobId=${job.id}`, {

@@ -35,7 +35,7 @@ export function ScoreOverview({
       <JobPicker resumeId={resumeId} job={job} onChange={(jobId) => router.setParams({ jobId })} />
       {job && <TailoredCopyNotice resumeId={resumeId} job={job} />}
       {job && <MatchPanel resumeId={resumeId} jobId={job.id} />}
-      <BreakdownCard report={report} />
+      <BreakdownCard report={report} hasJob={job !== undefined} />
     </>
   );
 }
