@@ -17,6 +17,7 @@ import {
 import { FormTextField } from '@/components/common/FormTextField';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import { CONNECTION_TEST_PROMPT } from '@/domain/writing/ai/createAiRequest';
+import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useStores';
 
 import { useAiSettingsForm, type KeyStatus } from './useAiSettingsForm';
@@ -68,6 +69,7 @@ function PrivacyCard(): ReactElement {
 }
 
 export function AiSettingsScreen(): ReactElement {
+  const { screenMargin } = useLayout();
   const form = useAiSettingsForm();
   const { control, feedback, hasEndpoint, isTesting, keyStatus } = form;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -89,7 +91,7 @@ export function AiSettingsScreen(): ReactElement {
       }
     >
       {(isTesting || feedback) && (
-        <View aria-live="polite" style={styles.feedback}>
+        <View aria-live="polite" style={[styles.feedback, { paddingHorizontal: screenMargin }]}>
           <Notice
             tone={feedback?.tone}
             icon={feedback?.tone === 'green' ? 'check-circle-outline' : undefined}
@@ -172,7 +174,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: CONTENT_WIDTHS.form,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   removalRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },

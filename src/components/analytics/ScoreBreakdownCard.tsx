@@ -83,5 +83,5 @@ export function ScoreBreakdownCard({
 }
 
 const styles = StyleSheet.create({
-  menuChip: { marginVertical: -SPACING.sm },
+  menuChip: { marginVertical: -SPACING.xs },
 });

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   pager: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
-  aiButton: { marginLeft: 'auto' },
+  aiButton: { flexGrow: 1 },
 });
