@@ -157,3 +157,13 @@ export const COUNTABLE_NOUNS = createWordSet(`
   engine feature framework group initiative layer library model newsletter operator pipeline plan
   platform portal process program programme project prototype report script stack strategy suite
   system team tool website workflow workshop`);
+
+/** Nouns that name a duty by themselves, besides the keys of `VERBS_BY_NOMINALIZATION`. */
+export const ACTIVITY_NOUNS = createWordSet(
+  'admin care checks control counts duties entry inspections paperwork repairs service support tasks upkeep work',
+);
+
+/** Verbs that fit any duty as their object. */
+export const GENERAL_DUTY_VERBS = createWordSet(
+  'complete conduct coordinate deliver direct handle lead manage oversee perform provide run supervise',
+);

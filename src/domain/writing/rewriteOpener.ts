@@ -1,8 +1,12 @@
 import { CLAUSE_OPENERS, NOUN_GERUNDS, PREPOSITIONS } from '@/data/writing/functionWords';
-import { VERBS_BY_NOMINALIZATION } from '@/data/writing/nounCategories';
+import {
+  ACTIVITY_NOUNS,
+  GENERAL_DUTY_VERBS,
+  VERBS_BY_NOMINALIZATION,
+} from '@/data/writing/nounCategories';
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
 
-import { conjugateClause, isUsedAsVerb } from './conjugateClause';
+import { conjugateClause, isSeparator, isUsedAsVerb } from './conjugateClause';
 import { findObject, isConjunction } from './findObject';
 import { isPieceOfWork, selectVerbs } from './selectVerbs';
 import { splitWords, type Word } from './splitWords';
@@ -64,6 +68,24 @@ function mixesNounsAndGerunds(words: readonly Word[]): boolean {
   );
 }
 
+function namesActivity(words: readonly Word[]): boolean {
+  const head = findObject(words)?.head.text ?? '';
+  return ACTIVITY_NOUNS.has(head) || VERBS_BY_NOMINALIZATION.has(head);
+}
+
+/** In "driving a forklift and stock checks", the checks are a second duty, not a second object. */
+function listsSecondDuty(words: readonly Word[]): boolean {
+  const verb = findVerb(words[0]?.text ?? '')?.conjugation.base ?? '';
+  const object = findObject(words.slice(1));
+  if (!object || GENERAL_DUTY_VERBS.has(verb) || namesActivity(object.words)) return false;
+  const [separator, ...followingWords] = words.slice(1 + object.words.length);
+  return (
+    isSeparator(separator) &&
+    !isUsedAsVerb(followingWords, 0, 'gerund') &&
+    namesActivity(followingWords)
+  );
+}
+
 /** Leaves out a verb that `words` already use, to avoid "Managed X and managed Y". */
 function omitRepeatedVerbs(verbs: string[], words: readonly Word[]): string[] {
   const usedVerbs = new Set(words.map(({ text }) => findVerb(text)?.conjugation.base));
@@ -75,6 +97,7 @@ function rewriteVerbComplement(
   clause: string,
   [sourceForm, targetForm]: [VerbForm, VerbForm],
 ): VerbChoice[] {
+  if (sourceForm === 'gerund' && listsSecondDuty(splitWords(clause))) return [];
   const isShared = isSharedClaim(claim);
   const conjugated = conjugateClause(clause, sourceForm, isShared ? 'gerund' : targetForm);
   if (conjugated === undefined) return [];

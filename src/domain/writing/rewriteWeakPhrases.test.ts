@@ -25,6 +25,11 @@ test.each([
     'Duties included customer service and merchandising',
     'Handled customer service and merchandising',
   ],
+  [
+    'Responsible for driving a forklift and completing stock checks',
+    'Drove a forklift and completed stock checks',
+  ],
+  ['Responsible for overseeing staff and stock control', 'Oversaw staff and stock control'],
   ['Responsible for marketing campaigns', 'Managed marketing campaigns'],
   [
     'Responsible for overseeing hiring, training and onboarding',
@@ -66,6 +71,9 @@ test.each([
   'Responsible for',
   'Team player',
   'Worked with animals',
+  'Responsible for driving a forklift and stock checks',
+  'Responsible for answering phones and data entry',
+  'Duties included cleaning rooms, building maintenance and laundry',
   'Looked after the elderly',
   'Helped with the dishes',
   'Helped to lead a charity run and raise funds',
