@@ -36,13 +36,11 @@ test('every kind of record reaches the other device unchanged', async () => {
 
 test('of the settings, only theme and accent reach the cloud and the other device', async () => {
   const { laptop, phone } = await createDevicePair({});
-  await laptop.aiStore
-    .getState()
-    .saveEndpoint({
-      baseUrl: 'http://127.0.0.1:1/v1',
-      model: 'private-model',
-      apiKey: 'private-key',
-    });
+  await laptop.aiStore.getState().saveEndpoint({
+    baseUrl: 'http://127.0.0.1:1/v1',
+    model: 'private-model',
+    apiKey: 'private-key',
+  });
   laptop.settingsStore.getState().setAppearance({ theme: 'black' });
   await syncInOrder(laptop, phone);
   expect(selectSettings(phone.recordStore.getState())).toMatchObject({
