@@ -1,11 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { Easing } from 'react-native';
 
-import { DURATIONS_MS, EASING_CURVE } from '@/constants/designTokens';
+import { applyStandardEasing } from '@/config/motion';
+import { DURATIONS_MS } from '@/constants/designTokens';
 
 import { useReducedMotion } from './useReducedMotion';
-
-const applyEasing = Easing.bezier(...EASING_CURVE);
 
 /** Counts from 0 to `target` on mount, and from the shown value to `target` when it changes. */
 export function useAnimatedNumber(target: number, isEnabled = true): number {
@@ -20,7 +18,7 @@ export function useAnimatedNumber(target: number, isEnabled = true): number {
     const startTime = performance.now();
     let frameId = requestAnimationFrame(function drawFrame() {
       const progress = Math.min(1, (performance.now() - startTime) / durationMs);
-      shownValue.current = startValue + (target - startValue) * applyEasing(progress);
+      shownValue.current = startValue + (target - startValue) * applyStandardEasing(progress);
       setValue(shownValue.current);
       if (progress < 1) frameId = requestAnimationFrame(drawFrame);
     });

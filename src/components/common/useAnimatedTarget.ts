@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Platform } from 'react-native';
 
-import { EASING_CURVE } from '@/constants/designTokens';
-
-const STANDARD_EASING = Easing.bezier(...EASING_CURVE);
+import { applyStandardEasing } from '@/config/motion';
 
 /** A value that starts at 0 and animates to `target`, also when `target` changes. */
 export function useAnimatedTarget(target: number, durationMs: number, delayMs = 0): Animated.Value {
@@ -13,7 +11,7 @@ export function useAnimatedTarget(target: number, durationMs: number, delayMs = 
       toValue: target,
       duration: durationMs,
       delay: delayMs,
-      easing: STANDARD_EASING,
+      easing: applyStandardEasing,
       useNativeDriver: Platform.OS !== 'web',
     });
     animation.start();
