@@ -8,7 +8,7 @@ function listSkillSections(resume: ResumeContent): SkillSection[] {
   );
 }
 
-function findSkill({ entries }: SkillSection, term: string): SkillEntry | undefined {
+function findSkillByName({ entries }: SkillSection, term: string): SkillEntry | undefined {
   return entries.find(({ name }) => name.trim().toLowerCase() === term.toLowerCase());
 }
 
@@ -22,7 +22,7 @@ export function addKeywordToSkills<Content extends ResumeContent>(
   createId: () => string,
 ): Content {
   const skillSections = listSkillSections(resume);
-  const section = skillSections.find((other) => findSkill(other, term)) ?? skillSections[0];
+  const section = skillSections.find((other) => findSkillByName(other, term)) ?? skillSections[0];
   if (!section) {
     const created = createSection(createId(), 'skills');
     const sections = [...resume.sections, created];
@@ -30,7 +30,7 @@ export function addKeywordToSkills<Content extends ResumeContent>(
     return addKeywordToSkills({ ...resume, sections, sectionOrder }, term, createId);
   }
 
-  const existing = findSkill(section, term);
+  const existing = findSkillByName(section, term);
   if (existing && !existing.hidden) return resume;
   const entries = existing
     ? section.entries.map((entry) => (entry === existing ? { ...entry, hidden: false } : entry))
@@ -43,9 +43,9 @@ export function addKeywordToSkills<Content extends ResumeContent>(
 
 /** Takes `term` out of the mutable `draft` again. A skill that `original` had is only hidden. */
 export function withdrawSkill(draft: ResumeContent, original: ResumeContent, term: string): void {
-  const wasListed = listSkillSections(original).some((section) => findSkill(section, term));
+  const wasListed = listSkillSections(original).some((section) => findSkillByName(section, term));
   for (const section of listSkillSections(draft)) {
-    const skill = findSkill(section, term);
+    const skill = findSkillByName(section, term);
     if (skill && wasListed) skill.hidden = true;
     else if (skill) section.entries.splice(section.entries.indexOf(skill), 1);
   }

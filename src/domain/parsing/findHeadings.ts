@@ -11,7 +11,7 @@ import {
   findHeadingLooks,
 } from './headingLooks';
 import { isLocation } from './locations';
-import { isUpperCase, splitAtSpaces } from './textShape';
+import { isUpperCase, splitAtWhitespace } from './textShape';
 
 const MAX_UNKNOWN_WORD_COUNT = 5;
 /** Font sizes that differ by less than this look equal. */
@@ -65,7 +65,7 @@ function resemblesEntryText(text: string): boolean {
 
 /** True for a heading such as "Culinary Experience", whose last word gives its type. */
 function endsWithHeadingNoun({ match, text }: HeadingCandidate): boolean {
-  return match !== null && classifyHeading(splitAtSpaces(text).pop() ?? '') !== null;
+  return match !== null && classifyHeading(splitAtWhitespace(text).pop() ?? '') !== null;
 }
 
 /** Whether text without the exact words of a heading is one, which only its look can show. */
@@ -92,7 +92,9 @@ function isInexactHeading(
   if (isProminent) return !(isBesideDate && resemblesEntryText(text));
   // Capitals or bold at body size also mark employers and skills, so more evidence is needed.
   const isShortPhrase =
-    text.length > 4 && !text.includes(',') && splitAtSpaces(text).length <= MAX_UNKNOWN_WORD_COUNT;
+    text.length > 4 &&
+    !text.includes(',') &&
+    splitAtWhitespace(text).length <= MAX_UNKNOWN_WORD_COUNT;
   // Word files do not tell the space above a paragraph.
   const isSetApart = hasSpaceAbove || line.face.includes('bold');
   return isSetApart && isShortPhrase && !resemblesEntryText(text) && !(isBesideDate && isInline);

@@ -3,7 +3,7 @@ import { createWordSet } from '@/utils/createWordSet';
 
 import { getOrganizationScore, getTitleScore } from './entries/fieldScores';
 import { memoizeByText } from './memoizeByText';
-import { createFoldedWordSet, listWords, splitAtSpaces } from './textShape';
+import { createFoldedWordSet, listWords, splitAtWhitespace } from './textShape';
 
 const MAX_LOCATION_LENGTH = 60;
 const MAX_LOCATION_PART_COUNT = 3;
@@ -48,7 +48,7 @@ export function hasPlaceNameShape(text: string): boolean {
   return (
     /^\p{Lu}[\p{L} .,'’-]*$/u.test(text) &&
     !text.includes(' - ') &&
-    splitAtSpaces(text).length <= MAX_CITY_WORD_COUNT &&
+    splitAtWhitespace(text).length <= MAX_CITY_WORD_COUNT &&
     getTitleScore(text) <= 0 &&
     getOrganizationScore(
       text.replace(/ City\b|^(?:College|University) (?=Station|Park|Heights|Place)/, ''),
@@ -103,7 +103,7 @@ export function isAddress(text: string): boolean {
     .map((part) => part.trim());
   const locationPartCount = countLocationParts(parts);
   if (locationPartCount === parts.length) return true;
-  if (splitAtSpaces(text).length > 12) return false;
+  if (splitAtWhitespace(text).length > 12) return false;
   const hasStreet =
     /^\d{1,5}[a-z]?,? \p{Lu}|\b(?:street|road|avenue|lane|apt|flat|suite)\b|(?:straße|strasse|str\.) \d/iu.test(
       text,

@@ -23,7 +23,7 @@ export function createFoldedWordSet(wordList: string): ReadonlySet<string> {
   return new Set(listWords(wordList));
 }
 
-export function splitAtSpaces(text: string): string[] {
+export function splitAtWhitespace(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
 

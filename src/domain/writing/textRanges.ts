@@ -17,7 +17,7 @@ function normalizeNumber(number: string): string {
   return wordValue >= 0 ? String(wordValue) : number.toLowerCase().replace(/,/g, '');
 }
 
-function isListMarker(text: string, index: number): boolean {
+function isListNumber(text: string, index: number): boolean {
   return (
     (index === 0 || text[index - 1] === '\n') && /^\d\d?[.)] /.test(text.slice(index, index + 4))
   );
@@ -27,7 +27,7 @@ function isListMarker(text: string, index: number): boolean {
 export function findUnsupportedNumbers(text: string, sourceText: string): TextRange[] {
   const sourceNumbers = new Set(sourceText.match(NUMBER_PATTERN)?.map(normalizeNumber));
   return Array.from(text.matchAll(NUMBER_PATTERN))
-    .filter((match) => !isListMarker(text, match.index))
+    .filter((match) => !isListNumber(text, match.index))
     .filter(([number]) => !sourceNumbers.has(normalizeNumber(number)))
     .map((match) => ({ start: match.index, end: match.index + match[0].length }));
 }

@@ -8,7 +8,7 @@ import {
   isConnector,
   isUpperCase,
   listWords,
-  splitAtSpaces,
+  splitAtWhitespace,
   trimSeparators,
 } from '../textShape';
 
@@ -43,13 +43,13 @@ const MONOGRAM_PATTERN = /^\p{Lu}(?: ?\p{Lu})?$/u;
 function hasNameShape(text: string): boolean {
   return (
     /^\p{L}[\p{L}\p{M} .'’"“”()-]{1,70}$/u.test(text) &&
-    splitAtSpaces(text).length <= MAX_NAME_WORD_COUNT &&
+    splitAtWhitespace(text).length <= MAX_NAME_WORD_COUNT &&
     !MONOGRAM_PATTERN.test(text)
   );
 }
 
 function scoreWords(text: string, emailLetters: string): number {
-  const words = splitAtSpaces(text);
+  const words = splitAtWhitespace(text);
   const hasFullName = words.length > 1 || text.toLowerCase() === text.toUpperCase();
   const isCapitalized = words.every((word) => !/^\p{Ll}/u.test(word) || isConnector(word));
   const isInEmail = listWords(text).some((word) => word.length > 2 && emailLetters.includes(word));
@@ -72,7 +72,7 @@ function listDisplayNameCells(line: DocumentLine, laterLines: readonly DocumentL
   const wrappedCells = laterLines
     .filter((other) => line.size >= MIN_DISPLAY_SIZE && Math.abs(other.size - line.size) < 0.5)
     .flatMap((other) => other.cells.slice(0, 1))
-    .filter((cell) => splitAtSpaces(cell.text).length <= 2);
+    .filter((cell) => splitAtWhitespace(cell.text).length <= 2);
   return firstCells.every(isNamePiece) ? [...firstCells, ...wrappedCells.filter(isNamePiece)] : [];
 }
 
@@ -100,7 +100,7 @@ function removeName(
   lines: readonly DocumentLine[],
   { text, cells, remainder }: NameCandidate,
 ): DocumentLine[] {
-  const initials = splitAtSpaces(text.toUpperCase()).map((word) => word.charAt(0));
+  const initials = splitAtWhitespace(text.toUpperCase()).map((word) => word.charAt(0));
   const monograms = [initials.join(''), `${initials[0]}${initials[initials.length - 1]}`];
   const keepCell = (cell: TextCell): TextCell[] => {
     if (cell === cells[0] && remainder) return [{ ...cell, text: remainder }];

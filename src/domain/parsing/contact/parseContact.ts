@@ -9,7 +9,7 @@ import { isPageLabel } from '../lines/isPageLabel';
 import { joinWrappedLines } from '../lines/joinWrappedLines';
 import type { WrapStyle } from '../lines/wrapStyle';
 import { hasPlaceNameShape, isAddress } from '../locations';
-import { collapseSpaces, splitAtSpaces } from '../textShape';
+import { collapseSpaces, splitAtWhitespace } from '../textShape';
 import {
   addLinkTargets,
   getLinkKey,
@@ -46,7 +46,7 @@ const MIN_SUMMARY_WORD_COUNT = 10;
 const MAX_CONTACT_WORD_COUNT = 20;
 
 function isSummaryText({ text }: Paragraph): boolean {
-  const wordCount = splitAtSpaces(text).length;
+  const wordCount = splitAtWhitespace(text).length;
   if (findEmail(text) && wordCount <= MAX_CONTACT_WORD_COUNT) return false;
   return (
     isProse(text.split(/ [|•·] /)[0] ?? '') &&
@@ -86,7 +86,7 @@ function isHeadline({ items, isIntact }: HeaderLine, index: number): boolean {
   const text = items.join(' ');
   if (
     !text ||
-    splitAtSpaces(text).length > MAX_HEADLINE_WORD_COUNT ||
+    splitAtWhitespace(text).length > MAX_HEADLINE_WORD_COUNT ||
     /:|^@/.test(text) ||
     classifyHeading(text)?.isExact
   )

@@ -2,7 +2,7 @@ import { containsContactDetail, findEmail } from '../contactPatterns';
 import { type DocumentLine, getLineText } from '../documentLine';
 import { isProse } from '../entries/isProse';
 import type { LineSection } from '../groupIntoSections';
-import { listWords, splitAtSpaces } from '../textShape';
+import { listWords, splitAtWhitespace } from '../textShape';
 
 const MAX_LINES_ABOVE_EMAIL = 4;
 const MAX_NAME_WORD_COUNT = 5;
@@ -22,7 +22,7 @@ function isNameLine(line: DocumentLine, emailLine: DocumentLine): boolean {
   const localPart = findEmail(getLineText(emailLine))?.split('@')[0]?.toLowerCase() ?? '';
   const isInEmail = listWords(text).some((word) => word.length > 2 && localPart.includes(word));
   return (
-    splitAtSpaces(text).length <= MAX_NAME_WORD_COUNT &&
+    splitAtWhitespace(text).length <= MAX_NAME_WORD_COUNT &&
     (isInEmail || line.size > emailLine.size * MIN_NAME_SIZE_RATIO)
   );
 }

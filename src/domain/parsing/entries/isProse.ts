@@ -1,7 +1,7 @@
 import { startsWithActionVerb } from '@/domain/writing/startsWithActionVerb';
 
 import { memoizeByText } from '../memoizeByText';
-import { isConnector, splitAtSpaces } from '../textShape';
+import { isConnector, splitAtWhitespace } from '../textShape';
 import { getDegreeScore, getTitleScore } from './fieldScores';
 
 export const MAX_HEADER_LENGTH = 220;
@@ -20,7 +20,7 @@ const MIN_LOWER_CASE_SHARE = 0.3;
 function startsWithTitle(text: string): boolean {
   const firstPhrase = text.split(/[,|\t(]| (?:at|[–—-]) /)[0] ?? '';
   return (
-    splitAtSpaces(firstPhrase).length <= MAX_TITLE_WORD_COUNT &&
+    splitAtWhitespace(firstPhrase).length <= MAX_TITLE_WORD_COUNT &&
     (getTitleScore(firstPhrase) > 1 || getDegreeScore(firstPhrase) > 2)
   );
 }
@@ -28,7 +28,7 @@ function startsWithTitle(text: string): boolean {
 /** True for a sentence or a description, false for names, titles, places and dates. */
 export const isProse = memoizeByText((text): boolean => {
   if (text.length > MAX_HEADER_LENGTH) return true;
-  const words = splitAtSpaces(text);
+  const words = splitAtWhitespace(text);
   const [firstWord = ''] = words;
   if (words.length < MIN_SENTENCE_WORD_COUNT) return false;
   const lowerCaseCount = words.filter(

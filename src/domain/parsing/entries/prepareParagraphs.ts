@@ -2,7 +2,7 @@ import type { DetailSectionType } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
 import { isDateText } from '../findDateRange';
-import { splitAtSpaces } from '../textShape';
+import { splitAtWhitespace } from '../textShape';
 import { DESCRIPTION_LABEL_PATTERN, FIELD_LABEL_PATTERN } from './entryDetails';
 import { isProse } from './isProse';
 
@@ -31,7 +31,7 @@ function splitNamedDescription(paragraph: Paragraph): Paragraph[] {
     !name ||
     isLabel ||
     isProse(name) ||
-    splitAtSpaces(name).length > MAX_NAME_WORD_COUNT ||
+    splitAtWhitespace(name).length > MAX_NAME_WORD_COUNT ||
     !isProse(description) ||
     description.includes('\t')
   ) {

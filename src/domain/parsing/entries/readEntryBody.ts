@@ -1,7 +1,7 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
 import type { Paragraph } from '../documentLine';
-import { collapseSpaces, splitAtSpaces, splitIntoRuns } from '../textShape';
+import { collapseSpaces, splitAtWhitespace, splitIntoRuns } from '../textShape';
 import type { HeaderNames } from './assignHeaderParts';
 import { isProse } from './isProse';
 import { hasReversibleNames } from './sectionShape';
@@ -11,7 +11,9 @@ const MAX_LABEL_WORD_COUNT = 4;
 const MIN_NAME_EVIDENCE = 2;
 
 function isListLabel({ text, isListItem }: Paragraph): boolean {
-  return !isListItem && text.endsWith(':') && splitAtSpaces(text).length <= MAX_LABEL_WORD_COUNT;
+  return (
+    !isListItem && text.endsWith(':') && splitAtWhitespace(text).length <= MAX_LABEL_WORD_COUNT
+  );
 }
 
 /**

@@ -19,7 +19,7 @@ const POSITION_TOLERANCE = 2;
 /** Types whose nouns never qualify the noun of another heading. */
 const COMPLETE_HEADING_TYPES = ['summary', 'contact', 'education', 'skills'] as const;
 
-function isHeadingText(segment: Segment): boolean {
+function isHeadingSegment(segment: Segment): boolean {
   return getSegmentKind(segment).startsWith('heading');
 }
 
@@ -54,8 +54,8 @@ function completesEntryLabel(
   );
   return (
     hasBodyBelow &&
-    !isHeadingText(row[0]) &&
-    !isHeadingText(next) &&
+    !isHeadingSegment(row[0]) &&
+    !isHeadingSegment(next) &&
     hasDate !== Boolean(findDateRange(next.text))
   );
 }

@@ -1,7 +1,7 @@
 import { LEVEL_WORDS, SPOKEN_LANGUAGES } from '@/data/parsing/languageNames';
 import type { SectionType, SkillEntry } from '@/types/resume.types';
 
-import { createFoldedWordSet, listWords, splitAtSpaces } from '../textShape';
+import { createFoldedWordSet, listWords, splitAtWhitespace } from '../textShape';
 
 export type Skill = Omit<SkillEntry, 'id'>;
 
@@ -40,7 +40,7 @@ export function parseSkill(text: string, type: SectionType): Skill {
   const [, name = '', level = ''] = match ?? [];
   if (match && (isLevel(level) || isLanguage)) return { name, level };
 
-  const words = splitAtSpaces(text);
+  const words = splitAtWhitespace(text);
   const levelIndex = words
     .slice(0, 4)
     .findIndex((_, index) => index > 0 && isLevel(words.slice(index).join(' ')));

@@ -2,7 +2,7 @@ import type { SkillSectionType } from '@/types/resume.types';
 
 import { classifyHeading } from '../classifyHeading';
 import { type Paragraph, getStyleKey } from '../documentLine';
-import { splitAtSpaces, splitIntoRuns, trimSeparators } from '../textShape';
+import { splitAtWhitespace, splitIntoRuns, trimSeparators } from '../textShape';
 import { flattenLanguageGrid } from './flattenLanguageGrid';
 import {
   type Skill,
@@ -102,7 +102,7 @@ function isGroupHeading(
   )
     return false;
   if (/^[^:]{1,45}:$/.test(text)) return true;
-  if (/[,\t·•|:]/.test(text) || splitAtSpaces(text).length > MAX_GROUP_HEADING_WORD_COUNT)
+  if (/[,\t·•|:]/.test(text) || splitAtWhitespace(text).length > MAX_GROUP_HEADING_WORD_COUNT)
     return false;
   if (paragraph.isListItem)
     return next.isListItem && next.left > left + 3 && next.left < left + size * 5;

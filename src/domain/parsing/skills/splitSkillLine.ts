@@ -1,6 +1,6 @@
 import type { Paragraph } from '../documentLine';
 import { splitSkillList } from '../splitSkillList';
-import { collapseSpaces, isConnector, splitAtSpaces, trimSeparators } from '../textShape';
+import { collapseSpaces, isConnector, splitAtWhitespace, trimSeparators } from '../textShape';
 import { isLevel, isSpokenLanguage } from './parseSkill';
 
 export interface SkillLine {
@@ -18,7 +18,7 @@ const MAX_ITEM_LENGTH = 300;
 export function isSkillSentence(text: string): boolean {
   if (/[|•·;\t]/.test(text)) return false;
   const [firstItem = ''] = splitSkillList(text.slice(0, MAX_ITEM_LENGTH));
-  const words = splitAtSpaces(firstItem);
+  const words = splitAtWhitespace(firstItem);
   return (
     /, (?:with|such as|including|able to|which|especially) /.test(text) ||
     (SENTENCE_START_PATTERN.test(text) && words.length >= 3 && words.some(isConnector)) ||
