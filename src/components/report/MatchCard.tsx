@@ -7,7 +7,7 @@ import type { KeywordMatch } from '@/domain/keywords/matchKeywords';
 import type { JobKeyword } from '@/types/keyword.types';
 import { formatCount } from '@/utils/formatCount';
 
-import { SummaryCard } from './SummaryCard';
+import { RingCard } from './RingCard';
 
 interface ImportanceBarProps {
   label: string;
@@ -37,7 +37,7 @@ function ImportanceBar({ label, importance, match }: ImportanceBarProps): ReactE
 export function MatchCard({ match, total }: { match: KeywordMatch; total: number }): ReactElement {
   const { matched, missing, percentage } = match;
   return (
-    <SummaryCard
+    <RingCard
       ring={
         <ScoreRing
           size="large"
@@ -60,7 +60,7 @@ export function MatchCard({ match, total }: { match: KeywordMatch; total: number
         </AppText>
         <Badge label={String(total)} tone={getScoreTone(total)} />
       </View>
-    </SummaryCard>
+    </RingCard>
   );
 }
 

@@ -8,7 +8,7 @@ import { summarizeReport } from '@/domain/scoring/summarizeReport';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount } from '@/utils/formatCount';
 
-import { SummaryCard } from './SummaryCard';
+import { RingCard } from './RingCard';
 
 /** On a narrower screen the button's icon would make its label wrap. */
 const MIN_WIDTH_FOR_ICON = 360;
@@ -23,7 +23,7 @@ export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement
   const { total, fixes } = report;
   const { contentWidth } = useLayout();
   return (
-    <SummaryCard
+    <RingCard
       ring={
         <ScoreRing
           size="large"
@@ -46,7 +46,7 @@ export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement
           style={styles.button}
         />
       )}
-    </SummaryCard>
+    </RingCard>
   );
 }
 

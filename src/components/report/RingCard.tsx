@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 
 /** A ring beside its explanation, or above it when the text is enlarged. */
-export function SummaryCard({
+export function RingCard({
   ring,
   children,
 }: {
