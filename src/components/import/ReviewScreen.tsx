@@ -9,11 +9,11 @@ import { type ImportReview, PASTED_TEXT_NAME, countUnplacedNotes } from '@/store
 import { RESUME_LIMIT_MESSAGE } from '@/store/resumeLibraryStore';
 import { formatCount } from '@/utils/formatCount';
 
-import { ContactCard } from './ContactCard';
+import { ContactReview } from './ContactReview';
 import { NotesCard } from './NotesCard';
-import { SectionCard } from './SectionCard';
+import { SectionReview } from './SectionReview';
 import { SectionCountsCard } from './SectionCountsCard';
-import { SummaryCard } from './SummaryCard';
+import { SummaryReview } from './SummaryReview';
 
 export function ReviewScreen({ review }: { review: ImportReview }): ReactElement {
   const { confirmImport } = useStoreActions('importStore');
@@ -68,16 +68,16 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
         message="Nothing has been saved yet."
       />
       <ScreenScroll>
-        <ContactCard contact={resume.contact} doubtfulPaths={doubtfulPaths} />
+        <ContactReview contact={resume.contact} doubtfulPaths={doubtfulPaths} />
         <SectionCountsCard
           sections={resume.sections}
           isExpanded={isExpanded}
           onToggle={() => setIsExpanded(!isExpanded)}
         />
         {notes.length > 0 && <NotesCard notes={notes} placements={placements} />}
-        {isExpanded && <SummaryCard resume={resume} />}
+        {isExpanded && <SummaryReview resume={resume} />}
         {resume.sections.map((section) => (
-          <SectionCard
+          <SectionReview
             key={section.id}
             section={section}
             doubtfulPaths={doubtfulPaths}

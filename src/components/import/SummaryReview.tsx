@@ -7,7 +7,7 @@ import type { Resume } from '@/types/resume.types';
 
 import { ReviewField } from './ReviewField';
 
-export function SummaryCard({ resume }: { resume: Resume }): ReactElement {
+export function SummaryReview({ resume }: { resume: Resume }): ReactElement {
   return (
     <Card title="Introduction">
       <ReviewField

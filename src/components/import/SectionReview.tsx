@@ -13,18 +13,18 @@ import { SkillsReview } from './SkillsReview';
 
 const CHECKED_FIELDS = ['title', 'org', 'endDate'] as const;
 
-export interface SectionCardProps {
+export interface SectionReviewProps {
   section: Section;
   doubtfulPaths: readonly string[];
   /** When false, only the entries with a doubtful field are shown. */
   showsAllEntries: boolean;
 }
 
-export const SectionCard = memo(function SectionCard({
+export const SectionReview = memo(function SectionReview({
   section,
   doubtfulPaths,
   showsAllEntries,
-}: SectionCardProps): ReactElement | null {
+}: SectionReviewProps): ReactElement | null {
   const title = getSectionTitle(section);
   if (isSkillSection(section)) {
     return showsAllEntries ? (

@@ -22,13 +22,13 @@ const CONTACT_FIELDS: readonly {
   { field: 'location', label: 'Location', inputProps: { autoCapitalize: 'words' } },
 ];
 
-export interface ContactCardProps {
+export interface ContactReviewProps {
   contact: Contact;
   doubtfulPaths: readonly string[];
 }
 
 /** Fields that were read with confidence are rows, which open on a tap. Doubtful ones start open. */
-export function ContactCard({ contact, doubtfulPaths }: ContactCardProps): ReactElement {
+export function ContactReview({ contact, doubtfulPaths }: ContactReviewProps): ReactElement {
   const [importedContact] = useState(contact);
   const [openedFields, setOpenedFields] = useState<readonly ContactField[]>([]);
   const isDoubtful = (field: ContactField): boolean =>
