@@ -12,6 +12,9 @@ export const RADII = {
 
 export const TOUCH_TARGET_SIZE = 48;
 
+/** Text in a bar that stays on screen grows this far, which leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5;
+
 /** From `wide` the sidebar replaces the tabs; from `expanded` it shows labels. */
 export const BREAKPOINTS = { wide: 720, expanded: 900 } as const;
 

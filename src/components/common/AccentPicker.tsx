@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { RADII } from '@/constants/designTokens';
 import { ACCENT_PRESETS, BRAND_COLORS } from '@/constants/palettes';
 
 import { Icon } from './Icon';
+import { ROUND_TARGET_SHAPE } from './shapes';
 import { Touchable } from './Touchable';
 
 export interface AccentPickerProps {
@@ -30,7 +31,7 @@ export function AccentPicker({
             aria-label={preset.name}
             aria-checked={isSelected}
             onPress={() => onChange(preset.light)}
-            style={styles.target}
+            style={ROUND_TARGET_SHAPE}
           >
             <View style={[styles.ring, isSelected && { borderColor: preset[shade] }]}>
               <View style={[styles.swatch, { backgroundColor: preset[shade] }]}>
@@ -52,13 +53,6 @@ export function AccentPicker({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
-  target: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-  },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADII.full },
   swatch: {
     width: 32,

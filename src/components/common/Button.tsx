@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { VitaeTheme } from '@/config/theme';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { CondensedButtonContext } from './ActionBar';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -46,6 +47,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { color, backgroundColor } = getButtonColors(useVitaeTheme(), variant);
+  const isCondensed = use(CondensedButtonContext);
   const iconSize = isCompact ? 18 : 20;
 
   return (
@@ -53,13 +55,14 @@ export function Button({
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
       verticalInset={isCompact ? COMPACT_INSET : 0}
-      style={[styles.target, style]}
+      style={[styles.target, isCondensed && styles.condensedTarget, style]}
       {...props}
     >
       <View
         style={[
           styles.shape,
           isCompact && styles.compact,
+          isCondensed && styles.condensed,
           !backgroundColor && styles.textOnly,
           { backgroundColor },
         ]}
@@ -67,9 +70,13 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator size={iconSize} color={color} aria-hidden />
         ) : (
-          icon && <Icon name={icon} size={iconSize} color={color} />
+          icon && !isCondensed && <Icon name={icon} size={iconSize} color={color} />
         )}
-        <AppText variant="label" style={[styles.label, { color }]}>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={isCondensed ? MAX_BAR_FONT_SCALE : undefined}
+          style={[styles.label, { color }]}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
@@ -98,6 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   compact: { minHeight: TOUCH_TARGET_SIZE - 2 * COMPACT_INSET, gap: 6, paddingHorizontal: 14 },
+  condensedTarget: { flexGrow: 1 },
+  condensed: { paddingHorizontal: 14 },
   textOnly: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, RADII, SHADOWS, SPACING } from '@/constants/designTokens';
 import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
@@ -37,7 +37,11 @@ export function FloatingButton({
   return (
     <Touchable onPress={onPress} style={[styles.button, { backgroundColor: colors.primary }]}>
       <Icon name={icon} color={colors.onPrimary} />
-      <AppText variant="label" maxFontSizeMultiplier={1.5} style={{ color: colors.onPrimary }}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={{ color: colors.onPrimary }}
+      >
         {label}
       </AppText>
     </Touchable>

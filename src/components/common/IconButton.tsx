@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { RADII, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 
 import type { TextTone } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { ROUND_TARGET_SHAPE } from './shapes';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -24,18 +22,8 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} style={[styles.target, style]} {...props}>
+    <Touchable aria-label={label} style={[ROUND_TARGET_SHAPE, style]} {...props}>
       <Icon name={icon} size={size} tone={tone} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-  },
-});

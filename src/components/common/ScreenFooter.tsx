@@ -3,11 +3,12 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
+import { CONTENT_WIDTHS } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { ActionBar } from './ActionBar';
 import { KeyboardStickyView } from './keyboardViews';
 
 /** The action bar of a screen. Reports its height, so that the snackbar stays above it. */
@@ -37,12 +38,12 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
           },
         ]}
       >
-        <View
+        <ActionBar
           style={[styles.content, { paddingHorizontal: screenMargin }]}
           onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
         >
           {children}
-        </View>
+        </ActionBar>
       </View>
     </KeyboardStickyView>
   );
@@ -50,15 +51,5 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', borderTopWidth: 1 },
-  content: {
-    width: '100%',
-    maxWidth: CONTENT_WIDTHS.form,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-    rowGap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  content: { width: '100%', maxWidth: CONTENT_WIDTHS.form },
 });

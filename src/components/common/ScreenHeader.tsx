@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/designTokens';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -63,12 +63,17 @@ export function ScreenHeader({
           variant={isTab ? 'headline' : 'titleLarge'}
           headingLevel={1}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant="caption"
+            tone="neutral"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

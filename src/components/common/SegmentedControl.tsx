@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useVitaeTheme();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isNarrow } = useLayout();
   return (
     <View
       role="radiogroup"
@@ -45,7 +45,10 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             verticalInset={SPACING.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.target, hasLargeText ? styles.wrappingTarget : styles.equalTarget]}
+            style={[
+              styles.target,
+              hasLargeText || isNarrow ? styles.contentSizedTarget : styles.equalTarget,
+            ]}
           >
             <View
               style={[
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
   wrappingGroup: { flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { paddingVertical: SPACING.xs, borderRadius: RADII.control },
   equalTarget: { flex: 1 },
-  wrappingTarget: { flexGrow: 1, maxWidth: '100%' },
+  contentSizedTarget: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   shape: {
     flexGrow: 1,
     minHeight: 40,
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
   },
   first: { borderLeftWidth: 1, borderTopLeftRadius: 20, borderBottomLeftRadius: 20 },
   last: { borderTopRightRadius: 20, borderBottomRightRadius: 20 },
-  separateShape: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRadius: 20 },
+  separateShape: { paddingHorizontal: SPACING.md, borderLeftWidth: 1, borderRadius: 20 },
   label: { textAlign: 'center' },
 });

@@ -2,23 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, RADII, SHADOWS, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
+import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SHEET_SHAPE } from './shapes';
 import { SheetDragArea } from './SheetDragArea';
 import { useSheetExit } from './useSheetExit';
-
-export const SHEET_SHAPE = {
-  width: '100%',
-  maxWidth: 560,
-  borderTopLeftRadius: RADII.sheet,
-  borderTopRightRadius: RADII.sheet,
-} as const;
 
 export interface SheetProps {
   visible?: boolean;
@@ -82,7 +77,13 @@ function SheetPanel({
       <SheetDragArea onDismiss={onDismiss}>
         {!isWide && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
         <View style={styles.titleRow}>
-          <AppText variant="titleLarge" headingLevel={2} numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="titleLarge"
+            headingLevel={2}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {accessory}
@@ -101,7 +102,7 @@ function SheetPanel({
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <ActionBar style={styles.footer}>{footer}</ActionBar>}
     </Entrance>
   );
 }
@@ -145,13 +146,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
   },
   flushContent: { gap: 0, paddingHorizontal: 0 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  footer: { paddingHorizontal: SPACING.lg },
 });

@@ -6,7 +6,7 @@ import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { ClosedSheet } from '@/store/overlayStore';
 
-import { SHEET_SHAPE } from './Sheet';
+import { SHEET_SHAPE } from './shapes';
 import { useAnimatedTarget } from './useAnimatedTarget';
 
 /**

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ export interface TabStripProps<Value> {
 
 export function TabStrip<Value>({ tabs, value, onChange }: TabStripProps<Value>): ReactElement {
   const { colors } = useVitaeTheme();
+  const { isNarrow } = useLayout();
   return (
     <View role="tablist" style={[styles.strip, { borderColor: colors.outlineVariant }]}>
       {tabs.map((tab) => {
@@ -27,12 +29,13 @@ export function TabStrip<Value>({ tabs, value, onChange }: TabStripProps<Value>)
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            style={styles.tab}
+            style={[styles.tab, isNarrow ? styles.contentSizedTab : styles.equalTab]}
           >
             <AppText
               variant="label"
               tone={tone}
               weight={isSelected ? 'semibold' : 'medium'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.label}
             >
               {tab.label}
@@ -49,13 +52,14 @@ export function TabStrip<Value>({ tabs, value, onChange }: TabStripProps<Value>)
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: SPACING.sm, borderBottomWidth: 1 },
   tab: {
-    flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
   },
+  equalTab: { flex: 1 },
+  contentSizedTab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1, textAlign: 'center' },
   indicator: {
     position: 'absolute',

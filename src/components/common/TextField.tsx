@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { RADII, SPACING, TYPOGRAPHY } from '@/constants/designTokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
@@ -32,6 +33,7 @@ export function TextField({
   const { colors } = useVitaeTheme();
   // Paper would pass `defaultValue` on together with a `value` of its own, which React rejects.
   const [uncontrolledValue, setUncontrolledValue] = useState(defaultValue);
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   function handleChangeText(text: string): void {
     if (value === undefined) setUncontrolledValue(text);

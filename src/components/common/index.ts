@@ -26,6 +26,7 @@ export * from './Screen';
 export * from './ScreenScroll';
 export * from './SearchField';
 export * from './SegmentedControl';
+export * from './shapes';
 export * from './Sheet';
 export * from './SwitchRow';
 export * from './TabStrip';
