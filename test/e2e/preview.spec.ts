@@ -60,6 +60,19 @@ test('a style change and its undo keep the scroll position', async ({ page }) =>
   await expect(frame.locator('#viewport')).toHaveJSProperty('scrollTop', 400);
 });
 
+test('of the renders that are queued together, only the last is laid out', async ({ page }) => {
+  await openPreview(page, ONE_PAGE_RESUME);
+  const firstLaidOutText = await getPreviewFrame(page).locator('html')
+    .evaluate(`new Promise((resolve) => {
+      const pages = document.getElementById('pages');
+      new MutationObserver(([record]) => resolve(record.addedNodes[0].textContent))
+        .observe(pages, { childList: true });
+      for (const body of ['first', 'second', 'last'])
+        runPreviewCommand({ type: 'render', content: { css: '', body } });
+    })`);
+  expect(firstLaidOutText).toBe('last');
+});
+
 test('any colour can be the accent', async ({ page }) => {
   await openPreview(page, ONE_PAGE_RESUME, '?sheet=style');
   await page.getByRole('button', { name: 'Any colour' }).click();

@@ -3,6 +3,7 @@ import type { RenderedDocument } from '@/domain/rendering/renderHtmlDocument';
 /** Sent from the app to the frame, which runs the commands in order. */
 export type PreviewCommand =
   | { type: 'addFont'; family: string; css: string }
+  /** Of consecutive renders that are still queued, only the last is laid out. */
   | { type: 'render'; content: RenderedDocument }
   /** Counts the pages of `content` without showing it. */
   | { type: 'measure'; content: RenderedDocument }

@@ -19,6 +19,8 @@ const FRAME_CSS = `
 /* A touch ends when its target is removed, so the pages, which are replaced, are never the target. */
 @media (pointer: coarse) { #pages { pointer-events: none; } }
 #pages .sheet { box-shadow: 0 3px 14px rgb(0 0 0 / 16%); }
+/* Each sheet holds a copy of the whole resume, so a sheet outside the viewport skips its layout. */
+#pages .sheet + .sheet { content-visibility: auto; }
 `;
 
 /** An empty page that stays loaded; the app sends it the fonts once and the content on each edit. */

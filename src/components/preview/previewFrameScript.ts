@@ -69,6 +69,8 @@ const COMMAND_SCRIPT = `
 const fontFamilies = new Set();
 const highlightStyle = document.head.appendChild(document.createElement('style'));
 let shownContent = null;
+// The last command of the queue, while it is a render that has not started.
+let queuedRender = null;
 
 async function showContent(content) {
   const pageCount = await window.renderPages(content);
@@ -96,8 +98,11 @@ const commandHandlers = {
     document.head.appendChild(document.createElement('style')).textContent = css;
     await Promise.all(Array.from(document.fonts, (fontFace) => fontFace.load()));
   },
-  async render({ content }) {
-    emitEvent({ type: 'rendered', pageCount: await showContent(content) });
+  async render(command) {
+    // Lets the messages that arrived during the previous layout replace command.content.
+    await new Promise((resolve) => setTimeout(resolve));
+    if (queuedRender === command) queuedRender = null;
+    emitEvent({ type: 'rendered', pageCount: await showContent(command.content) });
   },
   async measure({ content }) {
     const pageCount = await window.renderPages(content);
@@ -118,6 +123,11 @@ const commandHandlers = {
 
 let commandQueue = Promise.resolve();
 window.runPreviewCommand = (command) => {
+  if (command.type === 'render' && queuedRender) {
+    queuedRender.content = command.content;
+    return;
+  }
+  queuedRender = command.type === 'render' ? command : null;
   commandQueue = commandQueue
     .then(() => commandHandlers[command.type](command))
     .catch(() => emitEvent({ type: 'failed' }));

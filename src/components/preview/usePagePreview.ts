@@ -1,10 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { getTemplate } from '@/data/templates';
-import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
-import type { RenderedDocument } from '@/domain/rendering/renderHtmlDocument';
+import { buildResumeLayout, isBlankLayout } from '@/domain/rendering/buildResumeLayout';
 import { renderResumeParts } from '@/domain/rendering/renderResumeHtml';
-import { renderResumeText } from '@/domain/rendering/renderResumeText';
 import { useServices } from '@/hooks/useStores';
 import { loadFontCss } from '@/services/fonts/loadFontCss';
 import type { Resume, ResumeContent, ResumeStyle } from '@/types/resume.types';
@@ -30,15 +28,6 @@ export interface PagePreview {
   countPages: (style: ResumeStyle) => Promise<number>;
 }
 
-function renderContent(resume: PreviewedResume, canPaintMargins: boolean): RenderedDocument {
-  return renderResumeParts(
-    buildResumeLayout(resume),
-    getTemplate(resume.templateId),
-    resume.style,
-    { canPaintMargins },
-  );
-}
-
 /** Keeps a `PreviewFrame` showing `resume`. Give a stable `resume`: each new object is rendered. */
 export function usePagePreview(
   resume: PreviewedResume,
@@ -55,7 +44,9 @@ export function usePagePreview(
     resolve: (pageCount: number) => void;
     reject: (error: Error) => void;
   }>(null);
-  const isBlank = useMemo(() => renderResumeText(buildResumeLayout(resume)) === '', [resume]);
+  const layout = useMemo(() => buildResumeLayout(resume), [resume]);
+  const template = getTemplate(resume.templateId);
+  const { canPaintMargins } = print;
   const family = resume.style.font;
   // The previous page stays on screen until the frame has the font, so no fallback font shows.
   const readyConnection =
@@ -80,9 +71,9 @@ export function usePagePreview(
   useEffect(() => {
     readyConnection?.sendCommand({
       type: 'render',
-      content: renderContent(resume, print.canPaintMargins),
+      content: renderResumeParts(layout, template, resume.style, { canPaintMargins }),
     });
-  }, [readyConnection, resume, print]);
+  }, [readyConnection, layout, template, resume.style, canPaintMargins]);
 
   useEffect(() => {
     readyConnection?.sendCommand({ type: 'highlight', bulletId: highlightedBulletId ?? null });
@@ -122,7 +113,7 @@ export function usePagePreview(
       measurement.current = { resolve, reject };
       readyConnection.sendCommand({
         type: 'measure',
-        content: renderContent({ ...resume, style }, print.canPaintMargins),
+        content: renderResumeParts(layout, template, style, { canPaintMargins }),
       });
     });
   }
@@ -131,7 +122,7 @@ export function usePagePreview(
     frameProps: { onConnect, onEvent },
     frameKey,
     hasFailed,
-    isBlank,
+    isBlank: isBlankLayout(layout),
     pageCount,
     zoomPercent,
     setZoom: (percent) => connection?.sendCommand({ type: 'zoom', zoomPercent: percent }),

@@ -122,3 +122,7 @@ export function buildResumeLayout(resume: ResumeContent): ResumeLayout {
     ],
   };
 }
+
+export function isBlankLayout({ name, headline, contacts, sections }: ResumeLayout): boolean {
+  return !name && !headline && contacts.length === 0 && sections.length === 0;
+}

@@ -5,7 +5,7 @@ import type { Template, TemplateTraits } from '@/types/template.types';
 
 import { adaptTraits } from './adaptTraits';
 import { isWrittenInCjk } from './cjkText';
-import { createPalette, type Palette } from './createPalette';
+import { getPalette, type Palette } from './createPalette';
 import { getPageGeometry, type PageGeometry } from './pageGeometry';
 
 const PIXELS_PER_POINT = 4 / 3;
@@ -74,7 +74,7 @@ export function createDesign(
   return {
     traits: adaptTraits(layout, template, { canPaintMargins, lineLength }),
     page,
-    palette: createPalette(style.accent),
+    palette: getPalette(style.accent),
     font,
     fontSize,
     lineHeight: isCjk ? Math.max(lineHeight, blockDistance) : lineHeight,

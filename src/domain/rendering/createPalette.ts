@@ -1,5 +1,7 @@
 import { getContrast, getLuminance, mix, toHex } from 'color2k';
 
+import { memoizeShortText } from '@/utils/memoizeShortText';
+
 const MIN_TEXT_CONTRAST = 4.5;
 const MIX_STEP = 0.04;
 const WHITE = '#ffffff';
@@ -83,3 +85,6 @@ export function createPalette(accent: string): Palette {
     dark: createDarkSurface(mixColors(accent, WHITE, 0.25), dark),
   };
 }
+
+/** Memoized, because the preview resolves its design on each keystroke. */
+export const getPalette = memoizeShortText(createPalette);

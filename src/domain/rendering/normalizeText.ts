@@ -1,9 +1,12 @@
 /** Control characters other than white space, and characters that are invisible or invalid in XML. */
 const UNPRINTABLE_PATTERN = /[^\P{Cc}\s]|[\p{Cs}\u00ad\u200b\ufeff\ufffe\uffff]/gu;
 const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
+/** Anything but printable ASCII with single spaces. Most lines have none, and need only a trim. */
+const IRREGULAR_TEXT_PATTERN = /[^ -~]| {2}/;
 
 /** Returns `text` as one printable line: no control characters, soft hyphens or ligatures. */
 export function normalizeLine(text: string): string {
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text.trim();
   return text
     .replace(UNPRINTABLE_PATTERN, '')
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))

@@ -36,6 +36,6 @@ export function renderCoverLetterHtml(
       css: renderDocumentCss(design, headerLayout),
       body: renderPage(headerLayout, design.traits, renderLetter(options.text)),
     },
-    options,
+    options.fontCss,
   );
 }

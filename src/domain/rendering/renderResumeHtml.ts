@@ -31,5 +31,5 @@ export function renderResumeHtml(
   style: ResumeStyle,
   options: RenderOptions = {},
 ): string {
-  return renderHtmlDocument(renderResumeParts(layout, template, style, options), options);
+  return renderHtmlDocument(renderResumeParts(layout, template, style, options), options.fontCss);
 }

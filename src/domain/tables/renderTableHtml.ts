@@ -72,5 +72,5 @@ export function renderTableHtml(table: PrintedTable, pageSetup: PrintPageSetup):
     rows.map((row) => renderRow(row, columns)).join(''),
     '</tbody></table>',
   ].join('');
-  return renderHtmlDocument({ title, css: renderCss(pageSetup), body }, {});
+  return renderHtmlDocument({ title, css: renderCss(pageSetup), body });
 }

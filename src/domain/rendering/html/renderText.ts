@@ -16,6 +16,7 @@ function renderMatches(
   renderMatch: (match: string) => string,
   renderRest: (rest: string) => string,
 ): string {
+  if (!pattern.test(text)) return renderRest(text);
   return text
     .split(pattern)
     .map((part, index) => (index % 2 === 1 ? renderMatch(part) : renderRest(part)))
