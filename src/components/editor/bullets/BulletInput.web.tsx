@@ -15,14 +15,17 @@ export function BulletInput({ text, markedRanges, ...props }: BulletInputProps):
       <Text aria-hidden selectable={false} style={[styles.text, styles.copy]}>
         <WeakPhraseText text={text || (props.placeholder ?? '')} ranges={markedRanges} />
       </Text>
-      <TextInput
-        {...props}
-        value={text}
-        multiline
-        autoComplete="off"
-        placeholderTextColor={colors.onSurfaceVariant}
-        style={[styles.text, styles.input, { color: colors.onSurface }]}
-      />
+      {/* At each keystroke Chrome's autofill reads every field of the same form, or all that have none. */}
+      <form>
+        <TextInput
+          {...props}
+          value={text}
+          multiline
+          autoComplete="off"
+          placeholderTextColor={colors.onSurfaceVariant}
+          style={[styles.text, styles.input, { color: colors.onSurface }]}
+        />
+      </form>
     </View>
   );
 }
@@ -34,6 +37,7 @@ const styles = StyleSheet.create({
   // The bullet's border shows the focus.
   input: {
     position: 'absolute',
+    top: 0,
     width: '100%',
     height: '100%',
     overflow: 'hidden',

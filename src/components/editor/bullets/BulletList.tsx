@@ -34,8 +34,8 @@ export function BulletList({ sectionType, ...location }: BulletListProps): React
       <SortableList
         ids={bulletIds}
         gap={SPACING.sm}
-        renderItem={(bulletId) => (
-          <BulletRow sectionType={sectionType} {...location} bulletId={bulletId} />
+        renderItem={(bulletId, index) => (
+          <BulletRow sectionType={sectionType} {...location} bulletId={bulletId} index={index} />
         )}
         onMove={(bulletId, targetId) =>
           editResume((draft) => moveBullet(draft, { ...location, bulletId }, targetId))

@@ -11,8 +11,7 @@ import { IconButton } from '@/components/common';
 import { RADII } from '@/constants/designTokens';
 import { ENTRY_FORMS } from '@/data/entryForms';
 import { findBulletHint, isBulletTooLong } from '@/domain/editing/findBulletHint';
-import { findItemIndex } from '@/domain/editing/listEdits';
-import { findEntry, type BulletLocation } from '@/domain/editing/resumeLookup';
+import { findBullet, type BulletLocation } from '@/domain/editing/resumeLookup';
 import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { DetailSectionType } from '@/types/resume.types';
@@ -27,6 +26,7 @@ import { formatBulletPath, useBulletActions } from './useBulletActions';
 
 interface BulletRowProps extends BulletLocation {
   sectionType: DetailSectionType;
+  index: number;
 }
 
 export const BulletRow = memo(function BulletRow({
@@ -34,6 +34,7 @@ export const BulletRow = memo(function BulletRow({
   sectionId,
   entryId,
   bulletId,
+  index,
 }: BulletRowProps): ReactElement {
   const location = { sectionId, entryId, bulletId };
   const { colors } = useVitaeTheme();
@@ -42,11 +43,7 @@ export const BulletRow = memo(function BulletRow({
   const { changeBulletText, removeBullet } = useBulletActions();
   const inputRef = useRef<TextInput>(null);
   const isActive = useViewValue(({ activeBullet }) => activeBullet?.bulletId === bulletId);
-  const { text, index } = useResumeValue((resume) => {
-    const bullets = findEntry(resume, location)?.bullets ?? [];
-    const bulletIndex = findItemIndex(bullets, bulletId);
-    return { index: bulletIndex, text: bullets[bulletIndex]?.text ?? '' };
-  });
+  const text = useResumeValue((resume) => findBullet(resume, location)?.text ?? '');
 
   const isTooLong = isBulletTooLong(text);
   const isBlank = !text.trim();

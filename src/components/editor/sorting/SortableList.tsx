@@ -7,7 +7,7 @@ interface SortableListProps {
   ids: string[];
   gap: number;
   /** The item must contain a `DragHandle`. */
-  renderItem: (id: string) => ReactElement;
+  renderItem: (id: string, index: number) => ReactElement;
   onMove: MoveHandler;
 }
 
@@ -30,7 +30,7 @@ export function SortableList({
       keyExtractor={getKey}
       rowGap={gap}
       overDrag="vertical"
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item, index }) => renderItem(item, index)}
     />
   );
 }
