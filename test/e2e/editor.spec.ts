@@ -140,6 +140,19 @@ test.describe('on a wide screen', () => {
     await expect(getField(page, 'Bullet 1')).toHaveValue('Cut costs by 12% in May');
   });
 
+  test('the undo shortcut keeps the focus in the bullets, and keeps a skill while the next is typed', async ({
+    page,
+  }) => {
+    await openEditor(page);
+    await typeAtEnd(page, 'Bullet 1', '\n');
+    await page.keyboard.press('Control+z');
+    await expect(getField(page, 'Bullet 1')).toBeFocused();
+    await getButton(page, /^Skills,/).click();
+    await typeAtEnd(page, 'Add skills', 'Excel\nCanv');
+    await page.keyboard.press('Control+z');
+    await expect(getButton(page, 'Edit Excel')).toBeVisible();
+  });
+
   for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test.describe(() => {
       test.use({ timezoneId });

@@ -61,7 +61,7 @@ function pressBackspace(label: string) {
 
 // React Native's mock of TextInput lacks this method.
 Object.assign(TextInput.prototype, { setSelection: jest.fn() });
-// Reanimated warns about every animated ref, because Jest's views have no native tag.
+// `useScrollOffset` warns because the mocked ScrollView has no native tag. A real one has it on mount.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 afterEach(() => jest.restoreAllMocks());
@@ -118,6 +118,19 @@ describe('an entry', () => {
     expect(getBulletTexts()).toEqual(['Cut costs by 12%', 'Responsible for weekly reports']);
   });
 
+  test('undoing the Enter that added the active bullet activates the bullet above', async () => {
+    await openJob();
+    typeText('Bullet 2', 'Responsible for weekly reports\n');
+    pressButtons('Undo');
+    expect(screen.getByText(/Start with what you did/)).toBeOnTheScreen();
+  });
+
+  test('a range that is pasted into Start fills both dates', async () => {
+    await openJob();
+    typeText('Start', 'Jun 2025 - Sep 2025');
+    expect(screen.getByLabelText('End')).toHaveDisplayValue('Sep 2025');
+  });
+
   test('the Backspace that empties a bullet keeps it, and the next one removes it', async () => {
     const { getBulletTexts } = await openJob();
     // Android reports the key after the change, and iOS before it.
@@ -146,9 +159,9 @@ describe('an entry', () => {
   test('text that is not a date stays in its field, with an error after the blur', async () => {
     await openJob();
     typeText('Start', 'Mrach 23');
-    expect(screen.queryByText(/^Start: /)).toBeNull();
+    expect(screen.queryByText(/Write it like/)).toBeNull();
     fireEvent(screen.getByLabelText('Start'), 'blur');
-    expect(screen.getByText('Start: Write it like Mar 2023 or 2023')).toBeOnTheScreen();
+    expect(screen.getByText(/Write it like Mar 2023 or 2023$/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Start')).toHaveDisplayValue('Mrach 23');
   });
 

@@ -27,7 +27,7 @@ export function EntryScreen(): ReactElement {
 
 function EntryLayout({ entryId }: { entryId: string }): ReactElement {
   const { resumeId } = useEditor();
-  const { hasLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const editorPath = `/resumes/${resumeId}`;
   const goBack = useGoBack(editorPath);
   const section = useResumeValue((resume) => {
@@ -52,7 +52,7 @@ function EntryLayout({ entryId }: { entryId: string }): ReactElement {
       actions={
         <>
           <UndoButtons />
-          {hasLargeText ? (
+          {isNarrow ? (
             <IconButton icon="check" label="Done" tone="primary" onPress={goBack} />
           ) : (
             <Button label="Done" variant="text" onPress={goBack} />

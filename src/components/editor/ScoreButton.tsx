@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Button, getScoreTone } from '@/components/common';
-import { RADII } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, RADII } from '@/constants/designTokens';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useEditor, useResumeValue } from './scope/useEditor';
@@ -22,7 +22,12 @@ export function ScoreButton({ style }: { style?: StyleProp<ViewStyle> }): ReactE
       accessory={
         score !== null && (
           <View style={[styles.score, { backgroundColor: colors.surface }]}>
-            <AppText variant="title" weight="bold" tone={getScoreTone(score)}>
+            <AppText
+              variant="title"
+              weight="bold"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              tone={getScoreTone(score)}
+            >
               {score}
             </AppText>
           </View>

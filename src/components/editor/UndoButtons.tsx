@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common';
-import { useStoreActions, useStoreValue } from '@/hooks/useStores';
+import { useStoreValue } from '@/hooks/useStores';
 
+import { useEditHistory } from './scope/useEditHistory';
 import { useEditor } from './scope/useEditor';
+import { useUndoShortcuts } from './scope/useUndoShortcuts';
 
+/** The header's Undo and Redo, and their keyboard shortcuts. */
 export function UndoButtons(): ReactElement {
   const { resumeId } = useEditor();
-  const { undoEdit, redoEdit } = useStoreActions('editorStore');
+  const { undoStep, redoStep } = useEditHistory();
+  useUndoShortcuts();
   const canUndo = useStoreValue('editorStore', ({ histories }) =>
     Boolean(histories[resumeId]?.past.length),
   );
@@ -16,20 +20,8 @@ export function UndoButtons(): ReactElement {
   );
   return (
     <>
-      <IconButton
-        icon="undo"
-        label="Undo"
-        tone="default"
-        disabled={!canUndo}
-        onPress={() => undoEdit(resumeId)}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        tone="default"
-        disabled={!canRedo}
-        onPress={() => redoEdit(resumeId)}
-      />
+      <IconButton icon="undo" label="Undo" tone="default" disabled={!canUndo} onPress={undoStep} />
+      <IconButton icon="redo" label="Redo" tone="default" disabled={!canRedo} onPress={redoStep} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
   setDateText,
 } from '@/domain/editing/dateEdits';
 import {
-  type EntryTextField,
+  type EntryTextKey,
   deleteEntry,
   getEntryText,
   setEntryText,
@@ -54,7 +54,7 @@ export function EntryReviewFields({
     });
   }
 
-  const renderTextField = (field: EntryTextField, label: string): ReactElement => (
+  const renderTextField = (field: EntryTextKey, label: string): ReactElement => (
     <ReviewField
       key={field}
       label={label}

@@ -1,6 +1,6 @@
 import type { Bullet, Resume } from '@/types/resume.types';
 
-import { insertItems, moveItem, removeItem } from './listEdits';
+import { findItemIndex, insertItems, moveItem, removeItem } from './listEdits';
 import { findBullet, findEntry, type BulletLocation, type EntryLocation } from './resumeLookup';
 
 function getBullets(resume: Resume, location: EntryLocation): Bullet[] {
@@ -28,4 +28,22 @@ export function moveBullet(draft: Resume, location: BulletLocation, targetId: st
 
 export function deleteBullet(draft: Resume, location: BulletLocation): void {
   removeItem(getBullets(draft, location), location.bulletId);
+}
+
+/**
+ * When `resume` lacks the bullet that `previousResume` had at `location`, returns the nearest bullet
+ * above it that both have.
+ */
+export function findBulletAboveRemoved(
+  previousResume: Resume,
+  resume: Resume,
+  location: BulletLocation,
+): Bullet | undefined {
+  const previousBullets = getBullets(previousResume, location);
+  const removedIndex = findItemIndex(previousBullets, location.bulletId);
+  if (removedIndex < 0 || findBullet(resume, location)) return undefined;
+  const idsAbove = previousBullets.slice(0, removedIndex).map(({ id }) => id);
+  return getBullets(resume, location)
+    .filter(({ id }) => idsAbove.includes(id))
+    .pop();
 }

@@ -21,6 +21,7 @@ test.each<[string, Section]>([
   ['Add 1 more', buildSkillSection(['SQL', 'Python', 'Excel', 'Tableau'])],
   ['1 language', buildSkillSection(['Tamil'], 'languages')],
   ['2 entries', buildSection('experience', [buildEntry(), buildEntry()])],
+  ['Empty', buildSection('experience', [buildEntry({ title: '', org: '', bullets: [''] })])],
   ['Hidden', buildSection('awards', [buildEntry()], { hidden: true })],
   ['Check dates', buildSection('experience', [buildEntry({ endDate: '2020' })])],
   ['Bullet too long', buildSection('experience', [buildEntry({ bullets: ['a'.repeat(501)] })])],

@@ -10,7 +10,7 @@ import { formatCount } from '@/utils/formatCount';
 import { hasDateError } from './dateEdits';
 import { isBulletTooLong } from './findBulletHint';
 import { findSection } from './resumeLookup';
-import { getVisibleSections, isDetailSection } from './resumeSections';
+import { getVisibleSections, isBlankEntry, isDetailSection } from './resumeSections';
 
 /** The short text in a card's header. */
 export interface CardStatus {
@@ -39,7 +39,7 @@ export function getSummaryStatus(summary: string): CardStatus {
     : createWarning('Empty');
 }
 
-/** Names a fault that the user must correct inside `entry`. */
+/** Names an error that the user must correct inside `entry`. */
 export function findEntryError(entry: Entry): string | undefined {
   if (hasDateError(entry)) return 'Check dates';
   return entry.bullets.some(({ text }) => isBulletTooLong(text)) ? 'Bullet too long' : undefined;
@@ -55,7 +55,8 @@ export function getSectionStatus(resume: Resume, sectionId: string): CardStatus 
       return createWarning(`Add ${MIN_SKILL_COUNT - skillCount} more`);
   }
   const entryCount = section.entries.length;
-  if (entryCount === 0) return createStatus('Empty');
+  const isEmpty = isDetailSection(section) ? section.entries.every(isBlankEntry) : entryCount === 0;
+  if (isEmpty) return createStatus('Empty');
   if (!isDetailSection(section)) {
     return createStatus(formatCount(entryCount, section.type === 'skills' ? 'skill' : 'language'));
   }

@@ -3,10 +3,16 @@ import { produce } from 'immer';
 import { entrySchema, type Entry } from '@/types/resume.types';
 import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
 
-import { findDateError, getDateText, setDateText, type DateField } from './dateEdits';
+import {
+  applyDateRangeDraft,
+  findDateError,
+  getDateText,
+  setDateText,
+  type DateField,
+} from './dateEdits';
 import { findEntry } from './resumeLookup';
 
-/** Types `text` one character at a time into an entry dated Jan 2022 to Mar 2023. */
+/** Types `text` one character at a time into an entry dated Jan 2022 to Mar 2023, then blurs. */
 function typeDate(field: DateField, text: string): Entry {
   const entry = buildEntry();
   const section = buildSection('experience', [entry]);
@@ -15,6 +21,7 @@ function typeDate(field: DateField, text: string): Entry {
     for (let length = 0; length <= text.length; length++) {
       setDateText(draft, location, field, text.slice(0, length));
     }
+    applyDateRangeDraft(draft, location, field);
   });
   return entrySchema.parse(findEntry(edited, location));
 }
@@ -30,6 +37,27 @@ test.each([
 ])('stores the end date "%s" as %s, with no draft left', (text, expectedDate) => {
   const { endDate, dateDrafts } = typeDate('endDate', text);
   expect({ endDate, dateDrafts }).toEqual({ endDate: expectedDate, dateDrafts: undefined });
+});
+
+test.each([
+  ['startDate', 'Jun 2025 - Sep 2025', '2025-06', '2025-09'],
+  ['startDate', 'june to sept 2025', '2025-06', '2025-09'],
+  ['startDate', '2021-now', '2021', 'present'],
+  ['endDate', '2019–2023', '2019', '2023'],
+] as const)('a range in %s, "%s", sets both dates', (field, text, startDate, endDate) => {
+  const entry = typeDate(field, text);
+  expect([entry.startDate, entry.endDate, entry.dateDrafts]).toEqual([
+    startDate,
+    endDate,
+    undefined,
+  ]);
+});
+
+test('keeps a range that is followed by other text as a draft', () => {
+  expect(typeDate('startDate', '2019 - 2020 and 2022')).toMatchObject({
+    endDate: '2023-03',
+    dateDrafts: { startDate: '2019 - 2020 and 2022' },
+  });
 });
 
 test('keeps text that is not a date', () => {

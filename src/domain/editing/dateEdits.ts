@@ -1,4 +1,5 @@
 import { formatResumeDate } from '@/domain/dates/resumeDates';
+import { findDateRange, isDateText } from '@/domain/parsing/findDateRange';
 import { parseResumeDate } from '@/domain/parsing/parseResumeDate';
 import { endsBeforeStart } from '@/domain/scoring/categories/dates';
 import type { Entry, Resume } from '@/types/resume.types';
@@ -31,6 +32,21 @@ export function setDateText(
   if (entry[field] !== null || !text.trim()) delete dateDrafts[field];
   if (Object.keys(dateDrafts).length > 0) entry.dateDrafts = dateDrafts;
   else delete entry.dateDrafts;
+}
+
+/** Sets both dates when the draft of `field` is a whole range, such as "Jun 2025 - Sep 2025". */
+export function applyDateRangeDraft(
+  draft: Resume,
+  location: EntryLocation,
+  field: DateField,
+): void {
+  const entry = findEntry(draft, location);
+  const text = entry?.dateDrafts?.[field] ?? '';
+  const range = isDateText(text) ? findDateRange(text) : null;
+  if (!entry || !range?.isRange) return;
+  entry.startDate = range.startDate;
+  entry.endDate = range.endDate;
+  delete entry.dateDrafts;
 }
 
 export function findDateError(entry: Entry, field: DateField): string | undefined {

@@ -6,20 +6,20 @@ import { insertItems, moveItem, removeItem } from './listEdits';
 import { createEntry } from './resumeFactories';
 import { findDetailSection, findEntry, findSection, type EntryLocation } from './resumeLookup';
 
-export type EntryTextField = 'title' | 'org' | 'location' | ExtraFieldKey;
+export type EntryTextKey = 'title' | 'org' | 'location' | ExtraFieldKey;
 
-function isCommonField(field: EntryTextField): field is 'title' | 'org' | 'location' {
+function isCommonField(field: EntryTextKey): field is 'title' | 'org' | 'location' {
   return field === 'title' || field === 'org' || field === 'location';
 }
 
-export function getEntryText(entry: Entry, field: EntryTextField): string {
+export function getEntryText(entry: Entry, field: EntryTextKey): string {
   return isCommonField(field) ? entry[field] : (entry.extra[field] ?? '');
 }
 
 export function setEntryText(
   draft: Resume,
   location: EntryLocation,
-  field: EntryTextField,
+  field: EntryTextKey,
   text: string,
 ): void {
   const entry = findEntry(draft, location);

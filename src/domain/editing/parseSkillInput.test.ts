@@ -8,6 +8,9 @@ test.each([
   ['', 'SQL, Python', 'SQL, Python'],
   ['', 'SQL\nPython', 'SQL\nPython'],
   ['Excel (pivot tables', 'Excel (pivot tables,', undefined],
+  ['Tools: Excel', 'Tools: Excel,', undefined],
+  ['Tools: Excel, Ca', 'Tools: Excel, Canva ', undefined],
+  ['Tools: Excel, Canva', 'Tools: Excel, Canva\n', 'Tools: Excel, Canva'],
   ['SQL | ', 'SQL | P', undefined],
 ])('the change from %j to %j completes %j', (previousText, text, expectedText) => {
   expect(findCompletedSkillText(previousText, text)).toBe(expectedText);

@@ -35,6 +35,14 @@ function hasText({ text }: Bullet): boolean {
   return text.trim() !== '';
 }
 
+/** An entry that has only dates is blank too. */
+export function isBlankEntry({ title, org, location, extra, bullets }: Entry): boolean {
+  return (
+    ![title, org, location, ...Object.values(extra)].some((text) => text.trim()) &&
+    !bullets.some(hasText)
+  );
+}
+
 function removeBlankBullets(entry: Entry): Entry {
   return entry.bullets.every(hasText)
     ? entry
@@ -49,15 +57,8 @@ function removeInvisibleEntries(section: Section): Section {
     };
   }
   const entries = section.entries
-    .filter((entry) => !entry.hidden)
-    .map(removeBlankBullets)
-    .filter(
-      (entry) =>
-        entry.bullets.length > 0 ||
-        [entry.title, entry.org, entry.location, ...Object.values(entry.extra)].some((text) =>
-          text.trim(),
-        ),
-    );
+    .filter((entry) => !entry.hidden && !isBlankEntry(entry))
+    .map(removeBlankBullets);
   return { ...section, entries };
 }
 

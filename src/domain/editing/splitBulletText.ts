@@ -1,5 +1,9 @@
 import { cleanText } from '@/domain/parsing/lines/cleanText';
-import { removeListMarker, startsWithListMarker } from '@/domain/parsing/lines/listMarkers';
+import {
+  isListMarker,
+  removeListMarker,
+  startsWithListMarker,
+} from '@/domain/parsing/lines/listMarkers';
 
 interface BulletSplit {
   /** The text of the edited bullet, followed by the texts of the bullets to insert after it. */
@@ -36,10 +40,16 @@ function parsePastedLines(lines: string[]): string[] {
 /** Interprets the change of a bullet's input from `previousText` to `text`: typing, Enter or a paste. */
 export function splitBulletText(previousText: string, text: string): BulletSplit {
   const lines = text.split(LINE_BREAK_PATTERN);
-  const isEnter = lines.length === 2 && lines.join('') === previousText;
+  // One change may hold both Enter and the keyboard's autocorrection of the last word.
+  const isEnterAtEnd = lines[1] === '' && !startsWithListMarker(cleanLine(text));
+  const isEnter = lines.length === 2 && (isEnterAtEnd || lines.join('') === previousText);
   if (isEnter && previousText.trim()) {
     return { texts: lines.map((line) => line.trim()), caretIndex: 0 };
   }
+  // Templates print their own marker, so a typed one would be printed twice.
+  const isTypedMarker =
+    text === `${previousText} ` && isListMarker(previousText) && !/\w/.test(text);
+  if (isTypedMarker) return { texts: [''], caretIndex: 0 };
   const isPastedListItem =
     previousText === '' && text.length > 1 && startsWithListMarker(cleanLine(text));
   if (lines.length === 1 && !isPastedListItem) return { texts: [text], caretIndex: text.length };

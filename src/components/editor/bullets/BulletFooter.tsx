@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon } from '@/components/common';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { BulletHint } from '@/domain/editing/findBulletHint';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayout } from '@/hooks/useLayout';
 
 interface FooterText {
@@ -49,6 +50,8 @@ export const BulletFooter = memo(function BulletFooter({
   onImprove,
 }: BulletFooterProps): ReactElement {
   const { hasLargeText } = useLayout();
+  // `title` changes with every keystroke, so it is not spoken.
+  useAnnouncement(tone === 'red' ? `Bullet too long. ${advice}` : undefined);
   return (
     <View style={styles.footer}>
       <View style={[styles.hint, hasLargeText && styles.fullWidth]}>

@@ -4,8 +4,8 @@ import { ActionMenu } from '@/components/common';
 import { moveBullet } from '@/domain/editing/bulletEdits';
 import { findEntry, type BulletLocation } from '@/domain/editing/resumeLookup';
 
+import { createDeleteAction, createMoveActions } from '../menuActions';
 import { useEditor, useResumeValue } from '../scope/useEditor';
-import { createMoveActions } from '../sorting/createMoveActions';
 import { useBulletActions } from './useBulletActions';
 
 export const BulletMenu = memo(function BulletMenu(location: BulletLocation): ReactElement {
@@ -21,12 +21,7 @@ export const BulletMenu = memo(function BulletMenu(location: BulletLocation): Re
         ...createMoveActions(bulletIds, location.bulletId, (targetId) =>
           editResume((draft) => moveBullet(draft, location, targetId)),
         ),
-        {
-          label: 'Delete',
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () => removeBullet(location),
-        },
+        createDeleteAction(() => removeBullet(location)),
       ]}
     />
   );

@@ -67,7 +67,6 @@ function CharacterCount(location: BulletLocation): ReactElement {
     <AppText
       variant="caption"
       tone={length > MAX_BULLET_LENGTH ? 'red' : 'neutral'}
-
       style={styles.count}
     >
       {length} / {MAX_BULLET_LENGTH}

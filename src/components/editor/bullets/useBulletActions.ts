@@ -14,6 +14,7 @@ import { useEditor } from '../scope/useEditor';
 import { useUndoableDelete } from '../scope/useUndoableDelete';
 
 interface BulletActions {
+  focusBullet: (location: BulletLocation, caretIndex: number) => void;
   /** Adds a blank bullet after `previousId`, or last without it, and focuses it. */
   addBullet: (location: EntryLocation, previousId?: string) => void;
   /** Stores the text of a bullet's input. Line breaks in `text` make further bullets. */
@@ -39,6 +40,8 @@ export function useBulletActions(): BulletActions {
   }
 
   return {
+    focusBullet,
+
     addBullet(location, previousId) {
       const bulletId = createId();
       editResume((draft) =>

@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/designTokens';
-import { getDateText, setDateText, type DateField } from '@/domain/editing/dateEdits';
+import {
+  applyDateRangeDraft,
+  getDateText,
+  setDateText,
+  type DateField,
+} from '@/domain/editing/dateEdits';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
@@ -37,14 +42,25 @@ export function EntryDateField({
     return entry ? getDateText(entry, field) : '';
   }
   const storedText = useResumeValue(selectText);
+  // An undo changes `storedText`, which then replaces what was typed.
+  const shownText = typedInput?.storedText === storedText ? typedInput.text : storedText;
 
   function handleChange(text: string): void {
-    editResume((draft) => setDateText(draft, location, field, text), { undoGroup: path });
+    const isPaste = text.length > shownText.length + 1;
+    editResume(
+      (draft) => {
+        setDateText(draft, location, field, text);
+        if (isPaste) applyDateRangeDraft(draft, location, field);
+      },
+      { undoGroup: path },
+    );
     setTypedInput({ text, storedText: selectText(getResume()) });
     onTypingChange(true);
   }
 
   function handleBlur(): void {
+    // A typed range is applied only now, because a prefix such as "Jun 2025 - Sep 20" is a range too.
+    editResume((draft) => applyDateRangeDraft(draft, location, field), { undoGroup: path });
     setTypedInput(undefined);
     onTypingChange(false);
   }
@@ -54,8 +70,7 @@ export function EntryDateField({
       path={path}
       label={label}
       placeholder="Mar 2023"
-      // An undo changes `storedText`, and then replaces what was typed.
-      value={typedInput?.storedText === storedText ? typedInput.text : storedText}
+      value={shownText}
       autoCorrect={false}
       aria-invalid={hasError}
       {...(hasError && { outlineColor: colors.error, activeOutlineColor: colors.error })}

@@ -11,6 +11,8 @@ import {
   type DateField,
 } from '@/domain/editing/dateEdits';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayout } from '@/hooks/useLayout';
 
 import { FieldCell, FieldRow } from '../fields/FieldRow';
 import { useEditor, useResumeValue } from '../scope/useEditor';
@@ -26,6 +28,7 @@ interface EntryDatesProps {
 
 export function EntryDates({ location, form, children }: EntryDatesProps): ReactElement {
   const { editResume } = useEditor();
+  const { hasLargeText } = useLayout();
   const [typedField, setTypedField] = useState<DateField>();
   // An imported certificate or award may have a range, although its form has one date.
   const isRange = useLatchedCondition((resume) => {
@@ -44,6 +47,7 @@ export function EntryDates({ location, form, children }: EntryDatesProps): React
   const labels = { startDate: 'Start', endDate: isRange ? 'End' : (form.singleDateLabel ?? '') };
   const fields: DateField[] = isRange ? ['startDate', 'endDate'] : ['endDate'];
   const invalidFields = fields.filter((field) => errors[field] && field !== typedField);
+  const isSideBySide = isRange && !hasLargeText;
 
   return (
     <View>
@@ -60,16 +64,22 @@ export function EntryDates({ location, form, children }: EntryDatesProps): React
                   hasError={invalidFields.includes(field)}
                   onTypingChange={(isTyping) => setTypedField(isTyping ? field : undefined)}
                 />
+                {!isSideBySide && invalidFields.includes(field) && (
+                  <DateError message={errors[field] ?? ''} />
+                )}
               </FieldCell>
             ))}
           </FieldRow>
+          {isSideBySide &&
+            invalidFields.map((field) => (
+              <DateError
+                key={field}
+                message={`${labels[field]}: ${errors[field]}`}
+                isEndAligned={field === 'endDate'}
+              />
+            ))}
         </FieldCell>
       </FieldRow>
-      {invalidFields.map((field) => (
-        <AppText key={field} variant="caption" tone="red" role="alert" style={styles.error}>
-          {labels[field]}: {errors[field]}
-        </AppText>
-      ))}
       {isEndEmpty && form.currentLabel && (
         <Chip
           label={form.currentLabel}
@@ -82,7 +92,29 @@ export function EntryDates({ location, form, children }: EntryDatesProps): React
   );
 }
 
+/** The error of a date field. Fields that share a row are too narrow to wrap it under themselves. */
+function DateError({
+  message,
+  isEndAligned,
+}: {
+  message: string;
+  isEndAligned?: boolean;
+}): ReactElement {
+  useAnnouncement(message);
+  return (
+    <AppText
+      variant="caption"
+      tone="red"
+      role="alert"
+      style={[styles.error, isEndAligned && styles.endAligned]}
+    >
+      {message}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  error: { paddingTop: SPACING.xs, textAlign: 'right' },
+  error: { paddingTop: SPACING.xs, paddingLeft: SPACING.lg },
+  endAligned: { textAlign: 'right' },
   currentChip: { alignSelf: 'flex-end', marginBottom: -SPACING.sm },
 });

@@ -10,10 +10,9 @@ import {
 import { findSection, type EntryLocation } from '@/domain/editing/resumeLookup';
 import { useServices } from '@/hooks/useStores';
 
-import { createVisibilityAction } from '../createVisibilityAction';
+import { createDeleteAction, createMoveActions, createVisibilityAction } from '../menuActions';
 import { useEditor, useResumeValue } from '../scope/useEditor';
 import { useUndoableDelete } from '../scope/useUndoableDelete';
-import { createMoveActions } from '../sorting/createMoveActions';
 
 interface EntryMenuProps {
   location: EntryLocation;
@@ -52,12 +51,9 @@ export function EntryMenu({ location, title, isHidden }: EntryMenuProps): ReactE
         createVisibilityAction(isHidden, (hidden) =>
           editResume((draft) => setEntryHidden(draft, location, hidden)),
         ),
-        {
-          label: 'Delete',
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () => deleteWithUndo('Entry deleted', (draft) => deleteEntry(draft, location)),
-        },
+        createDeleteAction(() =>
+          deleteWithUndo('Entry deleted', (draft) => deleteEntry(draft, location)),
+        ),
       ]}
     />
   );

@@ -9,6 +9,7 @@ import { formatDateRange } from '@/domain/dates/resumeDates';
 import { findEntryError, formatYearRange } from '@/domain/editing/cardStatus';
 import { countBulletHints } from '@/domain/editing/findBulletHint';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
+import { isBlankEntry } from '@/domain/editing/resumeSections';
 import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { DetailSectionType } from '@/types/resume.types';
@@ -25,22 +26,30 @@ interface EntryRowProps {
   isOpen: boolean;
 }
 
+/** Prevents a line break in `range`. A word joiner is needed too, since a line may end at a dash. */
+function makeUnbreakable(range: string): string {
+  return range.replace(/ /g, '\u00a0').replace('–', '–\u2060');
+}
+
 export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): ReactElement {
   const { colors } = useVitaeTheme();
-  const { isWide, hasLargeText } = useLayout();
+  const { isWide, isNarrow, hasLargeText } = useLayout();
   const { resumeId, updateView } = useEditor();
-  const { title, org, dates, years, error, hintCount, isHidden } = useResumeValue((resume) => {
-    const entry = findEntry(resume, location);
-    return {
-      title: entry?.title.trim() || ENTRY_FORMS[sectionType].untitledLabel,
-      org: entry?.org.trim() ?? '',
-      dates: entry ? formatDateRange(entry) : '',
-      years: entry ? formatYearRange(entry) : '',
-      error: entry && findEntryError(entry),
-      hintCount: entry && !entry.hidden ? countBulletHints(entry, sectionType) : 0,
-      isHidden: Boolean(entry?.hidden),
-    };
-  });
+  const { title, org, dates, years, error, hintCount, isHidden, isBlank } = useResumeValue(
+    (resume) => {
+      const entry = findEntry(resume, location);
+      return {
+        title: entry?.title.trim() || ENTRY_FORMS[sectionType].untitledLabel,
+        org: entry?.org.trim() ?? '',
+        dates: entry ? formatDateRange(entry) : '',
+        years: entry ? formatYearRange(entry) : '',
+        error: entry && findEntryError(entry),
+        hintCount: entry && !entry.hidden ? countBulletHints(entry, sectionType) : 0,
+        isHidden: Boolean(entry?.hidden),
+        isBlank: Boolean(entry && isBlankEntry(entry)),
+      };
+    },
+  );
   const label = [
     title,
     org,
@@ -52,14 +61,16 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
     .filter(Boolean)
     .join(', ');
 
-  const details = [org, isWide ? dates : years].filter(Boolean).join(' · ');
+  const details = isBlank
+    ? 'Not filled in yet'
+    : [org, makeUnbreakable(isWide ? dates : years)].filter(Boolean).join(isNarrow ? '\n' : ' · ');
 
   const badge = isHidden ? (
     <Badge label="Hidden" icon="eye-off-outline" />
   ) : (
     hintCount > 0 && <Badge label={String(hintCount)} icon="lightbulb-outline" tone="orange" />
   );
-  const maxLineCount = hasLargeText ? 4 : 2;
+  const maxLineCount = isNarrow ? 4 : 2;
 
   function handlePress(): void {
     if (isWide) updateView({ openEntryId: isOpen ? null : location.entryId, activeBullet: null });

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  getEntryText,
-  setEntryText,
-  type EntryTextField as Field,
-} from '@/domain/editing/entryEdits';
+import { getEntryText, setEntryText, type EntryTextKey } from '@/domain/editing/entryEdits';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { findEntry, type EntryLocation } from '@/domain/editing/resumeLookup';
 
@@ -12,7 +8,7 @@ import { LINK_INPUT_PROPS, ResumeTextField } from '../fields/ResumeTextField';
 
 interface EntryTextFieldProps {
   location: EntryLocation;
-  field: Field;
+  field: EntryTextKey;
   label: string;
 }
 

@@ -11,7 +11,6 @@ import type { Resume } from '@/types/resume.types';
 
 import { createEditorViewStore } from './editorViewStore';
 import { EditorContext, type Editor } from './useEditor';
-import { useUndoShortcuts } from './useUndoShortcuts';
 
 interface EditorProviderProps {
   resumeId: string;
@@ -69,8 +68,6 @@ function ResumeProvider({
       return () => setOpenResumeId(null);
     }, [editorStore, resumeId]),
   );
-
-  useUndoShortcuts(resumeId);
 
   return <EditorContext value={editor}>{children}</EditorContext>;
 }

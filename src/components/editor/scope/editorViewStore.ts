@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BulletLocation } from '@/domain/editing/resumeLookup';
-import type { Resume } from '@/types/resume.types';
 import { getOrderedSections, isDetailSection } from '@/domain/editing/resumeSections';
+import type { Resume } from '@/types/resume.types';
 
 export interface FieldRequest {
   /** The field's path, from `formatFieldPath`. */
@@ -16,9 +16,11 @@ export interface EditorView {
   isContactExpanded: boolean;
   isSummaryExpanded: boolean;
   isRenaming: boolean;
+  /** True while a skill input holds text that is not in the resume yet. */
+  hasUnsubmittedText: boolean;
   /** The entry whose form is inline on a wide screen. */
   openEntryId: string | null;
-  /** The bullet that was focused last. It outlasts a blur, so that its buttons can be pressed. */
+  /** The bullet that was focused last. It stays set after a blur, so that its buttons can be pressed. */
   activeBullet: BulletLocation | null;
   /** The bullet that the Improve sheet is open for. */
   improvedBullet: BulletLocation | null;
@@ -35,6 +37,7 @@ export function createEditorViewStore(resume: Resume): EditorViewStore {
     isContactExpanded: !resume.contact.name.trim(),
     isSummaryExpanded: false,
     isRenaming: false,
+    hasUnsubmittedText: false,
     openEntryId: firstExpandedSection?.entries[0]?.id ?? null,
     activeBullet: null,
     improvedBullet: null,

@@ -1,2 +1,2 @@
 /** React Native reports no key combinations, so on a phone undo and redo are the header's buttons. */
-export function useUndoShortcuts(_resumeId: string): void {}
+export function useUndoShortcuts(): void {}

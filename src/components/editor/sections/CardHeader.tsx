@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/common';
-import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import {
+  DURATIONS_MS,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '@/constants/designTokens';
 import type { CardStatus } from '@/domain/editing/cardStatus';
 import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -34,9 +40,9 @@ export function CardHeader({
   menu,
 }: CardHeaderProps): ReactElement {
   const status = useResumeValue(selectStatus);
-  const { hasLargeText } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   // A large title needs the chevron's width, or it would break inside a word.
-  const hasChevron = !(menu && hasLargeText);
+  const hasChevron = !(menu && isNarrow && hasLargeText);
   return (
     <View style={styles.header}>
       {!icon && <DragHandle itemKind="section" />}
@@ -52,11 +58,17 @@ export function CardHeader({
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="title" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <AppText
             variant="chip"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             weight={status.needsAttention ? 'medium' : 'regular'}
             tone={status.needsAttention ? 'orange' : 'neutral'}
           >

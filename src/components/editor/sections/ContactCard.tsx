@@ -15,12 +15,12 @@ import { LinkFields } from './LinkFields';
 
 const FIELD_MIN_WIDTH = 240;
 
-type ContactTextField = Exclude<keyof Contact, 'links'>;
+type ContactTextKey = Exclude<keyof Contact, 'links'>;
 type ContactFieldProps = Omit<TextFieldProps, 'ref'> & {
   findError?: (text: string) => string | undefined;
 };
 
-const CONTACT_FIELDS: Record<ContactTextField, ContactFieldProps> = {
+const CONTACT_FIELDS: Record<ContactTextKey, ContactFieldProps> = {
   name: { label: 'Full name', autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
   email: {
     label: 'Email',
@@ -79,7 +79,7 @@ export function ContactCard(): ReactElement {
   );
 }
 
-function ContactField({ field }: { field: ContactTextField }): ReactElement {
+function ContactField({ field }: { field: ContactTextKey }): ReactElement {
   return (
     <FieldCell minWidth={FIELD_MIN_WIDTH}>
       <ResumeTextField

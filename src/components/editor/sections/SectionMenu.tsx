@@ -4,10 +4,9 @@ import { ActionMenu } from '@/components/common';
 import { getOrderedSections } from '@/domain/editing/resumeSections';
 import { deleteSection, moveSection, setSectionHidden } from '@/domain/editing/sectionEdits';
 
-import { createVisibilityAction } from '../createVisibilityAction';
+import { createDeleteAction, createMoveActions, createVisibilityAction } from '../menuActions';
 import { useEditor, useResumeValue } from '../scope/useEditor';
 import { useUndoableDelete } from '../scope/useUndoableDelete';
-import { createMoveActions } from '../sorting/createMoveActions';
 
 interface SectionMenuProps {
   sectionId: string;
@@ -36,13 +35,9 @@ export function SectionMenu({
         createVisibilityAction(isHidden, (hidden) =>
           editResume((draft) => setSectionHidden(draft, sectionId, hidden)),
         ),
-        {
-          label: 'Delete',
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () =>
-            deleteWithUndo('Section deleted', (draft) => deleteSection(draft, sectionId)),
-        },
+        createDeleteAction(() =>
+          deleteWithUndo('Section deleted', (draft) => deleteSection(draft, sectionId)),
+        ),
       ]}
     />
   );

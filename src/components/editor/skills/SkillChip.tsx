@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/common';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { SkillEntry } from '@/types/resume.types';
 
@@ -24,6 +25,7 @@ export function SkillChip({
   onPress,
 }: SkillChipProps): ReactElement {
   const { colors } = useVitaeTheme();
+  const { hasLargeText } = useLayout();
   const label = name.trim() || 'Unnamed';
   return (
     <View style={[styles.chip, { maxWidth }]}>
@@ -43,7 +45,8 @@ export function SkillChip({
         <AppText
           variant="chip"
           tone={hidden ? 'neutral' : 'default'}
-          numberOfLines={2}
+          // The web would wrap a label to the space that its chip had before the list positioned it.
+          numberOfLines={hasLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}

@@ -5,6 +5,7 @@ import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { findCompletedSkillText, parseSkillInput } from '@/domain/editing/parseSkillInput';
 import { addSkills } from '@/domain/editing/skillEdits';
 import { joinList } from '@/domain/writing/formatText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices, useStoreActions } from '@/hooks/useStores';
 import type { SkillSectionType } from '@/types/resume.types';
 
@@ -19,11 +20,14 @@ export function SkillInput({
   sectionId: string;
   sectionType: SkillSectionType;
 }): ReactElement {
-  const { editResume } = useEditor();
+  const { editResume, updateView } = useEditor();
   const { createId, device } = useServices();
   const { flushChanges } = useStoreActions('recordStore');
   const [text, setText] = useState('');
   const [duplicateNames, setDuplicateNames] = useState<string[]>([]);
+  const duplicateMessage =
+    duplicateNames.length > 0 ? `Already listed: ${joinList(duplicateNames)}` : undefined;
+  useAnnouncement(duplicateMessage);
 
   function submitText(submittedText: string): void {
     setText('');
@@ -46,6 +50,13 @@ export function SkillInput({
     else submitText(completedText);
   }
 
+  const hasUnsubmittedText = text !== '';
+  useEffect(() => {
+    if (!hasUnsubmittedText) return;
+    updateView({ hasUnsubmittedText });
+    return () => updateView({ hasUnsubmittedText: false });
+  }, [hasUnsubmittedText, updateView]);
+
   const submitPendingText = useEffectEvent(() => submitText(text));
   useEffect(() => {
     const unsubscribe = device.subscribeToActivity((activity) => {
@@ -63,11 +74,7 @@ export function SkillInput({
     <EditorTextField
       path={formatFieldPath({ kind: 'section', sectionId })}
       label={SKILL_FORMS[sectionType].addLabel}
-      hint={
-        duplicateNames.length > 0
-          ? `Already listed: ${joinList(duplicateNames)}`
-          : 'Press Enter after each, or paste a list.'
-      }
+      hint={duplicateMessage ?? 'Press Enter after each, or paste a list.'}
       value={text}
       // A single-line input would turn the line breaks of a pasted list into spaces.
       multiline

@@ -7,9 +7,9 @@ import { deleteEntry, moveEntry, setEntryHidden } from '@/domain/editing/entryEd
 import type { SkillGroup } from '@/domain/editing/skillEdits';
 import type { SkillEntry } from '@/types/resume.types';
 
+import { createMoveActions } from '../menuActions';
 import { useEditor } from '../scope/useEditor';
 import { useUndoableDelete } from '../scope/useUndoableDelete';
-import { createMoveActions } from '../sorting/createMoveActions';
 import { SkillTextField } from './SkillTextField';
 
 interface SkillSheetProps {

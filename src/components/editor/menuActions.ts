@@ -1,5 +1,20 @@
 import type { MenuAction } from '@/components/common';
 
+export function createVisibilityAction(
+  isHidden: boolean,
+  setHidden: (isHidden: boolean) => void,
+): MenuAction {
+  return {
+    label: isHidden ? 'Show on resume' : 'Hide from resume',
+    icon: isHidden ? 'eye-outline' : 'eye-off-outline',
+    onPress: () => setHidden(!isHidden),
+  };
+}
+
+export function createDeleteAction(onPress: () => void): MenuAction {
+  return { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress };
+}
+
 /** The menu equivalent of dragging the item `id` among `ids`. */
 export function createMoveActions(
   ids: readonly string[],
