@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
+import { createChunkedStore } from './chunkedStore';
 import type { KeyValueStore } from './keyValueStore.types';
 
 /** AsyncStorage rejects an empty batch, so an empty list is not passed to it. */
-export function createKeyValueStore(): KeyValueStore {
+function createAsyncStorageStore(): KeyValueStore {
   return {
     listKeys: () => AsyncStorage.getAllKeys(),
     async readValues(keys) {
@@ -19,4 +21,10 @@ export function createKeyValueStore(): KeyValueStore {
     },
     runExclusively: (_lockName, task) => task(),
   };
+}
+
+/** Android writes a row of any size, and then fails every read that includes one over 2 MB. */
+export function createKeyValueStore(): KeyValueStore {
+  const store = createAsyncStorageStore();
+  return Platform.OS === 'android' ? createChunkedStore(store) : store;
 }

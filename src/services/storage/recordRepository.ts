@@ -119,7 +119,7 @@ export class RecordRepository {
   }
 
   async clearQuarantine(): Promise<void> {
-    await this.storage.removeKeys((await this.readQuarantine()).map(([key]) => key));
+    await this.storage.removeKeys((await this.storage.listKeys()).filter(isQuarantineKey));
   }
 
   private async loadManifest(): Promise<void> {
