@@ -1,12 +1,13 @@
 import { test, type Page } from '@playwright/test';
 
+import { MAX_DOCUMENT_BYTES } from '@/domain/sync/planPush';
 import {
   createCredentials,
   submitCredentials,
   waitForSyncStatus,
 } from '@test/e2e/support/accountDriver';
 import { configureDevEntry } from '@test/e2e/support/devEntry';
-import { buildResume } from '@test/fixtures/builders';
+import { buildJob, buildResume } from '@test/fixtures/builders';
 
 import { emulators } from '../../firebase.json';
 import { captureScreen } from './captureScreen';
@@ -18,7 +19,7 @@ function captureState(name: string, prepare?: (page: Page) => Promise<unknown>):
     path,
     seed: { resumes: [buildResume()] },
     async prepare(page) {
-      await page.getByRole('button', { name: 'Hide', exact: true }).click();
+      await pressButton(page, 'Hide');
       await prepare?.(page);
     },
   });
@@ -54,6 +55,15 @@ test.describe(() => {
     await page.getByRole('alert').waitFor();
   });
   captureSignedIn('account');
+  captureScreen('account-partly-synced', {
+    path,
+    seed: { jobs: [buildJob({ notes: 'a'.repeat(MAX_DOCUMENT_BYTES) })] },
+    async prepare(page) {
+      await pressButton(page, 'Hide');
+      await submitCredentials(page, 'Create account', createCredentials());
+      await waitForSyncStatus(page, 'Partly synced');
+    },
+  });
   captureSignedIn('account-sync-failed', async (page) => {
     await page.context().setOffline(true);
     await pressButton(page, 'Sync now');

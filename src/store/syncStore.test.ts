@@ -1,7 +1,10 @@
+import { describeSkippedRecords } from '@/domain/sync/describeSkippedRecords';
+import { MAX_DOCUMENT_BYTES } from '@/domain/sync/planPush';
+import { OVERLAP_WINDOW_MS } from '@/domain/sync/pullCursors';
 import { MANIFEST_KEY, SYNC_LEDGER_KEY } from '@/services/storage/storageKeys';
 import { createFakeCloud, FIRST_LOGIN, SECOND_LOGIN } from '@test/fakes/fakeCloud';
 import { throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
-import { buildResume } from '@test/fixtures/builders';
+import { buildJob, buildResume } from '@test/fixtures/builders';
 import backupV1 from '@test/fixtures/formats/backup-v1.json';
 import { createTestStores, relaunchStores } from '@test/support/createTestStores';
 
@@ -106,6 +109,93 @@ describe('sync runs', () => {
     await jest.advanceTimersByTimeAsync(2 * FIRST_RETRY_DELAY_MS - 1);
     expect(getStatus(device)).toBe('failed');
     await jest.advanceTimersByTimeAsync(1);
+    expect(getStatus(device)).toBe('synced');
+  });
+});
+
+describe('a write that commits out of timestamp order', () => {
+  /** The laptop has pulled its own, later write before the write of the phone becomes visible. */
+  async function commitLateWrite() {
+    const laptop = await signIn(await createDevice(seed));
+    const phone = await signIn(await createDevice());
+    jest.setSystemTime(Date.now() + 10 * OVERLAP_WINDOW_MS);
+    laptop.recordStore.getState().saveRecords({ resumes: [buildResume({ summary: 'Laptop' })] });
+    await syncNow(laptop);
+    await syncNow(laptop);
+    phone.client.commitDelayMs = OVERLAP_WINDOW_MS / 2;
+    editSummary(phone, 'Phone');
+    await syncNow(phone);
+    return laptop;
+  }
+
+  test.each([0, 10 * OVERLAP_WINDOW_MS])('arrives with a run %i ms later', async (delayMs) => {
+    const laptop = await commitLateWrite();
+    jest.setSystemTime(Date.now() + delayMs);
+    await syncNow(laptop);
+    expect(listSummaries(laptop)).toEqual(['Laptop', 'Phone']);
+  });
+
+  test('arrives after a relaunch', async () => {
+    const laptop = await commitLateWrite();
+    await laptop.recordStore.getState().flushChanges();
+    const relaunched = await relaunchStores(laptop, { loadCloud: laptop.client.loadCloud });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listSummaries(relaunched)).toEqual(['Laptop', 'Phone']);
+  });
+});
+
+test('a ledger without overlapDeadlines keeps its base versions', async () => {
+  const device = await signIn(await createDevice(seed));
+  const { entries } = device.services.keyValueStore;
+  const { overlapDeadlines, ...ledger } = JSON.parse(entries.get(SYNC_LEDGER_KEY));
+  entries.set(SYNC_LEDGER_KEY, JSON.stringify(ledger));
+  editSummary(device, 'Edited');
+  await syncNow(device);
+  expect(listSummaries(device)).toEqual(['Edited']);
+});
+
+describe('a record that is too large to upload', () => {
+  const oversizedSummary = 'a'.repeat(MAX_DOCUMENT_BYTES);
+  const oversizedResume = { ...resume, summary: oversizedSummary };
+  const jobs = [buildJob(), buildJob(), buildJob()];
+
+  test('stays on the device while the other records sync', async () => {
+    const device = await signIn(await createDevice({ resumes: [oversizedResume], jobs }));
+    expect(listSummaries(device)).toEqual([oversizedSummary]);
+    expect(cloud.listRecords(FIRST_LOGIN)).toEqual(jobs);
+    expect(getStatus(device)).toBe('partial');
+  });
+
+  test('does not block its batch when only the server detects the size', async () => {
+    const device = await createDevice({ jobs });
+    device.client.invalidRecordId = jobs[1].id;
+    await signIn(device);
+    expect(cloud.listRecords(FIRST_LOGIN)).toEqual([jobs[0], jobs[2]]);
+    expect(getStatus(device)).toBe('partial');
+  });
+
+  test('is named in the message', async () => {
+    const { syncStore, recordStore } = await signIn(
+      await createDevice({
+        resumes: [oversizedResume],
+        jobs: [buildJob({ sentResume: oversizedResume })],
+      }),
+    );
+    expect(
+      describeSkippedRecords(syncStore.getState().skippedRecords, recordStore.getState().records),
+    ).toEqual([
+      {
+        title: 'The resume “Data Analyst” and 1 other item didn’t sync',
+        detail: expect.stringMatching(/^Too large/),
+      },
+    ]);
+  });
+
+  test('syncs once it is shortened', async () => {
+    const device = await signIn(await createDevice({ resumes: [oversizedResume] }));
+    editSummary(device, 'Short');
+    await syncNow(device);
+    expect(cloud.listRecords(FIRST_LOGIN)).toMatchObject([{ summary: 'Short' }]);
     expect(getStatus(device)).toBe('synced');
   });
 });

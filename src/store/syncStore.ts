@@ -8,7 +8,7 @@ import {
   type CloudFailure,
 } from '@/services/firebase/cloud.types';
 import { readSyncLedger, writeSyncLedger } from '@/services/storage/ledgerRepository';
-import type { SyncLedger } from '@/types/sync.types';
+import type { SkippedRecord, SyncLedger } from '@/types/sync.types';
 import { formatCount } from '@/utils/formatCount';
 
 import type { StoreDependencies } from './stores.types';
@@ -20,8 +20,12 @@ const MAX_RETRY_DELAY_MS = 10 * 60_000;
 /** Browser tabs share one ledger, so they take turns to sync. */
 const SYNC_LOCK_NAME = 'clearvitae-sync';
 
-/** `otherAccount` means that the device holds data of another account, and waits for consent. */
-export type SyncStatus = 'pending' | 'syncing' | 'synced' | 'failed' | 'off' | 'otherAccount';
+/**
+ * `partial` means that the last run skipped some records. `otherAccount` means that the device holds
+ * data of another account, and waits for consent.
+ */
+export type SyncStatus =
+  'pending' | 'syncing' | 'synced' | 'partial' | 'failed' | 'off' | 'otherAccount';
 
 export interface SyncSession {
   uid: string;
@@ -31,8 +35,8 @@ export interface SyncSession {
 export interface SyncState {
   status: SyncStatus;
   failure: CloudFailure | null;
-  /** The records that the last run skipped as oversized or unreadable. */
-  skippedCount: number;
+  /** The records that the last completed run skipped. */
+  skippedRecords: SkippedRecord[];
   startSync: (session: SyncSession) => Promise<void>;
   /** Resolves once no request of the stopped run can still reach the cloud. */
   stopSync: () => Promise<void>;
@@ -99,16 +103,17 @@ export function createSyncStore({
       if (!ledger?.isEnabled) return set({ status: ledger ? 'off' : 'otherAccount' });
       set({ status: 'syncing' });
       const editTimeAtStart = lastEditTime;
-      const skippedCount = await new SyncRun(
+      const skippedRecords = await new SyncRun(
         { services, recordStore, database, signal, getBusyResumeId, onConflicts: reportConflicts },
         ledger,
       ).execute();
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       settingsStore.getState().updateDeviceSettings({ lastSync: services.getNow().toISOString() });
+      const completedStatus = skippedRecords.length > 0 ? 'partial' : 'synced';
       set({
-        status: lastEditTime === editTimeAtStart ? 'synced' : 'pending',
+        status: lastEditTime === editTimeAtStart ? completedStatus : 'pending',
         failure: null,
-        skippedCount,
+        skippedRecords,
       });
     }
 
@@ -135,7 +140,7 @@ export function createSyncStore({
         void get().startSync(session);
       if (state.changeOrigin !== 'user') return;
       lastEditTime = Date.now();
-      if (get().status === 'synced') set({ status: 'pending' });
+      if (['synced', 'partial'].includes(get().status)) set({ status: 'pending' });
       scheduleSync(SYNC_AFTER_EDIT_DELAY_MS);
     });
 
@@ -146,11 +151,11 @@ export function createSyncStore({
     return {
       status: 'pending',
       failure: null,
-      skippedCount: 0,
+      skippedRecords: [],
       startSync(newSession) {
         session?.controller.abort();
         session = { ...newSession, controller: new AbortController() };
-        set({ status: 'pending', failure: null, skippedCount: 0 });
+        set({ status: 'pending', failure: null, skippedRecords: [] });
         return get().syncNow();
       },
       stopSync() {

@@ -18,6 +18,8 @@ const baseVersionSchema = z.object({
   deleted: z.boolean(),
 });
 
+const numbersByCollectionSchema = z.partialRecord(z.enum(COLLECTION_NAMES), z.number());
+
 /** What this device knows about the cloud copy of one account. */
 export const syncLedgerSchema = z.object({
   uid: z.string(),
@@ -28,14 +30,17 @@ export const syncLedgerSchema = z.object({
   epochId: z.string().nullable(),
   /** The device time of the last full pull, in milliseconds. */
   lastFullPullAt: z.number().nullable(),
-  /** The highest `syncedAt` pulled from each collection. */
-  cursors: z.partialRecord(z.enum(COLLECTION_NAMES), z.number()),
+  /** The `syncedAt` up to which each collection has been pulled. */
+  cursors: numbersByCollectionSchema,
+  /** The device time, in milliseconds, until which a write can still commit behind each cursor. */
+  overlapDeadlines: numbersByCollectionSchema.default({}),
   /** Keyed by `formatRecordAddress`. */
   baseVersions: z.record(z.string(), baseVersionSchema),
 });
 
 export type BaseVersion = z.infer<typeof baseVersionSchema>;
 export type SyncLedger = z.infer<typeof syncLedgerSchema>;
+export type PullCursors = SyncLedger['cursors'];
 
 export interface RemoteRecord extends RecordAddress {
   /** `null` when the cloud document fails this release's schema. */
@@ -49,6 +54,15 @@ export interface PullResult {
   remoteRecords: RemoteRecord[];
   /** True when `remoteRecords` is the whole cloud copy, not only its changes. */
   isFull: boolean;
+  /** The device time of the request, in milliseconds. */
+  startedAt: number;
+}
+
+/** `unreadable` means that the cloud document fails this release's schema. */
+export type SkipReason = 'tooLarge' | 'unreadable';
+
+export interface SkippedRecord extends RecordAddress {
+  reason: SkipReason;
 }
 
 export interface RecordWrite extends RecordAddress {

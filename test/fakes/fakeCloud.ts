@@ -76,9 +76,11 @@ export function createFakeCloud() {
               (write) =>
                 write.baseSyncedAt !== (records.get(formatRecordAddress(write))?.syncedAt ?? null),
             );
+            if (writes.some(({ id }) => id === client.invalidRecordId))
+              throw new CloudError('invalidRequest');
             if (isOutdated) throw new CloudError('refused');
-            const syncedAt = Math.max(serverTime + 1, Date.now() * 1000);
-            serverTime = syncedAt;
+            serverTime = Math.max(serverTime + 1, Date.now() * 1000);
+            const syncedAt = serverTime - client.commitDelayMs * 1000;
             for (const { collection, id, fields } of writes) {
               const remote = { collection, id, record: fields as AnyRecord, syncedAt, deviceId };
               records.set(formatRecordAddress(remote), remote);
@@ -123,6 +125,10 @@ export function createFakeCloud() {
       requestNames: [] as string[],
       /** Fails every request while it is set. */
       failure: undefined as CloudFailure | undefined,
+      /** The server rejects every push that holds this record. */
+      invalidRecordId: undefined as string | undefined,
+      /** How long before a push becomes visible the server took its timestamp. */
+      commitDelayMs: 0,
       /** Runs after a request has taken effect, and delays its response. */
       onBeforeResponse: undefined as ((name: string) => unknown) | undefined,
     };

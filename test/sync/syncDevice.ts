@@ -5,6 +5,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { deleteApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 
+import { OVERLAP_WINDOW_MS } from '@/domain/sync/pullCursors';
 import { CloudError } from '@/services/firebase/cloud.types';
 import { createCloudService } from '@/services/firebase/cloudService';
 import { selectJobs, selectResumes } from '@/store/recordSelectors';
@@ -84,6 +85,12 @@ export async function createDevice(seed = {}, addresses?) {
 
 export async function syncInOrder(...devices) {
   for (const device of devices) await device.sync();
+}
+
+/** Advances the clock of `device` and runs the last pull that reads recent writes again. */
+export function closeOverlapWindow(device) {
+  device.network.clockOffsetMs += OVERLAP_WINDOW_MS;
+  return device.sync();
 }
 
 /** Two devices on one new account, both holding `seed`. */

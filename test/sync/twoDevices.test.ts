@@ -1,11 +1,13 @@
+import { OVERLAP_WINDOW_MS } from '@/domain/sync/pullCursors';
 import { CloudError } from '@/services/firebase/cloud.types';
 import { selectSettings } from '@/store/recordSelectors';
-import { buildJob, buildResume } from '@test/fixtures/builders';
+import { buildEntry, buildJob, buildResume, buildSection } from '@test/fixtures/builders';
 import backupV1 from '@test/fixtures/formats/backup-v1.json';
 import { THREE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { getRecordLists } from '@test/support/createTestStores';
 
 import {
+  closeOverlapWindow,
   createDevicePair,
   DAY_MS,
   readCloudDocuments,
@@ -219,12 +221,43 @@ describe('after 31 days', () => {
   });
 });
 
-test('a cloud record that fails validation is skipped and reported', async () => {
+test('a cloud record that fails validation is skipped, and every run reports it', async () => {
   const { laptop, phone } = await createDevicePair(seed);
   await updateCloudDocument(laptop.getUid(), `resumes/${resume.id}`, { sections: ['unknown'] });
+  phone.network.clockOffsetMs = DAY_MS;
+  await phone.sync();
+  await closeOverlapWindow(phone);
   await phone.sync();
   expect(phone.listSummaries()).toEqual(['Original']);
-  expect(phone.syncStore.getState()).toMatchObject({ status: 'synced', skippedCount: 1 });
+  expect(phone.syncStore.getState()).toMatchObject({
+    status: 'partial',
+    skippedRecords: [{ id: resume.id, reason: 'unreadable' }],
+  });
+});
+
+test('a write with a timestamp behind the cursor arrives', async () => {
+  const otherResume = buildResume({ summary: 'Other' });
+  const { laptop, phone } = await createDevicePair({ resumes: [resume, otherResume] });
+  await updateCloudDocument(laptop.getUid(), `resumes/${resume.id}`, {
+    summary: 'Late',
+    ageMs: OVERLAP_WINDOW_MS / 2,
+  });
+  await phone.sync();
+  expect(phone.listSummaries()).toEqual(['Late', 'Other']);
+});
+
+test('a record that Firestore rejects does not stop the others', async () => {
+  const entries = [buildEntry({ extra: { __reserved__: 'Firestore forbids this field name' } })];
+  const invalidResume = buildResume({ sections: [buildSection('projects', entries)] });
+  const { laptop, phone } = await createDevicePair({
+    resumes: [invalidResume, resume],
+    jobs: [buildJob({ id: '__reserved__' }), job],
+  });
+  expect([...phone.listResumes(), ...phone.listJobs()]).toMatchObject([
+    { id: resume.id },
+    { id: job.id },
+  ]);
+  expect(laptop.getStatus()).toBe('partial');
 });
 
 test('a restore replaces the data of the other device too', async () => {
@@ -237,7 +270,7 @@ test('a restore replaces the data of the other device too', async () => {
   expect(phone.listJobs()).toEqual([]);
 });
 
-test('50 resumes and 500 jobs sync in full, and the next sync reads and writes no record', async () => {
+test('50 resumes and 500 jobs sync in full, and a later sync reads and writes no record', async () => {
   const resumes = Array.from({ length: 50 }, (_, index) => ({
     ...THREE_PAGE_RESUME,
     id: `resume-${index}`,
@@ -248,6 +281,7 @@ test('50 resumes and 500 jobs sync in full, and the next sync reads and writes n
   const { laptop, phone } = await createDevicePair({ resumes, jobs });
   expect([phone.listResumes().length, phone.listJobs().length]).toEqual([50, 500]);
   for (const device of [laptop, phone]) {
+    await closeOverlapWindow(device);
     Object.assign(device.network, { readCount: 0, writeCount: 0 });
     await device.sync();
     expect(device.getStatus()).toBe('synced');

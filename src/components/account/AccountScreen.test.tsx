@@ -74,6 +74,13 @@ describe('a guest', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(FIRST_LOGIN.email);
   });
 
+  test('sees no error of the sign-in after switching to Create account', async () => {
+    await renderAsGuest();
+    await submitCredentials({ ...FIRST_LOGIN, password: 'wrong' });
+    fireEvent.press(screen.getByRole('radio', { name: 'Create account' }));
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('requests a password reset', async () => {
     await renderAsGuest();
     await submitCredentials({ ...FIRST_LOGIN, password: '' }, 'Forgot password?');

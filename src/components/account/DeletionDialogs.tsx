@@ -34,7 +34,9 @@ export function DeleteCloudDataDialog({ onDismiss }: { onDismiss: () => void }):
 
 export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { deleteAccount } = useStoreActions('accountStore');
-  const { isBusy, errorMessage, runAction } = useCloudAction();
+  const { isBusy, errorMessage, runAction } = useCloudAction({
+    wrongCredentials: 'That password isn’t right.',
+  });
   const password = useRef('');
   const handleConfirm = (): void => void runAction(() => deleteAccount(password.current));
 

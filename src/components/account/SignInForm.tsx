@@ -25,22 +25,48 @@ const MODES = [
   { value: 'createAccount', label: 'Create account' },
 ] as const;
 
+type Mode = (typeof MODES)[number]['value'];
+
+function SyncIntroduction(): ReactElement {
+  return (
+    <View style={styles.introduction}>
+      <Icon name="cloud-sync-outline" size={48} tone="primary" />
+      <AppText variant="headline" headingLevel={2} style={styles.centered}>
+        Sync your devices
+      </AppText>
+      <AppText tone="neutral" style={styles.centered}>
+        Edit on a laptop and apply from your phone. Everything else works without an account.
+      </AppText>
+    </View>
+  );
+}
+
 export function SignInForm(): ReactElement {
   const accountActions = useStoreActions('accountStore');
-  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('signIn');
+  const [mode, setMode] = useState<Mode>('signIn');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [resetEmail, setResetEmail] = useState<string>();
-  const { isBusy, errorMessage, runAction } = useCloudAction();
+  const { isBusy, errorMessage, runAction, clearError } = useCloudAction();
   const isSignIn = mode === 'signIn';
-  const { control, handleSubmit, trigger, getValues, setFocus } = useForm<Credentials>({
-    resolver: zodResolver(isSignIn ? signInSchema : signUpSchema),
-    defaultValues: { email: '', password: '' },
-  });
+  const { control, handleSubmit, trigger, getValues, setFocus, clearErrors } = useForm<Credentials>(
+    {
+      resolver: zodResolver(isSignIn ? signInSchema : signUpSchema),
+      defaultValues: { email: '', password: '' },
+    },
+  );
   const submitForm = handleSubmit(
     (credentials) => isBusy || runAction(() => accountActions[mode](credentials)),
   );
 
+  function changeMode(newMode: Mode): void {
+    setMode(newMode);
+    setResetEmail(undefined);
+    clearError();
+    clearErrors();
+  }
+
   async function requestPasswordReset(): Promise<void> {
+    clearErrors('password');
     if (!(await trigger('email', { shouldFocus: true }))) return;
     const email = getValues('email').trim();
     setResetEmail(
@@ -50,17 +76,14 @@ export function SignInForm(): ReactElement {
 
   return (
     <ScreenScroll>
-      <View style={styles.introduction}>
-        <Icon name="cloud-sync-outline" size={48} tone="primary" />
-        <AppText variant="headline" headingLevel={2} style={styles.centered}>
-          Sync your devices
-        </AppText>
-        <AppText tone="neutral" style={styles.centered}>
-          Edit on a laptop and apply from your phone. Everything else works without an account.
-        </AppText>
-      </View>
+      <SyncIntroduction />
       <Card style={styles.form}>
-        <SegmentedControl label="Account action" options={MODES} value={mode} onChange={setMode} />
+        <SegmentedControl
+          label="Account action"
+          options={MODES}
+          value={mode}
+          onChange={changeMode}
+        />
         <FormTextField
           control={control}
           name="email"
@@ -81,6 +104,7 @@ export function SignInForm(): ReactElement {
           secureTextEntry={!isPasswordVisible}
           autoComplete={isSignIn ? 'current-password' : 'new-password'}
           autoCapitalize="none"
+          autoCorrect={false}
           returnKeyType="go"
           onSubmitEditing={() => void submitForm()}
           right={
@@ -94,7 +118,7 @@ export function SignInForm(): ReactElement {
         />
         {errorMessage && <Notice tone="red">{errorMessage}</Notice>}
         {resetEmail && !errorMessage && (
-          <Notice tone="green" icon="email-check-outline">
+          <Notice tone="green" icon="email-check-outline" isAnnounced>
             If {resetEmail} has an account, a reset link is on its way.
           </Notice>
         )}

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Icon, Notice } from '@/components/common';
 import { RADII, SPACING } from '@/constants/designTokens';
 import { formatUpdatedDate } from '@/domain/library/resumeList';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSettings } from '@/hooks/useRecords';
 import { useServices, useStoreActions, useStoreValue } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
-import { formatCount } from '@/utils/formatCount';
 
 import { CLOUD_FAILURE_MESSAGES } from './cloudMessages';
+import { SkippedRecordNotices } from './SkippedRecordNotices';
 import { SYNC_APPEARANCE } from './syncAppearance';
 import { useCloudAction } from './useCloudAction';
 
@@ -18,11 +19,12 @@ export function SyncCard({ email }: { email: string }): ReactElement {
   const { tones } = useVitaeTheme();
   const { getNow } = useServices();
   const { lastSync } = useSettings();
-  const { status, failure, skippedCount, syncNow } = useStoreValue('syncStore', (state) => state);
+  const { status, failure, syncNow } = useStoreValue('syncStore', (state) => state);
   const { enableSync } = useStoreActions('accountStore');
-  const { errorMessage, runAction } = useCloudAction();
+  const { isBusy, errorMessage, runAction } = useCloudAction();
   const { label, icon, tone } = SYNC_APPEARANCE[status];
   const isStopped = status === 'off' || status === 'otherAccount';
+  useAnnouncement(label);
 
   return (
     <Card style={styles.card}>
@@ -46,12 +48,7 @@ export function SyncCard({ email }: { email: string }): ReactElement {
           {CLOUD_FAILURE_MESSAGES[failure]} Your changes are safe on this device.
         </Notice>
       )}
-      {status === 'synced' && skippedCount > 0 && (
-        <Notice tone="orange">
-          {formatCount(skippedCount, 'item')} didn’t sync: too large, or saved by a newer version of
-          ClearVitae.
-        </Notice>
-      )}
+      {status === 'partial' && <SkippedRecordNotices />}
       {status === 'off' && (
         <AppText tone="neutral">
           Your cloud data was deleted. Turning sync on uploads what’s on this device.
@@ -68,6 +65,7 @@ export function SyncCard({ email }: { email: string }): ReactElement {
         <Button
           label={status === 'off' ? 'Turn sync on' : 'Upload and sync'}
           icon="cloud-upload-outline"
+          isLoading={isBusy}
           onPress={() => void runAction(enableSync)}
         />
       ) : (

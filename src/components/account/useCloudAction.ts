@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getCloudFailure } from '@/services/firebase/cloud.types';
+import { getCloudFailure, type CloudFailure } from '@/services/firebase/cloud.types';
 
 import { CLOUD_FAILURE_MESSAGES } from './cloudMessages';
 
@@ -9,9 +9,13 @@ export interface CloudAction {
   errorMessage: string | undefined;
   /** Resolves to `true` when `action` succeeded. */
   runAction: (action: () => Promise<void>) => Promise<boolean>;
+  clearError: () => void;
 }
 
-export function useCloudAction(): CloudAction {
+/** `messageOverrides` replaces the message of a failure where the default does not fit. */
+export function useCloudAction(
+  messageOverrides: Partial<Record<CloudFailure, string>> = {},
+): CloudAction {
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -22,12 +26,13 @@ export function useCloudAction(): CloudAction {
       await action();
       return true;
     } catch (error) {
-      setErrorMessage(CLOUD_FAILURE_MESSAGES[getCloudFailure(error)]);
+      const failure = getCloudFailure(error);
+      setErrorMessage(messageOverrides[failure] ?? CLOUD_FAILURE_MESSAGES[failure]);
       return false;
     } finally {
       setIsBusy(false);
     }
   }
 
-  return { isBusy, errorMessage, runAction };
+  return { isBusy, errorMessage, runAction, clearError: () => setErrorMessage(undefined) };
 }

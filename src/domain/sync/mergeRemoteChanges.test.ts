@@ -11,6 +11,7 @@ import { buildResume, createTestId, TEST_TIMESTAMP } from '@test/fixtures/builde
 
 import { mergeRemoteChanges } from './mergeRemoteChanges';
 import { planPush } from './planPush';
+import { getPullCursors } from './pullCursors';
 import { createSyncLedger } from './syncLedger';
 
 const DAY_MS = 86_400_000;
@@ -56,9 +57,10 @@ function createSimulation() {
       },
       pull(choice = 1) {
         const isFull = choice % 10 === 0;
-        const cursor = isFull ? 0 : (device.ledger.cursors.resumes ?? 0);
+        const cursor = isFull ? 0 : (getPullCursors(device.ledger).resumes ?? 0);
         const remoteRecords = [...cloud.values()].filter(({ syncedAt }) => syncedAt > cursor);
-        const { changes, ledger } = mergeRemoteChanges(device, { remoteRecords, isFull }, context);
+        const pull = { remoteRecords, isFull, startedAt: context.getNow().getTime() };
+        const { changes, ledger } = mergeRemoteChanges(device, pull, context);
         Object.assign(device, { records: applyRecordChanges(device.records, changes), ledger });
       },
       push() {

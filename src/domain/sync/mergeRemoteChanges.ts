@@ -15,6 +15,7 @@ import type { RecordAddress, RecordChanges, RecordSet } from '@/types/records.ty
 import type { Resume } from '@/types/resume.types';
 import type { AnyRecord, PullResult, RemoteRecord, SyncLedger } from '@/types/sync.types';
 
+import { advanceCursors } from './pullCursors';
 import { applySyncedFields } from './syncedFields';
 import { isDirty } from './syncLedger';
 
@@ -35,7 +36,7 @@ function isResume(record: AnyRecord): record is Resume {
 }
 
 /** Keeps `loser` as a conflict copy when it is a resume with content that `winner` lacks. */
-function keepLoser(merge: Merge, loser: AnyRecord, winner?: AnyRecord): void {
+function addConflictCopy(merge: Merge, loser: AnyRecord, winner?: AnyRecord): void {
   if (!isResume(loser) || loser.deleted) return;
   if (winner && isResume(winner) && hasSameContent(loser, winner)) return;
   const copy = createConflictCopy(loser, merge.context);
@@ -48,10 +49,9 @@ function keepLoser(merge: Merge, loser: AnyRecord, winner?: AnyRecord): void {
 
 function mergeRemoteRecord(merge: Merge, remote: RemoteRecord): void {
   const { collection, id, record, syncedAt } = remote;
-  const { baseVersions, cursors, deviceId } = merge.ledger;
+  const { baseVersions, deviceId } = merge.ledger;
   const key = formatRecordAddress(remote);
   const baseVersion = baseVersions[key];
-  cursors[collection] = Math.max(cursors[collection] ?? 0, syncedAt);
   if (!record || baseVersion?.syncedAt === syncedAt) return;
 
   const remoteTime = getUpdatedTime(record);
@@ -62,8 +62,8 @@ function mergeRemoteRecord(merge: Merge, remote: RemoteRecord): void {
     const localTime = getUpdatedTime(local);
     // This device's own write is the local record or its ancestor, not a concurrent edit.
     if (remote.deviceId === deviceId && localTime >= remoteTime) return;
-    if (localTime > remoteTime) return keepLoser(merge, record, local);
-    keepLoser(merge, local, record);
+    if (localTime > remoteTime) return addConflictCopy(merge, record, local);
+    addConflictCopy(merge, local, record);
   }
   if (local || !record.deleted)
     addRecordChange(merge.changes, remote, applySyncedFields(collection, local, record));
@@ -77,19 +77,20 @@ function mergePurgedRecord(merge: Merge, address: RecordAddress): void {
   delete merge.ledger.baseVersions[key];
   // An edited record that cannot have a conflict copy stays, and is uploaded again.
   if (!local || (hasLocalEdit && !isResume(local))) return;
-  if (hasLocalEdit) keepLoser(merge, local);
+  if (hasLocalEdit) addConflictCopy(merge, local);
   addRecordChange(merge.changes, address, undefined);
 }
 
 /** Merges a pull into the local records: the newer `updatedAt` wins, and the cloud wins a tie. */
 export function mergeRemoteChanges(
   local: { records: RecordSet; ledger: SyncLedger },
-  { remoteRecords, isFull }: PullResult,
+  pull: PullResult,
   context: DomainContext,
 ): MergeResult {
+  const { remoteRecords, isFull } = pull;
   const ledger = {
     ...local.ledger,
-    cursors: { ...local.ledger.cursors },
+    ...advanceCursors(local.ledger, pull, context.getNow()),
     baseVersions: { ...local.ledger.baseVersions },
   };
   const merge: Merge = { records: local.records, context, ledger, changes: {}, conflictCount: 0 };

@@ -25,9 +25,12 @@ test('starts a new batch at the byte limit, counting UTF-8 bytes', () => {
   expect(getBatchSizes(20, '林'.repeat(20_000))).toEqual([16, 4]);
 });
 
-test('skips and counts a record over the document limit', () => {
+test('skips and lists a record over the document limit', () => {
   const jobs = indexById([buildJob({ notes: 'a'.repeat(MAX_DOCUMENT_BYTES) })]);
-  expect(planFirstPush({ jobs })).toEqual({ batches: [], oversizedCount: 1 });
+  expect(planFirstPush({ jobs })).toEqual({
+    batches: [],
+    oversizedAddresses: [{ collection: 'jobs', id: Object.keys(jobs)[0] }],
+  });
 });
 
 test('pushes only the theme and accent of the settings', () => {

@@ -1,5 +1,5 @@
 import { formatRecordAddress, listRecordAddresses } from '@/domain/records/recordSets';
-import type { RecordSet } from '@/types/records.types';
+import type { RecordAddress, RecordSet } from '@/types/records.types';
 import type { RecordWrite, SyncLedger } from '@/types/sync.types';
 
 import { getSyncedFields } from './syncedFields';
@@ -13,8 +13,8 @@ export const MAX_BATCH_BYTES = 1_000_000;
 
 export interface PushPlan {
   batches: RecordWrite[][];
-  /** The number of dirty records that exceed `MAX_DOCUMENT_BYTES`. They stay on the device. */
-  oversizedCount: number;
+  /** The dirty records that exceed `MAX_DOCUMENT_BYTES`. They stay on the device. */
+  oversizedAddresses: RecordAddress[];
 }
 
 function listDirtyWrites(records: RecordSet, { baseVersions }: SyncLedger): RecordWrite[] {
@@ -37,14 +37,14 @@ export function planPush(
   ledger: SyncLedger,
   excludedKeys: ReadonlySet<string> = new Set(),
 ): PushPlan {
-  const plan: PushPlan = { batches: [], oversizedCount: 0 };
+  const plan: PushPlan = { batches: [], oversizedAddresses: [] };
   let batchBytes = 0;
   for (const write of listDirtyWrites(records, ledger)) {
     if (excludedKeys.has(formatRecordAddress(write))) continue;
     const byteCount = new TextEncoder().encode(JSON.stringify(write.fields)).length;
     const batch = plan.batches.at(-1);
     if (byteCount > MAX_DOCUMENT_BYTES) {
-      plan.oversizedCount++;
+      plan.oversizedAddresses.push({ collection: write.collection, id: write.id });
     } else if (
       batch &&
       batch.length < MAX_BATCH_WRITE_COUNT &&

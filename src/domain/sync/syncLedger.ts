@@ -14,6 +14,7 @@ export function createSyncLedger(uid: string, deviceId: string): SyncLedger {
     epochId: null,
     lastFullPullAt: null,
     cursors: {},
+    overlapDeadlines: {},
     baseVersions: {},
   };
 }

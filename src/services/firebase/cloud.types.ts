@@ -1,11 +1,12 @@
 import type { Account, Credentials } from '@/types/account.types';
 import type { RecordAddress } from '@/types/records.types';
-import type { RecordWrite, RemoteRecord, SyncLedger } from '@/types/sync.types';
+import type { PullCursors, RecordWrite, RemoteRecord } from '@/types/sync.types';
 
 export type CloudFailure =
   | 'unreachable'
   | 'timeout'
   | 'refused'
+  | 'invalidRequest'
   | 'wrongCredentials'
   | 'emailInUse'
   | 'invalidEmail'
@@ -48,8 +49,11 @@ export interface CloudDatabase {
   /** Is `refused` when the cloud copy already has an epoch. */
   createEpoch: (epochId: string) => Promise<void>;
   /** The records written after `cursors`. */
-  pullRecords: (cursors: SyncLedger['cursors']) => Promise<RemoteRecord[]>;
-  /** Writes all or nothing. Is `refused` when a `baseSyncedAt` is out of date. */
+  pullRecords: (cursors: PullCursors) => Promise<RemoteRecord[]>;
+  /**
+   * Writes all or nothing. Is `refused` when a `baseSyncedAt` is out of date, and an
+   * `invalidRequest` when a record exceeds a limit of Firestore.
+   */
   pushRecords: (writes: readonly RecordWrite[], deviceId: string) => Promise<void>;
   /** Is `refused` unless each address holds a tombstone that is expired by the server's clock. */
   purgeTombstones: (addresses: readonly RecordAddress[]) => Promise<void>;

@@ -23,7 +23,7 @@ import {
   type RecordAddress,
 } from '@/types/records.types';
 import { DEFAULT_SETTINGS } from '@/types/settings.types';
-import type { RemoteRecord } from '@/types/sync.types';
+import type { RecordWrite, RemoteRecord } from '@/types/sync.types';
 
 import type { CloudDatabase } from './cloud.types';
 import { DATA_TIMEOUT_MS, runRequest } from './runRequest';
@@ -84,6 +84,20 @@ export function createCloudDatabase(firestore: Firestore, uid: string): CloudDat
     return remoteRecords;
   }
 
+  /** Is `async` so that the SDK's synchronous validation errors become rejections. */
+  async function commitWrites(writes: readonly RecordWrite[], deviceId: string): Promise<void> {
+    const batch = writeBatch(firestore);
+    for (const { fields, baseSyncedAt, ...address } of writes) {
+      batch.set(getDocument(address), {
+        ...fields,
+        deviceId,
+        syncedAt: serverTimestamp(),
+        baseSyncedAt: baseSyncedAt === null ? null : toTimestamp(baseSyncedAt),
+      });
+    }
+    await batch.commit();
+  }
+
   return {
     readEpochId: async () =>
       (await runRequest(getDoc(epochDocument), DATA_TIMEOUT_MS)).get('epochId') ?? null,
@@ -92,18 +106,7 @@ export function createCloudDatabase(firestore: Firestore, uid: string): CloudDat
       (
         await Promise.all(COLLECTION_NAMES.map((name) => pullCollection(name, cursors[name])))
       ).flat(),
-    pushRecords(writes, deviceId) {
-      const batch = writeBatch(firestore);
-      for (const { fields, baseSyncedAt, ...address } of writes) {
-        batch.set(getDocument(address), {
-          ...fields,
-          deviceId,
-          syncedAt: serverTimestamp(),
-          baseSyncedAt: baseSyncedAt === null ? null : toTimestamp(baseSyncedAt),
-        });
-      }
-      return runRequest(batch.commit(), DATA_TIMEOUT_MS);
-    },
+    pushRecords: (writes, deviceId) => runRequest(commitWrites(writes, deviceId), DATA_TIMEOUT_MS),
     purgeTombstones(addresses) {
       const batch = writeBatch(firestore);
       for (const address of addresses) batch.delete(getDocument(address));

@@ -19,6 +19,9 @@ const FAILURES_BY_CODE: Record<string, CloudFailure | undefined> = {
   'auth/too-many-requests': 'tooManyAttempts',
   'auth/user-disabled': 'accountDisabled',
   'permission-denied': 'refused',
+  // Firestore Lite reports every HTTP 400 with this code.
+  'failed-precondition': 'invalidRequest',
+  'invalid-argument': 'invalidRequest',
   unavailable: 'unreachable',
   // Firestore reports a failed `fetch` as `unknown`, and Functions reports one as `internal`.
   unknown: 'unreachable',

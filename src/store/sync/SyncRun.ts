@@ -6,11 +6,18 @@ import {
   removeBaseVersions,
 } from '@/domain/sync/planPurge';
 import { planPush } from '@/domain/sync/planPush';
+import { getPullCursors } from '@/domain/sync/pullCursors';
 import { needsFullPull, repairLedger } from '@/domain/sync/syncLedger';
 import { getCloudFailure, type CloudDatabase } from '@/services/firebase/cloud.types';
 import { writeSyncLedger } from '@/services/storage/ledgerRepository';
-import type { RecordSet } from '@/types/records.types';
-import type { PullResult, SyncLedger } from '@/types/sync.types';
+import type { RecordAddress, RecordSet } from '@/types/records.types';
+import type {
+  PullResult,
+  RecordWrite,
+  SkippedRecord,
+  SkipReason,
+  SyncLedger,
+} from '@/types/sync.types';
 
 import type { BaseDependencies } from '../stores.types';
 
@@ -37,25 +44,34 @@ export interface SyncRunOptions extends Pick<BaseDependencies, 'services' | 'rec
  * ledger, so a run that is cut off at any step leaves a state that the next run completes.
  */
 export class SyncRun {
-  private readonly unreadableKeys = new Set<string>();
+  /** Keyed by `formatRecordAddress`. */
+  private readonly skippedRecords = new Map<string, SkippedRecord>();
 
   constructor(
     private readonly options: SyncRunOptions,
     private ledger: SyncLedger,
   ) {}
 
-  /** Resolves to the number of records that could not be synchronised. */
-  async execute(): Promise<number> {
+  /** Resolves to the records that could not be synchronised. */
+  async execute(): Promise<SkippedRecord[]> {
     this.ledger = repairLedger(this.ledger, this.getRecords());
     if (this.ledger.epochId === null) await this.joinEpoch();
     await this.pullChanges(needsFullPull(this.ledger, this.options.services.getNow()));
-    const oversizedCount = await this.pushChanges(1);
+    await this.pushChanges(1);
     await this.purgeTombstones();
-    return oversizedCount + this.unreadableKeys.size;
+    return [...this.skippedRecords.values()];
+  }
+
+  private throwIfCancelled(): void {
+    if (this.options.signal.aborted) throw new SyncInterruption('cancelled');
+  }
+
+  private skipRecord({ collection, id }: RecordAddress, reason: SkipReason): void {
+    this.skippedRecords.set(formatRecordAddress({ collection, id }), { collection, id, reason });
   }
 
   private getRecords(): RecordSet {
-    if (this.options.signal.aborted) throw new SyncInterruption('cancelled');
+    this.throwIfCancelled();
     return this.options.recordStore.getState().records;
   }
 
@@ -69,10 +85,9 @@ export class SyncRun {
 
   private async pullChanges(isFull: boolean): Promise<void> {
     const { database, services, recordStore, onConflicts } = this.options;
-    const pull = {
-      remoteRecords: await database.pullRecords(isFull ? {} : this.ledger.cursors),
-      isFull,
-    };
+    const startedAt = services.getNow().getTime();
+    const remoteRecords = await database.pullRecords(isFull ? {} : getPullCursors(this.ledger));
+    const pull = { remoteRecords, isFull, startedAt };
     // Checked after the pull: deleting the cloud data removes the epoch first, so a pull that saw
     // part of the deletion is never merged as if the records had been deleted one by one.
     if ((await database.readEpochId()) !== this.ledger.epochId)
@@ -86,9 +101,8 @@ export class SyncRun {
     );
     recordStore.getState().writeRecords(changes, 'sync');
     if (conflictCount > 0) onConflicts(conflictCount);
-    for (const remote of pull.remoteRecords)
-      if (!remote.record) this.unreadableKeys.add(formatRecordAddress(remote));
-    if (isFull || pull.remoteRecords.length > 0) await this.saveLedger(ledger);
+    for (const remote of remoteRecords) if (!remote.record) this.skipRecord(remote, 'unreadable');
+    if (isFull || remoteRecords.length > 0) await this.saveLedger(ledger);
   }
 
   private changesBusyResume({ remoteRecords }: PullResult): boolean {
@@ -102,19 +116,16 @@ export class SyncRun {
     );
   }
 
-  /** Resolves to the number of oversized records. */
-  private async pushChanges(attemptNumber: number): Promise<number> {
-    const { batches, oversizedCount } = planPush(
+  private async pushChanges(attemptNumber: number): Promise<void> {
+    const { batches, oversizedAddresses } = planPush(
       this.getRecords(),
       this.ledger,
-      this.unreadableKeys,
+      new Set(this.skippedRecords.keys()),
     );
-    if (batches.length === 0) return oversizedCount;
+    for (const address of oversizedAddresses) this.skipRecord(address, 'tooLarge');
+    if (batches.length === 0) return;
     try {
-      for (const batch of batches) {
-        if (this.options.signal.aborted) throw new SyncInterruption('cancelled');
-        await this.options.database.pushRecords(batch, this.ledger.deviceId);
-      }
+      for (const batch of batches) await this.pushBatch(batch);
     } catch (error) {
       if (getCloudFailure(error) !== 'refused' || attemptNumber === MAX_PUSH_ATTEMPTS) throw error;
       // Another device wrote first. If its changes do not explain the refusal, a full pull does.
@@ -122,7 +133,20 @@ export class SyncRun {
       return this.pushChanges(attemptNumber + 1);
     }
     await this.pullChanges(false);
-    return oversizedCount;
+  }
+
+  /** Firestore rejects a whole batch for one record past its limits. Bisection finds that record. */
+  private async pushBatch(batch: readonly RecordWrite[]): Promise<void> {
+    this.throwIfCancelled();
+    try {
+      await this.options.database.pushRecords(batch, this.ledger.deviceId);
+    } catch (error) {
+      if (getCloudFailure(error) !== 'invalidRequest') throw error;
+      if (batch.length === 1) return batch.forEach((write) => this.skipRecord(write, 'tooLarge'));
+      const middleIndex = Math.ceil(batch.length / 2);
+      await this.pushBatch(batch.slice(0, middleIndex));
+      await this.pushBatch(batch.slice(middleIndex));
+    }
   }
 
   private async purgeTombstones(): Promise<void> {
@@ -144,10 +168,10 @@ export class SyncRun {
 
   /** The records are stored first, so the ledger never names a version that storage lacks. */
   private async saveLedger(ledger: SyncLedger): Promise<void> {
-    const { services, recordStore, signal } = this.options;
+    const { services, recordStore } = this.options;
     if (!(await recordStore.getState().flushChanges()))
       throw new Error('flushChanges failed, so the sync ledger was not saved.');
-    if (signal.aborted) throw new SyncInterruption('cancelled');
+    this.throwIfCancelled();
     await writeSyncLedger(services.keyValueStore, ledger);
     this.ledger = ledger;
   }
