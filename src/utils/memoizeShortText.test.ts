@@ -13,6 +13,13 @@ describe('memoizeShortText', () => {
     expect(getBox(longText)).not.toBe(getBox(longText));
   });
 
+  it('computes a result again after clearCache', () => {
+    const getBox = memoizeShortText((text) => ({ text }));
+    const firstBox = getBox('weld');
+    getBox.clearCache();
+    expect(getBox('weld')).not.toBe(firstBox);
+  });
+
   it('evicts its results when the cache is full', () => {
     const getBox = memoizeShortText((text) => ({ text }));
     const firstBox = getBox('weld');

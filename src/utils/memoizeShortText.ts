@@ -7,9 +7,9 @@ export const MAX_CACHED_TEXT_LENGTH = 64;
  */
 export function memoizeShortText<Result extends object | string>(
   compute: (text: string) => Result,
-): (text: string) => Result {
+): ((text: string) => Result) & { clearCache: () => void } {
   const resultsByText = new Map<string, Result>();
-  return (text) => {
+  const getResult = (text: string): Result => {
     const cachedResult = resultsByText.get(text);
     if (cachedResult !== undefined) return cachedResult;
     const result = compute(text);
@@ -17,4 +17,5 @@ export function memoizeShortText<Result extends object | string>(
     if (text.length <= MAX_CACHED_TEXT_LENGTH) resultsByText.set(text, result);
     return result;
   };
+  return Object.assign(getResult, { clearCache: () => resultsByText.clear() });
 }

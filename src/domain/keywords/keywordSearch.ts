@@ -6,6 +6,7 @@ import {
   addPhrase,
   createPhraseIndex,
   findPhraseAt,
+  hasPhraseStart,
   type PhraseIndex,
   type PhraseMatch,
 } from './phraseIndex';
@@ -21,7 +22,8 @@ export interface KeywordRange {
 
 interface KeywordSpelling {
   keyword: JobKeyword;
-  isAmbiguous: boolean;
+  /** Looked up at the first occurrence, since most spellings never occur. */
+  isAmbiguous?: boolean;
 }
 
 export type KeywordIndex = PhraseIndex<KeywordSpelling>;
@@ -57,15 +59,18 @@ function listInflections({ term, kind }: JobKeyword): string[] {
   return [...(hasPastTense ? [`${word.slice(0, -3)}ed`] : []), ...(RELATED_WORDS.get(word) ?? [])];
 }
 
+/** Only a single word can be mistaken for an ordinary one. */
+function isAmbiguousSpelling(spelling: string): boolean {
+  return !spelling.includes(' ') && findSkillSpelling(spelling)?.value.isAmbiguous === true;
+}
+
 function buildKeywordIndex(keywords: readonly JobKeyword[]): KeywordIndex {
   const index: KeywordIndex = createPhraseIndex();
   for (const keyword of keywords) {
     const aliases = keyword.aliases ?? listAliases(findSkillSpelling(keyword.term)?.value.skill);
-    for (const spelling of [keyword.term].concat(aliases, listInflections(keyword))) {
-      // Only a single word can be mistaken for an ordinary one.
-      const entry = spelling.includes(' ') ? undefined : findSkillSpelling(spelling);
-      addPhrase(index, spelling, { keyword, isAmbiguous: entry?.value.isAmbiguous ?? false });
-    }
+    addPhrase(index, keyword.term, { keyword });
+    for (const alias of aliases) addPhrase(index, alias, { keyword });
+    for (const inflection of listInflections(keyword)) addPhrase(index, inflection, { keyword });
   }
   return index;
 }
@@ -86,8 +91,10 @@ function addRanges(
   const start = tokens[match.startIndex]?.start ?? 0;
   const end = tokens[match.endIndex - 1]?.end ?? start;
   for (const phrase of match.phrases) {
-    if (meansSpelling(tokens, match, phrase))
+    phrase.value.isAmbiguous ??= isAmbiguousSpelling(phrase.text);
+    if (meansSpelling(tokens, match, phrase)) {
       ranges.push({ keyword: phrase.value.keyword, start, end });
+    }
   }
   if (match.shorterMatch) addRanges(ranges, tokens, match.shorterMatch);
 }
@@ -95,6 +102,7 @@ function addRanges(
 /** Every occurrence of a keyword of `index` among `tokens`. Occurrences may overlap. */
 export function searchKeywords(tokens: readonly Token[], index: KeywordIndex): KeywordRange[] {
   const ranges: KeywordRange[] = [];
+  if (!hasPhraseStart(index, tokens)) return ranges;
   for (let startIndex = 0; startIndex < tokens.length; startIndex++) {
     const match = findPhraseAt(index, tokens, startIndex);
     if (match) addRanges(ranges, tokens, match);

@@ -107,6 +107,16 @@ function extendMatch<Value>(
   return match;
 }
 
+/** False when no phrase of `index` can match `tokens`, whether adjacent or reworded. */
+export function hasPhraseStart<Value>(
+  index: PhraseIndex<Value>,
+  tokens: readonly Token[],
+): boolean {
+  return tokens.some(
+    ({ key, separator }) => separator === 'hyphen' || index.children?.has(key) === true,
+  );
+}
+
 /** The longest phrase of `index` that starts at `tokens[startIndex]`. */
 export function findPhraseAt<Value>(
   index: PhraseIndex<Value>,

@@ -10,6 +10,7 @@ import {
   type Phrase,
   type PhraseIndex,
 } from './phraseIndex';
+import { clearTokenCache } from './tokenizeText';
 
 export interface Skill {
   /** The usual spelling first. */
@@ -71,6 +72,7 @@ export function indexNextSkillField(): boolean {
   for (const { spellings } of listSkills(field)) {
     for (const spelling of spellings) addPhrase(dictionary, spelling.text, spelling);
   }
+  if (unindexedFields.length === 0) clearTokenCache();
   return true;
 }
 

@@ -103,7 +103,7 @@ function hasSameEnding(lastWord: string, spelling: string): boolean {
 export function meansSpelling(
   tokens: readonly Token[],
   span: TokenSpan,
-  { text, value }: Phrase<{ isAmbiguous: boolean }>,
+  { text, value }: Phrase<{ isAmbiguous?: boolean }>,
 ): boolean {
   if (!hasSameEnding(tokens[span.endIndex - 1]?.text ?? '', text)) return false;
   return !value.isAmbiguous || isUsedAsName(tokens, span, text);

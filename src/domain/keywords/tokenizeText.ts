@@ -1,6 +1,6 @@
 import { memoizeShortText } from '@/utils/memoizeShortText';
-import { splitAtSpaces } from '@/utils/splitAtSpaces';
 
+import { findChunkEnd } from './findChunkEnd';
 import { normalizeWord } from './normalizeWord';
 
 /** The strongest punctuation between a token and the one before it. `stop` starts a sentence. */
@@ -29,12 +29,13 @@ const TOKEN =
 /** "RNs" is a plural, whereas the three letters of "AWS" and "gas" are not. */
 const SHORT_PLURAL = /^[A-Z]{2}s$/;
 const SENTENCE_MARKS = /[.!?•●▪■◦·]/g;
+const SPACE_CODE = 0x20;
 const SPECIAL_CHARACTER = /[^\da-z]/;
 /** The full stop after "e.g", "B.S" or "incl" ends no sentence. */
 const ABBREVIATION = /^(?:(?:[a-z]{1,2}\.)+[a-z]|eg|ie|vs|incl|approx|min|sr|jr|st)$/i;
 
-/** A token of a chunk, which is the text between two spaces. `start` is relative to the chunk. */
-type ChunkToken = Pick<Token, 'text' | 'word' | 'key' | 'start'>;
+/** A token of a chunk. `start` and `end` are relative to the chunk. */
+type ChunkToken = Omit<Token, 'separator'>;
 
 function simplifyWord(lowerCaseText: string): string {
   if (!SPECIAL_CHARACTER.test(lowerCaseText) || lowerCaseText === '.net') return lowerCaseText;
@@ -57,7 +58,7 @@ const classifyGap = memoizeShortText((gap): Separator => {
 
 function classifySeparator(text: string, previous: Token | undefined, start: number): Separator {
   if (!previous) return 'stop';
-  if (start === previous.end + 1 && text[previous.end] === ' ') return 'space';
+  if (start === previous.end + 1 && text.charCodeAt(previous.end) === SPACE_CODE) return 'space';
   const gap = text.slice(previous.end, start);
   const separator = classifyGap(gap);
   return separator === 'stop' && ABBREVIATION.test(previous.text)
@@ -72,29 +73,34 @@ const tokenizeChunk = memoizeShortText((chunk): ChunkToken[] => {
     const word = simplifyWord(text.toLowerCase());
     const isShortPlural = text.length === 3 && SHORT_PLURAL.test(text);
     end = start + text.length;
-    return { text, word, key: isShortPlural ? word.slice(0, -1) : normalizeWord(word), start };
+    return { text, word, key: isShortPlural ? word.slice(0, -1) : normalizeWord(word), start, end };
   });
 });
+
+/** Call after tokenizing many words that will not recur: they make every later lookup slower. */
+export function clearTokenCache(): void {
+  tokenizeChunk.clearCache();
+}
 
 /** Splits `text` into words. "C++", "C#", ".NET", "Node.js" and "R&D" are one token each. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
-  let chunkStart = 0;
-  for (const chunk of splitAtSpaces(text)) {
-    for (const chunkToken of tokenizeChunk(chunk)) {
+  for (let chunkStart = 0; chunkStart < text.length;) {
+    const chunkEnd = findChunkEnd(text, chunkStart);
+    for (const chunkToken of tokenizeChunk(text.slice(chunkStart, chunkEnd))) {
       const start = chunkStart + chunkToken.start;
       previous = {
         text: chunkToken.text,
         word: chunkToken.word,
         key: chunkToken.key,
         start,
-        end: start + chunkToken.text.length,
+        end: chunkStart + chunkToken.end,
         separator: classifySeparator(text, previous, start),
       };
       tokens.push(previous);
     }
-    chunkStart += chunk.length + 1;
+    chunkStart = chunkEnd + 1;
   }
   return tokens;
 }

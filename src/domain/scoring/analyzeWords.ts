@@ -1,7 +1,7 @@
 import { STOP_WORDS } from '@/data/stopWords';
+import { findChunkEnd } from '@/domain/keywords/findChunkEnd';
 import { hasWeakPhraseAnchor } from '@/domain/writing/findWeakPhrases';
 import { memoizeShortText } from '@/utils/memoizeShortText';
-import { splitAtSpaces } from '@/utils/splitAtSpaces';
 
 import { countWords } from './countWords';
 
@@ -34,11 +34,13 @@ export function analyzeWords(text: string): WordAnalysis {
   const terms: string[] = [];
   let wordCount = 0;
   let mayHaveWeakPhrase = false;
-  for (const chunk of splitAtSpaces(text)) {
-    const analysis = analyzeChunk(chunk);
+  for (let start = 0; start < text.length;) {
+    const end = findChunkEnd(text, start);
+    const analysis = analyzeChunk(text.slice(start, end));
     wordCount += analysis.wordCount;
     mayHaveWeakPhrase ||= analysis.mayHaveWeakPhrase;
     for (const term of analysis.terms) terms.push(term);
+    start = end + 1;
   }
   return { wordCount, terms, mayHaveWeakPhrase };
 }

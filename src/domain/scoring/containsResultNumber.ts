@@ -56,13 +56,14 @@ function isYear({ digits, before, after }: Numeral): boolean {
 /** True after a product name or a label: "Windows 11", "iOS 17", "tier 2". */
 function followsName({ before, after }: Numeral): boolean {
   if (!before.endsWith(' ')) return false;
-  const words = before.trim().split(' ');
-  const word = words.pop() ?? '';
+  const words = before.trim();
+  const wordStart = words.lastIndexOf(' ') + 1;
+  const word = words.slice(wordStart);
   if (LABEL_WORD_PATTERN.test(word)) return true;
   if (!/[A-Z]/.test(word) || /[,.:;)]$/.test(word) || QUANTITY_WORD_PATTERN.test(word))
     return false;
   // The first word of a sentence has a capital letter whether or not it is a name.
-  const isFirstWord = /^$|[.:;•-]$/.test(words.pop() ?? '');
+  const isFirstWord = /^$|[ .:;•-] $/.test(words.slice(0, wordStart));
   if (!isFirstWord || /.[A-Z]/.test(word)) return true;
   return !findLeadingVerb(`${word} the`) && !PLURAL_NOUN_PATTERN.test(after);
 }

@@ -21,7 +21,9 @@ function countDateWords(date: string | null): number {
 
 function countEntryWords({ title, org, location, extra, startDate, endDate }: Entry): number {
   return (
-    sumCounts([title, org, location], countTextWords) +
+    countTextWords(title) +
+    countTextWords(org) +
+    countTextWords(location) +
     sumCounts(Object.values(extra), countTextWords) +
     countDateWords(startDate) +
     (endDate === startDate ? 0 : countDateWords(endDate))

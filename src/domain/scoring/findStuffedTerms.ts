@@ -40,17 +40,16 @@ export function findStuffedTerms(
   wordCount: number,
 ): StuffedTerm[] {
   const maxCount = getMaxTermCount(wordCount);
-  const countsByTerm = new Map<string, number>();
-  const frequentTerms: string[] = [];
+  const tallies = new Map<string, StuffedTerm>();
+  const frequentTerms: StuffedTerm[] = [];
   for (const terms of termLists.concat(skillNames.map(listSkillTerms))) {
     for (const term of terms) {
-      const count = (countsByTerm.get(term) ?? 0) + 1;
-      countsByTerm.set(term, count);
-      if (count === maxCount + 1) frequentTerms.push(term);
+      const tally = tallies.get(term);
+      if (!tally) tallies.set(term, { term, count: 1 });
+      else if (++tally.count === maxCount + 1) frequentTerms.push(tally);
     }
   }
   return frequentTerms
-    .filter(isMeaningfulTerm)
-    .map((term) => ({ term, count: countsByTerm.get(term) ?? 0 }))
+    .filter(({ term }) => isMeaningfulTerm(term))
     .sort((left, right) => right.count - left.count);
 }

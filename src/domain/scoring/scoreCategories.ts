@@ -54,12 +54,11 @@ export function scoreCategories(
   deductions: CategoryDeductions,
   resolvedIssueId?: string,
 ): CategoryScores {
-  return Object.fromEntries(
-    SCORE_CATEGORIES.map((category) => [
-      category,
-      applyDeductions(deductions[category], resolvedIssueId),
-    ]),
-  ) as CategoryScores;
+  const scores: Partial<CategoryScores> = {};
+  for (const category of SCORE_CATEGORIES) {
+    scores[category] = applyDeductions(deductions[category], resolvedIssueId);
+  }
+  return scores as CategoryScores;
 }
 
 /** Unless `countsKeywords`, the keyword weight is spread over the others in proportion. */

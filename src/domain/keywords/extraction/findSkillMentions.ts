@@ -81,7 +81,9 @@ function createMention(
 
 function recordSkill({ type, skill }: Mention, skillsByField: SkillsByField): void {
   if (type !== 'skill' || !skill) return;
-  skillsByField.set(skill.field, (skillsByField.get(skill.field) ?? new Set()).add(skill));
+  const fieldSkills = skillsByField.get(skill.field);
+  if (fieldSkills) fieldSkills.add(skill);
+  else skillsByField.set(skill.field, new Set([skill]));
 }
 
 /**
