@@ -6,7 +6,7 @@ import { createFakeCloud, FIRST_LOGIN, SECOND_LOGIN } from '@test/fakes/fakeClou
 import { throwDiskFullError } from '@test/fakes/fakeKeyValueStore';
 import { buildJob, buildResume } from '@test/fixtures/builders';
 import backupV1 from '@test/fixtures/formats/backup-v1.json';
-import { createTestStores, relaunchStores } from '@test/support/createTestStores';
+import { createTestStores, getRecordLists, relaunchStores } from '@test/support/createTestStores';
 
 import { selectResumes, selectSettings } from './recordSelectors';
 import { FIRST_RETRY_DELAY_MS, SYNC_AFTER_EDIT_DELAY_MS } from './syncStore';
@@ -221,6 +221,49 @@ describe('one conflict creates one conflict copy', () => {
     await Promise.all([syncNow(laptop), syncNow(secondTab)]);
     await jest.advanceTimersByTimeAsync(500);
     expect(listSummaries(await relaunchStores(laptop))).toEqual(['Laptop', 'Phone']);
+  });
+});
+
+describe.each(['laptop', 'phone'])('when the %s syncs a concurrent edit first', (firstName) => {
+  const revision = { updatedAt: '2020-01-01T00:00:00.000Z' };
+  const job = buildJob({ notes: 'Call Ana', ...revision });
+
+  /** Resolves to the records of the laptop. The edit of the phone is the newer one. */
+  async function editOnBothDevices(collection, record, laptopChanges, phoneChanges) {
+    const laptop = await signIn(await createDevice({ [collection]: [record] }));
+    const phone = await signIn(await createDevice());
+    laptop.recordStore.getState().saveRecords({ [collection]: [{ ...record, ...laptopChanges }] });
+    jest.setSystemTime(Date.now() + 1000);
+    phone.recordStore.getState().saveRecords({ [collection]: [{ ...record, ...phoneChanges }] });
+    const devices = firstName === 'laptop' ? [laptop, phone] : [phone, laptop];
+    for (const device of [...devices, ...devices]) await syncNow(device);
+    return getRecordLists(laptop);
+  }
+
+  test('the older notes of a job are kept in its history', async () => {
+    expect(
+      await editOnBothDevices('jobs', job, { notes: 'Offer is 52k' }, { stage: 'offer' }),
+    ).toMatchObject({
+      jobs: [{ stage: 'offer', notes: 'Call Ana' }],
+      jobEvents: [{ jobId: job.id, type: 'note', note: expect.stringMatching(/Offer is 52k$/) }],
+    });
+  });
+
+  test('notes that the newer job contains add no history', async () => {
+    expect(
+      await editOnBothDevices('jobs', job, { stage: 'offer' }, { notes: 'Call Ana today' }),
+    ).toMatchObject({ jobEvents: [] });
+  });
+
+  test('the older cover letter is kept as another draft', async () => {
+    const letter = { ...backupV1.documents[0], kind: 'coverLetter', ...revision };
+    const { documents } = await editOnBothDevices(
+      'documents',
+      letter,
+      { text: 'Older' },
+      { text: 'Newer' },
+    );
+    expect(documents).toMatchObject([{ id: letter.id, text: 'Newer' }, { text: 'Older' }]);
   });
 });
 

@@ -2,6 +2,7 @@ import {
   addRecordChange,
   formatRecordAddress,
   listActiveRecords,
+  listRecordAddresses,
   parseRecordAddress,
 } from '@/domain/records/recordSets';
 import {
@@ -15,6 +16,7 @@ import type { RecordAddress, RecordChanges, RecordSet } from '@/types/records.ty
 import type { Resume } from '@/types/resume.types';
 import type { AnyRecord, PullResult, RemoteRecord, SyncLedger } from '@/types/sync.types';
 
+import { preserveConflictText } from './preserveConflictText';
 import { advanceCursors } from './pullCursors';
 import { applySyncedFields } from './syncedFields';
 import { isDirty } from './syncLedger';
@@ -23,6 +25,7 @@ export interface MergeResult {
   /** What to write to the local records. */
   changes: RecordChanges;
   ledger: SyncLedger;
+  /** The number of resume conflict copies in `changes`. */
   conflictCount: number;
 }
 
@@ -47,6 +50,16 @@ function addConflictCopy(merge: Merge, loser: AnyRecord, winner?: AnyRecord): vo
   merge.conflictCount++;
 }
 
+function resolveConflict(merge: Merge, loser: AnyRecord, winner: AnyRecord): void {
+  addConflictCopy(merge, loser, winner);
+  const changes = preserveConflictText(loser, winner);
+  for (const address of listRecordAddresses(changes)) {
+    const { collection, id } = address;
+    if (!merge.records[collection][id] && !merge.changes[collection]?.[id])
+      addRecordChange(merge.changes, address, changes[collection]?.[id]);
+  }
+}
+
 function mergeRemoteRecord(merge: Merge, remote: RemoteRecord): void {
   const { collection, id, record, syncedAt } = remote;
   const { baseVersions, deviceId } = merge.ledger;
@@ -62,8 +75,8 @@ function mergeRemoteRecord(merge: Merge, remote: RemoteRecord): void {
     const localTime = getUpdatedTime(local);
     // This device's own write is the local record or its ancestor, not a concurrent edit.
     if (remote.deviceId === deviceId && localTime >= remoteTime) return;
-    if (localTime > remoteTime) return addConflictCopy(merge, record, local);
-    addConflictCopy(merge, local, record);
+    if (localTime > remoteTime) return resolveConflict(merge, record, local);
+    resolveConflict(merge, local, record);
   }
   if (local || !record.deleted)
     addRecordChange(merge.changes, remote, applySyncedFields(collection, local, record));
