@@ -24,6 +24,14 @@ test('maps the contact details to basics', () => {
   });
 });
 
+test('writes a link that is not a web address as a username', () => {
+  const contact = { ...buildResume().contact, links: ['NMC PIN 12A3456E', 'example.com/priya'] };
+  expect(convertToJsonResume(buildResume({ contact })).basics).toMatchObject({
+    url: 'https://example.com/priya',
+    profiles: [{ username: 'NMC PIN 12A3456E' }],
+  });
+});
+
 test('writes a current position without endDate', () => {
   const entry = buildEntry({ endDate: 'present', bullets: ['Cut stockouts 18%'] });
   expect(convertSection(buildSection('experience', [entry])).work).toEqual([

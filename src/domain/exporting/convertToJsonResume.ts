@@ -4,6 +4,7 @@ import {
   isDetailSection,
   isSkillSection,
 } from '@/domain/editing/resumeSections';
+import { getWebHref } from '@/domain/rendering/linkTargets';
 import type {
   DetailSection,
   DetailSectionType,
@@ -33,8 +34,7 @@ function omitEmptyFields(fields: JsonObject): JsonObject {
 }
 
 function convertUrl(text = ''): string {
-  const url = text.trim();
-  return !url || /^[a-z]+:\/\//i.test(url) ? url : `https://${url}`;
+  return getWebHref(text.trim()) ?? text;
 }
 
 /** The format marks a current position by the absence of `endDate`. */
@@ -96,7 +96,9 @@ function convertSkills(skills: SkillEntry[]): JsonObject[] {
 }
 
 function convertBasics({ contact, headline, summary }: Resume): JsonObject {
-  const [url, ...profileUrls] = contact.links.map(convertUrl).filter(Boolean);
+  const links = contact.links.map((link) => link.trim()).filter(Boolean);
+  const [url, ...profileUrls] = links.flatMap((link) => getWebHref(link) ?? []);
+  const usernames = links.filter((link) => !getWebHref(link));
   const [city, ...regionParts] = contact.location.split(',');
   return omitEmptyFields({
     name: contact.name,
@@ -106,7 +108,10 @@ function convertBasics({ contact, headline, summary }: Resume): JsonObject {
     url,
     summary,
     location: omitEmptyFields({ city: city?.trim(), region: regionParts.join(',').trim() }),
-    profiles: profileUrls.map((profileUrl) => ({ url: profileUrl })),
+    profiles: [
+      ...profileUrls.map((profileUrl) => ({ url: profileUrl })),
+      ...usernames.map((username) => ({ username })),
+    ],
   });
 }
 

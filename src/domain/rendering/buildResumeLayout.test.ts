@@ -68,3 +68,18 @@ describe('buildResumeLayout', () => {
     });
   });
 });
+
+test.each([
+  ['• Led a team', 'Led a team'],
+  ['- Led a team', 'Led a team'],
+  ['* Led a team', 'Led a team'],
+  ['-5% churn', '-5% churn'],
+  ['- 20 °C storage', '- 20 °C storage'],
+  ['3. Platz', '3. Platz'],
+])('the bullet "%s" is printed as "%s"', (typedText, expectedText) => {
+  const sections = [buildSection('experience', [buildEntry({ bullets: [typedText] })])];
+
+  expect(buildResumeLayout(buildResume({ sections })).sections).toMatchObject([
+    { entries: [{ bullets: [{ text: expectedText }] }] },
+  ]);
+});

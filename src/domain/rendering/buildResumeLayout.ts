@@ -33,6 +33,8 @@ const DETAIL_LABELS: Partial<Record<ExtraFieldKey, string>> = {
 };
 /** Matches a value that carries its own label, such as "GPA 3.8". */
 const LABELED_DETAIL_PATTERN = /\b(?:c?gpa|grade|id|licen[cs]e)\b/i;
+/** A typed list marker, which would follow the printed one. A dash before a digit may be a sign. */
+const TYPED_MARKER_PATTERN = /^(?:• ?|[-–*] (?=\p{L}))/u;
 
 function buildContacts({ email, phone, location, links }: Contact): LayoutContact[] {
   const buildContact = (
@@ -72,7 +74,7 @@ function buildEntry(entry: Entry, sectionType: DetailSectionType): LayoutEntry {
     dates: formatDateRange(entry),
     details: buildDetails(entry, sectionType),
     bullets: entry.bullets
-      .map(({ id, text }) => ({ id, text: normalizeLine(text) }))
+      .map(({ id, text }) => ({ id, text: normalizeLine(text).replace(TYPED_MARKER_PATTERN, '') }))
       .filter((bullet) => bullet.text),
   };
 }

@@ -1,5 +1,6 @@
 import { ExternalHyperlink, HeadingLevel, Paragraph, TextRun, type ParagraphChild } from 'docx';
 
+import { splitContactsIntoRows } from '@/domain/rendering/splitContactsIntoRows';
 import type { LayoutText, ResumeLayout } from '@/types/layout.types';
 
 import { STYLE_IDS } from './docxStyles';
@@ -23,8 +24,8 @@ export function createHeaderParagraphs({ name, headline, contacts }: ResumeLayou
   return [
     name ? new Paragraph({ text: name, heading: HeadingLevel.TITLE }) : [],
     headline ? new Paragraph({ text: headline, style: STYLE_IDS.headline }) : [],
-    contacts.length > 0
-      ? new Paragraph({ children: createFieldRuns(contacts), style: STYLE_IDS.contact })
-      : [],
+    splitContactsIntoRows(contacts).map(
+      (row) => new Paragraph({ children: createFieldRuns(row), style: STYLE_IDS.contact }),
+    ),
   ].flat();
 }

@@ -128,7 +128,7 @@ export function createDocxStyles(design: Design): IStylesOptions {
         name: 'Contact Details',
         basedOn: 'Normal',
         run: { color: muted },
-        paragraph: { alignment, spacing: { before: getGap(4) } },
+        paragraph: { alignment, contextualSpacing: true, spacing: { before: getGap(4) } },
       },
       {
         id: STYLE_IDS.entryDetails,

@@ -47,6 +47,12 @@ test('writes markup characters as typed', async () => {
   expect(text).toContain('\nKept "R&D" waste <2%\n');
 });
 
+test('puts the links of long contact details in a paragraph of their own', async () => {
+  const link = 'https://example.com/in/priya-raman-1a2b3c4d5';
+  const text = await readText({ ...resume, contact: { ...resume.contact, links: [link] } });
+  expect(text.split('\n')).toContain(link);
+});
+
 test.each(['word/document.xml', 'docProps/core.xml'])(
   '%s holds no character that XML forbids',
   async (partName) => {

@@ -1,10 +1,8 @@
 import type { LayoutContact } from '@/types/layout.types';
 import type { TemplateTraits } from '@/types/template.types';
 
+import { splitContactsIntoRows } from '../splitContactsIntoRows';
 import { joinWithSeparator, renderElement, renderLink } from './renderText';
-
-/** Above this many characters, the links move to a line of their own. */
-const MAX_SINGLE_LINE_LENGTH = 80;
 
 const ICON_PATHS: Record<LayoutContact['kind'], string> = {
   email: 'M2 3.5h12v9H2zM2 4.5l6 4.5 6-4.5',
@@ -21,15 +19,6 @@ function renderContact(contact: LayoutContact, hasIcon: boolean): string {
   return `<span class="contact">${icon}<span>${renderLink(contact)}</span></span>`;
 }
 
-function splitIntoRows(contacts: LayoutContact[]): LayoutContact[][] {
-  const totalLength = contacts.reduce((sum, contact) => sum + contact.text.length, 0);
-  if (totalLength <= MAX_SINGLE_LINE_LENGTH) return [contacts];
-  return [
-    contacts.filter((contact) => contact.kind !== 'link'),
-    contacts.filter((contact) => contact.kind === 'link'),
-  ];
-}
-
 export function renderContactList(contacts: LayoutContact[], traits: TemplateTraits): string {
   const rows = contacts.map((contact) => `<p>${renderContact(contact, traits.contactIcons)}</p>`);
   return renderElement(
@@ -40,7 +29,7 @@ export function renderContactList(contacts: LayoutContact[], traits: TemplateTra
 }
 
 export function renderContactRows(contacts: LayoutContact[], traits: TemplateTraits): string {
-  const rows = splitIntoRows(contacts).map((row) => {
+  const rows = splitContactsIntoRows(contacts).map((row) => {
     const items = row.map((contact) => renderContact(contact, traits.contactIcons));
     const html = traits.contactIcons ? items.join(' ') : joinWithSeparator(items, traits.separator);
     return renderElement('p', traits.contactIcons ? 'icon-row' : 'text-row', html);
