@@ -27,7 +27,6 @@ const job = buildEntry({
 });
 const resume = buildResume({
   headline: 'Data Analyst',
-
   contact: { ...buildResume().contact, phone: '', links: ['example.com/priya'] },
   summary:
     'Data analyst with seven years in retail and healthcare reporting. Turns messy source data into forecasts, dashboards and experiments that stakeholders use every week.',
@@ -89,11 +88,10 @@ const longResume = buildResume({
 });
 const blankResume = buildResume({
   title: 'My resume',
-
   ...createBlankContent(['experience', 'education', 'skills'], createTestId),
 });
 
-function openEditor(shownResume: Resume, entryId?: string): ScreenState {
+function createEditorState(shownResume: Resume, entryId?: string): ScreenState {
   return {
     path: `/resumes/${shownResume.id}${entryId ? `/entries/${entryId}` : ''}`,
     seed: { resumes: [shownResume] },
@@ -111,39 +109,49 @@ function focusSecondBullet(page: Page): Promise<void> {
 }
 
 captureScreen('editor', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: async (page) => (page.viewportSize()?.width ?? 0) > 720 && focusSecondBullet(page),
 });
-captureScreen('editor-empty', openEditor(blankResume));
-captureScreen('editor-long', openEditor(longResume));
+captureScreen('editor-empty', createEditorState(blankResume));
+captureScreen('editor-long', createEditorState(longResume));
 captureScreen('editor-contact', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: pressButtons(/^Summary,/, 'Missing: Phone number'),
 });
 captureScreen('editor-skills', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: pressButtons('Missing: At least 5 skills'),
 });
 captureScreen('editor-skill', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: pressButtons('Missing: At least 5 skills', 'Edit Python'),
 });
 captureScreen('editor-add-section', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: pressButtons('Add section'),
 });
 captureScreen('editor-deleted', {
-  ...openEditor(resume),
+  ...createEditorState(resume),
   prepare: pressButtons('More options for Reporting Analyst entry', 'Delete'),
 });
 captureScreen('editor-failed', {
-  ...openEditor(blankResume),
+  ...createEditorState(blankResume),
   async prepare(page) {
     await refuseStorageWrites(page);
     await page.getByRole('textbox', { name: 'Full name' }).fill('Priya Raman');
     await page.getByText('Not saved', { exact: true }).waitFor();
   },
 });
-captureScreen('entry', { ...openEditor(resume, job.id), prepare: focusSecondBullet });
-captureScreen('entry-long', openEditor(longResume, longEntry.id));
-captureScreen('entry-missing', openEditor(resume, 'deleted'));
+captureScreen('editor-new-entry', {
+  ...createEditorState(blankResume),
+  async prepare(page) {
+    await pressButtons('Add section', 'Certifications')(page);
+    await page.getByRole('textbox', { name: 'Issuer' }).waitFor();
+    const doneButton = page.getByRole('button', { name: 'Done' });
+    if (await doneButton.isVisible()) await doneButton.click();
+    await page.getByRole('button', { name: 'Add section' }).scrollIntoViewIfNeeded();
+  },
+});
+captureScreen('entry', { ...createEditorState(resume, job.id), prepare: focusSecondBullet });
+captureScreen('entry-long', createEditorState(longResume, longEntry.id));
+captureScreen('entry-missing', createEditorState(resume, 'deleted'));

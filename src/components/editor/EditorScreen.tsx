@@ -43,7 +43,7 @@ export function EditorScreen(): ReactElement {
 function EditorLayout(): ReactElement {
   const { colors } = useVitaeTheme();
   const { resumeId, updateView } = useEditor();
-  const { isWide, contentWidth } = useLayout();
+  const { isWide, contentWidth, hasLargeText } = useLayout();
   const title = useResumeValue(getResumeTitle);
   const [isExporting, setIsExporting] = useState(false);
   // The footer would cover the bullet toolbar, and takes room that the form needs.
@@ -76,16 +76,17 @@ function EditorLayout(): ReactElement {
       {isSplit && <ScoreButton />}
     </>
   );
+  const footerButtonStyle = [styles.footerButton, !hasLargeText && styles.equalWidth];
   const footer = !isSplit && !isKeyboardVisible && (
     <>
       <Button
         label="Preview"
         variant="tonal"
         icon="eye-outline"
-        style={styles.footerButton}
+        style={footerButtonStyle}
         onPress={() => router.push(`/resumes/${resumeId}/preview`)}
       />
-      <ScoreButton style={styles.footerButton} />
+      <ScoreButton style={footerButtonStyle} />
     </>
   );
 
@@ -133,5 +134,6 @@ const styles = StyleSheet.create({
   form: { flex: 1 },
   splitForm: { maxWidth: FORM_WIDTH },
   splitTopMargin: { marginTop: SPACING.md },
-  footerButton: { flexGrow: 1, minWidth: 130 },
+  footerButton: { flexGrow: 1 },
+  equalWidth: { flexBasis: 130 },
 });

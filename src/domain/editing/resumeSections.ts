@@ -38,8 +38,8 @@ function hasText({ text }: Bullet): boolean {
 /** An entry that has only dates is blank too. */
 export function isBlankEntry({ title, org, location, extra, bullets }: Entry): boolean {
   return (
-    ![title, org, location, ...Object.values(extra)].some((text) => text.trim()) &&
-    !bullets.some(hasText)
+    !bullets.some(hasText) &&
+    ![title, org, location, ...Object.values(extra)].some((text) => text.trim())
   );
 }
 

@@ -19,6 +19,8 @@ import { useResumeValue } from '../scope/useEditor';
 import { DragHandle } from '../sorting/DragHandle';
 
 const CHEVRON_WIDTH = 36;
+/** Below this width, "Certifications" at 200% is wider than the title's column. */
+const MIN_FULL_SCALE_WIDTH = 360;
 
 interface CardHeaderProps {
   title: string;
@@ -40,7 +42,8 @@ export function CardHeader({
   menu,
 }: CardHeaderProps): ReactElement {
   const status = useResumeValue(selectStatus);
-  const { isNarrow, hasLargeText } = useLayout();
+  const { contentWidth, isNarrow, hasLargeText } = useLayout();
+  const maxFontScale = contentWidth < MIN_FULL_SCALE_WIDTH ? MAX_BAR_FONT_SCALE : undefined;
   // A large title needs the chevron's width, or it would break inside a word.
   const hasChevron = !(menu && isNarrow && hasLargeText);
   return (
@@ -61,14 +64,14 @@ export function CardHeader({
           <AppText
             variant="title"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.title}
           >
             {title}
           </AppText>
           <AppText
             variant="chip"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             weight={status.needsAttention ? 'medium' : 'regular'}
             tone={status.needsAttention ? 'orange' : 'neutral'}
           >

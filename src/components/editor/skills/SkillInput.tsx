@@ -35,7 +35,7 @@ export function SkillInput({
       ...skill,
       id: createId(),
     }));
-    if (skills.length === 0) return;
+    if (skills.length === 0) return setDuplicateNames([]);
     let duplicates: string[] = [];
     editResume((draft) => {
       duplicates = addSkills(draft, sectionId, skills);
