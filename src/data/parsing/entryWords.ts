@@ -71,3 +71,12 @@ export const DEGREE_ABBREVIATIONS = `
 /** Lower-case words that also appear inside names and titles. */
 export const CONNECTOR_WORDS =
   'a an and at by for from in of on or the to with & de del della di da du des der den van von la le y e et und für';
+
+/** Licences and certificates that are often listed on one line. None is also the name of an issuer. */
+export const CREDENTIAL_NAMES = `
+  ACLS, AED, ATLS, BCLS, BLS, CCRN, CEN, CNA, CNOR, CPR, EMT, ENPC, LPN, NIHSS, NRP, PALS, PCCN, RN,
+  TNCC, First Aid, CAIA, CFA, CFE, CFP, CIA, CMA, CPA, FRM, SIE, Series 6, Series 7, Series 24,
+  Series 63, Series 65, Series 66, Series 79, CAPM, CSM, CSPO, ITIL, PMP, PRINCE2, PSM, PHR, SPHR,
+  SHRM-CP, SHRM-SCP, CCNA, CCNP, CEH, CISA, CISM, CISSP, CKA, OSCP, A+, Network+, Security+, CDL,
+  CSCS, EPA 608, HAZWOPER, OSHA 10, OSHA 30, Forklift, TWIC, CELTA, TEFL, TESOL
+`;

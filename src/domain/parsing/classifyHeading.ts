@@ -89,3 +89,7 @@ export function hasOnlyHeadingWords(text: string): boolean {
   const words = listWords(text);
   return words.length > 0 && (words.every(isHeadingWord) || PHRASE_TYPES.has(words.join('')));
 }
+
+export function isReferencesHeading(heading: string): boolean {
+  return /\brefere(?:nce|e)s?\b/i.test(heading);
+}

@@ -30,8 +30,10 @@ export function findPhone(text: string): string | undefined {
   });
 }
 
+/** Finds a web address. The domain of an email address is not one. */
 export function findUrl(text: string): string | undefined {
-  const url = text.includes('.') ? URL_PATTERN.exec(text)?.[0].replace(/\.$/, '') : undefined;
+  if (!text.includes('.')) return undefined;
+  const url = URL_PATTERN.exec(text.replace(findEmail(text) ?? '', ' '))?.[0].replace(/\.$/, '');
   return url && !PRODUCT_NAME_PATTERN.test(url) ? url : undefined;
 }
 

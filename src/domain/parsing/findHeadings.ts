@@ -5,11 +5,11 @@ import { getDegreeScore, getOrganizationScore, getTitleScore } from './entries/f
 import { findDateRange } from './findDateRange';
 import {
   type HeadingCandidate,
-  type HeadingLooks,
+  type HeadingStyles,
   MAIN_HEADING_TYPES,
   createHeadingCandidate,
-  findHeadingLooks,
-} from './headingLooks';
+  findHeadingStyles,
+} from './headingStyles';
 import { isLocation } from './locations';
 import { isUpperCase, splitAtWhitespace } from './textShape';
 
@@ -22,32 +22,33 @@ const HEADER_LINE_COUNT = 3;
 /** Labels that entries and skill lists use, although they can also be headings. */
 const LABEL_PATTERN = /^(?:languages?|tools|technologies|software|tech stack|programming)\b/i;
 
-function isLargerThanBody({ size }: DocumentLine, looks: HeadingLooks): boolean {
-  return size > looks.bodySize + SIZE_TOLERANCE;
+function isLargerThanBody({ size }: DocumentLine, styles: HeadingStyles): boolean {
+  return size > styles.bodySize + SIZE_TOLERANCE;
 }
 
 /** Whether text with the words of a heading is styled like one. Otherwise it is a label in its section. */
 function isExactHeading(
   candidate: HeadingCandidate,
-  looks: HeadingLooks,
+  styles: HeadingStyles,
   isRepeated: boolean,
 ): boolean {
-  const { line, text, look, isInline, match } = candidate;
-  const isInGutter = line.cells.length > 1 && isLargerThanBody(line, looks);
+  const { line, text, styleKey, isInline, match } = candidate;
+  const isInGutter = line.cells.length > 1 && isLargerThanBody(line, styles);
   const isInlineLabel = isInline && !isInGutter && LABEL_PATTERN.test(text) && !isUpperCase(text);
-  if (looks.exclusive.has(look))
-    return !isInlineLabel || isLargerThanBody(line, looks) || line.cells.length > 1;
+  if (styles.exclusive.has(styleKey))
+    return !isInlineLabel || isLargerThanBody(line, styles) || line.cells.length > 1;
   if (line.isListItem || isRepeated || isInlineLabel) return false;
   if (isInline) {
     const isSetApart =
       isUpperCase(text) ||
       line.cells.length > 1 ||
       MAIN_HEADING_TYPES.some((type) => type === match?.type);
-    return looks.main.has(look) && isSetApart;
+    return styles.main.has(styleKey) && isSetApart;
   }
-  const isProminent = line.size > looks.mainSize - SIZE_TOLERANCE && isLargerThanBody(line, looks);
+  const isProminent =
+    line.size > styles.mainSize - SIZE_TOLERANCE && isLargerThanBody(line, styles);
   return (
-    looks.main.has(look) ||
+    styles.main.has(styleKey) ||
     isProminent ||
     Boolean(line.hasHeadingStyle) ||
     (isUpperCase(text) && !text.endsWith(':'))
@@ -68,22 +69,22 @@ function endsWithHeadingNoun({ match, text }: HeadingCandidate): boolean {
   return match !== null && classifyHeading(splitAtWhitespace(text).pop() ?? '') !== null;
 }
 
-/** Whether text without the exact words of a heading is one, which only its look can show. */
+/** Whether text without the exact words of a heading is one, which only its style can show. */
 function isInexactHeading(
   candidate: HeadingCandidate,
-  looks: HeadingLooks,
+  styles: HeadingStyles,
   nextLine?: DocumentLine,
 ): boolean {
-  const { line, text, look, isInline } = candidate;
-  const isProminent = isLargerThanBody(line, looks) || Boolean(line.hasHeadingStyle);
+  const { line, text, styleKey, isInline } = candidate;
+  const isProminent = isLargerThanBody(line, styles) || Boolean(line.hasHeadingStyle);
   if (line.isListItem || /[\d@|]/.test(text) || findUrl(text)) return false;
   if (isInline && (line.cells.length === 1 || !(isProminent || isUpperCase(text)))) return false;
   const hasSpaceAbove = (line.spaceBefore ?? Infinity) > MIN_SPACE_ABOVE;
-  if (!looks.exclusive.has(look)) {
+  if (!styles.exclusive.has(styleKey)) {
     const namesSection =
       /^(?:\S+ ){1,3}(?:experience|skills|projects)\W?$/i.test(text) &&
       !/^\S+ \p{Ll}{4}.* /u.test(text);
-    return looks.main.has(look) && hasSpaceAbove && namesSection;
+    return styles.main.has(styleKey) && hasSpaceAbove && namesSection;
   }
   if (endsWithHeadingNoun(candidate)) return true;
   const isBesideDate = [line, nextLine].some(
@@ -106,36 +107,36 @@ function isInexactHeading(
  */
 export function findHeadings(lines: readonly DocumentLine[]): Map<DocumentLine, string> {
   const candidates = lines.flatMap((line, index) => createHeadingCandidate(line, index) ?? []);
-  const looks = findHeadingLooks(lines, candidates);
+  const styles = findHeadingStyles(lines, candidates);
   const textCounts = new Map<string, number>();
   for (const { text } of candidates) textCounts.set(text, (textCounts.get(text) ?? 0) + 1);
 
   const headings = new Map<DocumentLine, string>();
   function isHeading(candidate: HeadingCandidate): boolean {
-    const { line, index, text, match, look, isInline } = candidate;
+    const { line, index, text, match, styleKey, isInline } = candidate;
     const previousLine = lines[index - 1];
-    // A heading is followed by content, so the next line needs the full look of a heading to be one.
+    // A heading is followed by content, so the next line needs the full style of a heading to be one.
     const followsHeading =
       previousLine !== undefined && headings.get(previousLine) === getLineText(previousLine);
     if (match?.isExact) {
       if (
         followsHeading &&
-        !looks.exclusive.has(look) &&
-        (isInline || !looks.main.has(look) || LABEL_PATTERN.test(text))
+        !styles.exclusive.has(styleKey) &&
+        (isInline || !styles.main.has(styleKey) || LABEL_PATTERN.test(text))
       )
         return false;
       const isRepeated =
         (textCounts.get(text) ?? 0) > 1 &&
         match.type !== 'experience' &&
         match.type !== 'education';
-      return isExactHeading(candidate, looks, isRepeated);
+      return isExactHeading(candidate, styles, isRepeated);
     }
     const isInHeader =
       line.startsColumn ||
       (headings.size === 0 && index < HEADER_LINE_COUNT) ||
       previousLine?.startsColumn;
     if (followsHeading || (isInHeader && !endsWithHeadingNoun(candidate))) return false;
-    return isInexactHeading(candidate, looks, lines[index + 1]);
+    return isInexactHeading(candidate, styles, lines[index + 1]);
   }
   for (const candidate of candidates) {
     if (isHeading(candidate)) headings.set(candidate.line, candidate.text);

@@ -28,7 +28,7 @@ function isRegionCode(text: string): boolean {
   return CODES.has(text.replace(POSTCODE_PATTERN, '').replace(/\./g, ''));
 }
 
-const isRegion = memoizeByText((text): boolean => {
+export const isRegion = memoizeByText((text): boolean => {
   return isRegionCode(text) || REGIONS.has(listWords(text.replace(POSTCODE_PATTERN, '')).join(' '));
 });
 
@@ -44,7 +44,7 @@ function mayEndLocation(text: string): boolean {
 }
 
 /** True for a few capitalised words that name neither a job nor an organisation. */
-export function hasPlaceNameShape(text: string): boolean {
+export function hasTownNameShape(text: string): boolean {
   return (
     /^\p{Lu}[\p{L} .,'’-]*$/u.test(text) &&
     !text.includes(' - ') &&
@@ -75,14 +75,14 @@ export function countLocationParts(parts: readonly string[]): number {
   if (isKnownCity(city) || WORK_MODE_PATTERN.test(city)) return count + 1;
   // In "New York, NY" the second region is the city.
   const hasCity = count === 2 && !isRegionCode(getName(1)) && isRegionCode(getName(0));
-  if (count > 0 && !hasCity && hasPlaceNameShape(city)) return count + 1;
+  if (count > 0 && !hasCity && hasTownNameShape(city)) return count + 1;
   // "Austin TX" and "Brunswick VIC 3056" have no comma.
   const [, town = '', code = '', postcode] =
     /^(.{2,30}) ([A-Z]{2,3})( \d{4,5})?$/.exec(getName(0)) ?? [];
   if (
     count === 0 &&
     isRegionCode(code) &&
-    (isKnownCity(town) || (postcode && hasPlaceNameShape(town)))
+    (isKnownCity(town) || (postcode && hasTownNameShape(town)))
   )
     return 1;
   // A lone code, such as "MA" or "MD", is as likely to be a degree.
@@ -115,6 +115,6 @@ export function isAddress(text: string): boolean {
     hasStreet ||
     hasPostcodeAndCity ||
     (parts.length > 1 &&
-      (POSTCODE_PATTERN.test(text) || (locationPartCount > 0 && parts.every(hasPlaceNameShape))))
+      (POSTCODE_PATTERN.test(text) || (locationPartCount > 0 && parts.every(hasTownNameShape))))
   );
 }

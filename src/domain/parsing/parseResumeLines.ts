@@ -2,8 +2,9 @@ import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
 
 import { addNote, addSectionContent } from './addSectionContent';
+import { isReferencesHeading } from './classifyHeading';
 import { type ParsedHeader, parseContact } from './contact/parseContact';
-import { takeStrayContactLines } from './contact/takeStrayContactLines';
+import { takeBodyContactLines } from './contact/takeBodyContactLines';
 import { containsContactDetail, findEmail } from './contactPatterns';
 import { type DocumentLine, type Paragraph, getLineText } from './documentLine';
 import { hasHeaderDate } from './entries/hasHeaderDate';
@@ -13,6 +14,7 @@ import { joinWrappedHeadings } from './lines/joinWrappedHeadings';
 import { joinWrappedLines } from './lines/joinWrappedLines';
 import { extractListMarkers } from './lines/listMarkers';
 import { moveWrappedSeparators } from './lines/moveWrappedSeparators';
+import { orderReferenceColumns } from './lines/orderReferenceColumns';
 import { findWrapStyle, getSectionWrapStyle } from './lines/wrapStyle';
 import { clearTextCaches } from './memoizeByText';
 import type { ResumeDraft } from './resumeDraft';
@@ -73,7 +75,7 @@ export function* parseLinesInSteps(
   const contactLines = getLines('contact');
   const hasEmail = [...headerLines, ...contactLines].some((line) => findEmail(getLineText(line)));
   const header = parseContact(
-    [...headerLines, ...contactLines, ...(hasEmail ? [] : takeStrayContactLines(bodySections))],
+    [...headerLines, ...contactLines, ...(hasEmail ? [] : takeBodyContactLines(bodySections))],
     wrapStyle,
   );
 
@@ -88,12 +90,12 @@ export function* parseLinesInSteps(
     notes: [],
     doubtfulPaths: listDoubtfulContactPaths(header),
   };
-  addNote(draft, '', convertTextToParagraphs(header.leftovers.join('\n\n')), createId);
+  addNote(draft, '', convertTextToParagraphs(header.unassignedTexts.join('\n\n')), createId);
   addNote(draft, '', joinWrappedLines(untitledLines, wrapStyle), createId);
   for (const { type, heading, lines: sectionLines } of bodySections) {
     yield;
     const paragraphs = joinWrappedLines(
-      sectionLines,
+      isReferencesHeading(heading) ? orderReferenceColumns(sectionLines) : sectionLines,
       getSectionWrapStyle(wrapStyle, type, sectionLines),
     );
     yield;

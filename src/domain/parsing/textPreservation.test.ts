@@ -57,6 +57,10 @@ const LINE_SHAPES = [
   'Expert',
   'Jan 2020',
   'T / T; T',
+  'T Manager (2019–2021); T Clerk (2015–2019), T',
+  'Earlier: T Clerk, T (2010–2012); T Driver, T',
+  'BLS T, ACLS T, T Association',
+  'T T\tT T',
 ];
 const PLACEMENTS: NotePlacement[] = [
   'summary',

@@ -1,22 +1,22 @@
 import { isDetailSection } from '@/domain/editing/resumeSections';
 import { createTestId } from '@test/fixtures/builders';
 import { describeContent } from '@test/fixtures/describeContent';
-import { type PlacedText, createPdf } from '@test/fixtures/import/createDocuments';
+import { type PositionedText, createPdf } from '@test/fixtures/import/createDocuments';
 
 import { importResumeFile } from './importResume';
 
 const HEADING = { size: 13, isBold: true };
 const BOLD = { isBold: true };
-const HEADER: PlacedText[] = [
+const HEADER: PositionedText[] = [
   [50, 50, 'Ana Ruiz', { size: 22 }],
   [50, 68, 'ana@example.com'],
 ];
 const FULL_LINE =
   'Wrote the seasonal menus with the owner and costed every dish to a target of 28% before its presen-';
 
-const importPdf = (...pages: PlacedText[][]) =>
+const importPdf = (...pages: PositionedText[][]) =>
   importResumeFile(createPdf(pages), { createId: createTestId });
-const importEntries = async (...pages: PlacedText[][]) =>
+const importEntries = async (...pages: PositionedText[][]) =>
   (await importPdf(...pages)).content.sections
     .filter(isDetailSection)
     .flatMap(({ entries }) => entries);
@@ -222,4 +222,47 @@ test('stops at the next page once aborted', async () => {
     }),
   ).rejects.toThrow('aborted');
   expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+describe('in a narrow sidebar that an email address overflows', () => {
+  const importSidebar = (sidebarTexts: PositionedText[]) =>
+    importPdf([
+      [220, 50, 'Ana Ruiz, BSN,', { size: 22 }],
+      [220, 74, 'RN', { size: 22 }],
+      [220, 90, 'Critical Care Nurse'],
+      [220, 110, 'Experience', HEADING],
+      [220, 130, 'Nurse, Riverside Hospital, 2020', BOLD],
+      [220, 144, '• Led the night shift'],
+      [30, 110, 'Contact', HEADING],
+      [30, 130, 'ana.ruiz.critical.care.rn@example.com'],
+      ...sidebarTexts,
+    ]);
+
+  test('joins a wrapped title and a wrapped issuer', async () => {
+    const { content } = await importSidebar([
+      [30, 160, 'Licenses', HEADING],
+      [30, 180, 'Critical Care', BOLD],
+      [30, 192, 'Registered Nurse', BOLD],
+      [30, 204, 'American Board of'],
+      [30, 216, 'Specialty Nursing'],
+      [30, 228, '2020'],
+    ]);
+    expect(content.sections.find(({ type }) => type === 'certifications')?.entries).toMatchObject([
+      { title: 'Critical Care Registered Nurse', org: 'American Board of Specialty Nursing' },
+    ]);
+  });
+
+  test('ends an item at its closing bracket', async () => {
+    const { content } = await importSidebar([
+      [30, 160, 'Languages', HEADING],
+      [30, 180, 'Brazilian Portuguese (native speaker)'],
+      [30, 192, 'Igbo (conversational)'],
+    ]);
+    expect(content.sections.find(({ type }) => type === 'languages')?.entries).toHaveLength(2);
+  });
+
+  test('keeps the letters that wrapped below the name with the others', async () => {
+    const { content, notes } = await importSidebar([]);
+    expect([content.headline, notes]).toEqual(['Critical Care Nurse | BSN, RN', []]);
+  });
 });

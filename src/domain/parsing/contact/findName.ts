@@ -9,6 +9,7 @@ import {
   isUpperCase,
   listWords,
   splitAtWhitespace,
+  splitIntoRuns,
   trimSeparators,
 } from '../textShape';
 
@@ -123,8 +124,23 @@ function convertNameCapitals(name: string): string {
     .replace(/ I(?:ii?|v)$/, (suffix) => suffix.toUpperCase());
 }
 
+/** Joins "Ana Ruiz, BSN," to the "RN" that wrapped below it. */
+function joinWrappedPostNominals(lines: readonly DocumentLine[]): DocumentLine[] {
+  const continuesName = (line: DocumentLine, previous: DocumentLine): boolean =>
+    line.size >= MIN_DISPLAY_SIZE &&
+    line.size === previous.size &&
+    previous.cells.length === 1 &&
+    getLineText(previous).endsWith(',');
+  return splitIntoRuns(lines, (line, previous) => !continuesName(line, previous)).map((run) => {
+    const [first, second] = run;
+    const text = run.map(getLineText).join(' ');
+    return second ? { ...first, cells: first.cells.map((cell) => ({ ...cell, text })) } : first;
+  });
+}
+
 /** Chooses the name by its size, its position, its words and its likeness to the email address. */
-export function findName(lines: readonly DocumentLine[]): NameMatch {
+export function findName(headerLines: readonly DocumentLine[]): NameMatch {
+  const lines = joinWrappedPostNominals(headerLines);
   const topLines = lines.slice(0, MAX_CANDIDATE_LINE_COUNT);
   const email = topLines.map((line) => findEmail(getLineText(line))).find(Boolean) ?? '';
   const emailLetters = listWords(email.split('@')[0] ?? '').join('');
@@ -152,7 +168,7 @@ export function findName(lines: readonly DocumentLine[]): NameMatch {
         }));
     })
     .sort((first, second) => second.score - first.score);
-  if (!best || best.score < 0) return { text: '', isDoubtful: true, remainingLines: [...lines] };
+  if (!best || best.score < 0) return { text: '', isDoubtful: true, remainingLines: lines };
   return {
     text: convertNameCapitals(best.text),
     isDoubtful: best.score < MIN_CONFIDENT_SCORE || /^[\p{Lu}\p{Ll}]+$/u.test(best.text),

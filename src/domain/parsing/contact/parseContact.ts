@@ -8,7 +8,7 @@ import { isProse } from '../entries/isProse';
 import { isPageLabel } from '../lines/isPageLabel';
 import { joinWrappedLines } from '../lines/joinWrappedLines';
 import type { WrapStyle } from '../lines/wrapStyle';
-import { hasPlaceNameShape, isAddress } from '../locations';
+import { hasTownNameShape, isAddress } from '../locations';
 import { collapseSpaces, splitAtWhitespace } from '../textShape';
 import {
   addLinkTargets,
@@ -23,7 +23,7 @@ export interface ParsedHeader {
   headline: string;
   /** Sentences above the first heading. */
   summary: string[];
-  leftovers: string[];
+  unassignedTexts: string[];
   isNameDoubtful: boolean;
 }
 
@@ -125,12 +125,14 @@ export function parseContact(
 
   const headlineLines = listHeadlineLines(lines);
   const linkKeys = contact.links.map(getLinkKey).join(' ');
-  const leftovers = lines
+  const unassignedTexts = lines
     .flatMap((line) => (headlineLines.includes(line) ? [] : line.items))
     .filter((item) => !linkKeys.includes(item.toLowerCase().replace(/^@/, '')));
   const unknownTown =
     locations.size === 0
-      ? leftovers.find((item) => hasPlaceNameShape(item) && !PERSONAL_DETAIL_PATTERN.test(item))
+      ? unassignedTexts.find(
+          (item) => hasTownNameShape(item) && !PERSONAL_DETAIL_PATTERN.test(item),
+        )
       : undefined;
   contact.location = unknownTown ?? [...locations].join(', ');
   return {
@@ -139,7 +141,7 @@ export function parseContact(
       .map(({ isIntact, text, items }) => (isIntact ? collapseSpaces(text) : items.join(' | ')))
       .join(' | '),
     summary: [...summaryParagraphs].map(({ text }) => collapseSpaces(text)),
-    leftovers: leftovers.filter((item) => item !== unknownTown),
+    unassignedTexts: unassignedTexts.filter((item) => item !== unknownTown),
     isNameDoubtful: name.isDoubtful,
   };
 }

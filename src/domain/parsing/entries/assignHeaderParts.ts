@@ -1,6 +1,7 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
-import { hasPlaceNameShape } from '../locations';
+import { containsContactDetail } from '../contactPatterns';
+import { hasTownNameShape } from '../locations';
 import { getSchoolScore, getTitleScore } from './fieldScores';
 import { hasReversibleNames } from './sectionShape';
 import type { HeaderPart } from './splitHeaderFields';
@@ -129,7 +130,11 @@ export function assignHeaderParts(
   const needsSubject = type === 'education' && BARE_DEGREE_PATTERN.test(title);
   const [org, subjectAfterSchool] = needsSubject ? splitSubject(orgPart) : [orgPart?.text ?? ''];
   const subject = subjectAfterSchool ?? (needsSubject ? candidates.shift() : undefined);
-  const location = candidates.find((text) => hasPlaceNameShape(text) && !text.includes(','));
+  // Among the contact details of a reference, a short phrase is a role or an employer.
+  const location =
+    type === 'custom' && others.some(containsContactDetail)
+      ? undefined
+      : candidates.find((text) => hasTownNameShape(text) && !text.includes(','));
   return {
     title: subject ? `${title}, ${subject}` : title,
     org,

@@ -13,6 +13,7 @@ import {
   hasPositions,
   hasReversibleNames,
 } from './sectionShape';
+import { splitEarlierJobs } from './splitEntryList';
 import { splitHeaderRun } from './splitHeaderRun';
 
 /** The paragraphs of one entry: those that name it, and those that describe it. */
@@ -89,7 +90,11 @@ export function groupIntoEntries(
   if (!first) return [];
   const shape = describeSection(paragraphs, first, type);
   const headerParagraphs = new Set(
-    paragraphs.filter((paragraph) => isHeaderParagraph(paragraph, shape, paragraph === first)),
+    paragraphs.filter(
+      (paragraph) =>
+        !(hasPositions(type) && splitEarlierJobs(paragraph.text)) &&
+        isHeaderParagraph(paragraph, shape, paragraph === first),
+    ),
   );
   const runs = splitIntoRuns(
     paragraphs,

@@ -13,7 +13,7 @@ export const hasHeaderDate = memoizeByText((text): boolean => {
     return false;
   if (/^(?:,| and) \d{4}/.test(after)) return false;
   const isSetApart =
-    (before === '' || /^(?:$|\s?[,|·•:–—)-])/.test(after)) &&
+    (before === '' || /^(?:$|\s?[,;|/·•:–—)-])/.test(after)) &&
     !/\b(?:in|of|by|for|during) $/.test(before);
   return isSetApart && !isProse(`${before}${after}`.trim());
 });

@@ -14,7 +14,7 @@ const PAST_TENSE_PATTERN =
 const LEADING_EMPLOYER_PATTERN = /^\S+(?: \S+)? [|–—-] /;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MAX_TITLE_WORD_COUNT = 5;
-const MIN_LOWER_CASE_SHARE = 0.3;
+const MIN_LOWER_CASE_RATIO = 0.3;
 
 /** "Senior customer service adviser, Acme" is a title in sentence case. */
 function startsWithTitle(text: string): boolean {
@@ -41,7 +41,7 @@ export const isProse = memoizeByText((text): boolean => {
   if (lowerCaseCount === 0) return false;
   if (/[.!?]$/.test(text)) return true;
 
-  const isLowerCase = lowerCaseCount >= words.length * MIN_LOWER_CASE_SHARE;
+  const isLowerCase = lowerCaseCount >= words.length * MIN_LOWER_CASE_RATIO;
   const afterEmployer = text.replace(LEADING_EMPLOYER_PATTERN, '');
   if (startsWithTitle(text) || (afterEmployer !== text && startsWithTitle(afterEmployer)))
     return isLowerCase && lowerCaseCount > MAX_TITLE_WORD_COUNT;

@@ -5,6 +5,7 @@ import type { DetailSectionType, Entry } from '@/types/resume.types';
 import type { Paragraph } from '../documentLine';
 
 import { assignHeaderParts, getOrderEvidence, listNameParts } from './assignHeaderParts';
+import { type ExpandedBlock, expandListedEntries } from './expandListedEntries';
 import { getOrganizationScore } from './fieldScores';
 import { groupIntoEntries } from './groupIntoEntries';
 import { prepareParagraphs } from './prepareParagraphs';
@@ -13,7 +14,7 @@ import { hasReversibleNames } from './sectionShape';
 import { type HeaderFields, splitHeaderFields } from './splitHeaderFields';
 import { splitTrailingLocation, takeUnknownTown } from './takeLocation';
 
-export interface ParsedEntry {
+export interface ParsedEntry extends Pick<ExpandedBlock, 'sharesOrganization'> {
   entry: Entry;
   /** Neither the words nor the other entries show which name is the title. */
   isOrderDoubtful: boolean;
@@ -51,7 +52,9 @@ function inheritOrganizations(parsedEntries: readonly ParsedEntry[]): ParsedEntr
       entry.title !== '' &&
       (entry.org === '' || parsed.mayBeOneTitle) &&
       !WITHOUT_EMPLOYER_PATTERN.test(entry.title);
-    if (!previous || !needsOrganization || !(isAfterParent || previous.isUnderEmployerLine)) {
+    const sharesOrganization =
+      parsed.sharesOrganization ?? (isAfterParent || previous?.isUnderEmployerLine);
+    if (!previous || !needsOrganization || !sharesOrganization) {
       results.push(parsed);
       continue;
     }
@@ -62,7 +65,7 @@ function inheritOrganizations(parsedEntries: readonly ParsedEntry[]): ParsedEntr
     results.push({
       ...parsed,
       entry: isAfterParent ? mergeWithParent(previous.entry, role) : role,
-      isUnderEmployerLine: true,
+      isUnderEmployerLine: isAfterParent || previous.isUnderEmployerLine,
     });
   }
   return results;
@@ -98,7 +101,9 @@ export function parseEntries(
   type: DetailSectionType,
   createId: () => string,
 ): ParsedEntry[] {
-  const blocks = groupIntoEntries(prepareParagraphs(paragraphs, type), type);
+  const blocks = groupIntoEntries(prepareParagraphs(paragraphs, type), type).flatMap((block) =>
+    expandListedEntries(block, type),
+  );
   const allFields = completeLocations(
     blocks.map(({ header }) => splitHeaderFields(header, type)),
     type,
@@ -113,7 +118,7 @@ export function parseEntries(
 
   const parsedEntries = allFields.map(
     ({ parts, remarks, location, extra, startDate, endDate }, index): ParsedEntry => {
-      const { header = [], body = [] } = blocks[index] ?? {};
+      const { header = [], body = [], sharesOrganization } = blocks[index] ?? {};
       const names = assignHeaderParts(allNameParts[index] ?? [], type, orderBias);
       const { title, org: orgText, texts } = readEntryBody(body, names, type);
       const [org, orgLocation] =
@@ -133,7 +138,9 @@ export function parseEntries(
         },
         isOrderDoubtful: names.org !== '' && Math.abs(names.orderEvidence + sectionEvidence) < 1,
         isUnderEmployerLine: names.isUnderEmployerLine,
+        sharesOrganization,
         mayBeOneTitle:
+          sharesOrganization === undefined &&
           parts.length === 1 &&
           parts[0]?.text === `${title}, ${org}` &&
           getOrganizationScore(org) === 0,

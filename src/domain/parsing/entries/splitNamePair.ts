@@ -37,9 +37,11 @@ export function getTitleEvidence(text: string, type: DetailSectionType): number 
     const degreeScore = getDegreeScore(text);
     return degreeScore - getSchoolScore(text) - (degreeScore ? 0 : getOrganizationScore(text) / 2);
   }
-  return (
-    (hasPositions(type) || type === 'custom' ? getTitleScore(text) : 0) - getOrganizationScore(text)
-  );
+  const titleScore = hasPositions(type) || type === 'custom' ? getTitleScore(text) : 0;
+  const organizationScore = getOrganizationScore(text);
+  // In "Store Manager" the first word only qualifies the title.
+  const isQualifier = titleScore > 1 && organizationScore === 1 && /^\S+ \S+$/.test(text);
+  return titleScore - (isQualifier ? 0 : organizationScore);
 }
 
 function listCuts(text: string, leadLength: number): Cut[] {

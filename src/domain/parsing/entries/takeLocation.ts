@@ -1,6 +1,6 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
-import { countLocationParts, hasPlaceNameShape, isLocation } from '../locations';
+import { countLocationParts, hasTownNameShape, isLocation } from '../locations';
 import { trimSeparators } from '../textShape';
 import type { HeaderPart } from './splitHeaderFields';
 import { getTitleEvidence, splitNamePair } from './splitNamePair';
@@ -100,7 +100,7 @@ export function takeUnknownTown(
     const location = pieces[pieces.length - 1] ?? '';
     const otherParts = replaceText(parts, part, pieces.slice(0, -2).join(''));
     const isAfterTitle = pieces.length === 3 && getTitleEvidence(pieces[0] ?? '', type) > 0;
-    if (hasPlaceNameShape(location) && !isAfterTitle && countNames(otherParts, type) === 2)
+    if (hasTownNameShape(location) && !isAfterTitle && countNames(otherParts, type) === 2)
       return { location, parts: otherParts };
   }
   return { location: '', parts: [...parts] };

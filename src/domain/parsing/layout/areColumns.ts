@@ -3,14 +3,14 @@ import { isUpperCase } from '../textShape';
 import type { Row, Segment } from './pageLayout';
 import { getSegmentKind, isHeadingSegment } from './segmentKind';
 
-const MIN_CONTENT_SHARE = 0.4;
+const MIN_CONTENT_RATIO = 0.4;
 const MIN_MAIN_ROW_COUNT = 8;
 const MIN_SIDEBAR_ROW_COUNT = 4;
 /** A sidebar starts within this many rows of the top of the main column. */
 const MAX_SIDEBAR_OFFSET = 6;
-/** Unrelated columns share about half of their baselines by chance, within this share of the font size. */
+/** Unrelated columns share about half of their baselines by chance, within this fraction of the font size. */
 const BASELINE_TOLERANCE = 0.3;
-const MAX_ALIGNED_SHARE = 0.7;
+const MAX_ALIGNED_RATIO = 0.7;
 
 /** Headings that stand alone in their row and have other text below them. */
 function listColumnHeadings(rows: readonly Row[]): Segment[] {
@@ -28,13 +28,13 @@ function isSameLevel(left: Segment, right: Segment): boolean {
   );
 }
 
-/** The share of rows that are neither headings nor the dates and locations of entries. */
-function getContentShare(rows: readonly Row[]): number {
+/** The fraction of rows that are neither headings nor the dates and locations of entries. */
+function getContentRatio(rows: readonly Row[]): number {
   return rows.filter(([first]) => getSegmentKind(first) === 'content').length / rows.length;
 }
 
-/** The share of `rows` that are on the baseline of one of `otherRows`. */
-function getAlignedShare(rows: readonly Row[], otherRows: readonly Row[]): number {
+/** The fraction of `rows` that are on the baseline of one of `otherRows`. */
+function getAlignedRatio(rows: readonly Row[], otherRows: readonly Row[]): number {
   const alignedRows = rows.filter(([{ baseline, size }]) =>
     otherRows.some(([other]) => Math.abs(other.baseline - baseline) < size * BASELINE_TOLERANCE),
   );
@@ -54,7 +54,7 @@ function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]
     // A grid of skills has several items in a row.
     sidebarRows.filter((row) => row.length > 1).length < sidebarRows.length / 2 &&
     (sidebarRows[0]?.[0].baseline ?? 0) < mainStart &&
-    getAlignedShare(sidebarRows, mainRows) < MAX_ALIGNED_SHARE
+    getAlignedRatio(sidebarRows, mainRows) < MAX_ALIGNED_RATIO
   );
 }
 
@@ -75,17 +75,17 @@ export function areColumns(
     Math.max(leftRows.length, rightRows.length) >= MIN_MAIN_ROW_COUNT &&
     Math.max(...headingCounts) > 0;
   if (!continuesColumns && !mayHaveSidebar && Math.min(...headingCounts) === 0) return false;
-  const contentShare = Math.min(getContentShare(leftRows), getContentShare(rightRows));
-  if (!(contentShare > 0)) return false;
+  const contentRatio = Math.min(getContentRatio(leftRows), getContentRatio(rightRows));
+  if (!(contentRatio > 0)) return false;
   if (leftHeadings.some((left) => rightHeadings.some((right) => isSameLevel(left, right))))
     return true;
-  if (contentShare < MIN_CONTENT_SHARE) return false;
+  if (contentRatio < MIN_CONTENT_RATIO) return false;
   if (continuesColumns) return true;
   // A gutter label such as "Other" has the words of a heading, but is on the baseline of its text.
   if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) {
     const rightTop = rightRows[0]?.[0].baseline ?? 0;
     const rowsBeside = leftRows.filter(([first]) => first.baseline >= rightTop);
-    return getAlignedShare(rowsBeside, rightRows) !== 1;
+    return getAlignedRatio(rowsBeside, rightRows) !== 1;
   }
   return leftRows.length < rightRows.length
     ? isUntitledSidebar(leftRows, rightRows)

@@ -26,7 +26,7 @@ export function groupIntoRows<Item extends Pick<TextFragment, 'baseline' | 'size
   ).map((row) => row.sort((first, second) => first.left - second.left));
 }
 
-function touches(left?: TextFragment, right?: TextFragment): boolean {
+function areAdjacent(left?: TextFragment, right?: TextFragment): boolean {
   return Boolean(left && right && Math.abs(right.left - left.right) < left.size * MIN_WORD_GAP);
 }
 
@@ -36,8 +36,8 @@ function removeIcons(fragments: readonly TextFragment[], getFace: GetFace): Text
   fragments.forEach((fragment, index) => {
     const isText =
       fragment.text.length >= MIN_WORD_LENGTH ||
-      touches(fragments[index - 1], fragment) ||
-      touches(fragment, fragments[index + 1]);
+      areAdjacent(fragments[index - 1], fragment) ||
+      areAdjacent(fragment, fragments[index + 1]);
     if (isText) textFaces.add(getFace(fragment.font));
   });
   // Beyond Latin-1 a character is what it claims to be, as are separators.

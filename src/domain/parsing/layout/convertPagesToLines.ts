@@ -6,22 +6,35 @@ import { groupFontsIntoFaces } from './groupFontsIntoFaces';
 import { mergeLeftGutter } from './mergeLeftGutter';
 import { mergeRightGutter } from './mergeRightGutter';
 import { type TextBlock, orderColumns } from './orderColumns';
-import type { PositionedPage, Row } from './pageLayout';
-import { removePageFurniture } from './removePageFurniture';
+import type { PositionedPage, Row, Segment } from './pageLayout';
+import { removeRunningText } from './removeRunningText';
 
-/** A block whose text fills less than this share of its width has no line that wrapped. */
-const MIN_FILLED_SHARE = 0.72;
+/** A block whose text fills less than this fraction of its width has no line that wrapped. */
+const MIN_FILLED_RATIO = 0.72;
 const MIN_JUSTIFIED_ROW_COUNT = 3;
 const MIN_JUSTIFIED_WORD_COUNT = 3;
 const POSITION_TOLERANCE = 1;
 
+function getMaxRight(segments: readonly Segment[]): number {
+  return segments.reduce((right, segment) => Math.max(right, segment.right), 0);
+}
+
+/** An email address or a link has no space to wrap at, so it may overflow a narrow column. */
+function mayOverflow({ text }: Segment): boolean {
+  return !text.includes(' ') && /[@/]/.test(text);
+}
+
+function showsWrap([{ text }]: Row): boolean {
+  return text.includes(' ') && (startsInLowerCase(text) || / (?:of|in|and)$/.test(text));
+}
+
 function findRightEdge({ rows, rightLimit }: TextBlock): number {
   const segments = rows.flat();
-  const textRight = segments.reduce((right, segment) => Math.max(right, segment.right), 0);
+  if (rows.some(showsWrap)) return getMaxRight(segments.filter((segment) => !mayOverflow(segment)));
+  const textRight = getMaxRight(segments);
   const textLeft = segments.reduce((left, segment) => Math.min(left, segment.left), textRight);
-  const isFilled = textRight - textLeft >= (rightLimit - textLeft) * MIN_FILLED_SHARE;
-  const hasWrapped = rows.some(([{ text }]) => text.includes(' ') && startsInLowerCase(text));
-  return isFilled || hasWrapped ? textRight : rightLimit;
+  const isFilled = textRight - textLeft >= (rightLimit - textLeft) * MIN_FILLED_RATIO;
+  return isFilled ? textRight : rightLimit;
 }
 
 function endsAt(cells: readonly TextCell[], edge: number): boolean {
@@ -87,5 +100,5 @@ function convertBlock(block: TextBlock): DocumentLine[] {
 export function convertPagesToLines(pages: readonly PositionedPage[]): DocumentLine[] {
   const getFace = groupFontsIntoFaces(pages.flatMap((page) => page.fragments));
   const pageRows = pages.map((page) => ({ ...page, rows: buildRows(page, getFace) }));
-  return orderColumns(removePageFurniture(pageRows)).flatMap(convertBlock);
+  return orderColumns(removeRunningText(pageRows)).flatMap(convertBlock);
 }

@@ -11,7 +11,7 @@ interface GutterLabel {
   lastLine: Segment;
 }
 
-const MAX_GUTTER_SHARE = 0.42;
+const MAX_GUTTER_RATIO = 0.42;
 /** Lines of one label are at most this many font sizes apart. */
 const MAX_LABEL_LINE_DISTANCE = 1.9;
 const BODY_LOOKAHEAD_ROW_COUNT = 4;
@@ -19,7 +19,7 @@ const POSITION_TOLERANCE = 2;
 /** Types whose nouns never qualify the noun of another heading. */
 const COMPLETE_HEADING_TYPES = ['summary', 'contact', 'education', 'skills'] as const;
 
-function isHeadingSegment(segment: Segment): boolean {
+function isHeadingOrPart(segment: Segment): boolean {
   return getSegmentKind(segment).startsWith('heading');
 }
 
@@ -54,8 +54,8 @@ function completesEntryLabel(
   );
   return (
     hasBodyBelow &&
-    !isHeadingSegment(row[0]) &&
-    !isHeadingSegment(next) &&
+    !isHeadingOrPart(row[0]) &&
+    !isHeadingOrPart(next) &&
     hasDate !== Boolean(findDateRange(next.text))
   );
 }
@@ -90,7 +90,7 @@ export function mergeLeftGutter(rows: readonly Row[], rightEdge: number): Row[] 
       }
     }
     const row: Row = second ? [first, second, ...rest] : [first];
-    if (second && second.left - first.left < MAX_GUTTER_SHARE * (rightEdge - first.left)) {
+    if (second && second.left - first.left < MAX_GUTTER_RATIO * (rightEdge - first.left)) {
       label = { row, bodyLeft: second.left, lastLine: first };
     }
     mergedRows.push(row);

@@ -4,7 +4,7 @@ import { startsWithListMarker } from '../lines/listMarkers';
 import type { Row, Segment } from './pageLayout';
 import { getSegmentKind } from './segmentKind';
 
-/** The right gutter starts beyond this share of the block's right edge. */
+/** The right gutter starts beyond this fraction of the block's right edge. */
 const MIN_GUTTER_POSITION = 0.6;
 const MAX_LINE_DISTANCE = 1.9;
 const INDENT_TOLERANCE = 3;

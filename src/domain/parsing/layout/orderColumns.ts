@@ -25,7 +25,7 @@ interface OpenColumns extends Record<Side, TextBlock[]> {
 }
 
 const USUAL_COLUMN_GAP = 18;
-const MAX_SIDEBAR_SHARE = 0.45;
+const MAX_SIDEBAR_RATIO = 0.45;
 
 /** The rows of a column are grouped again, since the other column's baselines shaped them. */
 function takeColumn({ rows, rightLimit }: TextBlock, band: ColumnBand, side: Side): TextBlock {
@@ -99,7 +99,7 @@ export function orderColumns(pages: readonly PageRows[]): TextBlock[] {
       }));
     const [left, right] = [readSide('left'), readSide('right')];
     const isRightMain =
-      band.boundary < width * MAX_SIDEBAR_SHARE && countCharacters(right) > countCharacters(left);
+      band.boundary < width * MAX_SIDEBAR_RATIO && countCharacters(right) > countCharacters(left);
     columns ??= {
       boundary: band.boundary,
       left: [],

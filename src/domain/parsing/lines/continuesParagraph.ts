@@ -28,6 +28,12 @@ const INDENT_TOLERANCE = 2;
 /** Allows for a first word whose letters are wider than the line's average. */
 const WORD_WIDTH_MARGIN = 1.15;
 
+/** An upper estimate of the width of the first word of `cell` and a space. */
+function estimateFirstWordWidth({ text, left, right }: TextCell): number {
+  const wordLength = /^[^\s-]*-?/.exec(text)?.[0].length ?? 0;
+  return (((wordLength + 1) * (right - left)) / text.length) * WORD_WIDTH_MARGIN;
+}
+
 /** True when the first word of `cell` would not have fitted on the paragraph's last line. */
 function isLastLineFull(
   { firstLine, lastLine, cellIndex, lastCell }: ParagraphEnd,
@@ -37,15 +43,13 @@ function isLastLineFull(
   if (rightEdge === null || lastCell.text.length < MIN_WRAPPED_CELL_LENGTH / 2) return false;
   const nextCell = lastLine === firstLine ? cells[cellIndex + 1] : undefined;
   // Only text that is aligned at the right margin makes the cell before it wrap.
-  const isHemmedIn =
+  const isBoundedByNextCell =
     nextCell &&
     rightEdge - (cells[cells.length - 1]?.right ?? 0) < size / 2 &&
     lastCell.text.length >= MIN_WRAPPED_CELL_LENGTH;
-  const firstWordLength = /^[^\s-]*-?/.exec(cell.text)?.[0].length ?? 0;
-  const firstWordWidth = ((firstWordLength + 1) * (cell.right - cell.left)) / cell.text.length;
   return (
-    lastCell.right + firstWordWidth * WORD_WIDTH_MARGIN >
-    (isHemmedIn ? nextCell.left - size : rightEdge)
+    lastCell.right + estimateFirstWordWidth(cell) >
+    (isBoundedByNextCell ? nextCell.left - size : rightEdge)
   );
 }
 
@@ -63,6 +67,7 @@ function startsField(text: string, previousText: string): boolean {
   if (/^[\p{L} &/-]{2,30}: /u.test(text) || findDateRange(text)?.isRange) return true;
   if (isProse(previousText)) return false;
   const endsWithField =
+    (/\([A-Z]{2,6}\)$/.test(previousText) && /^\p{Lu}\S* \S/u.test(text)) ||
     findDateRange(previousText)?.end === previousText.length ||
     countLocationParts(previousText.split(', ')) > 1;
   const isSchoolBelowDegree =
@@ -107,6 +112,10 @@ function continuesPlainText(
   const isShortItem =
     style.itemDistance !== undefined && !/[,·•|(]/.test(lastCell.text + cell.text);
   if (isShortItem && (line.spaceBefore ?? Infinity) > (style.itemDistance ?? 0)) return false;
+  // In a column of single items, a level or an abbreviation in brackets ends its item.
+  const isOneItemPerLine =
+    style.itemDistance !== undefined && !/[,·•|]/.test(lastCell.text + cell.text);
+  if (isOneItemPerLine && lastCell.text.endsWith(')')) return false;
   const hasChangedFace =
     lastLine.leadLength > 0 || (cellIndex > 0 && !isDateText(lastLine.cells[0]?.text ?? ''));
   if ((line.face !== lastLine.face && !hasChangedFace) || startsField(cell.text, lastCell.text))

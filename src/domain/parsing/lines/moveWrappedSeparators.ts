@@ -1,7 +1,7 @@
 import { type DocumentLine, getLineText } from '../documentLine';
 import { completesDate, findDateRange } from '../findDateRange';
 
-const MIN_FULL_SHARE = 0.75;
+const MIN_FULL_RATIO = 0.75;
 
 /** The separator at the start of `line` when it belongs to the list or the date range on `previous`. */
 function findWrappedSeparator(
@@ -16,7 +16,7 @@ function findWrappedSeparator(
     return text.length < 20 && completesDate(lastCell.text, text) ? separator : undefined;
 
   const isFull =
-    lastCell.right - lastCell.left > (previous.rightEdge - lastCell.left) * MIN_FULL_SHARE;
+    lastCell.right - lastCell.left > (previous.rightEdge - lastCell.left) * MIN_FULL_RATIO;
   const isList =
     lastCell.text.split(` ${separator} `).length > 2 && !lastCell.text.startsWith(separator);
   return isFull && isList && !findDateRange(getLineText(previous)) ? separator : undefined;

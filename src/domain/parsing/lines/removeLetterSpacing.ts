@@ -1,7 +1,7 @@
 import { MAX_HEADING_LENGTH, splitIntoHeadingWords } from '../classifyHeading';
 
 /** Kerning leaves some pairs of a letter-spaced word together, so not every token is one letter. */
-const MIN_SINGLE_CHARACTER_SHARE = 0.6;
+const MIN_SINGLE_CHARACTER_RATIO = 0.6;
 
 const MIN_LETTER_COUNT = 3;
 
@@ -10,7 +10,7 @@ export function isLetterSpaced(text: string): boolean {
   const tokens = text.trim().split(' ');
   const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
   return (
-    singleCount >= MIN_LETTER_COUNT && singleCount >= tokens.length * MIN_SINGLE_CHARACTER_SHARE
+    singleCount >= MIN_LETTER_COUNT && singleCount >= tokens.length * MIN_SINGLE_CHARACTER_RATIO
   );
 }
 

@@ -69,7 +69,7 @@ function isListRemainder(paragraph: Paragraph, previous: Paragraph, isLast: bool
   return isLongList && isLast && paragraph.spaceBefore === 1 && !paragraph.text.includes(',');
 }
 
-function prepareParagraphs(paragraphs: readonly Paragraph[]): Paragraph[] {
+function joinSkillLists(paragraphs: readonly Paragraph[]): Paragraph[] {
   const unrated = paragraphs
     .map((paragraph) => ({
       ...paragraph,
@@ -143,7 +143,7 @@ export function parseSkills(
   sectionParagraphs: readonly Paragraph[],
   sectionType: SkillSectionType,
 ): ParsedSkills {
-  const paragraphs = prepareParagraphs(
+  const paragraphs = joinSkillLists(
     sectionType === 'languages' ? flattenLanguageGrid(sectionParagraphs) : sectionParagraphs,
   );
   const isTable = paragraphs.some(isSkillTableRow);

@@ -1,3 +1,4 @@
+import { isReferencesHeading } from '../classifyHeading';
 import { containsContactDetail, findEmail } from '../contactPatterns';
 import { type DocumentLine, getLineText } from '../documentLine';
 import { isProse } from '../entries/isProse';
@@ -28,9 +29,9 @@ function isNameLine(line: DocumentLine, emailLine: DocumentLine): boolean {
 }
 
 /** Takes the contact details, and the name above them, out of the section where a footer or a text box left them. */
-export function takeStrayContactLines(sections: readonly LineSection[]): DocumentLine[] {
+export function takeBodyContactLines(sections: readonly LineSection[]): DocumentLine[] {
   const section = sections.find(
-    ({ heading, lines }) => !/refere/i.test(heading) && lines.some(isEmailLine),
+    ({ heading, lines }) => !isReferencesHeading(heading) && lines.some(isEmailLine),
   );
   const emailLine = section?.lines.find(isEmailLine);
   if (!section || !emailLine) return [];

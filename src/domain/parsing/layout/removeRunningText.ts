@@ -2,9 +2,9 @@ import { containsContactDetail } from '../contactPatterns';
 import { isPageLabel } from '../lines/isPageLabel';
 import type { PageRows, Row } from './pageLayout';
 
-/** The shares of the page height that a header and a footer can occupy. */
-const HEADER_SHARE = 0.12;
-const FOOTER_SHARE = 0.18;
+/** The fraction of the page height that a header and a footer can occupy. */
+const HEADER_RATIO = 0.12;
+const FOOTER_RATIO = 0.18;
 const MAX_MARGIN_ROW_COUNT = 2;
 
 function getRowText(row: Row): string {
@@ -20,10 +20,10 @@ function listMarginRows({ rows, height }: PageRows): Row[] {
   return [
     ...rows
       .slice(0, MAX_MARGIN_ROW_COUNT)
-      .filter(([first]) => first.baseline < height * HEADER_SHARE),
+      .filter(([first]) => first.baseline < height * HEADER_RATIO),
     ...rows
       .slice(-MAX_MARGIN_ROW_COUNT)
-      .filter(([first]) => first.baseline > height * (1 - FOOTER_SHARE)),
+      .filter(([first]) => first.baseline > height * (1 - FOOTER_RATIO)),
   ];
 }
 
@@ -34,7 +34,7 @@ function isRunningLabel(text: string, name: string): boolean {
 }
 
 /** Removes page numbers, and running headers and footers. Page 1 keeps its name and contact details. */
-export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
+export function removeRunningText(pages: readonly PageRows[]): PageRows[] {
   const firstRows = pages[0]?.rows ?? [];
   const nameSegment = firstRows.flat().sort((first, second) => second.size - first.size)[0];
   const name = nameSegment?.text.toLowerCase() ?? '';
@@ -45,7 +45,7 @@ export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
 
   return pages.map((page, pageIndex) => {
     const { rows } = page;
-    const isFurniture = (row: Row): boolean => {
+    const isRunningText = (row: Row): boolean => {
       if (nameSegment && row.includes(nameSegment)) return false;
       if (pageIndex === 0 && containsContactDetail(getRowText(row))) return false;
       if (row.some((segment) => isPageLabel(segment.text))) return true;
@@ -56,7 +56,7 @@ export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
         (isOuterRow && isRunningLabel(getRowText(row), name))
       );
     };
-    const furniture = new Set(listMarginRows(page).filter(isFurniture));
+    const runningRows = new Set(listMarginRows(page).filter(isRunningText));
     // A page header with the name and contact details can be any number of rows.
     const differsFromFirstPage = (row: Row, index: number): boolean =>
       getRowKey(row) !== getRowKey(firstRows[index] ?? row) || index >= firstRows.length;
@@ -65,7 +65,7 @@ export function removePageFurniture(pages: readonly PageRows[]): PageRows[] {
       ...page,
       rows: rows
         .slice(bodyIndex < 0 ? rows.length : bodyIndex)
-        .filter((row) => !furniture.has(row)),
+        .filter((row) => !runningRows.has(row)),
     };
   });
 }

@@ -11,15 +11,15 @@ export interface HeadingCandidate {
   text: string;
   match: HeadingMatch | null;
   /** Equal for lines that look alike. */
-  look: string;
+  styleKey: string;
   /** Other text follows on the same line. */
   isInline: boolean;
 }
 
-export interface HeadingLooks {
-  /** The looks of the document's main headings. */
+export interface HeadingStyles {
+  /** The style keys of the document's main headings. */
   main: Set<string>;
-  /** The main looks that nothing but headings has, so that they identify unknown headings too. */
+  /** The main style keys that nothing but headings has, so that they identify unknown headings too. */
   exclusive: Set<string>;
   bodySize: number;
   mainSize: number;
@@ -34,7 +34,7 @@ export const MAIN_HEADING_TYPES: readonly HeadingType[] = [
   'contact',
 ];
 
-function getLook(
+function getHeadingStyleKey(
   line: Pick<DocumentLine, 'size' | 'face' | 'hasHeadingStyle'>,
   text: string,
 ): string {
@@ -47,7 +47,14 @@ export function createHeadingCandidate(line: DocumentLine, index: number): Headi
   const text = label ?? cellText;
   if (text.length > MAX_HEADING_LENGTH || /[.,;]$/.test(text) || !/\p{L}/u.test(text)) return null;
   const isInline = text !== cellText || line.cells.length > 1;
-  return { line, index, text, match: classifyHeading(text), look: getLook(line, text), isInline };
+  return {
+    line,
+    index,
+    text,
+    match: classifyHeading(text),
+    styleKey: getHeadingStyleKey(line, text),
+    isInline,
+  };
 }
 
 function getProminence({ line, text, isInline }: HeadingCandidate): number {
@@ -74,12 +81,14 @@ function listMainHeadings(candidates: readonly HeadingCandidate[]): HeadingCandi
   // "Tools: …" inside a job does not set the style of headings when real headings exist.
   return [
     best,
-    ...mainHeadings.slice(1).filter((heading) => !heading.isInline || heading.look === best.look),
+    ...mainHeadings
+      .slice(1)
+      .filter((heading) => !heading.isInline || heading.styleKey === best.styleKey),
   ];
 }
 
-/** The looks of the first lines under `heading`, which entries and skills have too. */
-function listContentLooks(
+/** The style keys of the first lines under `heading`, which entries and skills have too. */
+function listContentStyleKeys(
   { line, index, match }: HeadingCandidate,
   lines: readonly DocumentLine[],
 ): string[] {
@@ -95,30 +104,32 @@ function listContentLooks(
   return styledTexts
     .slice(0, lineCount)
     .filter(({ text }) => !classifyHeading(text.split(':')[0] ?? '')?.isExact)
-    .map(({ style, text }) => getLook(style, text));
+    .map(({ style, text }) => getHeadingStyleKey(style, text));
 }
 
 /** Learns how this document styles its headings from the well-known ones. */
-export function findHeadingLooks(
+export function findHeadingStyles(
   lines: readonly DocumentLine[],
   candidates: readonly HeadingCandidate[],
-): HeadingLooks {
+): HeadingStyles {
   const mainHeadings = listMainHeadings(candidates);
   const weightedLines = lines.map((line) => ({ line, text: getLineText(line) }));
-  const bodyLook = findMostCommon(
-    weightedLines.map(({ line, text }) => [getLook(line, text), text.length]),
+  const bodyStyleKey = findMostCommon(
+    weightedLines.map(({ line, text }) => [getHeadingStyleKey(line, text), text.length]),
   );
-  const usualLook = findMostCommon(mainHeadings.map(({ look }) => [look, 1]));
+  const usualStyleKey = findMostCommon(mainHeadings.map(({ styleKey }) => [styleKey, 1]));
   const main = new Set(
-    mainHeadings.map(({ look }) => look).filter((look) => look !== bodyLook || look === usualLook),
+    mainHeadings
+      .map(({ styleKey }) => styleKey)
+      .filter((styleKey) => styleKey !== bodyStyleKey || styleKey === usualStyleKey),
   );
-  const contentLooks = [
-    bodyLook,
-    ...mainHeadings.flatMap((heading) => listContentLooks(heading, lines)),
+  const contentStyleKeys = [
+    bodyStyleKey,
+    ...mainHeadings.flatMap((heading) => listContentStyleKeys(heading, lines)),
   ];
   return {
     main,
-    exclusive: new Set([...main].filter((look) => !contentLooks.includes(look))),
+    exclusive: new Set([...main].filter((styleKey) => !contentStyleKeys.includes(styleKey))),
     bodySize: findMostCommon(weightedLines.map(({ line, text }) => [line.size, text.length])) ?? 0,
     mainSize: Math.min(...mainHeadings.map(({ line }) => line.size)),
   };
