@@ -1,10 +1,11 @@
 import { Fragment, type ReactElement, useState } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppText, Badge, Card, Icon, Touchable } from '@/components/common';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
+import { useLayout } from '@/hooks/useLayout';
 import type { Contact } from '@/types/resume.types';
 
 import { ReviewField } from './ReviewField';
@@ -21,6 +22,33 @@ const CONTACT_FIELDS: readonly {
   { field: 'phone', label: 'Phone', inputProps: { inputMode: 'tel' } },
   { field: 'location', label: 'Location', inputProps: { autoCapitalize: 'words' } },
 ];
+
+interface ContactRowProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+function ContactRow({ label, value, onPress }: ContactRowProps): ReactElement {
+  const { isNarrow } = useLayout();
+  return (
+    <Touchable
+      aria-label={`${label} ${value || 'Not found'}, edit`}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <View style={[styles.texts, !isNarrow && styles.inlineTexts]}>
+        <AppText variant={isNarrow ? 'caption' : 'body'} tone="neutral" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText weight="medium" tone={value ? 'default' : 'neutral'} style={styles.value}>
+          {value || 'Not found'}
+        </AppText>
+      </View>
+      <Icon name={value ? 'check' : 'plus'} size={20} tone={value ? 'green' : 'primary'} />
+    </Touchable>
+  );
+}
 
 export interface ContactReviewProps {
   contact: Contact;
@@ -62,27 +90,11 @@ export function ContactReview({ contact, doubtfulPaths }: ContactReviewProps): R
           />
         ) : (
           <Fragment key={field}>
-            <Touchable
-              aria-label={`${label} ${contact[field] || 'Not found'}, edit`}
-              style={styles.row}
+            <ContactRow
+              label={label}
+              value={contact[field]}
               onPress={() => setOpenedFields([...openedFields, field])}
-            >
-              <AppText tone="neutral" style={styles.label}>
-                {label}
-              </AppText>
-              <AppText
-                weight="medium"
-                tone={contact[field] ? 'default' : 'neutral'}
-                style={styles.value}
-              >
-                {contact[field] || 'Not found'}
-              </AppText>
-              <Icon
-                name={contact[field] ? 'check' : 'plus'}
-                size={20}
-                tone={contact[field] ? 'green' : 'primary'}
-              />
-            </Touchable>
+            />
             {!isOpen(CONTACT_FIELDS[index + 1]?.field) && <Divider />}
           </Fragment>
         ),
@@ -100,7 +112,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  texts: { flex: 1, minWidth: 0 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { minWidth: 72 },
-  value: { flex: 1, minWidth: 0 },
+  value: { flexShrink: 1, minWidth: 0 },
   field: { marginVertical: SPACING.xs },
 });

@@ -18,8 +18,8 @@ export function EntryReview(props: EntryReviewProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [swapCount, setSwapCount] = useState(0);
   const { titleLabel, orgLabel } = ENTRY_FORMS[type];
-  const bulletCount = entry.bullets.length > 0 && formatCount(entry.bullets.length, 'bullet');
-  const details = [entry.org, formatDateRange(entry), bulletCount].filter(Boolean).join(' · ');
+  const bulletLabel = entry.bullets.length > 0 && formatCount(entry.bullets.length, 'bullet');
+  const details = [formatDateRange(entry), bulletLabel].filter(Boolean).join(' · ');
   const doubtLabels = doubtfulFields.map((field) =>
     ({ title: titleLabel, org: orgLabel, endDate: 'dates' })[field].toLowerCase(),
   );
@@ -37,6 +37,11 @@ export function EntryReview(props: EntryReviewProps): ReactElement {
             <AppText weight="medium" tone={entry.title ? 'default' : 'neutral'} numberOfLines={2}>
               {entry.title || `No ${titleLabel.toLowerCase()}`}
             </AppText>
+            {entry.org !== '' && (
+              <AppText variant="caption" numberOfLines={2}>
+                {entry.org}
+              </AppText>
+            )}
             {details !== '' && (
               <AppText variant="caption" tone="neutral" numberOfLines={2}>
                 {details}

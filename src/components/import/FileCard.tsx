@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Icon } from '@/components/common';
 import { RADII, SPACING } from '@/constants/designTokens';
 import { IMPORT_FAILURES, type ImportFailure } from '@/domain/parsing/ImportError';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useResumeImport } from './useResumeImport';
 
 const INVITATION = [
-  'Bring the resume you already have',
+  'Start from your resume',
   'PDF, Word, text or JSON, up to 10 MB. It’s read on this device, and you check it before anything is saved.',
 ] as const;
 
@@ -23,6 +24,7 @@ export function FileCard({ failure, fileName }: FileCardProps): ReactElement {
   const { tones } = useVitaeTheme();
   const tone = failure ? 'red' : 'primary';
   const [title, message] = failure ? IMPORT_FAILURES[failure] : INVITATION;
+  useAnnouncement(failure ? `${title}. ${message}` : undefined);
   return (
     <Card style={styles.card}>
       <View style={[styles.iconCircle, { backgroundColor: tones[tone].container }]}>

@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, DiscardChangesGuard, Screen, ScreenScroll } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 import { type ImportReview, PASTED_TEXT_NAME, countUnplacedNotes } from '@/store/importStore';
@@ -26,6 +27,7 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
   const [savedResumeId, setSavedResumeId] = useState<string | null>();
   const { resume, notes, placements, doubtfulPaths } = review;
   const unplacedCount = countUnplacedNotes(review);
+  useAnnouncement(savedResumeId === null ? RESUME_LIMIT_MESSAGE : undefined);
 
   useEffect(() => {
     if (savedResumeId) router.replace(`/resumes/${savedResumeId}/report`);
@@ -69,12 +71,12 @@ export function ReviewScreen({ review }: { review: ImportReview }): ReactElement
       />
       <ScreenScroll>
         <ContactReview contact={resume.contact} doubtfulPaths={doubtfulPaths} />
+        {notes.length > 0 && <NotesCard notes={notes} placements={placements} />}
         <SectionCountsCard
           sections={resume.sections}
           isExpanded={isExpanded}
           onToggle={() => setIsExpanded(!isExpanded)}
         />
-        {notes.length > 0 && <NotesCard notes={notes} placements={placements} />}
         {isExpanded && <SummaryReview resume={resume} />}
         {resume.sections.map((section) => (
           <SectionReview

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText, Button, Card } from '@/components/common';
 import { DEFAULT_SECTION_TITLES } from '@/data/sectionTypes';
@@ -18,10 +18,16 @@ export function SectionCountsCard({
   isExpanded,
   onToggle,
 }: SectionCountsCardProps): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isNarrow } = useLayout();
   const counts = new Map<SectionType, number>();
   for (const { type, entries } of sections)
     counts.set(type, (counts.get(type) ?? 0) + entries.length);
+
+  function getCountStyle(): ViewStyle {
+    if (isNarrow) return styles.halfCount;
+    if (isWide) return styles.quarterCount;
+    return counts.size === 4 ? styles.flexibleCount : styles.thirdCount;
+  }
 
   return (
     <Card
@@ -44,7 +50,7 @@ export function SectionCountsCard({
       )}
       <View style={styles.counts}>
         {[...counts].map(([type, count]) => (
-          <View key={type} accessible style={[styles.count, isWide && styles.wideCount]}>
+          <View key={type} accessible style={[styles.count, getCountStyle()]}>
             <AppText variant="titleLarge" weight="bold">
               {count}
             </AppText>
@@ -61,6 +67,9 @@ export function SectionCountsCard({
 const styles = StyleSheet.create({
   toggle: { margin: -SPACING.md },
   counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  count: { minWidth: '33%', paddingRight: SPACING.xs },
-  wideCount: { minWidth: '25%' },
+  count: { paddingRight: SPACING.xs },
+  halfCount: { minWidth: '50%' },
+  thirdCount: { minWidth: '33%' },
+  quarterCount: { minWidth: '25%' },
+  flexibleCount: { flexGrow: 1 },
 });

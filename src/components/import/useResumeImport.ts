@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useStores } from '@/hooks/useStores';
 import type { PickedFile } from '@/services/files/files.types';
 
-export const IMPORT_PATH = '/resumes/import';
+const IMPORT_PATH = '/resumes/import';
 
 export interface ResumeImport {
   /** Opens the system picker, then the import screen. Does nothing when the picker is cancelled. */
