@@ -1,5 +1,5 @@
 import { getTemplate } from '@/data/templates';
-import { collectResumeFacts } from '@/domain/scoring/collectResumeFacts';
+import { collectResumeFacts, type ResumeFacts } from '@/domain/scoring/collectResumeFacts';
 import { evaluateResume, findJobMatch } from '@/domain/scoring/evaluateResume';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
@@ -12,14 +12,19 @@ export interface JobAssessment {
   likelihood: Likelihood;
 }
 
+/** Many jobs link one resume. Records are immutable, so an edit is a cache miss. */
+const factsByResume = new WeakMap<Resume, ResumeFacts>();
+
 /** Null when the description has no keywords to match. */
 export function assessJob(job: Job, resume: Resume, now: Date): JobAssessment | null {
   const match = findJobMatch(resume, job);
   if (!match) return null;
+  const facts = factsByResume.get(resume) ?? collectResumeFacts(resume);
+  factsByResume.set(resume, facts);
   const { total } = evaluateResume({
     resume,
     match,
-    facts: collectResumeFacts(resume),
+    facts,
     template: getTemplate(resume.templateId),
     today: now,
   });

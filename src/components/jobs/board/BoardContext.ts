@@ -8,6 +8,7 @@ import type { DragState, DragStore } from './dragStore';
 export interface BoardContextValue {
   layout: BoardLayout;
   cardWidth: number;
+  hasLargeText: boolean;
   dragStore: DragStore;
   /** How far the dragged card has moved from its origin. */
   dragOffset: SharedValue<Point>;

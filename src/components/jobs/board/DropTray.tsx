@@ -32,7 +32,13 @@ export function DropTray({ sourceStage }: { sourceStage: JobStage }): ReactEleme
         return (
           <View key={stage} style={[styles.target, isActive && styles.activeTarget, targetColors]}>
             <Icon name={icon} tone={isActive ? 'primary' : tone} />
-            <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {STAGE_LABELS[stage]}
             </AppText>
           </View>

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { useBoard, useDragState } from './BoardContext';

@@ -27,8 +27,8 @@ export function JobBoard(props: StagePagesProps): ReactElement {
     columnCardWidth >= MIN_COLUMN_CARD_WIDTH && !hasLargeText ? 'columns' : 'pages';
   const cardWidth = layout === 'columns' ? columnCardWidth : getPageCardWidth(contentWidth);
   const context = useMemo(
-    () => ({ layout, cardWidth, dragStore, dragOffset }),
-    [layout, cardWidth, dragStore, dragOffset],
+    () => ({ layout, cardWidth, hasLargeText, dragStore, dragOffset }),
+    [layout, cardWidth, hasLargeText, dragStore, dragOffset],
   );
 
   function measureBoard(): void {

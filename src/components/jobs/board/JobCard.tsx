@@ -16,10 +16,9 @@ import { useCardGesture } from './useCardGesture';
 
 /** A card that opens its job, and moves it by drag or by menu. */
 export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement {
-  const { job, resume } = props;
+  const { job } = props;
   const { colors } = useVitaeTheme();
   const { deleteJob } = useStoreActions('jobTrackerStore');
-  const gesture = useCardGesture(props, resume);
   const moveActions = useMoveActions(job);
   const isDragged = useDragState((state) => state.card?.job.id === job.id);
   const jobName = formatJobName(job);
@@ -34,13 +33,13 @@ export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement 
           ]}
         />
       )}
-      <GestureDetector gesture={gesture} touchAction="manipulation">
+      <CardDragArea card={props}>
         <View collapsable={false} style={isDragged && styles.hidden}>
           <Touchable onPress={() => openJob(job.id)} style={styles.card}>
             <JobCardContent {...props} />
           </Touchable>
         </View>
-      </GestureDetector>
+      </CardDragArea>
       <View style={[styles.menu, isDragged && styles.hidden]}>
         <ActionMenu
           title={jobName}
@@ -67,6 +66,21 @@ export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement 
     </View>
   );
 });
+
+/** A change between mouse and touch replaces the gesture of every card, and renders only this. */
+function CardDragArea({
+  card,
+  children,
+}: {
+  card: JobCardProps;
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <GestureDetector gesture={useCardGesture(card)} touchAction="manipulation">
+      {children}
+    </GestureDetector>
+  );
+}
 
 const styles = StyleSheet.create({
   item: { marginBottom: SPACING.sm },

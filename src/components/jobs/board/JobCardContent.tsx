@@ -26,12 +26,13 @@ export interface JobCardProps extends BoardItem {
 
 export function JobCardContent({ job, stageTimestamp, resume }: JobCardProps): ReactElement {
   const { colors, tones } = useVitaeTheme();
-  const isNarrow = useBoard().layout === 'columns';
+  const { layout, hasLargeText } = useBoard();
+  const isNarrow = layout === 'columns' || hasLargeText;
   const assessment = useJobAssessment(job, resume);
   const status = <StatusLabel status={getJobStatus(job, stageTimestamp, useToday())} />;
   const match = <MatchLabel assessment={assessment} isInline={isNarrow} />;
   const likelihood = assessment && !isClosedStage(job.stage) && (
-    <LikelihoodLabel likelihood={assessment.likelihood} hasCaption={!isNarrow} />
+    <LikelihoodLabel likelihood={assessment.likelihood} hasCaption={layout === 'pages'} />
   );
 
   return (
@@ -44,10 +45,10 @@ export function JobCardContent({ job, stageTimestamp, resume }: JobCardProps): R
       <View style={[styles.body, isNarrow && styles.narrowBody]}>
         <View style={styles.header}>
           <View style={styles.names}>
-            <AppText variant={isNarrow ? 'label' : 'title'} numberOfLines={2}>
+            <AppText variant={isNarrow ? 'label' : 'title'} numberOfLines={hasLargeText ? 3 : 2}>
               {getJobTitle(job)}
             </AppText>
-            <AppText tone="neutral" numberOfLines={1}>
+            <AppText tone="neutral" numberOfLines={hasLargeText ? 2 : 1}>
               {(job.role && job.company) || job.location || ' '}
             </AppText>
           </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Touchable } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { Board } from '@/domain/tracking/buildBoard';
 import { STAGE_LABELS } from '@/domain/tracking/jobStages';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
@@ -38,7 +38,7 @@ export function StageTabs({ board, activeStage, onSelect }: StageTabsProps): Rea
             <AppText
               variant="title"
               tone={isActive ? 'primary' : 'default'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {jobCount}
             </AppText>
@@ -62,7 +62,15 @@ export function StageTabs({ board, activeStage, onSelect }: StageTabsProps): Rea
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: SPACING.sm, borderBottomWidth: 1 },
-  tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   indicator: {
     position: 'absolute',
     bottom: 0,

@@ -3,21 +3,17 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { BoardItem } from '@/domain/tracking/buildBoard';
 import { useServices, useStoreActions } from '@/hooks/useStores';
-import type { Resume } from '@/types/resume.types';
 
 import { useBoard, useDragState } from './BoardContext';
 import { findDropStage, type Point } from './boardGeometry';
+import type { JobCardProps } from './JobCardContent';
 
 /** A finger must hold the card, since a swipe scrolls. A mouse drags at once. */
 const TOUCH_HOLD_MS = 250;
 const RETURN_SPRING = { damping: 20, stiffness: 220, mass: 1, overshootClamping: true };
 
-export function useCardGesture(
-  { job, stageTimestamp }: BoardItem,
-  resume: Resume | undefined,
-): PanGesture {
+export function useCardGesture({ job, stageTimestamp, resume }: JobCardProps): PanGesture {
   const { layout, dragStore, dragOffset } = useBoard();
   const isMouseInput = useDragState((state) => state.isMouseInput);
   const { device } = useServices();
