@@ -19,6 +19,7 @@ import { SPACING } from '@/constants/designTokens';
 import { calculateFunnel } from '@/domain/analytics/calculateFunnel';
 import { calculateResumeOutcomes } from '@/domain/analytics/calculateResumeOutcomes';
 import { countWeeklyApplications } from '@/domain/analytics/countWeeklyApplications';
+import { groupResumeOutcomes } from '@/domain/analytics/groupResumeOutcomes';
 import { findDefaultResume } from '@/domain/tracking/findDefaultResume';
 import { useLayout } from '@/hooks/useLayout';
 import { useFocusedRecords } from '@/hooks/useRecords';
@@ -72,8 +73,8 @@ function AnalyticsCharts({ jobs }: { jobs: readonly Job[] }): ReactElement {
   const resumes = useFocusedRecords(selectResumes);
   const defaultResume = useMemo(() => findDefaultResume(resumes, jobs), [resumes, jobs]);
   const funnel = useMemo(() => calculateFunnel(jobs, histories), [jobs, histories]);
-  const outcomes = useMemo(
-    () => calculateResumeOutcomes(resumes, jobs, histories),
+  const outcomeGroups = useMemo(
+    () => groupResumeOutcomes(calculateResumeOutcomes(resumes, jobs, histories), jobs),
     [resumes, jobs, histories],
   );
   const weeks = useMemo(
@@ -87,7 +88,7 @@ function AnalyticsCharts({ jobs }: { jobs: readonly Job[] }): ReactElement {
       <View style={[styles.column, hasTwoColumns && styles.twoColumns]}>
         <View style={columnStyle}>
           <FunnelCard funnel={funnel} />
-          {outcomes.length > 0 && <ResumeVersionsCard outcomes={outcomes} />}
+          {outcomeGroups.length > 0 && <ResumeVersionsCard groups={outcomeGroups} />}
           {defaultResume ? (
             <ScoreBreakdownCard resumes={resumes} defaultResume={defaultResume} />
           ) : (

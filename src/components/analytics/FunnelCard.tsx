@@ -11,6 +11,8 @@ import { formatCount } from '@/utils/formatCount';
 
 const BAND_HEIGHT = 64;
 const MIN_BAND_HEIGHT = 2;
+/** Four labels share the card's width. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function FunnelCard({ funnel }: { funnel: Funnel }): ReactElement {
   return (
@@ -65,7 +67,7 @@ function FunnelBand({ funnel, stage, index }: FunnelBandProps): ReactElement {
         tone="neutral"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {STAGE_LABELS[stage]}
       </AppText>
@@ -84,10 +86,20 @@ function FunnelBand({ funnel, stage, index }: FunnelBandProps): ReactElement {
       </Svg>
       {rate !== '' && (
         <>
-          <AppText variant="chart" weight="semibold" tone="primary" style={styles.rate}>
+          <AppText
+            variant="chart"
+            weight="semibold"
+            tone="primary"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={styles.rate}
+          >
             {rate}
           </AppText>
-          <AppText variant="chart" tone="neutral">{`${jobCount} of ${previousCount}`}</AppText>
+          <AppText
+            variant="chart"
+            tone="neutral"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >{`${jobCount} of ${previousCount}`}</AppText>
         </>
       )}
     </View>

@@ -1,26 +1,32 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, getScoreTone, MeterBar } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import {
+  AppText,
+  Button,
+  Card,
+  getScoreTone,
+  Icon,
+  MeterBar,
+  Touchable,
+} from '@/components/common';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { getTemplate } from '@/data/templates';
 import { formatRate } from '@/domain/analytics/calculateFunnel';
-import type { ResumeOutcome } from '@/domain/analytics/calculateResumeOutcomes';
+import type { InterviewCounts, ResumeOutcome } from '@/domain/analytics/calculateResumeOutcomes';
+import { sumInterviewCounts, type OutcomeGroup } from '@/domain/analytics/groupResumeOutcomes';
 import { getResumeTitle } from '@/domain/library/resumeList';
 import { calculateAtsTotal } from '@/domain/scoring/calculateAtsTotal';
 import { useServices } from '@/hooks/useStores';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { Resume } from '@/types/resume.types';
 import { formatCount } from '@/utils/formatCount';
 
-const COLLAPSED_ROW_COUNT = 6;
+const COLLAPSED_GROUP_COUNT = 6;
 
-export function ResumeVersionsCard({
-  outcomes,
-}: {
-  outcomes: readonly ResumeOutcome[];
-}): ReactElement {
+export function ResumeVersionsCard({ groups }: { groups: readonly OutcomeGroup[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownOutcomes = isExpanded ? outcomes : outcomes.slice(0, COLLAPSED_ROW_COUNT);
+  const shownGroups = isExpanded ? groups : groups.slice(0, COLLAPSED_GROUP_COUNT);
   return (
     <Card title="Resume versions">
       <View aria-hidden style={styles.spread}>
@@ -31,14 +37,17 @@ export function ResumeVersionsCard({
           Interview rate
         </AppText>
       </View>
-      {shownOutcomes.map((outcome, index) => (
-        <VersionRow key={outcome.resume.id} outcome={outcome} index={index} />
+      {shownGroups.map(({ source, copies }, index) => (
+        <View key={source.resume.id}>
+          <VersionRow outcome={source} index={index} isHighlighted={index === 0} />
+          {copies.length > 0 && <TailoredCopies copies={copies} isHighlighted={index === 0} />}
+        </View>
       ))}
-      {outcomes.length > COLLAPSED_ROW_COUNT && (
+      {groups.length > COLLAPSED_GROUP_COUNT && (
         <Button
           variant="text"
           isCompact
-          label={isExpanded ? 'Show fewer' : `Show all ${outcomes.length}`}
+          label={isExpanded ? 'Show fewer' : `Show all ${groups.length}`}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
@@ -46,40 +55,93 @@ export function ResumeVersionsCard({
   );
 }
 
-function VersionRow({ outcome, index }: { outcome: ResumeOutcome; index: number }): ReactElement {
-  const { resume, isDeleted, applicationCount, interviewCount } = outcome;
-  const score = useResumeScore(resume);
-  const title = getResumeTitle(resume) + (isDeleted ? ' (deleted)' : '');
-  const rate = formatRate(interviewCount, applicationCount);
-  const isSent = applicationCount > 0;
-  const rateLabel = isSent
-    ? `interview rate ${rate}, ${interviewCount} of ${formatCount(applicationCount, 'application')}`
-    : 'not sent';
+interface VersionRowProps {
+  outcome: ResumeOutcome;
+  index: number;
+  isHighlighted?: boolean;
+}
 
+function VersionRow({ outcome, index, isHighlighted }: VersionRowProps): ReactElement {
+  const score = useResumeScore(outcome.resume);
+  const title = getResumeTitle(outcome.resume) + (outcome.isDeleted ? ' (deleted)' : '');
   return (
     <View
       accessible
       role="img"
-      aria-label={`${title}: ATS score ${score}, ${rateLabel}`}
+      aria-label={`${title}: ATS score ${score}, ${describeInterviewRate(outcome)}`}
       style={styles.row}
     >
       <View style={styles.score}>
         <View style={styles.spread}>
-          <AppText weight="medium" numberOfLines={2} style={styles.title}>
+          <AppText weight="medium" numberOfLines={4} style={styles.title}>
             {title}
           </AppText>
           <AppText variant="label">{score}</AppText>
         </View>
         <MeterBar value={score} tone={getScoreTone(score)} index={index} />
       </View>
-      <View style={styles.rate}>
-        <AppText variant="title" tone={index === 0 && interviewCount > 0 ? 'primary' : 'default'}>
-          {rate}
-        </AppText>
-        <AppText variant="caption" tone="neutral">
-          {isSent ? `${interviewCount} of ${applicationCount}` : 'Not sent'}
-        </AppText>
-      </View>
+      <InterviewRate counts={outcome} isHighlighted={isHighlighted} />
+    </View>
+  );
+}
+
+/** The combined rate of `copies`, which expands to one row per copy. */
+function TailoredCopies({
+  copies,
+  isHighlighted,
+}: {
+  copies: readonly ResumeOutcome[];
+  isHighlighted: boolean;
+}): ReactElement {
+  const { colors } = useVitaeTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const counts = sumInterviewCounts(copies);
+  const title = formatCount(copies.length, 'tailored copy', 'tailored copies');
+  return (
+    <View style={[styles.copies, { borderColor: colors.outlineVariant }]}>
+      <Touchable
+        aria-label={`${title}: ${describeInterviewRate(counts)}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={[styles.row, styles.toggle]}
+      >
+        <View style={styles.toggleLabel}>
+          <AppText weight="medium" tone="primary" style={styles.toggleTitle}>
+            {title}
+          </AppText>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} tone="primary" />
+        </View>
+        <InterviewRate counts={counts} isHighlighted={isHighlighted} />
+      </Touchable>
+      {isExpanded &&
+        copies.map((copy, index) => (
+          <VersionRow key={copy.resume.id} outcome={copy} index={index} />
+        ))}
+    </View>
+  );
+}
+
+function describeInterviewRate({ applicationCount, interviewCount }: InterviewCounts): string {
+  if (applicationCount === 0) return 'not sent';
+  const rate = formatRate(interviewCount, applicationCount);
+  return `interview rate ${rate}, ${interviewCount} of ${formatCount(applicationCount, 'application')}`;
+}
+
+function InterviewRate({
+  counts: { applicationCount, interviewCount },
+  isHighlighted,
+}: {
+  counts: InterviewCounts;
+  isHighlighted?: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.rate}>
+      <AppText variant="title" tone={isHighlighted && interviewCount > 0 ? 'primary' : 'default'}>
+        {formatRate(interviewCount, applicationCount)}
+      </AppText>
+      <AppText variant="caption" tone="neutral">
+        {applicationCount > 0 ? `${interviewCount} of ${applicationCount}` : 'Not sent'}
+      </AppText>
     </View>
   );
 }
@@ -99,4 +161,8 @@ const styles = StyleSheet.create({
   score: { flex: 1, gap: SPACING.xs },
   title: { flex: 1 },
   rate: { minWidth: 68, alignItems: 'flex-end' },
+  copies: { gap: SPACING.sm, marginTop: SPACING.xs, paddingLeft: SPACING.md, borderLeftWidth: 2 },
+  toggle: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.control },
+  toggleLabel: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  toggleTitle: { flexShrink: 1 },
 });

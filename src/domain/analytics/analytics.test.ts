@@ -1,11 +1,13 @@
 import { groupEventsByJob, type JobHistories } from '@/domain/tracking/jobHistory';
 import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
 import { buildResume } from '@test/fixtures/builders';
 import { buildTrackedJob, listTrackedRecords, type TrackedJob } from '@test/fixtures/sampleJobs';
 
 import { calculateFunnel } from './calculateFunnel';
 import { calculateResumeOutcomes } from './calculateResumeOutcomes';
 import { countWeeklyApplications } from './countWeeklyApplications';
+import { groupResumeOutcomes } from './groupResumeOutcomes';
 
 const resume = buildResume();
 
@@ -60,6 +62,59 @@ describe('calculateResumeOutcomes', () => {
     const input = createInput(buildTrackedJob(['interview'], { sentResume: resume }));
     expect(calculateResumeOutcomes([], ...input)).toEqual([
       { resume, isDeleted: true, applicationCount: 1, interviewCount: 1 },
+    ]);
+  });
+});
+
+describe('groupResumeOutcomes', () => {
+  const copy = buildResume({ parentId: resume.id });
+  const sendResume = (sentResume: Resume): TrackedJob =>
+    buildTrackedJob(['applied'], { sentResume });
+
+  /** The resume ids of each group, the source first. */
+  function listGroupIds(resumes: Resume[], ...trackedJobs: TrackedJob[]): string[][] {
+    const [jobs, histories] = createInput(...trackedJobs);
+    return groupResumeOutcomes(calculateResumeOutcomes(resumes, jobs, histories), jobs).map(
+      ({ source, copies }) => [source, ...copies].map((outcome) => outcome.resume.id),
+    );
+  }
+
+  test('groups a copy of a tailored copy under the first source', () => {
+    const secondCopy = buildResume({ parentId: copy.id });
+    expect(
+      listGroupIds([copy, secondCopy, resume], sendResume(copy), sendResume(secondCopy)),
+    ).toEqual([[resume.id, copy.id, secondCopy.id]]);
+  });
+
+  test('groups a deleted copy that was sent', () => {
+    expect(listGroupIds([resume], sendResume(copy))).toEqual([[resume.id, copy.id]]);
+  });
+
+  test('does not group a copy that was sent for several jobs', () => {
+    expect(listGroupIds([resume, copy], sendResume(copy), sendResume(copy))).toEqual([
+      [copy.id],
+      [resume.id],
+    ]);
+  });
+
+  test('does not group a copy whose source is deleted', () => {
+    expect(listGroupIds([copy], sendResume(copy))).toEqual([[copy.id]]);
+  });
+
+  test('ranks an unsent source by the interviews of its copies', () => {
+    const otherResume = buildResume();
+    const interviewJob = buildTrackedJob(['interview'], { sentResume: copy });
+    expect(listGroupIds([otherResume, resume], sendResume(otherResume), interviewJob)).toEqual([
+      [resume.id, copy.id],
+      [otherResume.id],
+    ]);
+  });
+
+  test('lists each resume of a parentId cycle once', () => {
+    const cyclicResume = { ...resume, parentId: copy.id };
+    expect(listGroupIds([], sendResume(cyclicResume), sendResume(copy))).toEqual([
+      [resume.id],
+      [copy.id],
     ]);
   });
 });

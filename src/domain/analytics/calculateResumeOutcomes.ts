@@ -4,17 +4,25 @@ import type { Resume } from '@/types/resume.types';
 
 import { hasReachedStage } from './calculateFunnel';
 
-export interface ResumeOutcome {
-  /** The current resume, or a copy that was sent when the resume has been deleted. */
-  resume: Resume;
-  isDeleted: boolean;
+export interface InterviewCounts {
   applicationCount: number;
   interviewCount: number;
 }
 
+export interface ResumeOutcome extends InterviewCounts {
+  /** The current resume, or a copy that was sent when the resume has been deleted. */
+  resume: Resume;
+  isDeleted: boolean;
+}
+
 /** Ranks a resume that was never sent below one with no interviews. */
-function getSortRate({ applicationCount, interviewCount }: ResumeOutcome): number {
+function getSortRate({ applicationCount, interviewCount }: InterviewCounts): number {
   return applicationCount === 0 ? -1 : interviewCount / applicationCount;
+}
+
+/** Sorts by interview rate, then by application count, both descending. */
+export function compareInterviewRates(left: InterviewCounts, right: InterviewCounts): number {
+  return getSortRate(right) - getSortRate(left) || right.applicationCount - left.applicationCount;
 }
 
 function createOutcome(resume: Resume, isDeleted: boolean): ResumeOutcome {
@@ -37,8 +45,5 @@ export function calculateResumeOutcomes(
     outcome.applicationCount += 1;
     if (hasReachedStage(job, histories, 'interview')) outcome.interviewCount += 1;
   }
-  return [...outcomes.values()].sort(
-    (left, right) =>
-      getSortRate(right) - getSortRate(left) || right.applicationCount - left.applicationCount,
-  );
+  return [...outcomes.values()].sort(compareInterviewRates);
 }
