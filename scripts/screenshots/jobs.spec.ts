@@ -50,10 +50,28 @@ const longJob = buildJob({
 });
 const longSeed: SeedData = { jobs: [longJob], resumes: [longResume] };
 
+const tailoredCopies = ['Larkspur Health', 'Tidewater Freight', 'Bluefern Care'].map((company) => ({
+  ...ONE_PAGE_RESUME,
+  id: company,
+  parentId: ONE_PAGE_RESUME.id,
+  title: `Data Analyst – ${company}`,
+}));
+const tailoredSeed: SeedData = {
+  resumes: [ONE_PAGE_RESUME, ...tailoredCopies],
+  jobs: tailoredCopies.map(({ id }, index) =>
+    buildJob({ resumeId: id, stage: index === 0 ? 'interview' : 'applied' }),
+  ),
+};
+
 function clickButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
     for (const name of names) await page.getByRole('button', { name }).first().click();
   };
+}
+
+function scrollToButton(name: RegExp): (page: Page) => Promise<void> {
+  return (page) =>
+    page.getByRole('button', { name }).evaluate((button) => button.scrollIntoView(false));
 }
 
 function fillDescription(text: string): (page: Page) => Promise<void> {
@@ -98,6 +116,12 @@ captureScreen('job-new-limits', {
   prepare: fillDescription('word '.repeat(MAX_JOB_DESCRIPTION_LENGTH / 4)),
 });
 captureScreen('job-detail', { path: jobPath, seed });
+captureScreen('job-detail-facts', {
+  path: jobPath,
+  seed,
+  prepare: scrollToButton(/Description and notes/),
+});
+captureScreen('job-detail-history', { path: jobPath, seed, prepare: scrollToButton(/Job added/) });
 captureScreen('job-detail-blank', {
   path: '/jobs/new-job',
   seed: { jobs: [buildJob({ id: 'new-job' })] },
@@ -109,10 +133,7 @@ captureScreen('job-note', { path: jobPath, seed, prepare: clickButtons('Add note
 captureScreen('job-date-picker', {
   path: jobPath,
   seed,
-  async prepare(page) {
-    await clickButtons(/Follow up today/, 'Choose a date')(page);
-    await page.getByRole('button', { name: 'Next' }).first().waitFor();
-  },
+  prepare: clickButtons(/Follow up today/, 'Choose a date'),
 });
 captureScreen('job-sent-resume', { path: `${jobPath}/sent-resume`, seed });
 captureScreen('analytics-empty', { path: '/analytics' });
@@ -120,7 +141,11 @@ captureScreen('analytics-full', { path: '/analytics', seed });
 captureScreen('analytics-trends', {
   path: '/analytics',
   seed,
-  prepare: (page) =>
-    page.getByRole('button', { name: /Export your data/ }).scrollIntoViewIfNeeded(),
+  prepare: scrollToButton(/Export your data/),
+});
+captureScreen('analytics-tailored-copies', {
+  path: '/analytics',
+  seed: tailoredSeed,
+  prepare: clickButtons(/tailored copies/),
 });
 captureScreen('analytics-long-text', { path: '/analytics', seed: longSeed });

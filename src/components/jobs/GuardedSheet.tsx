@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Dialog, Sheet, type SheetProps } from '@/components/common';
-import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 /** A sheet that asks before it closes while it holds unsaved text. */
@@ -12,7 +11,6 @@ export function GuardedSheet({
 }: SheetProps & { hasChanges: boolean }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   useUnloadWarning(hasChanges);
-  useBrowserBack(hasChanges, () => setIsConfirming(true));
   return (
     <>
       <Sheet {...props} onDismiss={hasChanges ? () => setIsConfirming(true) : onDismiss} />

@@ -183,6 +183,22 @@ describe('job detail', () => {
     expect(screen.getByText('Jo prefers email.')).toBeOnTheScreen();
   });
 
+  test('sets the follow-up to a day of the next month', async () => {
+    const { recordStore } = await renderApp(`/jobs/${job.id}`, seed);
+    for (const name of [/Sun 10 Jan/, 'Choose a date', 'Next month', 'Monday 1 February 2027'])
+      await pressButton(name);
+    expect(selectJobs(recordStore.getState())).toMatchObject([{ followUpDate: '2027-02-01' }]);
+  });
+
+  test('offers no future date for a note', async () => {
+    await renderApp(`/jobs/${job.id}`, seed);
+    await pressButton('Add note');
+    await pressButton(/^Date:/);
+    expect(screen.getByRole('button', { name: /, today/ })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Sunday 31 January 2027' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+
   test('deletes a mistaken move from the history', async () => {
     await renderApp(`/jobs/${job.id}`, seed);
     for (const name of [/change stage/, 'Move to Offer', /Moved to Offer/, 'Delete']) {

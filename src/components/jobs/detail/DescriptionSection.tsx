@@ -3,19 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, ListRow } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
+import { formatJobPreview } from '@/domain/tracking/jobLabels';
 import type { Job } from '@/types/job.types';
 
 import { openJobEditor } from '../jobRoutes';
-
-const PREVIEW_LENGTH = 32;
-
-function formatPreview(text: string): string {
-  const characters = [...text.slice(0, 4 * PREVIEW_LENGTH).replace(/\s+/g, ' ')];
-  return (
-    characters.slice(0, PREVIEW_LENGTH).join('').trim() +
-    (characters.length > PREVIEW_LENGTH ? '…' : '')
-  );
-}
 
 export function DescriptionSection({ job }: { job: Job }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -34,7 +25,7 @@ export function DescriptionSection({ job }: { job: Job }): ReactElement {
     <>
       <ListRow
         {...rowProps}
-        description={isExpanded ? undefined : formatPreview(job.notes || job.description)}
+        description={isExpanded ? undefined : formatJobPreview(job)}
         aria-expanded={isExpanded}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         onPress={() => setIsExpanded(!isExpanded)}

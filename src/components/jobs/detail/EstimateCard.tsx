@@ -6,6 +6,7 @@ import { AppText, Card } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { LIKELIHOOD_LABELS, type Likelihood } from '@/domain/tracking/interviewLikelihood';
 import { isClosedStage } from '@/domain/tracking/jobStages';
+import { useLayout } from '@/hooks/useLayout';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -31,11 +32,12 @@ export function EstimateCard({
   job: Job;
   resume: Resume | undefined;
 }): ReactElement {
+  const { hasLargeText } = useLayout();
   const assessment = useJobAssessment(job, resume);
   const likelihood = isClosedStage(job.stage) ? undefined : assessment?.likelihood;
   return (
     <Card style={styles.card}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, hasLargeText && styles.wrappingFigures]}>
         <Figure
           label="Interview likelihood"
           value={likelihood && LIKELIHOOD_LABELS[likelihood]}
@@ -60,7 +62,12 @@ interface FigureProps {
 
 function Figure({ label, value, likelihood }: FigureProps): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value ?? 'not available'}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value ?? 'not available'}`}
+      style={styles.figure}
+    >
       <View style={styles.value}>
         <AppText variant="headline" tone={likelihood ? LIKELIHOOD_TONES[likelihood] : 'default'}>
           {value ?? '—'}
@@ -78,9 +85,10 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md },
   figures: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  wrappingFigures: { flexWrap: 'wrap' },
+  figure: { flexShrink: 1 },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

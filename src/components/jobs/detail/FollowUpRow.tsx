@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, ListRow } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
 import { formatCalendarDateWithWeekday } from '@/domain/dates/calendarDates';
 import { formatFollowUp, hasActiveFollowUp, isFollowUpDue } from '@/domain/tracking/followUps';
 import { useStoreActions } from '@/hooks/useStores';
 import type { Job } from '@/types/job.types';
 
 import { FollowUpMenu } from '../followUps/FollowUpMenu';
+import { RowWithActions } from '../RowWithActions';
 import { useToday } from '../useToday';
 
 function describeFollowUp(job: Job, today: string): { title: string; description: string } {
@@ -32,38 +31,23 @@ export function FollowUpRow({ job }: { job: Job }): ReactElement {
   const tone = isDue ? 'orange' : undefined;
   const canComplete = hasActiveFollowUp(job);
 
-  return (
-    <View style={styles.row}>
-      <View style={styles.menu}>
-        <FollowUpMenu
-          job={job}
-          title={isDue ? 'Snooze until' : 'Follow up'}
-          renderAnchor={(openMenu) => (
-            <ListRow
-              {...describeFollowUp(job, today)}
-              icon={isDue ? 'bell-ring-outline' : 'bell-outline'}
-              tone={tone}
-              trailing={canComplete ? null : <Icon name="chevron-right" />}
-              onPress={openMenu}
-            />
-          )}
-        />
-      </View>
-      {canComplete && (
-        <Button
-          variant="tonal"
-          isCompact
-          label="Mark done"
-          onPress={() => completeFollowUp(job.id)}
-          style={styles.button}
+  const doneButton = canComplete && (
+    <Button variant="tonal" isCompact label="Mark done" onPress={() => completeFollowUp(job.id)} />
+  );
+  const menu = (
+    <FollowUpMenu
+      job={job}
+      title={isDue ? 'Snooze until' : 'Follow up'}
+      renderAnchor={(openMenu) => (
+        <ListRow
+          {...describeFollowUp(job, today)}
+          icon={isDue ? 'bell-ring-outline' : 'bell-outline'}
+          tone={tone}
+          trailing={canComplete ? null : <Icon name="chevron-right" />}
+          onPress={openMenu}
         />
       )}
-    </View>
+    />
   );
+  return <RowWithActions actions={doneButton}>{menu}</RowWithActions>;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  menu: { flex: 1 },
-  button: { maxWidth: '45%', marginRight: SPACING.md },
-});

@@ -79,20 +79,22 @@ function HistoryRow({
         {!isLast && <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
       </View>
       <View style={styles.text}>
-        <AppText variant="label" weight="medium">
-          {title}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="label" weight="medium" style={styles.title}>
+            {title}
+          </AppText>
+          <View style={styles.date}>
+            <AppText variant="caption" tone="neutral">
+              {formatCalendarDate(toCalendarDate(event.at), today)}
+            </AppText>
+            <Icon name="pencil-outline" size={14} />
+          </View>
+        </View>
         {detail !== '' && (
           <AppText variant="chip" weight="regular" tone="neutral" numberOfLines={8}>
             {detail}
           </AppText>
         )}
-      </View>
-      <View style={styles.date}>
-        <AppText variant="caption" tone="neutral">
-          {formatCalendarDate(toCalendarDate(event.at), today)}
-        </AppText>
-        <Icon name="pencil-outline" size={14} />
       </View>
     </Touchable>
   );
@@ -112,11 +114,12 @@ const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: RADII.full },
   line: { flex: 1, width: 2 },
   text: { flex: 1, paddingBottom: SPACING.sm },
-  date: {
-    minHeight: 20,
-    alignSelf: 'flex-start',
+  heading: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
+  title: { flexShrink: 1 },
+  date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Button, Card, Icon, ListRow, TemplateThumbnail } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
 import { getResumeTitle } from '@/domain/library/resumeList';
 import { getOpenableUrl } from '@/domain/tracking/jobFormSchema';
 import { isClosedStage } from '@/domain/tracking/jobStages';
@@ -13,6 +11,7 @@ import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
 import { openResumeRanking, openSentResume } from '../jobRoutes';
+import { RowWithActions } from '../RowWithActions';
 import { DescriptionSection } from './DescriptionSection';
 import { FollowUpRow } from './FollowUpRow';
 
@@ -67,24 +66,25 @@ function LinkedResumeRow({ job, resume }: JobFactsCardProps): ReactElement {
       />
     );
   }
+  const changeButton = (
+    <Button
+      variant="text"
+      isCompact
+      label="Change"
+      aria-label="Change linked resume"
+      onPress={chooseResume}
+    />
+  );
   return (
-    <View style={styles.row}>
+    <RowWithActions actions={changeButton}>
       <ListRow
         leading={<TemplateThumbnail templateId={resume.templateId} width={24} />}
         title={getResumeTitle(resume)}
         description="Linked resume"
         trailing={null}
-        onPress={() => router.push({ pathname: '/resumes/[id]', params: { id: resume.id } })}
-        style={styles.resume}
+        onPress={() => router.navigate({ pathname: '/resumes/[id]', params: { id: resume.id } })}
       />
-      <Button
-        variant="text"
-        isCompact
-        label="Change"
-        aria-label="Change linked resume"
-        onPress={chooseResume}
-      />
-    </View>
+    </RowWithActions>
   );
 }
 
@@ -103,8 +103,3 @@ function PostingLinkRow({ url }: { url: string }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  resume: { flex: 1 },
-});

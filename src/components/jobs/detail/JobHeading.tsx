@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, AppText, Badge, Chip } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import { ActionMenu, AppText, Chip, Icon, type IconName } from '@/components/common';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/designTokens';
 import { getJobTitle } from '@/domain/tracking/jobLabels';
 import { STAGE_LABELS } from '@/domain/tracking/jobStages';
 import type { Job } from '@/types/job.types';
@@ -17,7 +17,12 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
     <View>
       <View style={styles.row}>
         <View style={styles.names}>
-          <AppText variant="headline" headingLevel={2} selectable>
+          <AppText
+            variant="headline"
+            headingLevel={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            selectable
+          >
             {getJobTitle(job)}
           </AppText>
           {Boolean(job.role && job.company) && (
@@ -42,10 +47,21 @@ export function JobHeading({ job }: { job: Job }): ReactElement {
       </View>
       {Boolean(job.location || job.salary) && (
         <View style={styles.facts}>
-          {job.location ? <Badge isPlain icon="map-marker-outline" label={job.location} /> : null}
-          {job.salary ? <Badge isPlain icon="cash" label={job.salary} /> : null}
+          {job.location ? <JobFact icon="map-marker-outline" text={job.location} /> : null}
+          {job.salary ? <JobFact icon="cash" text={job.salary} /> : null}
         </View>
       )}
+    </View>
+  );
+}
+
+function JobFact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} />
+      <AppText variant="chip" tone="neutral" selectable style={styles.factText}>
+        {text}
+      </AppText>
     </View>
   );
 }
@@ -54,4 +70,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   names: { flexGrow: 1, flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, marginTop: SPACING.xs },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  factText: { flexShrink: 1 },
 });

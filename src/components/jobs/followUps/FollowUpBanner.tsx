@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/common';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { AppText, BANNER_SHAPE, Icon, Touchable } from '@/components/common';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/designTokens';
 import { formatDueCount, formatDueJob, type FollowUpJob } from '@/domain/tracking/followUps';
 import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
@@ -29,18 +29,28 @@ export function FollowUpBanner({ dueJobs }: { dueJobs: readonly FollowUpJob[] })
           { marginHorizontal: screenMargin, backgroundColor: tones.orange.container },
         ]}
       >
-        <Icon name="bell-ring-outline" size={22} tone="orange" />
+        <Icon name="bell-ring-outline" size={20} tone="orange" />
         <View style={styles.message}>
-          <AppText variant="label" tone="orange" style={styles.count}>
+          <AppText
+            variant="label"
+            tone="orange"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.count}
+          >
             {formatDueCount(dueJobs.length)}
           </AppText>
           {isWide && (
-            <AppText tone="orange" numberOfLines={1} style={styles.names}>
+            <AppText
+              tone="orange"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.names}
+            >
               {jobNames.join(', ')}
             </AppText>
           )}
         </View>
-        <AppText variant="label" tone="orange">
+        <AppText variant="label" tone="orange" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           Review
         </AppText>
       </Touchable>
@@ -50,15 +60,7 @@ export function FollowUpBanner({ dueJobs }: { dueJobs: readonly FollowUpJob[] })
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginBottom: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.card,
-  },
+  banner: { ...BANNER_SHAPE, marginBottom: SPACING.xs },
   message: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   count: { flexShrink: 1 },
   names: { flex: 1 },

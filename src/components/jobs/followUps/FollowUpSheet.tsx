@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Button, IconButton, ListRow, Sheet } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
 import { formatFollowUp } from '@/domain/tracking/followUps';
 import { formatJobName, getJobTitle } from '@/domain/tracking/jobLabels';
 import { useJob } from '@/hooks/useRecords';
@@ -11,6 +10,7 @@ import { useStoreActions } from '@/hooks/useStores';
 import type { Job } from '@/types/job.types';
 
 import { openJob } from '../jobRoutes';
+import { RowWithActions } from '../RowWithActions';
 import { useToday } from '../useToday';
 import { FollowUpMenu } from './FollowUpMenu';
 
@@ -62,15 +62,8 @@ function DueJobRow({
     setCompletion(completion ? undefined : { undo: completeFollowUp(jobId) });
   }
 
-  return (
-    <View style={styles.row}>
-      <ListRow
-        title={getJobTitle(job)}
-        description={[job.role && job.company, status].filter(Boolean).join(' · ')}
-        trailing={null}
-        onPress={handleOpen}
-        style={styles.job}
-      />
+  const actions = (
+    <>
       <FollowUpMenu
         job={job}
         title="Snooze until"
@@ -91,11 +84,17 @@ function DueJobRow({
         disabled={!job.followUpDate && !completion}
         onPress={toggleCompletion}
       />
-    </View>
+    </>
+  );
+
+  return (
+    <RowWithActions actions={actions}>
+      <ListRow
+        title={getJobTitle(job)}
+        description={[job.role && job.company, status].filter(Boolean).join('\n')}
+        trailing={null}
+        onPress={handleOpen}
+      />
+    </RowWithActions>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  job: { flex: 1, paddingRight: 0 },
-});
