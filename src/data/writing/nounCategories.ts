@@ -151,12 +151,26 @@ export const VERBS_BY_NOMINALIZATION: ReadonlyMap<string, string> = new Map(
   }),
 );
 
-/** Singular nouns that need an article in a sentence. */
-export const COUNTABLE_NOUNS = createWordSet(`
-  algorithm api app application award budget campaign crew curriculum dashboard database department
-  engine feature framework group initiative layer library model newsletter operator pipeline plan
-  platform portal process program programme project prototype report script stack strategy suite
-  system team tool website workflow workshop`);
+/** Singular nouns that need no article, besides those that their ending marks as abstract. */
+export const MASS_NOUNS = createWordSet(`
+  access accuracy advice attendance business care cash charge churn code content control copy cost
+  coverage data debt demand design downtime duty energy evidence feedback food freight fuel growth
+  hand hardware health history home homework hygiene infrastructure inventory labor labour leave
+  literacy mail material math merchandise money music oil output overtime paperwork payroll
+  personnel policy practice profit progress quota research revenue risk safety school science
+  service site software speed spend stock support target throughput time traffic travel turnover
+  uptime volume waste water work year`);
+
+/** Nouns that usually complete a compound after a noun or a gerund: "wiring diagrams". */
+export const COMPOUND_HEAD_NOUNS = createWordSet(`
+  ability cases certificate certification diagrams docs drawings duties experience instructions
+  knowledge licence license manuals materials methods plans procedures regulations requirements
+  schedules skills standards techniques`);
+
+/** Verbs that do take `COMPOUND_HEAD_NOUNS` as their object. */
+export const AUTHORING_VERBS = createWordSet(`
+  create design develop document draft draw edit enforce follow gather implement improve interpret
+  maintain manage order prepare produce read review set update write`);
 
 /** Nouns that name a duty by themselves, besides the keys of `VERBS_BY_NOMINALIZATION`. */
 export const ACTIVITY_NOUNS = createWordSet(

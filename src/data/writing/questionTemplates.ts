@@ -163,4 +163,14 @@ const BULLETS: Record<'withNumber' | 'withoutNumber', QuestionTemplates> = {
   ],
 };
 
-export const QUESTION_TEMPLATES = { matched: MATCHED, missing: MISSING, bullets: BULLETS };
+const UNPROVEN: QuestionTemplate = [
+  'Where do you stand with {skill} today?',
+  'Your resume shows this as still to come. Say what you have done so far, and when you expect to be ready.',
+];
+
+export const QUESTION_TEMPLATES = {
+  matched: MATCHED,
+  missing: MISSING,
+  unproven: UNPROVEN,
+  bullets: BULLETS,
+};

@@ -85,9 +85,7 @@ export const STRONGER_VERBS: ReadonlyMap<string, VerbReplacements> = new Map(
     },
     make: {
       ...CREATION_VERBS,
-      transactions: ['process', 'arrange'],
       results: ['deliver', 'achieve'],
-      any: ['produce', 'create', 'prepare'],
     },
     manage: MANAGEMENT_VERBS,
     organize: { events: ['coordinate', 'run', 'plan'] },

@@ -1,5 +1,6 @@
 /** Each pattern matches job titles that differ in wording and name one line of work. */
 export const TITLE_FAMILIES: readonly RegExp[] = [
+  /\bRN\b|\b(?:registered|staff|charge|ICU) nurse\b/i,
   /\b(?:software|back-?end|front-?end|full[ -]?stack|platform|devops|web|mobile|ios|android) (?:engineer|developer)|^(?:(?:senior|junior|lead|game) )*developer\b|\bprogrammer\b/i,
   /\b(?:data|reporting|insights?|analytics|BI|intelligence) analyst\b/i,
   /\b(?:financ(?:e|ial)|FP&A|budget|treasury) analyst\b/i,

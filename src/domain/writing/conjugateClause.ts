@@ -7,8 +7,10 @@ import {
   PREPOSITIONS,
   RESULT_GERUNDS,
 } from '@/data/writing/functionWords';
+import { GENERAL_DUTY_VERBS } from '@/data/writing/nounCategories';
 
 import { findObject, isConjunction, isPeopleCategory } from './findObject';
+import { opensWithCompoundNoun } from './opensWithCompoundNoun';
 import { isPunctuation, splitWords, type Word } from './splitWords';
 import { findVerb, type VerbForm } from './verbForms';
 
@@ -67,6 +69,19 @@ function opensSubclause(words: readonly Word[], index: number, form: VerbForm): 
   return PREPOSITIONS.has(word) && isUsedAsVerb(words, index + 1, form);
 }
 
+/** True for "chasing" in "and chasing debts", which no list conjugates, and for a final "and cleaning". */
+function isUnconjugatedGerund(words: readonly Word[], index: number): boolean {
+  const word = words[index]?.text ?? '';
+  if (!isSeparator(words[index - 1]) || !/^[a-z]{3,}ing$/.test(word)) return false;
+  if (NOUN_GERUNDS.has(word) || GERUND_COMPOUND.test(`${word} ${words[index + 1]?.text}`))
+    return false;
+  const takesAnyDuty = GENERAL_DUTY_VERBS.has(
+    findVerb(words[0]?.text ?? '')?.conjugation.base ?? '',
+  );
+  const hasObject = index + 1 < words.length && !isSeparator(words[index + 1]);
+  return hasObject ? !findVerb(word) : !takesAnyDuty;
+}
+
 /** Returns `undefined` for a list that mixes verbs and nouns, which no change of form would fit. */
 function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] | undefined {
   const verbs: Word[] = [];
@@ -81,7 +96,10 @@ function findCoordinatedVerbs(words: readonly Word[], form: VerbForm): Word[] | 
       pendingVerbs.length > 0 &&
       isConjunction(words[index - 1]?.text ?? '') &&
       isUsedAsVerb(words, index, form);
-    if (!closesVerbList && !isCoordinatedVerb(words, index, form)) continue;
+    if (!closesVerbList && !isCoordinatedVerb(words, index, form)) {
+      if (form === 'gerund' && isUnconjugatedGerund(words, index)) return undefined;
+      continue;
+    }
     pendingVerbs.push(word);
     if (words[index - 1]?.text !== ',') {
       verbs.push(...pendingVerbs);
@@ -110,6 +128,7 @@ export function conjugateClause(
   const words = splitWords(clause);
   const [firstWord] = words;
   if (!firstWord || !isUsedAsVerb(words, 0, sourceForm)) return undefined;
+  if (sourceForm === 'gerund' && opensWithCompoundNoun(words)) return undefined;
   const coordinatedVerbs = findCoordinatedVerbs(words, sourceForm);
   if (!coordinatedVerbs) return undefined;
   return [firstWord, ...coordinatedVerbs].reduceRight(

@@ -34,14 +34,21 @@ function guessPastVerb(word: string): VerbMatch | undefined {
   return { conjugation, form: 'past', isActionVerb: true };
 }
 
+/** Scoring calls this for every bullet, where an object spread is measurably slower. */
+function locateVerb(
+  { conjugation, form, isActionVerb }: VerbMatch,
+  start: number,
+  word: string,
+): LeadingVerb {
+  return { conjugation, form, isActionVerb, start, end: start + word.length };
+}
+
 /** Finds the verb that opens `text`, after any list marker and adverb. */
 export function findLeadingVerb(text: string): LeadingVerb | undefined {
   const [, marker = '', adverb = '', word = '', nextWord = ''] = OPENING_WORDS.exec(text) ?? [];
   const adverbAsVerb = adverb ? findVerb(adverb.trim().toLowerCase()) : undefined;
   // "Apply" and "Supply" end like adverbs.
-  if (adverbAsVerb) {
-    return { ...adverbAsVerb, start: marker.length, end: marker.length + adverb.trim().length };
-  }
+  if (adverbAsVerb) return locateVerb(adverbAsVerb, marker.length, adverb.trim());
   const verb = findVerb(word.toLowerCase()) ?? guessPastVerb(word.toLowerCase());
   if (!verb) return undefined;
   // "Monthly reports" is a noun phrase; "Regularly report" is a verb phrase.
@@ -49,5 +56,5 @@ export function findLeadingVerb(text: string): LeadingVerb | undefined {
   if (verb.form !== 'past' && (followsAdjective || NOUN_FOLLOWER.test(nextWord))) return undefined;
   const start = marker.length + adverb.length;
   if (TITLE_OPENING.test(text.slice(start))) return undefined;
-  return { start, end: start + word.length, ...verb };
+  return locateVerb(verb, start, word);
 }

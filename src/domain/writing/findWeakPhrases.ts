@@ -65,11 +65,13 @@ export function findWeakPhrases(text: string): WeakPhrase[] {
   const { patternsByFirstWord } = (phraseIndex ??= buildPhraseIndex());
   const phrases: WeakPhrase[] = [];
   const wordPattern = /[a-z]+/gi;
-  let isFirstWord = true;
+  let firstWordIndex: number | undefined;
   for (let word = wordPattern.exec(text); word; word = wordPattern.exec(text)) {
-    for (const { pattern, rule, mustOpenText } of patternsByFirstWord.get(word[0].toLowerCase()) ??
-      []) {
-      if (mustOpenText && !isFirstWord) continue;
+    firstWordIndex ??= word.index;
+    const patterns = patternsByFirstWord.get(word[0].toLowerCase());
+    if (!patterns) continue;
+    for (const { pattern, rule, mustOpenText } of patterns) {
+      if (mustOpenText && word.index !== firstWordIndex) continue;
       pattern.lastIndex = word.index;
       if (!pattern.test(text)) continue;
       const end = pattern.lastIndex;
@@ -77,7 +79,6 @@ export function findWeakPhrases(text: string): WeakPhrase[] {
       wordPattern.lastIndex = end;
       break;
     }
-    isFirstWord = false;
   }
   return phrases;
 }

@@ -7,7 +7,7 @@ import {
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
 
 import { conjugateClause, isSeparator, isUsedAsVerb } from './conjugateClause';
-import { findObject, isConjunction } from './findObject';
+import { findObject, isConjunction, type NounPhrase } from './findObject';
 import { isPieceOfWork, selectVerbs } from './selectVerbs';
 import { splitWords, type Word } from './splitWords';
 import { conjugateVerbPhrase, findVerb, type VerbForm } from './verbForms';
@@ -86,6 +86,12 @@ function listsSecondDuty(words: readonly Word[]): boolean {
   );
 }
 
+/** In "quotes and invoicing", a verb that suits the first noun may not suit the second. */
+function hasUnlikeSecondObject(words: readonly Word[], object: NounPhrase): boolean {
+  const [separator, ...followingWords] = words.slice(object.words.length);
+  return isSeparator(separator) && findObject(followingWords)?.category !== object.category;
+}
+
 /** Leaves out a verb that `words` already use, to avoid "Managed X and managed Y". */
 function omitRepeatedVerbs(verbs: string[], words: readonly Word[]): string[] {
   const usedVerbs = new Set(words.map(({ text }) => findVerb(text)?.conjugation.base));
@@ -101,9 +107,16 @@ function rewriteVerbComplement(
   const isShared = isSharedClaim(claim);
   const conjugated = conjugateClause(clause, sourceForm, isShared ? 'gerund' : targetForm);
   if (conjugated === undefined) return [];
-  return isShared
-    ? createChoices(['contribute to', 'collaborate on'], conjugated, targetForm)
-    : [splitClause(conjugated)];
+  if (!isShared) return [splitClause(conjugated)];
+  // "Helped with training staff" gives "Helped train staff".
+  const infinitive =
+    claim === 'assistance' && sourceForm === 'gerund'
+      ? conjugateClause(clause, 'gerund', 'base')
+      : undefined;
+  return [
+    ...(infinitive ? createChoices(['help'], infinitive, targetForm) : []),
+    ...createChoices(['contribute to', 'collaborate on'], conjugated, targetForm),
+  ];
 }
 
 /** Lists the clauses that can replace a weak `opener` together with the `complement` after it. */
@@ -139,7 +152,12 @@ export function rewriteOpener(
       ? convertNominalizations(complement, form)
       : undefined;
   if (converted) return { choices: [splitClause(converted)], isSafe: true };
-  const { verbs, isSafe } = selectVerbs(claim, object);
+  const { verbs, isSafe } = selectVerbs(
+    claim,
+    claim === 'ownership' && hasUnlikeSecondObject(words, object)
+      ? { ...object, category: undefined }
+      : object,
+  );
   const unusedVerbs = omitRepeatedVerbs(verbs, words);
   return {
     choices: createChoices(unusedVerbs, complement, form),

@@ -21,6 +21,7 @@ test.each([
   ['Wrote several reports', '9 reports', 'Wrote 9 reports'],
   ['Answered customer calls', '80 a day', 'Answered 80 customer calls a day'],
   ['Reduced costs through automation', '20%', 'Reduced costs by 20% through automation'],
+  ['Opened the store!', '£900 a day', 'Opened the store (£900 a day)!'],
   ['Set up laptops', '30', 'Set up 30 laptops'],
   ['Raised money for charity', '£900', 'Raised £900 for charity'],
   ['Cut load time.', 'from 4 s to 1 s', 'Cut load time from 4 s to 1 s.'],

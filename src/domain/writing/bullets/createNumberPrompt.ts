@@ -28,7 +28,7 @@ const VAGUE_QUANTIFIERS = createWordSet('many multiple numerous several some var
 const UNCOUNTED_PLURALS = createWordSet(
   'finances minutes operations payables receivables services',
 );
-const CLAUSE_BOUNDARY = /[,;]| (?:by|through|using|with|while|via|after|and \w+ed) |\.?$/;
+const CLAUSE_BOUNDARY = /[,;]| (?:by|through|using|with|while|via|after|and \w+ed) |[.!]{0,3}$/;
 
 function insertText(text: string, index: number, insertion: string): string {
   return text.slice(0, index) + insertion + text.slice(index);
@@ -129,7 +129,7 @@ function createResultPrompt(text: string): NumberPrompt {
     insertAnswer: (answer) =>
       insertText(
         text,
-        text.search(/\.?$/),
+        text.search(/[.!]{0,3}$/),
         /^[a-z]+ing\b/i.test(answer)
           ? `, ${answer.charAt(0).toLowerCase()}${answer.slice(1)}`
           : ` (${answer})`,

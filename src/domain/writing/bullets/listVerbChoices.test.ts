@@ -41,9 +41,23 @@ test.each([
   ['Helped organise the summer fair', 'Contributed to organising the summer fair'],
   ['Used Excel to track inventory.', 'Tracked inventory using Excel.'],
   ['Made reports for management', 'Produced reports for management'],
+  ['helped with training 3 new starters', 'Helped train 3 new starters'],
+  ['Bank reconciliations', 'Conducted bank reconciliations'],
+  ['A chat app for students', 'Maintained a chat app for students'],
+  ['Responsible for quotes and invoicing', 'Managed quotes and invoicing'],
   ['I built an app', 'Built an app'],
   ['Weekly reports for the board', 'Produced weekly reports for the board'],
 ])('first offers to rewrite "%s" as "%s"', (text, expected) => {
   const [choice] = getRewrites(text).choices;
   expect(`${choice?.verb}${choice?.complement}`).toBe(expected);
+});
+
+test.each([
+  'Wiring diagrams and drawings',
+  'Processing invoices and chasing late payments',
+  'Duties included keeping logs, fueling and securing loads',
+  'Made 80 cold calls a day',
+  'Got customers to sign up',
+])('leaves "%s" unchanged until the user chooses', (text) => {
+  expect(getRewrites(text)).toMatchObject({ text, defaultChoice: undefined });
 });

@@ -5,16 +5,24 @@ import {
   VERB_PARTICLES,
 } from '@/data/writing/functionWords';
 import { STRONGER_VERBS } from '@/data/writing/strongerVerbs';
+import { findSkillSpelling } from '@/domain/keywords/skillDictionary';
 
 import { conjugateClause } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
-import { findNounCategory, findObject, isPeopleCategory } from '../findObject';
+import {
+  findNounCategory,
+  findObject,
+  isConjunction,
+  isPeopleCategory,
+  isPluralNoun,
+  type NounPhrase,
+} from '../findObject';
 import { capitalizeFirstLetter, lowercaseFirstLetter } from '../formatText';
 import { createChoices, rewriteOpener, splitClause, type VerbChoice } from '../rewriteOpener';
 import { listOpenerRewrites, rewriteInnerPhrases, type TenseOptions } from '../rewriteWeakPhrases';
 import { listObjectVerbs } from '../selectVerbs';
 import { splitWords } from '../splitWords';
-import { findVerb, type VerbForm } from '../verbForms';
+import { findVerb, type VerbForm, type VerbMatch } from '../verbForms';
 
 const MAX_CHOICE_COUNT = 4;
 
@@ -71,6 +79,20 @@ function listSynonymChoices(clause: string): VerbChoice[] {
   return createChoices(verbs, complement, verb.form);
 }
 
+/** `text` as it reads after a verb. `undefined` when its capital may or may not belong to a name. */
+function formatAsObject(text: string, object: NounPhrase): string | undefined {
+  if (!/^(?:A |[A-Z][a-z]+\b)/.test(text)) return text;
+  const firstWord = object.words[0]?.text ?? '';
+  const spelling = (
+    findSkillSpelling(text.slice(0, object.head.end)) ?? findSkillSpelling(firstWord)
+  )?.text;
+  const isCommonWord =
+    [DETERMINERS, FREQUENCY_ADJECTIVES, NOUN_GERUNDS].some((wordSet) => wordSet.has(firstWord)) ||
+    Boolean(findNounCategory(firstWord) ?? findVerb(firstWord));
+  if (isCommonWord || /^[a-z]/.test(spelling ?? '')) return lowercaseFirstLetter(text);
+  return spelling ? text : undefined;
+}
+
 /** "Weekly reports for the board" has no verb, so each verb that suits its noun is put before it. */
 function listFragmentChoices(text: string, form: VerbForm): VerbChoice[] {
   const words = splitWords(text);
@@ -79,15 +101,16 @@ function listFragmentChoices(text: string, form: VerbForm): VerbChoice[] {
   const isSentence = findVerb(nextWord) !== undefined || /\b(?:is|are|was|were)\b/.test(text);
   if (!object?.category || isSentence || /^\S+ed\b/.test(text)) return [];
   if (isPeopleCategory(object.category) && !/^\d/.test(text)) return [];
-  const firstWord = words[0]?.text ?? '';
-  const isCommonWord =
-    [DETERMINERS, FREQUENCY_ADJECTIVES, NOUN_GERUNDS].some((wordSet) => wordSet.has(firstWord)) ||
-    (/^[A-Z][a-z]/.test(text) && Boolean(findNounCategory(firstWord) ?? findVerb(firstWord)));
-  return createChoices(
-    listObjectVerbs(object.category),
-    isCommonWord ? lowercaseFirstLetter(text) : text,
-    form,
-  );
+  // In "pre trip and post trip inspections", the noun before "and" is not the head.
+  const isHeadUncertain = isConjunction(nextWord) && !isPluralNoun(object.head.text);
+  const objectText = isHeadUncertain ? undefined : formatAsObject(text, object);
+  return objectText ? createChoices(listObjectVerbs(object.category), objectText, form) : [];
+}
+
+/** False when the synonyms are those for any object, so only the user can tell whether one fits. */
+function hasSpecificSynonyms({ conjugation }: VerbMatch, complement: string): boolean {
+  const category = findObject(splitWords(complement))?.category;
+  return category !== undefined && STRONGER_VERBS.get(conjugation.base)?.[category] !== undefined;
 }
 
 function listChoices(text: string, options: TenseOptions): [VerbChoice[], boolean] {
@@ -103,13 +126,15 @@ function listChoices(text: string, options: TenseOptions): [VerbChoice[], boolea
 
   const verb = findLeadingVerb(text);
   if (!verb) return [listFragmentChoices(text, options.isCurrentRole ? 'base' : 'past'), false];
+  if (verb.form === 'gerund') return [[], false];
   const complement = text.slice(verb.end).trimStart();
   if (verb.conjugation.base === 'help') return [listHelpChoices(complement, verb.form), false];
   const purposeChoices =
     verb.conjugation.base === 'use' ? listPurposeChoices(complement, verb.form) : [];
   const synonyms = [...purposeChoices, ...listSynonymChoices(text)];
   if (synonyms.length === 0) return [[], false];
-  return verb.isActionVerb ? [[splitClause(text), ...synonyms], true] : [synonyms, true];
+  if (verb.isActionVerb) return [[splitClause(text), ...synonyms], true];
+  return [synonyms, purposeChoices.length > 0 || hasSpecificSynonyms(verb, complement)];
 }
 
 /** Lists the verbs that can open `bulletText`, each in the bullet's tense and with its sentence. */

@@ -3,14 +3,14 @@ import { findRoleKeywords } from '@/domain/keywords/findRoleKeywords';
 import { getJobKeywords } from '@/domain/keywords/matchJob';
 import type { JobPosting } from '@/types/job.types';
 import type { JobKeyword } from '@/types/keyword.types';
-import type { Resume } from '@/types/resume.types';
+import type { Entry, Resume } from '@/types/resume.types';
 
 import { describeEducation, type Education } from './describeEducation';
 import { describePositions, type Position, type Positions } from './describePositions';
 import { formatOrganization, formatTitle } from './formatNames';
 import { listClaimedSkills, type ClaimedSkills } from './listClaimedSkills';
 import { rankEvidence, type Evidence } from './rankEvidence';
-import { getCompletionStatus, hasUnfinishedNote, listTitledEntries } from './resumeEntries';
+import { getCompletionStatus, listTitledEntries } from './resumeEntries';
 
 export interface WritingInput {
   resume: Resume;
@@ -31,11 +31,22 @@ export interface WritingFacts extends Positions, ClaimedSkills {
 }
 
 const MAX_CERTIFICATION_COUNT = 2;
+/** A title that does not read as a name: "Admitted to the Bar", "Passed the CPA exam". */
+const STATEMENT_TITLE = /^(?:\w+ed (?:to|in|as|by|with|the|an?) |passed |completed |hold)/i;
 /** A student's position that is shorter than this is read as a side job. */
 const MIN_CAREER_YEAR_COUNT = 4;
 
-export function isCareer(position: Position | undefined): position is Position {
-  return position !== undefined && position.yearCount >= MIN_CAREER_YEAR_COUNT;
+export function isCareer(position: Position): boolean {
+  return position.yearCount >= MIN_CAREER_YEAR_COUNT;
+}
+
+/** An entry with two dates in the past may give the period in which it was valid. */
+function isHeldCertification(entry: Entry, today: Date): boolean {
+  const status = getCompletionStatus(entry, today);
+  return (
+    status === 'unknown' ||
+    (status === 'completed' && (!entry.startDate || entry.startDate === entry.endDate))
+  );
 }
 
 function listCertifications(
@@ -44,10 +55,7 @@ function listCertifications(
 ): string[] {
   const countKeywords = (title: string): number => findKeywordRanges(title, keywords).length;
   return listTitledEntries(resume, 'certifications')
-    .filter(
-      (entry) =>
-        !hasUnfinishedNote(entry.title) && getCompletionStatus(entry, today) !== 'inProgress',
-    )
+    .filter((entry) => isHeldCertification(entry, today) && !STATEMENT_TITLE.test(entry.title))
     .map(({ title }) =>
       title
         .replace(/ (?:#|No\.? ?\d).*/, '')
@@ -67,7 +75,7 @@ export function collectFacts(input: WritingInput): WritingFacts {
   const education = describeEducation(resume, today);
   const hasRelevantPosition = targetRole
     ? position?.isRelated && !/intern\b/i.test(position.title)
-    : isCareer(position);
+    : position && isCareer(position);
   return {
     name: resume.contact.name.trim(),
     targetRole,

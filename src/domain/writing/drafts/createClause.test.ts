@@ -11,6 +11,14 @@ test.each([
   ['Promoted to head of year', 'was promoted to head of year'],
   ['Install conduit in offices', 'installed conduit in offices'],
   ['Processing invoices and resolving queries', 'processed invoices and resolved queries'],
+  ['Trained 9 cooks, wrote rotas', 'trained 9 cooks and wrote rotas'],
+  ['Cut waste, saving £200 a week', 'cut waste, saving £200 a week'],
+  ['• Built pipelines w/ Jenkins!!', 'built pipelines with Jenkins'],
+  ['Featured in Design Week', 'was featured in Design Week'],
+  [
+    'Processing invoices and chasing debts',
+    'was responsible for processing invoices and chasing debts',
+  ],
 ])('turns "%s" of a past role into "%s"', (text, expected) => {
   expect(createClause(text, pastRole)?.text).toBe(expected);
 });
@@ -33,6 +41,12 @@ test.each([
   'Stock control and ordering',
   'Volunteer instructor teaching pupils to code',
   'Lead programmer on a racing game',
+  'Ran the Instagram account, followers up 40%',
+  'Wrote a paper, published in Nature',
+  'Wiring diagrams and drawings',
+  'Design docs and code reviews',
+  'Managed Daily Store Operations',
+  'Increased sales by [X]%',
   'Established the lab; secured $2M in grants',
 ])('gives no clause for "%s"', (text) => {
   expect(createClause(text, currentRole)).toBeUndefined();

@@ -1,14 +1,16 @@
-import { DETERMINERS } from '@/data/writing/functionWords';
 import type { Entry } from '@/types/resume.types';
 
 import { conjugateClause, hasForm, isSeparator } from '../conjugateClause';
 import { findLeadingVerb } from '../findLeadingVerb';
-import { findNounCategory, findObject, isPluralNoun } from '../findObject';
 import { findWeakPhrases } from '../findWeakPhrases';
 import { lowercaseFirstLetter } from '../formatText';
+import { normalizeBulletText } from '../normalizeBulletText';
+import { opensWithCompoundNoun } from '../opensWithCompoundNoun';
 import { rewriteWeakPhrases } from '../rewriteWeakPhrases';
 import { splitWords } from '../splitWords';
 import { usesPresentTense } from '../usesPresentTense';
+import type { VerbForm } from '../verbForms';
+import { repairCommaSplice } from './repairCommaSplice';
 
 /** A bullet as the predicate of "I". An `infinitive` is a present form in a role that has ended. */
 export interface Clause {
@@ -18,22 +20,33 @@ export interface Clause {
   thirdPersonText?: string;
 }
 
+export const COPULA = /^(?:was|am) /;
+
 const MIN_WORD_COUNT = 3;
+const MIN_TITLE_CASE_WORD_COUNT = 4;
+/** A label ("Tools: Git"), capitals, a placeholder, a link or a symbol that stands for words. */
+const UNQUOTABLE_TEXT = /^\S+:|^[A-Z]{2}|[[\]|=?!→]|->|https?:|\b(?:XX|TBC|TBD)\b| \/ /;
 /** A bullet that opens with a passive participle needs "was": "I was promoted to…". */
 const PASSIVE_OPENING =
-  /^(?:awarded|named|nominated|elected|voted|chosen|commended|invited|seconded|trusted|appointed|shortlisted|promoted (?:to|from|twice|within|after)|(?:selected|hired|recruited|recogni[sz]ed) (?:for|as|to|from|with)|assigned to|(?:trained|certified) (?:in|on|as|to)|(?:selected|recogni[sz]ed|promoted) by)\b/i;
+  /^(?:awarded|named|nominated|elected|voted|chosen|commended|invited|seconded|trusted|appointed|shortlisted|promoted (?:to|from|twice|within|after)|(?:selected|hired|recruited|recogni[sz]ed) (?:for|as|to|from|with)|featured (?:in|on)|(?:assigned|stationed) (?:to|at)|(?:trained|certified) (?:in|on|as|to)|(?:selected|recogni[sz]ed|promoted) by)\b/i;
 /** The subject of these is the work, not the writer: "Used by 500 students", "Built with React". */
 const DESCRIPTIVE_OPENING =
   /^(?:\S+ by|registered|qualified|certified|(?:built|made|created|developed|designed|implemented|hosted|deployed|published|coded) (?:with|on|in|using|to|for|as|at))\b/i;
 /** These read well after "I was", so they need no rewrite. */
 const ROLE_OPENING = /^(?:responsible for|accountable for|in charge of) /;
 /** A full stop ends a sentence only after a whole word, so "St. Mary" and "U.S. sites" stay intact. */
-const SENTENCE_END = /[a-z]{4}\. [A-Z]|[\d%)]\. [A-Z]|; /;
+const SENTENCE_END = /[a-z]{4}\. [A-Z]|[\d%)KM]\. [A-Z]|; |\D [-–—] | [-–—] \D/;
 
 function getFirstSentence(text: string): string {
   const match = SENTENCE_END.exec(text);
-  const sentence = match ? text.slice(0, match.index + match[0].search(/[.;]/)) : text;
-  return sentence.replace(/[.;,!]$/, '');
+  return match ? text.slice(0, match.index + match[0].search(/[.;]| [-–—] /)) : text;
+}
+
+function isTitleCase(text: string): boolean {
+  const longWords = text.match(/[A-Za-z]{4,}/g) ?? [];
+  return (
+    longWords.length >= MIN_TITLE_CASE_WORD_COUNT && longWords.every((word) => /^[A-Z]/.test(word))
+  );
 }
 
 function isWrittenInPastTense({ bullets }: Entry): boolean {
@@ -47,17 +60,6 @@ function hasBaseFormAfterSeparator(text: string): boolean {
   return splitWords(text).some(
     (word, index, words) => isSeparator(words[index - 1]) && hasForm(word, 'base'),
   );
-}
-
-/** Tells the noun in "Stock control" from the verbs in "Stock shelves" and "Stock the bar". */
-function opensWithCompoundNoun(text: string): boolean {
-  const [firstWord, ...otherWords] = splitWords(text);
-  const object = findObject(otherWords);
-  if (!firstWord || !object || !findNounCategory(firstWord.text)) return false;
-  const hasDeterminer = object.words.some(
-    (word) => DETERMINERS.has(word.text) || /\d/.test(word.text),
-  );
-  return !hasDeterminer && !isPluralNoun(object.head.text);
 }
 
 /** "Read" and "cut" have one form for both tenses, so a later verb and the other bullets decide. */
@@ -76,42 +78,65 @@ function createPresentClause(text: string): Clause {
   return { text, tense: 'present', thirdPersonText };
 }
 
-/** Turns `bulletText` into a clause. Returns `undefined` for a bullet that would not read as one. */
-export function createClause(bulletText: string, entry: Entry): Clause | undefined {
-  const isCurrentRole = entry.endDate === 'present';
-  const plainText = bulletText
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^(?:[•*–-] )?(?:I )?/, '')
-    .replace(/ & (?=[a-z])/g, ' and ');
-  const sentence = getFirstSentence(rewriteWeakPhrases(plainText, { isCurrentRole }));
-  const text = lowercaseFirstLetter(sentence);
-  if (text.split(' ').length < MIN_WORD_COUNT || /^\S+:|^[A-Z]{2}/.test(sentence)) return undefined;
-  // The bullet was ranked for its number, which is in a later sentence.
-  if (/\d/.test(plainText) && !/\d/.test(text)) return undefined;
-  if (ROLE_OPENING.test(text))
-    return isCurrentRole
-      ? { text: `am ${text}`, tense: 'present' }
-      : { text: `was ${text}`, tense: 'past' };
-  if (/^was [a-z]+ed /.test(text)) return { text, tense: 'past' };
-  if (PASSIVE_OPENING.test(text)) return { text: `was ${text}`, tense: 'past' };
-  const hasCliche = findWeakPhrases(text).some(({ rule }) => rule.kind === 'vague');
-  if (hasCliche || DESCRIPTIVE_OPENING.test(text)) return undefined;
+function createCopulaClause(predicate: string, isCurrentRole: boolean): Clause {
+  return isCurrentRole
+    ? { text: `am ${predicate}`, tense: 'present' }
+    : { text: `was ${predicate}`, tense: 'past' };
+}
 
-  const form = findLeadingVerb(text)?.form;
-  if (form === undefined) return undefined;
-  if (form === 'past' && opensWithInvariantPresent(text, entry)) return createPresentClause(text);
-  if (form === 'past') return { text, tense: 'past' };
-  // Among past-tense bullets, a present form is usually a noun: "Design system for…".
-  const isNoun =
-    sentence === getFirstSentence(plainText) && form !== 'gerund' && isWrittenInPastTense(entry);
-  if (isNoun || (form !== 'gerund' && opensWithCompoundNoun(text))) return undefined;
+/** The first sentence of `plainText` in lower case. `undefined` when a draft could not quote it. */
+function extractPredicate(plainText: string, isCurrentRole: boolean): string | undefined {
+  const sentence = getFirstSentence(rewriteWeakPhrases(plainText, { isCurrentRole }));
+  if (sentence.split(' ').length < MIN_WORD_COUNT || UNQUOTABLE_TEXT.test(sentence))
+    return undefined;
+  if (isTitleCase(sentence)) return undefined;
+  // The bullet was ranked for its number, which is in a later sentence.
+  if (/\d/.test(plainText) && !/\d/.test(sentence)) return undefined;
+  return repairCommaSplice(lowercaseFirstLetter(sentence));
+}
+
+/** Puts `text`, which opens with a verb in a present or gerund `form`, in the tense of its role. */
+function conjugatePredicate(
+  text: string,
+  form: VerbForm,
+  isCurrentRole: boolean,
+): Clause | undefined {
+  if (opensWithCompoundNoun(splitWords(text))) return undefined;
   if (form === 'base' && isCurrentRole) return createPresentClause(text);
   // "Manage sales and support staff" has two readings, and the infinitive keeps both.
   if (form === 'base' && hasBaseFormAfterSeparator(text)) return { text, tense: 'infinitive' };
   const conjugated = conjugateClause(text, form, isCurrentRole ? 'base' : 'past');
-  if (!conjugated) return undefined;
+  // After "responsible for", a gerund reads correctly as a verb and as a noun.
+  if (!conjugated)
+    return form === 'gerund'
+      ? createCopulaClause(`responsible for ${text}`, isCurrentRole)
+      : undefined;
   if (!isCurrentRole) return { text: conjugated, tense: 'past' };
   const thirdPersonText = conjugateClause(text, form, 'thirdPerson');
   return { text: conjugated, tense: 'present', thirdPersonText };
+}
+
+/** Turns `bulletText` into a clause. Returns `undefined` for a bullet that would not read as one. */
+export function createClause(bulletText: string, entry: Entry): Clause | undefined {
+  const isCurrentRole = entry.endDate === 'present';
+  const plainText = normalizeBulletText(bulletText).replace(/^I /, '');
+  const text = extractPredicate(plainText, isCurrentRole);
+  if (!text) return undefined;
+  const hasCliche = findWeakPhrases(text).some(({ rule }) => rule.kind === 'vague');
+  if (hasCliche) return undefined;
+  if (ROLE_OPENING.test(text)) return createCopulaClause(text, isCurrentRole);
+  if (/^was [a-z]+ed /.test(text)) return { text, tense: 'past' };
+  if (PASSIVE_OPENING.test(text)) return { text: `was ${text}`, tense: 'past' };
+  if (DESCRIPTIVE_OPENING.test(text)) return undefined;
+
+  const form = findLeadingVerb(text)?.form;
+  if (form === undefined) return undefined;
+  if (form === 'past')
+    return opensWithInvariantPresent(text, entry)
+      ? createPresentClause(text)
+      : { text, tense: 'past' };
+  // Among past-tense bullets, a present form is usually a noun: "Design system for…".
+  const isNoun =
+    form !== 'gerund' && findLeadingVerb(plainText)?.form === form && isWrittenInPastTense(entry);
+  return isNoun ? undefined : conjugatePredicate(text, form, isCurrentRole);
 }

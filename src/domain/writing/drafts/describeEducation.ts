@@ -2,12 +2,7 @@ import type { ResumeContent } from '@/types/resume.types';
 
 import { addIndefiniteArticle } from '../formatText';
 import { formatOrganization, normalizeCapitals } from './formatNames';
-import {
-  getCompletionStatus,
-  hasUnfinishedNote,
-  listTitledEntries,
-  type CompletionStatus,
-} from './resumeEntries';
+import { getCompletionStatus, listTitledEntries, type CompletionStatus } from './resumeEntries';
 
 export interface Education {
   /** "a BSc in Biology" for a degree, and the title as written for anything else. */
@@ -19,17 +14,16 @@ export interface Education {
 }
 
 const DEGREE_ABBREVIATION =
-  /^(?:[BM]\.?(?:Sc?|A|Eng|Ed|Tech|Com|FA|BA|SN|SW|PH|M|Phil|Res|Arch)\.?|A\.?A?[AS]\.?|Ph\.?D\.?|LL\.?[BM]\.?|PGCE|HN[CD])(?: \(Hons\))?(?=[ ,:]|$)/;
+  /^(?:[BM]\.?(?:Sc?|A|Eng|Ed|Tech|Com|FA|BA|SN|SW|PH|M|Phil|Res|Arch)\.?|A\.?A?[AS]\.?|Ph\.?D\.?|LL\.?[BM]\.?|PGCE|HN[CD])(?: \(Hon(?:ou?r)?s\.?\))?(?=[ ,:]|$)/;
 const DEGREE_NAME =
   /^(?:bachelor|master|associate|doctor)(?:['’]?s)?(?: degree| of [a-z]+(?: [a-z]+)?)?(?=[,:]| [-–—] )/i;
 const DEGREE_WORD = /\b(?:bachelor|master|associate|doctor|diploma|certificate|degree)/i;
 /** A grade or a second subject after the name of a degree. */
 const DEGREE_DETAIL =
-  /(?:[,;] | \(| [-–—|] )(?:minor|c?GPA|first class|(?:summa |magna )?cum laude|\d).*/i;
+  /(?:[,;] | \(| [-–—|] )(?:minor|distinction|merit|expected|predicted|in progress|ongoing|c?GPA|first class|(?:summa |magna )?cum laude|\d).*/i;
 
-/** "Bachelor of Arts: Major in English, GPA 3.7" gives "a Bachelor of Arts in English". */
-function formatDegree(title: string): string {
-  const text = title.replace(DEGREE_DETAIL, '');
+/** "Bachelor of Arts: Major in English" gives "a Bachelor of Arts in English". */
+function formatDegree(text: string): string {
   const degree = (DEGREE_ABBREVIATION.exec(text) ?? DEGREE_NAME.exec(text))?.[0];
   if (!degree) return addIndefiniteArticle(normalizeCapitals(text).replace(/, Major in /i, ' in '));
   const subject = text.slice(degree.length).replace(/^[ ,:–—-]+(?:(?:major )?in )?/i, '');
@@ -37,13 +31,14 @@ function formatDegree(title: string): string {
   return addIndefiniteArticle(subject ? `${name} in ${normalizeCapitals(subject)}` : name);
 }
 
-/** Describes the latest education entry. */
+/** Describes the latest education entry, other than a course that was left unfinished. */
 export function describeEducation(resume: ResumeContent, today: Date): Education | undefined {
-  const [entry] = listTitledEntries(resume, 'education');
+  const entry = listTitledEntries(resume, 'education').find(
+    (candidate) => getCompletionStatus(candidate, today) !== 'unfinished',
+  );
   if (!entry) return undefined;
-  const title = entry.title.trim();
-  const isDegree =
-    !hasUnfinishedNote(title) && (DEGREE_ABBREVIATION.test(title) || DEGREE_WORD.test(title));
+  const title = entry.title.trim().replace(DEGREE_DETAIL, '');
+  const isDegree = DEGREE_ABBREVIATION.test(title) || DEGREE_WORD.test(title);
   return {
     // "A-Levels: Business, English" gives "A-Levels in Business, English".
     qualification: isDegree ? formatDegree(title) : title.replace(': ', ' in '),

@@ -42,7 +42,7 @@ function assumeMidYearStart(entry: Entry): Entry {
 /** Volunteer work stands for a position only when there is no other. */
 function listPositionEntries(resume: ResumeContent): Entry[] {
   const entries = listTitledEntries(resume, 'experience').filter(
-    ({ title }) => !isCareerBreak(title),
+    ({ title }) => formatTitle(title) !== '' && !isCareerBreak(title),
   );
   const paidEntries = entries.filter(({ title }) => !UNPAID_TITLE.test(title));
   return paidEntries.length > 0 ? paidEntries : entries;

@@ -1,4 +1,4 @@
-import { formatOrganization, formatRole, formatTitle } from './formatNames';
+import { formatOrganization, formatRolePhrase, formatTitle } from './formatNames';
 
 test.each([
   ['Registered Nurse II, Med-Surg/Telemetry', 'Registered Nurse'],
@@ -6,17 +6,26 @@ test.each([
   ['Analyst (Remote) | REQ-12', 'Analyst'],
   ['Director, Marketing', 'Director of Marketing'],
   ['SENIOR ICU NURSE', 'Senior ICU Nurse'],
+  ['ELECTRICIAN', 'Electrician'],
+  ['Electrician x2', 'Electrician'],
+  ['Marketing Internship', 'Marketing Intern'],
+  ['Work experience', ''],
   ['HEAD OF DATA', 'Head of Data'],
 ])('formats the title "%s" as "%s"', (title, expected) => {
   expect(formatTitle(title)).toBe(expected);
 });
 
 test.each([
-  ['Analyst', 'an Analyst'],
-  ['Head of Sales', 'Head of Sales'],
-  ['Co-Founder & CTO', 'Co-Founder & CTO'],
+  ['Analyst', 'as an Analyst'],
+  ['Front Desk', 'in a Front Desk role'],
+  ['Chef de Partie', 'as a Chef de Partie'],
+  ['RN', 'as an RN'],
+  ['Warehouse', 'in a Warehouse role'],
+  ['Director of Marketing', 'as Director of Marketing'],
+  ['Head of Sales', 'as Head of Sales'],
+  ['Co-Founder & CTO', 'as Co-Founder & CTO'],
 ])('formats the role "%s" as "%s"', (title, expected) => {
-  expect(formatRole(title)).toBe(expected);
+  expect(formatRolePhrase(title)).toBe(expected);
 });
 
 test.each([
@@ -26,6 +35,10 @@ test.each([
   ['Leeds University, Biology Department', 'Leeds University'],
   ['University of California, Berkeley', 'the University of California, Berkeley'],
   ['Self-employed', ''],
+  ['Confidential', ''],
+  ['werner enterprises', 'Werner Enterprises'],
+  ['hsbc', 'HSBC'],
+  ['monday.com', 'monday.com'],
 ])('formats the organization "%s" as "%s"', (name, expected) => {
   expect(formatOrganization(name)).toBe(expected);
 });

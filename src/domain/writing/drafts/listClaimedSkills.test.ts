@@ -29,6 +29,7 @@ function listSkills(skillNames: string[], bullets: string[] = []): ClaimedSkills
 test.each([
   'Wrote a library with 500 GitHub stars',
   'Migrated billing from Oracle',
+  'Currently learning Oracle for reports',
   'Assisted analysts with reports in Oracle',
 ])('claims no skill from the mention in "%s"', (bullet) => {
   expect(listSkills([], [bullet]).matchedSkills).toEqual([]);
@@ -44,7 +45,14 @@ test('claims a listed skill by the name that the resume gives it', () => {
 
 test('omits traits and phrases that are not nouns', () => {
   expect(
-    listSkills(['Friendly', 'Punctual', 'Team Player', 'Fluent in Spanish']).otherSkills,
+    listSkills([
+      'Friendly',
+      'Punctual',
+      'Team Player',
+      'Fluent in Spanish',
+      'Own tools',
+      'Typing 65 wpm',
+    ]).otherSkills,
   ).toEqual([]);
 });
 
@@ -54,4 +62,8 @@ test('lowercases common nouns and keeps the capitals of names', () => {
     'Notion',
     'Zorblax Studio',
   ]);
+});
+
+test('does not claim a beginner skill from a bullet that uses it', () => {
+  expect(listSkills(['Oracle (beginner)'], ['Built reports in Oracle']).matchedSkills).toEqual([]);
 });

@@ -5,11 +5,12 @@ import { findKeywordRanges, type KeywordRange } from '@/domain/keywords/findKeyw
 import { formatKeywordInSentence } from '@/domain/keywords/formatKeyword';
 import { findSkillSpelling } from '@/domain/keywords/skillDictionary';
 import type { JobKeyword } from '@/types/keyword.types';
-import type { ResumeContent } from '@/types/resume.types';
+import type { ResumeContent, SkillEntry } from '@/types/resume.types';
 
 import { isSeparator } from '../conjugateClause';
 import { findNounCategory } from '../findObject';
 import { findWeakPhrases } from '../findWeakPhrases';
+import { hasUnfinishedNote, isBeginnerSkill } from '../learningNotes';
 import { isPunctuation, splitWords } from '../splitWords';
 import { findVerb } from '../verbForms';
 import { removeTrailingNote } from './formatNames';
@@ -23,10 +24,9 @@ export interface ClaimedSkills {
 }
 
 const MAX_SKILL_WORD_COUNT = 4;
-const BEGINNER_NOTE = /\b(?:beginner|basic|novice|elementary|currently learning)\b|\(learning\)/i;
-/** Traits and phrases that do not read after "skilled in": "Punctual", "Fluent in Spanish". */
+/** Traits and phrases that do not read after "skills include": "Punctual", "Fluent in Spanish". */
 const NON_NOUN_SKILL =
-  /^(?:able|fluent|proficient|experienced?|knowledge|good|great|strong|excellent|works?)\b|:|(?:ful|ous|ble|ly|ive|ed|ic|ate|ual|ent|ant|driven|working|listener|learner|solver|thinker|communicator|honest|polite|calm|outgoing|caring)$/i;
+  /^(?:able|fluent|proficient|experienced?|knowledge|good|great|strong|excellent|works?|own|valid|clean|full (?:UK|driv\w+|clean)|bilingual)\b|:|\bwpm\b|(?:ful|ous|ble|ly|ive|ed|ic|ate|ual|ent|ant|driven|working|listener|learner|solver|thinker|communicator|honest|polite|calm|outgoing|caring)$/i;
 const ABSTRACT_NOUN = /(?:[st]ion|ment|ship|ity|ness|[ae]nce|ing|ics|work|skill)s?$/;
 const SHARED_WORK = /^(?:help|assist|support|observ|collaborat|participat|involved|work\w* with)/i;
 /** In "migrated from Oracle" and "reported to Finance", the keyword is not the writer's skill. */
@@ -61,11 +61,17 @@ function isSkillNoun(name: string): boolean {
   return /ment$/i.test(name) || !NON_NOUN_SKILL.test(name);
 }
 
-function listSkillNames(resume: ResumeContent): string[] {
-  return getVisibleSections(resume)
-    .flatMap((section) => (section.type === 'skills' ? section.entries : []))
-    .filter(({ name, level = '' }) => !BEGINNER_NOTE.test(`${name} ${level}`))
-    .map(({ name }) => removeTrailingNote(name).replace(/\.$/, ''))
+function listSkillNames(skills: readonly SkillEntry[]): string[] {
+  return skills
+    .filter(
+      (skill) => !isBeginnerSkill(skill) && !hasUnfinishedNote(skill.name.replace(/^[^(]*/, '')),
+    )
+    .flatMap(({ name }) =>
+      removeTrailingNote(name)
+        .replace(/\.$/, '')
+        .replace(/\bmgmt\b/i, 'management')
+        .split(', '),
+    )
     .filter(isSkillNoun);
 }
 
@@ -103,13 +109,21 @@ export function listClaimedSkills(
   keywords: readonly JobKeyword[],
   evidence: readonly Evidence[],
 ): ClaimedSkills {
-  const listedSkills = listSkillNames(resume).map((name) => ({
+  const skills = getVisibleSections(resume).flatMap((section) =>
+    section.type === 'skills' ? section.entries : [],
+  );
+  const beginnerKeywords = skills
+    .filter(isBeginnerSkill)
+    .flatMap(({ name }) => findKeywordRanges(name, keywords).map(({ keyword }) => keyword));
+  const listedSkills = listSkillNames(skills).map((name) => ({
     text: formatListedSkill(name),
     keyword: findKeywordRanges(name, keywords)[0]?.keyword,
   }));
   const findListedText = (keyword: JobKeyword): string | undefined =>
     listedSkills.find((skill) => skill.keyword === keyword)?.text;
-  const usedKeywords = new Set(listUsedKeywords(evidence));
+  const usedKeywords = new Set(
+    listUsedKeywords(evidence).filter((keyword) => !beginnerKeywords.includes(keyword)),
+  );
   const countSources = (keyword: JobKeyword): number =>
     (findListedText(keyword) ? 2 : 0) + (usedKeywords.has(keyword) ? 1 : 0);
   const matchedSkills = keywords

@@ -27,12 +27,15 @@ export function isStrongEvidence({ hasNumber, keywords }: Evidence): boolean {
   return hasNumber || keywords.length > 0;
 }
 
-/** The bullets that read as clauses, without those that repeat an earlier one. */
-export function listCitableEvidence(evidence: readonly Evidence[]): CitableEvidence[] {
+export function isCitableEvidence(evidence: Evidence): evidence is CitableEvidence {
+  return evidence.clause !== undefined;
+}
+
+export function omitRepeatedEvidence<Item extends Evidence>(evidence: readonly Item[]): Item[] {
   const openings = new Set<string>();
-  return evidence.filter((item): item is CitableEvidence => {
-    const opening = item.clause?.text.split(' ', REPEATED_WORD_COUNT).join(' ');
-    if (opening === undefined || openings.has(opening)) return false;
+  return evidence.filter(({ clause, text }) => {
+    const opening = (clause?.text ?? text).split(' ', REPEATED_WORD_COUNT).join(' ');
+    if (openings.has(opening)) return false;
     openings.add(opening);
     return true;
   });
@@ -40,10 +43,10 @@ export function listCitableEvidence(evidence: readonly Evidence[]): CitableEvide
 
 /** The best `count` items of `evidence`. Each `variant` omits a different one but the first. */
 export function selectEvidence(
-  evidence: readonly CitableEvidence[],
+  evidence: readonly Evidence[],
   count: number,
   variant: number,
-): CitableEvidence[] {
+): Evidence[] {
   const candidates = evidence
     .filter((item, index) => index < count || isStrongEvidence(item))
     .slice(0, count + 1);

@@ -1,12 +1,10 @@
 import { getVisibleSections, isDetailSection } from '@/domain/editing/resumeSections';
 import type { DetailSectionType, Entry, ResumeContent } from '@/types/resume.types';
 
+import { hasUnfinishedNote, statesUnfinishedCourse } from '../learningNotes';
 import { removeTrailingNote } from './formatNames';
 
-export type CompletionStatus = 'inProgress' | 'completed' | 'unknown';
-
-const UNFINISHED_NOTE =
-  /\b(?:incomplete|unfinished|coursework|toward|expected|in progress|candidate|withdrew|studying|pending|scheduled|expired|lapsed|prep)/i;
+export type CompletionStatus = 'inProgress' | 'completed' | 'unfinished' | 'unknown';
 
 /** Sorts the latest entry first. "present" sorts after every date as text. */
 export function compareByRecency(left: Entry, right: Entry): number {
@@ -23,19 +21,20 @@ export function listTitledEntries(resume: ResumeContent, type: DetailSectionType
     .sort(compareByRecency);
 }
 
-export function hasUnfinishedNote(title: string): boolean {
-  return UNFINISHED_NOTE.test(title);
-}
-
-export function getCompletionStatus({ title, endDate }: Entry, today: Date): CompletionStatus {
+export function getCompletionStatus(
+  { title, endDate, bullets }: Entry,
+  today: Date,
+): CompletionStatus {
   const [year = 0, month] = (endDate ?? '').split('-').map(Number);
   const monthsUntilEnd = (year - today.getFullYear()) * 12 + (month ?? 12) - (today.getMonth() + 1);
   if (endDate === 'present' || (endDate && monthsUntilEnd > 0)) return 'inProgress';
-  return endDate && !hasUnfinishedNote(title) ? 'completed' : 'unknown';
+  if (hasUnfinishedNote(title) || bullets.some(({ text }) => statesUnfinishedCourse(text)))
+    return 'unfinished';
+  return endDate ? 'completed' : 'unknown';
 }
 
 export function isCareerBreak(title: string): boolean {
-  return /\b(?:career break|sabbatical|gap year|(?:parental|maternity|paternity|medical) leave$|unemployed)/i.test(
+  return /\b(?:career break|sabbatical|gap year|(?:parental|maternity|paternity|medical) leave$|unemployed|career gap|homemaker|stay[ -]at[ -]home|(?:full[ -]time|family) (?:parent|mum|mom|dad|carer|caregiver))/i.test(
     title,
   );
 }

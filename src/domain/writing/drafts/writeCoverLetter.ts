@@ -2,7 +2,7 @@ import { joinList } from '../formatText';
 import { isCareer, type WritingFacts } from './collectFacts';
 import type { Education } from './describeEducation';
 import type { Position } from './describePositions';
-import { formatRole, isUniqueTitle } from './formatNames';
+import { formatRolePhrase, isUniqueTitle } from './formatNames';
 import { formatOptional, joinSentences, selectVariant } from './phrasing';
 import { writeEvidenceParagraphs } from './writeEvidenceParagraphs';
 
@@ -27,19 +27,14 @@ function writePosition(
   variant: number,
 ): string {
   // "Owner" alone says nothing, so such a title names its organization.
-  const role = formatRole(title) + (isUniqueTitle(title) ? formatOptional(' at ', employer) : '');
-  if (!duration) return `${isCurrent ? 'I currently work' : 'I have worked'} as ${role}`;
+  const role =
+    formatRolePhrase(title) + (isUniqueTitle(title) ? formatOptional(' at ', employer) : '');
+  if (!duration) return `${isCurrent ? 'I currently work' : 'I have worked'} ${role}`;
   const experience = `${selectVariant(['I have', 'I bring'], variant)} ${duration} of experience`;
-  if (hasSingleTitle) return `${experience} as ${role}`;
+  if (hasSingleTitle) return `${experience} ${role}`;
   return isCurrent
-    ? selectVariant(
-        [
-          `I am ${role} with ${duration} of experience`,
-          `${experience} and currently work as ${role}`,
-        ],
-        variant,
-      )
-    : `${experience}, most recently as ${role}`;
+    ? `${experience} and currently work ${role}`
+    : `${experience}, most recently ${role}`;
 }
 
 function writeEducation({ qualification, isDegree, school, status }: Education): string {
@@ -53,14 +48,19 @@ function writeEducation({ qualification, isDegree, school, status }: Education):
 function writeBackground(facts: WritingFacts, variant: number): string {
   const { position, earlierPosition, education, leadsWithEducation } = facts;
   if (education && leadsWithEducation) {
-    const career = isCareer(position)
-      ? `, and have ${position.duration} of experience as ${formatRole(position.title)}`
-      : '';
-    return writeEducation(education) + career;
+    if (!position) return writeEducation(education);
+    const role = formatRolePhrase(position.title);
+    if (isCareer(position))
+      return `${writeEducation(education)}, and have ${position.duration} of experience ${role}`;
+    // A later paragraph names a position that has a bullet to cite.
+    const isCited = facts.evidence.some(
+      ({ entry, clause }) => clause && entry.id === position.entryId,
+    );
+    return writeEducation(education) + (isCited ? '' : `, and have worked ${role}`);
   }
   if (!position) return '';
   return earlierPosition
-    ? `${writePosition({ ...position, duration: '' }, variant)}, and was previously ${formatRole(earlierPosition.title)}`
+    ? `${writePosition({ ...position, duration: '' }, variant)}, and previously worked ${formatRolePhrase(earlierPosition.title)}`
     : writePosition(position, variant);
 }
 
@@ -75,7 +75,7 @@ function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: numb
   return selectVariant(
     [
       `The skills I would bring to this job include ${skills}`,
-      `My skills in ${skills} are relevant to this work`,
+      `My relevant skills include ${skills}`,
       `Among the skills you ask for, I can offer ${skills}`,
     ],
     variant,

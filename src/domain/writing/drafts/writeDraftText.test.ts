@@ -48,9 +48,42 @@ describe.each(Object.entries(WRITING_PAIRS))('the drafts for %s', (_name, pair) 
   });
 });
 
+function writeLetterFromBullets(bullets: string[]): string {
+  const resume = buildResume({ sections: [buildSection('experience', [buildEntry({ bullets })])] });
+  return writeLetter({ resume, job: buildJob() });
+}
+
+test('writes bullets that are whole sentences as prose', () => {
+  expect(writeLetterFromBullets(['Led a team of 5', 'Cut costs by 8%'])).toContain(
+    'At Fernhill Markets, I led a team of 5 and cut costs by 8%.',
+  );
+});
+
+test('lists bullets that lack an article or a verb in the words of the resume', () => {
+  expect(writeLetterFromBullets(['Led team of 5', '132% of quota in FY25'])).toContain(
+    'Highlights of my work at Fernhill Markets:\n• Led team of 5\n• 132% of quota in FY25',
+  );
+});
+
+test.each(['Laid off with 40 colleagues', 'Reported to 2 directors'])(
+  'does not cite "%s"',
+  (bullet) => {
+    expect(writeLetterFromBullets([bullet])).not.toMatch(/\d/);
+  },
+);
+
+test.each([
+  { title: 'Admitted to the New York Bar', startDate: null },
+  { title: 'ACCA (9 of 13 exams passed)', startDate: null },
+  { title: 'Certified ScrumMaster', startDate: '2021-03' },
+])('does not list the certification %j as a credential', (fields) => {
+  const resume = buildResume({ sections: [buildSection('certifications', [buildEntry(fields)])] });
+  expect(writeLetter({ resume, job: buildJob() })).not.toContain('credentials');
+});
+
 test('cites the strongest evidence for the job first', () => {
   expect(writeLetter(WRITING_PAIRS.careerChanger).split('\n\n')[2]).toMatch(
-    /^For my Bus punctuality analysis project, I analysed 2 million/,
+    /^In the Bus punctuality analysis project, I analysed 2 million/,
   );
 });
 
@@ -101,7 +134,7 @@ test('does not claim the skill of another team', () => {
       resume,
       job: buildJob({ description: 'Experience with Salesforce is required.' }),
     }),
-  ).not.toContain('Skilled in');
+  ).not.toContain('Skills include');
 });
 
 test('does not cite a hidden entry', () => {

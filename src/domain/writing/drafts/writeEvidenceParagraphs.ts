@@ -1,28 +1,33 @@
 import type { Entry } from '@/types/resume.types';
 
+import { capitalizeFirstLetter, lowercaseFirstLetter } from '../formatText';
 import type { WritingFacts } from './collectFacts';
-import type { Clause } from './createClause';
-import { formatOrganization, formatRole, formatTitle, removeTrailingNote } from './formatNames';
-import { insertMissingArticle } from './insertMissingArticle';
+import { formatHighlight, isListableFragment } from './formatHighlight';
+import {
+  formatOrganization,
+  formatRolePhrase,
+  formatTitle,
+  removeTrailingNote,
+} from './formatNames';
+import { mayOmitArticle } from './mayOmitArticle';
 import {
   formatOptional,
+  isCitableEvidence,
   isStrongEvidence,
-  joinSentences,
-  listCitableEvidence,
+  omitRepeatedEvidence,
   selectEvidence,
   type CitableEvidence,
 } from './phrasing';
+import type { Evidence } from './rankEvidence';
 import { compareByRecency, isCareerBreak } from './resumeEntries';
+import { writeProseParagraph } from './writeProseParagraph';
 
 const MAX_ENTRY_COUNT = 2;
-const CLAUSE_COUNTS = [3, 2];
-const MAX_JOINED_CLAUSE_LENGTH = 64;
-const COMPOUND_CLAUSE = /,| (?:and|&|that|which|who|if|when) /;
-const COPULA = /^(?:was|am) /;
+const BULLET_COUNTS = [3, 2];
 
 /** The phrase that says where a bullet happened, such as "At Fernhill Markets". */
 function describeSetting(
-  { entry, sectionType }: CitableEvidence,
+  { entry, sectionType }: Evidence,
   facts: WritingFacts,
   paragraphIndex: number,
 ): string {
@@ -34,67 +39,20 @@ function describeSetting(
     return `As a volunteer${formatOptional(' with ', organization)}`;
   if (sectionType === 'projects') {
     const name = removeTrailingNote(entry.title).replace(/^(?:the|an?|my) | project$|:.*/gi, '');
-    return name ? `For my ${name} project` : 'In one project';
+    return name ? `In the ${name} project` : 'In one project';
   }
   const isIntroduced =
     !facts.leadsWithEducation &&
     [facts.position, facts.earlierPosition].some((position) => position?.title === title);
   if (organization && (isIntroduced || !title)) return `At ${organization}`;
   if (isIntroduced && paragraphIndex === 0 && !facts.earlierPosition) return 'In that role';
-  if (title) return `As ${formatRole(title)}${formatOptional(' at ', organization)}`;
+  if (title)
+    return capitalizeFirstLetter(formatRolePhrase(title)) + formatOptional(' at ', organization);
   return entry.endDate === 'present' ? 'In my current role' : 'In a previous role';
 }
 
-/** "Our" in a letter would name the reader's company. */
-function formatPredicate({ text }: Clause): string {
-  return (COPULA.test(text) ? text : insertMissingArticle(text)).replace(/\bour (?!own)/g, 'the ');
-}
-
-function formatStatement(clause: Clause): string {
-  return `${clause.tense === 'infinitive' ? 'my role was to' : 'I'} ${formatPredicate(clause)}`;
-}
-
-function formatAddition(clause: Clause): string {
-  const predicate = formatPredicate(clause);
-  if (clause.tense === 'infinitive') return `It was also my job to ${predicate}`;
-  return COPULA.test(predicate)
-    ? `I ${predicate.replace(COPULA, '$&also ')}`
-    : `I also ${predicate}`;
-}
-
-function canJoinClauses(first: Clause, second: Clause): boolean {
-  return (
-    first.tense === second.tense &&
-    first.text.split(' ')[0] !== second.text.split(' ')[0] &&
-    [first, second].every(
-      ({ text }) =>
-        text.length <= MAX_JOINED_CLAUSE_LENGTH &&
-        !COPULA.test(text) &&
-        !COMPOUND_CLAUSE.test(text),
-    )
-  );
-}
-
-/** Two short clauses share a sentence. At most one sentence says "also". */
-function writeParagraph(setting: string, clauses: readonly Clause[], allowsAlso: boolean): string {
-  const [first, second] = clauses;
-  if (!first) return '';
-  const isJoined = second !== undefined && canJoinClauses(first, second);
-  const opening = `${setting}, ${formatStatement(first)}${isJoined ? ` and ${formatPredicate(second)}` : ''}`;
-  const otherClauses = clauses.slice(isJoined ? 2 : 1);
-  const addition =
-    otherClauses.find(({ tense }) => tense === 'infinitive') ??
-    (allowsAlso ? otherClauses[otherClauses.length - 1] : undefined);
-  return joinSentences([
-    opening,
-    ...otherClauses.map((clause) =>
-      clause === addition ? formatAddition(clause) : formatStatement(clause),
-    ),
-  ]);
-}
-
 /** The entries with the best evidence. A position in the job's field is never left out. */
-function selectEntries(evidence: readonly CitableEvidence[], facts: WritingFacts): Entry[] {
+function selectEntries(evidence: readonly Evidence[], facts: WritingFacts): Entry[] {
   const { position, earlierPosition, leadsWithEducation } = facts;
   const isInField = !leadsWithEducation && Boolean(position?.isRelated || earlierPosition);
   const ownEvidence = evidence.filter(
@@ -109,23 +67,40 @@ function selectEntries(evidence: readonly CitableEvidence[], facts: WritingFacts
   );
 }
 
+function isSentenceEvidence(item: Evidence): item is CitableEvidence {
+  return isCitableEvidence(item) && !mayOmitArticle(item.clause.text);
+}
+
+/**
+ * Writes `items` as prose when they read as sentences. Otherwise it lists them in the user's own
+ * words, since a rule cannot supply the missing articles and verbs of a bullet.
+ */
+function writeParagraph(setting: string, items: readonly Evidence[], isFirst: boolean): string {
+  const clauses = items.filter(isSentenceEvidence).map(({ clause }) => clause);
+  const needsList =
+    items.some((item) => isStrongEvidence(item) && !isSentenceEvidence(item)) ||
+    (clauses.length === 0 && items.length > 1);
+  if (!needsList) return writeProseParagraph(setting, clauses, isFirst);
+  const subject = items.length > 1 ? 'Highlights' : 'One highlight';
+  const heading = isFirst ? `${subject} of my work ${lowercaseFirstLetter(setting)}` : setting;
+  return [`${heading}:`, ...items.map(formatHighlight)].join('\n');
+}
+
 /** Writes a paragraph for each of the best entries, from its best bullets. */
 export function writeEvidenceParagraphs(facts: WritingFacts, variant: number): string[] {
-  const evidence = listCitableEvidence(facts.evidence);
+  const evidence = omitRepeatedEvidence(
+    facts.evidence.filter((item) => item.clause !== undefined || isListableFragment(item)),
+  );
   return selectEntries(evidence, facts).map((entry, paragraphIndex) => {
     const items = selectEvidence(
       evidence.filter((item) => item.entry === entry),
-      CLAUSE_COUNTS[paragraphIndex] ?? 1,
+      BULLET_COUNTS[paragraphIndex] ?? 1,
       variant,
     );
-    // "It was also my job to" cannot be said twice.
-    const clauses = items
-      .map(({ clause }) => clause)
-      .filter(({ tense }, index) => tense !== 'infinitive' || index < 2);
     return items[0]
       ? writeParagraph(
           describeSetting(items[0], facts, paragraphIndex),
-          clauses,
+          items,
           paragraphIndex === 0,
         )
       : '';

@@ -3,15 +3,17 @@ import { addIndefiniteArticle, capitalizeFirstLetter, joinList } from '../format
 import { isCareer, type WritingFacts } from './collectFacts';
 import type { Education } from './describeEducation';
 import type { Position } from './describePositions';
-import { formatRole, formatTitle, isUniqueTitle } from './formatNames';
+import { formatRolePhrase, formatTitle, isFieldTitle, isUniqueTitle } from './formatNames';
 import {
   formatOptional,
+  isCitableEvidence,
   isStrongEvidence,
   joinSentences,
-  listCitableEvidence,
+  omitRepeatedEvidence,
   selectVariant,
   type CitableEvidence,
 } from './phrasing';
+import { isCareerBreak } from './resumeEntries';
 
 const MAX_SKILL_COUNT = 5;
 const MIN_SKILL_COUNT = 4;
@@ -48,6 +50,11 @@ function describeStudies(
 
 function describeWork({ title, employer, duration, isCurrent }: Position, variant: number): string {
   const role = capitalizeFirstLetter(title);
+  const background = `${formatRolePhrase(title)}${formatOptional(' at ', employer)}`;
+  if (isFieldTitle(title))
+    return duration
+      ? `${capitalizeFirstLetter(duration)} of experience ${formatRolePhrase(title)}`
+      : `Experience ${background}`;
   if (duration) {
     const experience = `with ${duration} of experience`;
     const withEmployer = isCurrent
@@ -57,11 +64,10 @@ function describeWork({ title, employer, duration, isCurrent }: Position, varian
       ? withEmployer
       : selectVariant([`${role} ${experience}`, withEmployer], variant);
   }
-  const background = `${formatRole(title)}${formatOptional(' at ', employer)}`;
   return selectVariant(
     [
-      isCurrent && employer ? `${role} at ${employer}` : `Background as ${background}`,
-      `Experience as ${background}`,
+      isCurrent && employer ? `${role} at ${employer}` : `Background ${background}`,
+      `Experience ${background}`,
     ],
     variant,
   );
@@ -70,28 +76,30 @@ function describeWork({ title, employer, duration, isCurrent }: Position, varian
 function writeIntroduction(facts: WritingFacts, variant: number): string {
   const { position, earlierPosition, education, leadsWithEducation } = facts;
   if (education && leadsWithEducation) {
-    const career = isCareer(position)
-      ? `, with ${position.duration} of experience as ${formatRole(position.title)}`
-      : '';
+    const career =
+      position && isCareer(position)
+        ? `, with ${position.duration} of experience ${formatRolePhrase(position.title)}`
+        : '';
     return describeStudies(education, variant) + career;
   }
   if (!position) return '';
   if (!earlierPosition) return describeWork(position, variant);
   const workplace = position.isCurrent ? formatOptional(' at ', position.employer) : '';
-  return `${capitalizeFirstLetter(position.title)}${workplace}, with earlier experience as ${formatRole(earlierPosition.title)}`;
+  return `${capitalizeFirstLetter(position.title)}${workplace}, with earlier experience ${formatRolePhrase(earlierPosition.title)}`;
 }
 
 function writeSkills({ matchedSkills, otherSkills }: WritingFacts, variant: number): string {
   const skillCount = Math.min(MAX_SKILL_COUNT, Math.max(MIN_SKILL_COUNT, matchedSkills.length));
   const skills = joinList([...matchedSkills, ...otherSkills].slice(0, skillCount));
   return formatOptional(
-    selectVariant(['Skilled in ', 'Strengths include ', 'Core skills include '], variant),
+    selectVariant(['Skills include ', 'Strengths include ', 'Core skills include '], variant),
     skills,
   );
 }
 
 /** The summary goes into the resume, so it must not repeat what the report flags. */
-function suitsSummary({ clause: { text, tense } }: CitableEvidence): boolean {
+function suitsSummary({ clause: { text, tense }, entry }: CitableEvidence): boolean {
+  if (isCareerBreak(entry.title)) return false;
   return tense !== 'infinitive' && !FIRST_PERSON.test(text) && findWeakPhrases(text).length === 0;
 }
 
@@ -102,13 +110,13 @@ function formatAchievement(
 ): string {
   const { text, tense, thirdPersonText } = clause;
   if (tense === 'past') return capitalizeFirstLetter(text.replace(/^was /, ''));
-  const statement = thirdPersonText ?? `currently ${text}`;
+  const statement = thirdPersonText ?? (/^[a-z]+ly /.test(text) ? text : `currently ${text}`);
   const title = sectionType === 'volunteering' ? 'volunteer' : formatTitle(entry.title);
   const isOtherRole =
     (sectionType === 'experience' || sectionType === 'volunteering') &&
     (facts.leadsWithEducation || entry.id !== facts.position?.entryId);
   return isOtherRole && title
-    ? `As ${formatRole(title)}, ${statement}`
+    ? capitalizeFirstLetter(`${formatRolePhrase(title)}, ${statement}`)
     : capitalizeFirstLetter(statement);
 }
 
@@ -125,7 +133,9 @@ function canFollow(first: CitableEvidence, second: CitableEvidence): boolean {
 }
 
 function writeAchievements(facts: WritingFacts, variant: number): string[] {
-  const [best, ...others] = listCitableEvidence(facts.evidence).filter(suitsSummary);
+  const [best, ...others] = omitRepeatedEvidence(
+    facts.evidence.filter(isCitableEvidence).filter(suitsSummary),
+  );
   if (!best) return [];
   const candidates = [
     best,
@@ -143,13 +153,10 @@ function writeObjective(
 ): string {
   const isSameField = !leadsWithEducation && (position?.isRelated || earlierPosition);
   if (!targetRole || isSameField) return '';
-  return selectVariant(
-    [
-      `Seeking a position as ${formatRole(targetRole)}`,
-      `Looking for ${addIndefiniteArticle(targetRole)} role`,
-    ],
-    variant,
-  );
+  const objective = `Looking for ${addIndefiniteArticle(targetRole)} role`;
+  return isFieldTitle(targetRole)
+    ? objective
+    : selectVariant([`Seeking a position ${formatRolePhrase(targetRole)}`, objective], variant);
 }
 
 /** Writes a resume summary. Empty when the resume has no position, education, skill or bullet. */

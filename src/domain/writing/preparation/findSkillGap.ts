@@ -2,6 +2,10 @@ import { matchJob } from '@/domain/keywords/matchJob';
 import type { JobPosting } from '@/types/job.types';
 import type { JobKeyword, KeywordImportance } from '@/types/keyword.types';
 import type { Resume } from '@/types/resume.types';
+import { formatCount } from '@/utils/formatCount';
+
+import { joinList } from '../formatText';
+import { listUnprovenKeywords } from './listUnprovenKeywords';
 
 export interface SkillGapGroup {
   importance: KeywordImportance;
@@ -12,6 +16,8 @@ export interface SkillGapGroup {
 export interface SkillGap {
   matchedCount: number;
   keywordCount: number;
+  /** Matched keywords that the resume names only as being learned or not held. */
+  unprovenTerms: string[];
   /** Required skills first. A group with no missing skill is omitted. */
   groups: SkillGapGroup[];
 }
@@ -37,12 +43,16 @@ export function findSkillGap(resume: Resume, job: JobPosting): SkillGap {
   return {
     matchedCount: matched.length,
     keywordCount: matched.length + missing.length,
+    unprovenTerms: listUnprovenKeywords(resume, matched).map(({ term }) => term),
     groups: groupByImportance(missing),
   };
 }
 
-export function describeCoverage({ matchedCount, keywordCount }: SkillGap): string {
-  return `Your resume shows ${matchedCount} of the ${keywordCount} skills in this posting.`;
+export function describeCoverage({ matchedCount, keywordCount, unprovenTerms }: SkillGap): string {
+  const coverage = `Your resume shows ${matchedCount} of ${formatCount(keywordCount, 'skill')} in this posting.`;
+  return unprovenTerms.length > 0
+    ? `${coverage} That counts ${joinList(unprovenTerms)}, which it lists as still to come.`
+    : coverage;
 }
 
 export function formatSkillGap(gap: SkillGap): string {

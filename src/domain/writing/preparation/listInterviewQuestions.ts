@@ -1,6 +1,5 @@
 import { QUESTION_TEMPLATES } from '@/data/writing/questionTemplates';
 import { STOP_WORDS } from '@/data/stopWords';
-import type { FieldTarget } from '@/domain/editing/fieldPath';
 import { formatKeywordInSentence } from '@/domain/keywords/formatKeyword';
 import { getJobKeywords, matchJob } from '@/domain/keywords/matchJob';
 import { tokenizeText } from '@/domain/keywords/tokenizeText';
@@ -11,14 +10,17 @@ import type { Resume } from '@/types/resume.types';
 import { formatOrganization, formatTitle } from '../drafts/formatNames';
 import { formatOptional, selectVariant } from '../drafts/phrasing';
 import { rankEvidence, type Evidence } from '../drafts/rankEvidence';
+import { isCareerBreak } from '../drafts/resumeEntries';
 import { addIndefiniteArticle } from '../formatText';
+import { describesLearning } from '../learningNotes';
 import { sortRequiredFirst } from './findSkillGap';
+import { listUnprovenKeywords } from './listUnprovenKeywords';
 
 export interface InterviewQuestion {
   question: string;
   advice: string;
   /** The bullet to answer from, unless `question` quotes it. `isDirect` is false when it is only the nearest experience. */
-  bullet?: { text: string; source: string; target: FieldTarget; isDirect: boolean };
+  bullet?: { text: string; source: string; isDirect: boolean };
 }
 
 export interface QuestionGroup {
@@ -33,10 +35,9 @@ function citeBullet(
   isDirect: boolean,
 ): InterviewQuestion['bullet'] {
   if (!evidence) return undefined;
-  const { text, target, entry } = evidence;
+  const { text, entry } = evidence;
   return {
     text,
-    target,
     isDirect,
     source: [entry.title.trim(), entry.org.trim()].filter(Boolean).join(' · '),
   };
@@ -48,17 +49,18 @@ function listContentWords(text: string): string[] {
     .map(({ key }) => key);
 }
 
-/** The bullet that shares the most words with the keyword and its sentence, or else the strongest. */
+/** The bullet that shares the most words with the keyword and its sentence, if any shares one. */
 function findNearestEvidence(
-  { term, sentence }: JobKeyword,
+  { term, sentence, kind }: JobKeyword,
   evidence: readonly Evidence[],
 ): Evidence | undefined {
+  if (kind === 'credential' || kind === 'language') return undefined;
   const keywordWords = [...listContentWords(term), ...new Set(listContentWords(sentence))];
   const overlapCounts = evidence.map(({ text }) => {
     const bulletWords = new Set(listContentWords(text));
     return keywordWords.filter((word) => bulletWords.has(word)).length;
   });
-  return evidence[overlapCounts.indexOf(Math.max(...overlapCounts))];
+  return evidence[overlapCounts.indexOf(Math.max(1, ...overlapCounts))];
 }
 
 function formatSkill(keyword: JobKeyword): string {
@@ -97,6 +99,11 @@ function createKeywordQuestions(
     });
 }
 
+function createUnprovenQuestion(keyword: JobKeyword): InterviewQuestion {
+  const [question, advice] = QUESTION_TEMPLATES.unproven;
+  return { question: question.replace('{skill}', () => formatSkill(keyword)), advice };
+}
+
 function createBulletQuestions(evidence: readonly Evidence[]): InterviewQuestion[] {
   return evidence.slice(0, MAX_QUESTIONS_PER_GROUP).map((item, index) => {
     const [question, advice] = selectVariant(
@@ -104,7 +111,7 @@ function createBulletQuestions(evidence: readonly Evidence[]): InterviewQuestion
       evidence.slice(0, index).filter(({ hasNumber }) => hasNumber === item.hasNumber).length,
     );
     return {
-      question: `Your resume says “${item.text.replace(/\.$/, '')}”. ${question}`,
+      question: `Your resume says “${item.text}”. ${question}`,
       advice,
     };
   });
@@ -126,17 +133,33 @@ function createMotivationQuestion(
 export function listInterviewQuestions(resume: Resume, job: JobPosting): QuestionGroup[] {
   const { matched, missing } = matchJob(resume, job);
   const evidence = rankEvidence(resume, getJobKeywords(job).active);
+  const unproven = listUnprovenKeywords(resume, matched);
+  const proven = matched.filter((keyword) => !unproven.includes(keyword));
+  // A course, and a bullet about learning, describe no work to ask about.
+  const workEvidence = evidence.filter(
+    ({ text, entry, sectionType, clause }) =>
+      !describesLearning(text) &&
+      !isCareerBreak(entry.title) &&
+      (sectionType !== 'education' || clause),
+  );
+  const strongestEvidence = workEvidence.find(({ clause, hasNumber }) => clause ?? hasNumber);
   return [
-    { title: 'To open', questions: [createMotivationQuestion(job, evidence[0])] },
+    { title: 'To open', questions: [createMotivationQuestion(job, strongestEvidence)] },
     {
       title: 'On the job’s skills',
-      questions: createKeywordQuestions(matched, 'matched', evidence),
+      questions: createKeywordQuestions(proven, 'matched', evidence),
     },
     {
       title: 'On your experience',
-      questions: createBulletQuestions(evidence),
+      questions: createBulletQuestions(workEvidence),
     },
-    { title: 'On the gaps', questions: createKeywordQuestions(missing, 'missing', evidence) },
+    {
+      title: 'On the gaps',
+      questions: [
+        ...unproven.map(createUnprovenQuestion),
+        ...createKeywordQuestions(missing, 'missing', workEvidence),
+      ].slice(0, MAX_QUESTIONS_PER_GROUP),
+    },
   ].filter((group) => group.questions.length > 0);
 }
 

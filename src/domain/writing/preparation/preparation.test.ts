@@ -1,6 +1,7 @@
+import { buildEntry, buildResume, buildSection } from '@test/fixtures/builders';
 import { WRITING_PAIRS } from '@test/fixtures/writingPairs';
 
-import { findSkillGap } from './findSkillGap';
+import { describeCoverage, findSkillGap } from './findSkillGap';
 import { formatInterviewQuestions, listInterviewQuestions } from './listInterviewQuestions';
 
 const { resume, job } = WRITING_PAIRS.analyst;
@@ -50,4 +51,33 @@ test('quotes the sentence of the posting for a gap', () => {
   expect(
     findSkillGap(resume, job).groups[0]?.keywords.find(({ term }) => term === 'dbt')?.sentence,
   ).toContain('Experience with Tableau and dbt');
+});
+
+describe('a skill that is being learned', () => {
+  const entry = buildEntry({ bullets: ['Currently learning Power BI'] });
+  const learnerResume = buildResume({ sections: [buildSection('experience', [entry])] });
+  const posting = { description: 'Power BI is required.' };
+
+  test('is asked about as a gap', () => {
+    expect(listInterviewQuestions(learnerResume, posting).slice(1)).toMatchObject([
+      {
+        title: 'On the gaps',
+        questions: [{ question: 'Where do you stand with Power BI today?' }],
+      },
+    ]);
+  });
+
+  test('is named with the coverage', () => {
+    expect(describeCoverage(findSkillGap(learnerResume, posting))).toBe(
+      'Your resume shows 1 of 1 skill in this posting. That counts Power BI, which it lists as still to come.',
+    );
+  });
+});
+
+test('asks nothing about the personal bullets of a career break', () => {
+  const entry = buildEntry({ title: 'Career break', bullets: ['Cared for my mother'] });
+  const breakResume = buildResume({ sections: [buildSection('experience', [entry])] });
+  expect(formatInterviewQuestions(listInterviewQuestions(breakResume, job))).not.toContain(
+    'mother',
+  );
 });
