@@ -91,9 +91,11 @@ export function AiSettingsScreen(): ReactElement {
       }
     >
       {(isTesting || feedback) && (
-        <View aria-live="polite" style={[styles.feedback, { paddingHorizontal: screenMargin }]}>
+        <View style={[styles.feedback, { paddingHorizontal: screenMargin }]}>
           <Notice
             tone={feedback?.tone}
+            isBusy={isTesting}
+            isAnnounced
             icon={feedback?.tone === 'green' ? 'check-circle-outline' : undefined}
           >
             {feedback?.message ?? 'Testing the connection. This can take up to a minute.'}

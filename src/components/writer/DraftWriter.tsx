@@ -178,9 +178,13 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
           caption={isSaved ? savedCaption : 'Tap the text to edit'}
           onChangeText={controls.saveText}
         />
-
         {draft.source === 'ai' && previousDraft && (
           <TextPanel label="Before: the previous draft">{previousDraft.text}</TextPanel>
+        )}
+        {kind === 'coverLetter' && !isSaved && (
+          <Notice icon="lightbulb-outline">
+            Read it through before you send it, and add a sentence on why you want this job.
+          </Notice>
         )}
         {!hasCitableBullet && (
           <Notice icon="lightbulb-outline" action={{ label: 'Edit resume', onPress: openResume }}>

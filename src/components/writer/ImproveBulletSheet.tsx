@@ -28,8 +28,8 @@ import { SourceLabel } from './SourceLabel';
 import { useBulletRewrite, type BulletRewrite } from './useBulletRewrite';
 
 const MAX_ANSWER_LENGTH = 80;
-/** Below this width the two buttons share a row only without the icon. */
-const MIN_WIDTH_FOR_ICON = 340;
+/** Above this font scale the source label leaves the title too little room, so it moves below. */
+const MAX_ACCESSORY_FONT_SCALE = 1.15;
 const ADVICE_TONES = { error: 'red', hint: 'orange', praise: 'green' } as const;
 const SOURCE_OPTIONS = [
   { value: 'ai', label: 'AI suggestion' },
@@ -84,13 +84,15 @@ function RewriteSheet({
   isCurrentRole,
   onDismiss,
 }: RewriteSheetProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { editResume } = useStoreActions('editorStore');
   const rewrite = useBulletRewrite(bulletText, resume, isCurrentRole);
   const { aiControls, text } = rewrite;
   if (aiControls.state.status === 'needsConsent') return <AiConsentSheet controls={aiControls} />;
 
   const isChanged = text !== bulletText;
+  const sourceLabel = <SourceLabel source={rewrite.source} />;
+  const hasAccessory = fontScale <= MAX_ACCESSORY_FONT_SCALE;
   const advice = getBulletAdvice(text);
   const applyRewrite = (): void => {
     editResume(resume.id, (draft) => setBulletText(draft, target, text));
@@ -101,13 +103,13 @@ function RewriteSheet({
     <Sheet
       title="Improve bullet"
       onDismiss={onDismiss}
-      accessory={<SourceLabel source={rewrite.source} />}
+      accessory={hasAccessory && sourceLabel}
       footer={
         <>
           <Button variant="text" label="Keep original" onPress={onDismiss} />
           <Button
             label="Use this bullet"
-            icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'check'}
+            icon="check"
             disabled={!isChanged || advice?.severity === 'error'}
             onPress={applyRewrite}
             style={styles.mainButton}
@@ -115,6 +117,7 @@ function RewriteSheet({
         </>
       }
     >
+      {!hasAccessory && <View style={styles.sourceRow}>{sourceLabel}</View>}
       <AiRequestStatus controls={aiControls} />
       {rewrite.hasAiReply && (
         <SegmentedControl
@@ -187,5 +190,6 @@ function RewriteOptions({ rewrite }: { rewrite: BulletRewrite }): ReactElement {
 
 const styles = StyleSheet.create({
   mainButton: { flexGrow: 1 },
+  sourceRow: { flexDirection: 'row' },
   numberGroup: { gap: SPACING.xs },
 });

@@ -11,6 +11,7 @@ export function getUnsupportedNumberStyle({ tones }: VitaeTheme): TextStyle {
     color: tones.red.text,
     backgroundColor: tones.red.container,
     textDecorationLine: 'underline',
+    textDecorationColor: tones.red.text,
   };
 }
 
