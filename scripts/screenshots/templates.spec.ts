@@ -22,6 +22,16 @@ captureScreen('gallery-empty', {
 captureScreen('gallery-change', { path: `/resumes/${ONE_PAGE_RESUME.id}/templates`, seed });
 captureScreen('template-sample', { path: '/templates/harbor', prepare: waitForPreview });
 captureScreen('template-own', { path: '/templates/mosaic', seed, prepare: waitForPreview });
+captureScreen('template-long-title', {
+  path: '/templates/harbor',
+  seed: {
+    resumes: seed.resumes.map((resume) => ({
+      ...resume,
+      title: 'Principal research scientist, applied statistics '.repeat(4),
+    })),
+  },
+  prepare: waitForPreview,
+});
 captureScreen('new-resume', { path: '/resumes/new' });
 captureScreen('new-resume-limit', {
   path: '/resumes/new',

@@ -67,6 +67,20 @@ test('a user without resumes previews a sample and starts a resume from it', asy
   await expect(page.getByRole('heading', { name: 'Ward Manager', level: 1 })).toBeVisible();
 });
 
+test('the new resume form scrolls away on a phone in landscape and keeps its title', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, '/resumes/new');
+  await page.getByLabel('Resume title').fill('Ward Manager');
+  await page.getByRole('checkbox', { name: 'Classic' }).click();
+  await page.getByRole('button', { name: /^Quill/ }).click();
+
+  await expect(page.getByText('Template: Quill')).toBeVisible();
+  await expect(page.getByLabel('Resume title')).not.toBeInViewport();
+  await expect(page.getByLabel('Resume title')).toHaveValue('Ward Manager');
+});
+
 test('changing the template after a reload ends on the preview of the resume', async ({ page }) => {
   await openApp(page, `/templates/quill?resumeId=${ONE_PAGE_RESUME.id}`, {
     resumes: [ONE_PAGE_RESUME],

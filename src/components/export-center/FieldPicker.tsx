@@ -17,7 +17,7 @@ export function FieldPicker({ labels, selectedLabels, onChange }: FieldPickerPro
   return (
     <Card isFlush>
       <View style={styles.header}>
-        <AppText variant="title" headingLevel={2} style={styles.fill}>
+        <AppText variant="title" headingLevel={2}>
           Fields{' '}
           <AppText
             variant="title"
@@ -64,7 +64,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },

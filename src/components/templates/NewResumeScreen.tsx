@@ -41,12 +41,10 @@ export function NewResumeScreen(): ReactElement {
       selectedTemplateId={template.id}
       onPressTemplate={setTemplate}
       footer={
-        <Button
-          label="Create resume"
-          icon="check"
-          onPress={createResume}
-          style={styles.createButton}
-        />
+        <View style={styles.footer}>
+          {isAtLimit && <Notice tone="red">{RESUME_LIMIT_MESSAGE}</Notice>}
+          <Button label="Create resume" icon="check" onPress={createResume} />
+        </View>
       }
     >
       <View style={styles.form}>
@@ -60,7 +58,6 @@ export function NewResumeScreen(): ReactElement {
           // On a phone the key only closes the keyboard, which covers the templates.
           onSubmitEditing={isWide ? createResume : undefined}
         />
-        {isAtLimit && <Notice tone="red">{RESUME_LIMIT_MESSAGE}</Notice>}
       </View>
       <DiscardChangesGuard
         hasChanges={title.trim() !== '' && !createdId}
@@ -72,11 +69,6 @@ export function NewResumeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: {
-    maxWidth: CONTENT_WIDTHS.form,
-    gap: SPACING.sm,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xs,
-  },
-  createButton: { flexGrow: 1 },
+  form: { maxWidth: CONTENT_WIDTHS.form, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  footer: { flex: 1, gap: SPACING.sm },
 });

@@ -2,17 +2,13 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
   Button,
   EmptyState,
-  Icon,
   IconButton,
   Screen,
   SearchField,
-  SwitchRow,
   type ScreenProps,
 } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
 import { DEFAULT_TEMPLATE_ID, TEMPLATES } from '@/data/templates';
 import {
   EMPTY_TEMPLATE_FILTER,
@@ -23,7 +19,7 @@ import { orderTemplates } from '@/domain/exporting/orderTemplates';
 import { useLayout } from '@/hooks/useLayout';
 import type { Template } from '@/types/template.types';
 
-import { FamilyChips } from './FamilyChips';
+import { TemplateFilters } from './TemplateFilters';
 import { TemplateGrid } from './TemplateGrid';
 
 interface TemplateGalleryScreenProps extends Omit<ScreenProps, 'children' | 'actions'> {
@@ -40,7 +36,7 @@ export function TemplateGalleryScreen({
   children,
   ...screenProps
 }: TemplateGalleryScreenProps): ReactElement {
-  const { isWide, screenMargin } = useLayout();
+  const { isWide, screenMargin, hasLargeText } = useLayout();
   const [allTemplates] = useState(() =>
     orderTemplates(TEMPLATES, selectedTemplateId ?? DEFAULT_TEMPLATE_ID),
   );
@@ -73,59 +69,44 @@ export function TemplateGalleryScreen({
     />
   );
 
+  const filters = (
+    <>
+      {children}
+      <TemplateFilters filter={filter} matchCount={templates.length} onChange={updateFilter} />
+    </>
+  );
+  // With a form or large text, fixed filters would leave little room for the grid.
+  const hasFixedFilters = !children && !hasLargeText;
+
   return (
     <Screen {...screenProps} actions={isWide ? searchField : searchButton}>
       <View style={{ paddingHorizontal: screenMargin }}>
-        {children}
         {isSearchShown && !isWide && searchField}
-        <FamilyChips value={filter.family} onChange={(family) => updateFilter({ family })} />
-        <View style={styles.countRow}>
-          <AppText tone="neutral" role="status" aria-live="polite">
-            <AppText variant="title" weight="bold">
-              {templates.length}
-            </AppText>
-            {` of ${TEMPLATES.length}`}
-          </AppText>
-          <SwitchRow
-            label="ATS-safe only"
-            leading={<Icon name="shield-check" size={18} tone="green" />}
-            isOn={filter.isAtsSafeOnly}
-            onChange={(isAtsSafeOnly) => updateFilter({ isAtsSafeOnly })}
-          />
-        </View>
+        {hasFixedFilters && filters}
       </View>
-      {templates.length > 0 ? (
-        // The key returns the list to its top when the filter changes.
-        <TemplateGrid
-          key={JSON.stringify(filter)}
-          templates={templates}
-          selectedTemplateId={selectedTemplateId}
-          onPressTemplate={onPressTemplate}
-        />
-      ) : (
-        <EmptyState
-          icon="file-search-outline"
-          title="No templates match"
-          message="Try a name, a family, a font or “two columns”."
-        >
-          <Button
-            label="Show all templates"
-            variant="tonal"
-            onPress={() => setFilter(EMPTY_TEMPLATE_FILTER)}
-          />
-        </EmptyState>
-      )}
+      <TemplateGrid
+        templates={templates}
+        selectedTemplateId={selectedTemplateId}
+        onPressTemplate={onPressTemplate}
+        header={hasFixedFilters ? undefined : filters}
+        emptyState={
+          <EmptyState
+            icon="file-search-outline"
+            title="No templates match"
+            message="Try a name, a family, a font or “two columns”."
+          >
+            <Button
+              label="Show all templates"
+              variant="tonal"
+              onPress={() => setFilter(EMPTY_TEMPLATE_FILTER)}
+            />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   wideSearch: { width: 280 },
-  countRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
 });

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,23 +14,35 @@ const MIN_COLUMN_COUNT = 2;
 const MIN_INLINE_DETAILS_WIDTH = 176;
 
 interface TemplateGridProps {
+  /** A new array scrolls the grid to its top. */
   templates: Template[];
   selectedTemplateId?: string;
   onPressTemplate: (template: Template) => void;
+  /** Scrolls with the grid. */
+  header?: ReactElement;
+  emptyState: ReactElement;
 }
 
 export function TemplateGrid({
   templates,
   selectedTemplateId,
   onPressTemplate,
+  header,
+  emptyState,
 }: TemplateGridProps): ReactElement {
   const { contentWidth, screenMargin, hasLargeText } = useLayout();
   const gridWidth = contentWidth - 2 * screenMargin;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_TILE_WIDTH));
   const hasStackedDetails = hasLargeText || gridWidth / columnCount < MIN_INLINE_DETAILS_WIDTH;
+  const listRef = useRef<FlashListRef<Template>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [templates]);
 
   return (
     <FlashList
+      ref={listRef}
       data={templates}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
@@ -41,6 +54,9 @@ export function TemplateGrid({
           onPress={onPressTemplate}
         />
       )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -51,3 +67,7 @@ export function TemplateGrid({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: TILE_GAP / 2 },
+});

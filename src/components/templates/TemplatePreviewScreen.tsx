@@ -21,6 +21,7 @@ import { FAMILY_SAMPLES } from '@/data/templates/samples';
 import { switchTemplate } from '@/domain/exporting/resumeStyles';
 import { getResumeTitle, sortResumes } from '@/domain/library/resumeList';
 import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
+import { useLayout } from '@/hooks/useLayout';
 import { useFocusedRecords } from '@/hooks/useRecords';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import { selectResumes } from '@/store/recordSelectors';
@@ -72,6 +73,7 @@ function TemplatePreview({
   isChangingTemplate,
 }: TemplatePreviewProps): ReactElement {
   const { colors } = useVitaeTheme();
+  const { hasLargeText } = useLayout();
   const [chosenId, setChosenId] = useState<string>();
   const resume = resumes.find(({ id }) => id === chosenId) ?? resumes[0];
   const { previewedResume, isSample } = useMemo(
@@ -128,11 +130,13 @@ function TemplatePreview({
                 </AppText>
               )}
             </View>
-            <TemplateBadge isAtsSafe={template.atsSafe} />
+            {(template.atsSafe || !hasLargeText) && <TemplateBadge isAtsSafe={template.atsSafe} />}
           </View>
           {!template.atsSafe && (
             <Notice tone="orange">
-              Some tracking systems read two columns out of order, so this lowers your ATS score.
+              {hasLargeText
+                ? 'Two columns lower your ATS score.'
+                : 'Some tracking systems read two columns out of order, so this lowers your ATS score.'}
             </Notice>
           )}
         </View>

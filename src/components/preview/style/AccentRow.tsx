@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AccentPicker, Icon, Touchable } from '@/components/common';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { AccentPicker, Icon, ROUND_TARGET_SHAPE, Touchable } from '@/components/common';
+import { RADII, SPACING } from '@/constants/designTokens';
 import { ACCENT_PRESETS } from '@/constants/palettes';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
@@ -35,7 +35,7 @@ export function AccentRow({
         <Touchable
           aria-label={isCustom ? `Any colour, now ${value}` : 'Any colour'}
           onPress={() => setIsDialogOpen(true)}
-          style={styles.target}
+          style={ROUND_TARGET_SHAPE}
         >
           <View
             style={[
@@ -64,13 +64,6 @@ export function AccentRow({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   row: { gap: SPACING.xs, paddingLeft: SPACING.xs + 2, paddingRight: SPACING.sm },
-  target: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-  },
   ring: {
     width: 32,
     height: 32,

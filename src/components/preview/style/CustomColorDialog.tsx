@@ -34,6 +34,7 @@ export function CustomColorDialog({
   return (
     <Dialog
       title="Any colour"
+      message="A light colour is darkened where text needs it."
       confirmLabel="Use colour"
       onConfirm={submitColor}
       onDismiss={onDismiss}
@@ -64,7 +65,6 @@ export function CustomColorDialog({
           onSubmitEditing={submitColor}
           autoCapitalize="characters"
           autoCorrect={false}
-          hint="A light colour is darkened where text needs it."
           errorMessage={wasSubmitted && !color ? 'Enter 6 characters from 0–9 and A–F.' : undefined}
           containerStyle={styles.field}
         />

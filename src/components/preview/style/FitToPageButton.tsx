@@ -6,6 +6,7 @@ import { AppText, Button, type TextTone } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { findOnePageStyle } from '@/domain/exporting/findOnePageStyle';
 import { MIN_TEXT_SIZE_PT } from '@/domain/exporting/resumeStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ResumeStyle } from '@/types/resume.types';
 
 import type { PagePreview } from '../usePagePreview';
@@ -33,6 +34,7 @@ export function FitToPageButton({
   const [result, setResult] = useState<FitResult>();
   const shownResult =
     result?.pageCount === pageCount && isEqual(result.style, style) ? result : undefined;
+  useAnnouncement(shownResult?.message);
 
   async function fitToPage(): Promise<FitResult> {
     const fittedStyle = await findOnePageStyle(style, countPages);
@@ -80,7 +82,6 @@ export function FitToPageButton({
       <AppText
         variant="caption"
         role="status"
-        aria-live="polite"
         tone={shownResult?.tone ?? 'neutral'}
         style={styles.message}
       >

@@ -52,7 +52,7 @@ export function FontPicker({
               tileColors,
             ]}
           >
-            <AppText style={[styles.sample, sampleFont, textColor]}>Aa</AppText>
+            {!hasLargeText && <AppText style={[styles.sample, sampleFont, textColor]}>Aa</AppText>}
             <AppText
               variant="caption"
               tone="neutral"
