@@ -174,12 +174,12 @@ describe('a failing connection', () => {
         if (++requestCount === failingNumber) throw new CloudError('unreachable');
         return response;
       };
-      laptop.editSummary(resume.id, 'Before the cut');
+      laptop.editSummary(resume.id, 'Before the failure');
       await laptop.sync();
       expect(laptop.getStatus()).toBe('failed');
-      laptop.editSummary(resume.id, 'After the cut');
+      laptop.editSummary(resume.id, 'After the failure');
       await syncInOrder(laptop, phone);
-      expect(phone.listSummaries()).toEqual(['After the cut']);
+      expect(phone.listSummaries()).toEqual(['After the failure']);
     },
   );
 });

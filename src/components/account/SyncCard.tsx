@@ -44,8 +44,8 @@ export function SyncCard({ email }: { email: string }): ReactElement {
         </View>
       </View>
       {status === 'failed' && failure && (
-        <Notice tone="red">
-          {CLOUD_FAILURE_MESSAGES[failure]} Your changes are safe on this device.
+        <Notice tone="red" detail="Your changes are safe on this device.">
+          {CLOUD_FAILURE_MESSAGES[failure]}
         </Notice>
       )}
       {status === 'partial' && <SkippedRecordNotices />}
@@ -55,9 +55,11 @@ export function SyncCard({ email }: { email: string }): ReactElement {
         </AppText>
       )}
       {status === 'otherAccount' && (
-        <Notice tone="orange">
-          The resumes and jobs on this device were synced with another account. Upload them to{' '}
-          {email}? If they aren’t yours, sign out or delete all data in Settings.
+        <Notice
+          tone="orange"
+          detail={`Upload them to ${email}? If they aren’t yours, sign out or delete all data in Settings.`}
+        >
+          These resumes and jobs were synced with another account
         </Notice>
       )}
       {errorMessage && <Notice tone="red">{errorMessage}</Notice>}

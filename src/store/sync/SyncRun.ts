@@ -41,7 +41,7 @@ export interface SyncRunOptions extends Pick<BaseDependencies, 'services' | 'rec
 
 /**
  * One synchronisation: pull, push, and pull again to confirm the push. Only a pull advances the
- * ledger, so a run that is cut off at any step leaves a state that the next run completes.
+ * ledger, so a run that is interrupted at any step leaves a state that the next run completes.
  */
 export class SyncRun {
   /** Keyed by `formatRecordAddress`. */
