@@ -2,6 +2,7 @@ import { produce } from 'immer';
 
 import { FAMILY_SAMPLES } from '@/data/templates/samples';
 import { isDetailSection } from '@/domain/editing/resumeSections';
+import { MAX_TEXT_SIZE_PT } from '@/domain/templates/resumeStyles';
 import { SPACINGS, type ResumeContent, type ResumeStyle } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';
 
@@ -9,7 +10,6 @@ import type { BrowserRenderer } from './BrowserRenderer';
 
 const MIN_BULLET_COUNT = 2;
 const MIN_SECTION_COUNT = 5;
-const MAX_SIZE_PT = 12;
 const SIZE_INCREMENTS = [1, 0.5, 0];
 
 /** Removes the last of many sections, or else a bullet from the last of the longest entries. */
@@ -46,7 +46,7 @@ function listStyles({ defaultStyle }: Template): ResumeStyle[] {
       SIZE_INCREMENTS.map((increment) => ({
         ...defaultStyle,
         spacing,
-        sizePt: Math.min(MAX_SIZE_PT, defaultStyle.sizePt + increment),
+        sizePt: Math.min(MAX_TEXT_SIZE_PT, defaultStyle.sizePt + increment),
       })),
     );
 }

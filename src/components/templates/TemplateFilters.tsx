@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, SwitchRow } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { TEMPLATES } from '@/data/templates';
-import type { TemplateFilter } from '@/domain/exporting/filterTemplates';
+import type { TemplateFilter } from '@/domain/templates/filterTemplates';
 
 import { FamilyChips } from './FamilyChips';
 

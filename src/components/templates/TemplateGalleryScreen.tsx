@@ -14,8 +14,8 @@ import {
   EMPTY_TEMPLATE_FILTER,
   filterTemplates,
   type TemplateFilter,
-} from '@/domain/exporting/filterTemplates';
-import { orderTemplates } from '@/domain/exporting/orderTemplates';
+} from '@/domain/templates/filterTemplates';
+import { orderTemplates } from '@/domain/templates/orderTemplates';
 import { useLayout } from '@/hooks/useLayout';
 import type { Template } from '@/types/template.types';
 

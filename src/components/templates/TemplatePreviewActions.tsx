@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common';
-import { switchTemplate } from '@/domain/exporting/resumeStyles';
+import { switchTemplate } from '@/domain/templates/resumeStyles';
 import { useStoreActions } from '@/hooks/useStores';
 import type { Resume } from '@/types/resume.types';
 import type { Template } from '@/types/template.types';

@@ -18,7 +18,7 @@ import { ZoomControl } from '@/components/preview/ZoomControl';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { getTemplate } from '@/data/templates';
 import { FAMILY_SAMPLES } from '@/data/templates/samples';
-import { switchTemplate } from '@/domain/exporting/resumeStyles';
+import { switchTemplate } from '@/domain/templates/resumeStyles';
 import { getResumeTitle, sortResumes } from '@/domain/library/resumeList';
 import { buildResumeLayout } from '@/domain/rendering/buildResumeLayout';
 import { useLayout } from '@/hooks/useLayout';

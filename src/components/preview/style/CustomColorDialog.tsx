@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog, Icon, TextField, Touchable } from '@/components/common';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { BRAND_COLORS } from '@/constants/palettes';
-import { parseHexColor } from '@/domain/exporting/resumeStyles';
+import { parseHexColor } from '@/domain/templates/resumeStyles';
 
 import { COLOR_SWATCHES } from './styleOptions';
 

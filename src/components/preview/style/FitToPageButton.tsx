@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, type TextTone } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
-import { findOnePageStyle } from '@/domain/exporting/findOnePageStyle';
-import { MIN_TEXT_SIZE_PT } from '@/domain/exporting/resumeStyles';
+import { findOnePageStyle } from '@/domain/templates/findOnePageStyle';
+import { MIN_TEXT_SIZE_PT } from '@/domain/templates/resumeStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ResumeStyle } from '@/types/resume.types';
 

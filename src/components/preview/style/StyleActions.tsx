@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '@/components/common';
-import { getDefaultStyle } from '@/domain/exporting/resumeStyles';
+import { getDefaultStyle } from '@/domain/templates/resumeStyles';
 import { useResume } from '@/hooks/useRecords';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/common';
 import { RADII, SPACING } from '@/constants/designTokens';
-import { MAX_TEXT_SIZE_PT, MIN_TEXT_SIZE_PT, stepTextSize } from '@/domain/exporting/resumeStyles';
+import { MAX_TEXT_SIZE_PT, MIN_TEXT_SIZE_PT, stepTextSize } from '@/domain/templates/resumeStyles';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 export function TextSizeStepper({
