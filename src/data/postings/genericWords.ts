@@ -39,7 +39,7 @@ export const GENERIC_MODIFIERS = `
   proactive professional proficient progressive proper proven qualified quarterly real recent
   regional regular related relevant reliable required responsible right robust routine safe scalable
   seamless second senior short significant similar simple small smooth solid sound special
-  specialized specific standard state strategic strong substantial successful superior technical ten
+  specialized specific standard state strategic strong studying substantial successful superior technical ten
   thorough three timely top two typical unique unrestricted useful valid varied various weekly well
   wide willing working world
 `;

@@ -28,7 +28,7 @@ export const transportation: SkillField = {
   `,
   domain: `
     DOT regulations|!DOT|DOT compliance, FMCSA, hours of service, IFTA, over-the-road|OTR
-    clean driving record, air brakes, diesel engines|?diesel, steering and suspension
+    air brakes, diesel engines|?diesel, steering and suspension
     drivetrain|powertrain, electric vehicles|EVs, repair orders, warranty claims
     FAA regulations|FAA, EASA, Part 121, Part 135, Part 145, avionics, airframes, airworthiness
     DO-178C, safety management systems, SOLAS, MARPOL, ?aerospace, ?aviation, ?automotive
@@ -40,7 +40,7 @@ export const transportation: SkillField = {
   credential: `
     CDL|commercial driver's license, Class A CDL|CDL-A|CDL Class A, Class B CDL|CDL-B|CDL Class B
     hazmat endorsement, tanker endorsement, passenger endorsement, DOT medical card|DOT physical
-    TWIC|TWIC card, HGV licence|HGV|LGV, Driver CPC, PCV licence
+    clean driving record, TWIC|TWIC card, HGV licence|HGV|LGV, Driver CPC, PCV licence
     ASE certification|ASE|~ASE certified, I-CAR, MOT tester, A&P license|Airframe and Powerplant|A&P
     Airline Transport Pilot|ATPL, commercial pilot license, instrument rating, Part 107, STCW
     Merchant Mariner Credential, air brake endorsement, doubles and triples endorsement

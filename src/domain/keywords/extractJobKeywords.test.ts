@@ -31,6 +31,24 @@ describe('dictionary terms', () => {
     expect(listTerms('You will run k8s')).toEqual(['Kubernetes']);
   });
 
+  test.each([
+    ['behaviour management', 'Behaviour management'],
+    ['Data Modelling', 'Data modelling'],
+    ['data modeling', 'Data modeling'],
+  ])('keeps the regional spelling of "%s"', (spelling, expected) => {
+    expect(listTerms(`Experience with ${spelling}`)).toEqual([expected]);
+  });
+
+  test('reads the activity after "experience" as the skill', () => {
+    expect(listTerms('Requirements\n- Experience mentoring engineers.')).toEqual(['Mentoring']);
+  });
+
+  test('lists the named method of a team, but no ordinary word', () => {
+    expect(listTerms('You will join a Scrum team. You will like our lean team.')).toEqual([
+      'Scrum',
+    ]);
+  });
+
   test('prefers the longest phrase', () => {
     expect(listTerms('Experience with React Native')).toEqual(['React Native']);
   });
@@ -88,6 +106,10 @@ describe('dictionary terms', () => {
 });
 
 describe('terms that the dictionary lacks', () => {
+  test('lists an acronym that is marked as desirable', () => {
+    expect(listTerms('About you\nNPQSL desirable.')).toEqual(['NPQSL']);
+  });
+
   test('lists a product without the word "software"', () => {
     expect(listTerms('Requirements\nExperience with Passare software')).toEqual(['Passare']);
   });

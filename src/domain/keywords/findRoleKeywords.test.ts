@@ -31,6 +31,8 @@ test.each([
   ['ICU Nurse 2027', 'ICU Nurse'],
   ['SQL Server DBA', 'Database Administrator'],
   ['Front-End Developer', 'Frontend Developer'],
+  ['Marketing intern', 'Marketing Coordinator'],
+  ['Software internship', 'Software Engineer'],
   ['Registered Nurse, nights', 'Registered Nurse'],
 ])('reads "%s" as %s', (title, expected) => {
   expect(findRole(title)).toBe(expected);

@@ -8,6 +8,7 @@ import {
   addPhrase,
   createPhraseIndex,
   findPhraseAt,
+  type Phrase,
   type PhraseIndex,
   type TokenSpan,
 } from './phraseIndex';
@@ -29,6 +30,10 @@ interface Role {
 
 const TITLE_NOUN = /(?:er|or|ist|ian|ant|analyst|admin|dba)$/;
 
+/** "Marketing intern" names a field but no role, so the field's entry-level role stands for it. */
+const TRAINEE_NOUN = /\b(?:intern(?:ship)?|student|trainee|graduate|apprentice)\b/i;
+const ENTRY_LEVEL_NOUNS = ['assistant', 'engineer', 'analyst'];
+
 let roleIndex: PhraseIndex<Role> | undefined;
 
 function buildRoleIndex(): PhraseIndex<Role> {
@@ -48,8 +53,8 @@ function modifiesTitle(tokens: readonly Token[], { startIndex, endIndex }: Token
   return endIndex - startIndex === 1 && next?.separator === 'space' && TITLE_NOUN.test(next.word);
 }
 
-/** The role whose title is the longest phrase in `text`; of equally long ones, the first. */
-function findRole(text: string): Role | undefined {
+/** The longest role title in `text`; of equally long ones, the first. */
+function findLongestTitle(text: string): Phrase<Role> | undefined {
   const index = (roleIndex ??= buildRoleIndex());
   const tokens = tokenizeText(text);
   return tokens
@@ -57,7 +62,15 @@ function findRole(text: string): Role | undefined {
       const match = findPhraseAt(index, tokens, startIndex);
       return match && !modifiesTitle(tokens, match) ? match.phrases : [];
     })
-    .sort((left, right) => right.tokenCount - left.tokenCount)[0]?.value;
+    .sort((left, right) => right.tokenCount - left.tokenCount)[0];
+}
+
+function findRole(text: string): Role | undefined {
+  const title = findLongestTitle(text);
+  if (title || !TRAINEE_NOUN.test(text)) return title?.value;
+  return ENTRY_LEVEL_NOUNS.map((noun) => findLongestTitle(text.replace(TRAINEE_NOUN, noun))).find(
+    (entryLevelTitle) => entryLevelTitle && entryLevelTitle.tokenCount > 1,
+  )?.value;
 }
 
 function findLatestPosition(resume: Resume): Entry | undefined {

@@ -4,7 +4,6 @@ const IRREGULAR_WORDS = new Map([
   ['&', 'and'],
   ['ageing', 'aging'],
   ['analyse', 'analyze'],
-
   ['analysing', 'analyzing'],
   ['catalogue', 'catalog'],
   ['cataloguing', 'cataloging'],
@@ -71,4 +70,10 @@ export function normalizeWord(lowerCaseWord: string): string {
     return singular;
   }
   return singular.replace(BRITISH_SPELLING, (letters) => AMERICAN_SPELLINGS[letters] ?? letters);
+}
+
+/** Whether `normalizeWord` changes more of `lowerCaseWord` than its plural ending. */
+export function isBritishSpelling(lowerCaseWord: string): boolean {
+  const key = normalizeWord(lowerCaseWord);
+  return key !== lowerCaseWord && key !== singularizeWord(lowerCaseWord) && !key.endsWith('sis');
 }

@@ -6,6 +6,7 @@ import { getSkillDictionary, type Skill, type SkillSpelling } from '../skillDict
 import { endsListItem, meansSpelling } from '../spellingContext';
 import type { Token } from '../tokenizeText';
 
+import { adoptRegionalSpelling } from './adoptRegionalSpelling';
 import { getSpanText, type Mention } from './mention';
 import type { PostingSentence } from './splitPosting';
 
@@ -66,6 +67,7 @@ function createMention(
 
   const { skill } = spelling;
   if (skill.kind === 'language' && !namesLanguage(sentence.tokens, match)) return undefined;
+  const shownSpelling = spelling.isInformal ? skill.spellings[0] : spelling;
   return {
     startIndex: match.startIndex,
     endIndex: match.endIndex,
@@ -73,7 +75,7 @@ function createMention(
     type: isWeakEvidence(spelling, text, endsListItem(sentence.tokens, match))
       ? 'generalSkill'
       : 'skill',
-    spelling: (spelling.isInformal ? skill.spellings[0] : spelling)?.text ?? text,
+    spelling: adoptRegionalSpelling(shownSpelling?.text ?? text, text),
     kind: skill.kind,
     skill,
   };

@@ -55,11 +55,19 @@ export function precedesSkillNoun(mention: Mention): boolean {
   return NOUNS_AFTER_SKILL.has(getNextWord(mention)?.key ?? '');
 }
 
-/** "The marketing team" and "partner with finance" name colleagues. "SaaS companies" does not. */
+/** "NPQSL desirable", "CDL required". */
+export function precedesImportanceMarker({ sentence, endIndex }: Mention): boolean {
+  return sentence.cues.some(
+    ({ cue, startIndex }) => startIndex === endIndex && (cue === 'required' || cue === 'preferred'),
+  );
+}
+
+/** "The marketing team" and "partner with finance" name colleagues. "SaaS companies" and "a Scrum team" do not. */
 export function namesColleagues(mention: Mention): boolean {
   const next = getNextWord(mention);
   const precedesPeople = next !== undefined && getWordClass(next) === 'people';
-  if (precedesPeople && !(mention.skill && mention.kind === 'domain')) return true;
+  const describesPeople = mention.kind === 'domain' || /^[A-Z][a-z]+$/.test(mention.spelling);
+  if (precedesPeople && !(mention.skill && describesPeople)) return true;
   const followsCue = getWordsAfterCue(mention, 'colleagues')?.every(
     ({ key }) => key !== 'to' && key !== 'on',
   );

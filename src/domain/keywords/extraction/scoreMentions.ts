@@ -5,12 +5,12 @@ import {
   isInListAfter,
   isListItem,
   namesColleagues,
+  precedesImportanceMarker,
   precedesSkillNoun,
 } from './mentionContext';
 import { hasCue } from './postingCues';
-
 import type { PostingSentence } from './splitPosting';
-import { isAdjective } from './wordClasses';
+import { introducesActivity, isAdjective } from './wordClasses';
 
 export interface ScoredMention {
   mention: Mention;
@@ -57,7 +57,11 @@ function isAboutJob({ zone, cues }: PostingSentence): boolean {
 }
 
 function getCuePoints(mention: Mention): number {
-  const isAskedFor = precedesSkillNoun(mention) || isInListAfter(mention, 'skillList');
+  const isAskedFor =
+    precedesSkillNoun(mention) ||
+    isInListAfter(mention, 'skillList') ||
+    (mention.skill && introducesActivity(mention.sentence.tokens, mention.startIndex - 1)) ||
+    (mention.type === 'acronym' && precedesImportanceMarker(mention));
   if (isAskedFor || mention.kind === 'credential') return SKILL_CUE_POINTS;
   return isInListAfter(mention, 'examples') ? EXAMPLE_CUE_POINTS : 0;
 }

@@ -1,7 +1,13 @@
 import type { TokenSpan } from '../phraseIndex';
 import type { Token } from '../tokenizeText';
 
-import { isAdjective, isSkillNoun, startsWithCapital, type WordClass } from './wordClasses';
+import {
+  introducesActivity,
+  isAdjective,
+  isSkillNoun,
+  startsWithCapital,
+  type WordClass,
+} from './wordClasses';
 
 const LEADING_FILLERS: readonly (WordClass | undefined)[] = ['modifier', 'verb', 'stop'];
 
@@ -23,11 +29,9 @@ function trimSpan(
 ): TokenSpan {
   let { startIndex, endIndex } = span;
   for (; startIndex < endIndex; startIndex++) {
-    if (
-      !LEADING_FILLERS.includes(classes[startIndex]) &&
-      tokens[startIndex]?.separator !== 'hyphen'
-    )
-      break;
+    const isFiller =
+      LEADING_FILLERS.includes(classes[startIndex]) || introducesActivity(tokens, startIndex);
+    if (!isFiller && tokens[startIndex]?.separator !== 'hyphen') break;
   }
   for (; endIndex > startIndex; endIndex--) {
     // An adjective needs its noun: "pneumatic tools" is not "pneumatic".

@@ -85,3 +85,11 @@ export function startsWithCapital({ text }: Token): boolean {
 export function isAdjective(token: Token | undefined): boolean {
   return /(?:ed|al|ic|ive|ous|ble|ful|ary)$/.test(token?.word ?? '');
 }
+
+/** Whether `tokens[index]` is the "experience" of "experience mentoring engineers". */
+export function introducesActivity(tokens: readonly Token[], index: number): boolean {
+  const next = tokens[index + 1];
+  return (
+    tokens[index]?.word === 'experience' && next?.separator === 'space' && next.word.endsWith('ing')
+  );
+}
