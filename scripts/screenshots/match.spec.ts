@@ -57,6 +57,11 @@ const PANEL_STATES: Record<string, (page: Page) => Promise<void>> = {
   'match-add-dialog': (page) => getButton(page, 'Add dbt').click(),
   'match-location-dialog': (page) => getButton(page, 'SQL, matched').click(),
   'match-tailored': (page) => getButton(page, 'Tailor for this job').click(),
+  'match-tailored-copy': async (page) => {
+    await getButton(page, 'Tailor for this job').click();
+    await getButton(page, 'Use copy').click();
+    await getButton(page, 'Edit copy').scrollIntoViewIfNeeded();
+  },
 };
 
 for (const [name, prepare] of Object.entries(PANEL_STATES)) {

@@ -54,4 +54,5 @@ test('the Undo of an automatic edit does not discard a later edit', async () => 
     .editResume(resume.id, (draft) => Object.assign(draft, { summary: 'Later' }));
   snackbarStore.getState().snackbar?.action?.onPress();
   expect(getSummary()).toBe('Later');
+  expect(snackbarStore.getState().snackbar?.message).toMatch(/has changed since/);
 });

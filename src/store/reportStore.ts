@@ -42,11 +42,13 @@ export function createReportStore({
         selectResume(recordStore.getState(), resumeId)?.rev;
       editResume(resumeId, apply);
       const editedRevision = getRevision();
-      snackbarStore.getState().showSnackbar(confirmation, {
+      const { showSnackbar } = snackbarStore.getState();
+      showSnackbar(confirmation, {
         label: 'Undo',
         onPress: () => {
           // After a further edit, the latest undo step is no longer this one.
           if (getRevision() === editedRevision) undoEdit(resumeId);
+          else showSnackbar('This resume has changed since. Use Undo in the editor.');
         },
       });
     },

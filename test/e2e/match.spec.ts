@@ -31,13 +31,17 @@ test('acceptance 3: a confirmed missing keyword joins the skills and the match u
   await expect(page.getByText(/yoga, python, Kubernetes/).first()).toBeVisible();
 });
 
-test('opens a tailored copy in the editor', async ({ page }) => {
+test('a keyword that is added after tailoring goes into the copy', async ({ page }) => {
   await openApp(page, reportPath, seed);
   await page.getByRole('button', { name: 'Tailor for this job' }).tap();
   await expect(page.getByRole('dialog', { name: 'What changed' })).toContainText('2 to 1');
+  await page.getByRole('button', { name: 'Use copy' }).tap();
 
-  await page.getByRole('button', { name: 'Open copy' }).tap();
+  await page.getByRole('button', { name: 'Add Kubernetes' }).tap();
+  await page.getByRole('button', { name: 'Add', exact: true }).tap();
+  await page.getByRole('button', { name: 'Edit copy' }).tap();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(
     'Senior Data Analyst – Larkspur Health',
   );
+  await expect(page.getByText('Kubernetes').filter({ visible: true }).first()).toBeVisible();
 });

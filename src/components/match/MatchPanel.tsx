@@ -1,34 +1,34 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common';
 import { openJobEditor } from '@/components/jobs/jobRoutes';
 import { SPACING } from '@/constants/designTokens';
-import { getJobKeywords, matchJob } from '@/domain/keywords/matchJob';
-import { useFocusedRecords } from '@/hooks/useRecords';
-import { selectJob, selectResume } from '@/store/recordSelectors';
+import { getJobKeywords } from '@/domain/keywords/matchJob';
+import type { KeywordMatch } from '@/domain/keywords/matchKeywords';
+import { isTailoredCopy } from '@/domain/tailoring/tailoredCopies';
+import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
 
 import { DismissedKeywords } from './DismissedKeywords';
 import { MatchedKeywords } from './MatchedKeywords';
 import { MissingKeywords } from './MissingKeywords';
 import { TailorCard } from './TailorCard';
+import { TailoredCopyCard } from './TailoredCopyCard';
 
 export interface MatchPanelProps {
-  resumeId: string;
-  jobId: string;
+  resume: Resume;
+  job: Job;
+  /** `null` when no keyword of `job` counts. */
+  match: KeywordMatch | null;
 }
 
 /** The keywords of a job that a resume lacks and has, with the actions on them. */
-export function MatchPanel({ resumeId, jobId }: MatchPanelProps): ReactElement | null {
-  const resume = useFocusedRecords((state) => selectResume(state, resumeId));
-  const job = useFocusedRecords((state) => selectJob(state, jobId));
-  const match = useMemo(() => resume && job && matchJob(resume, job), [resume, job]);
-  if (!resume || !job || !match) return null;
-
+export function MatchPanel({ resume, job, match }: MatchPanelProps): ReactElement {
   const { active, dismissed } = getJobKeywords(job);
-  if (active.length + dismissed.length === 0) {
+  if (!match && dismissed.length === 0) {
     return (
-      <Notice action={{ label: 'Edit job', onPress: () => openJobEditor(jobId) }}>
+      <Notice action={{ label: 'Edit job', onPress: () => openJobEditor(job.id) }}>
         No keywords found. Paste the whole posting, with its duties and requirements.
       </Notice>
     );
@@ -36,14 +36,18 @@ export function MatchPanel({ resumeId, jobId }: MatchPanelProps): ReactElement |
 
   return (
     <View style={styles.panel}>
-      {active.length > 0 && (
+      {match && (
         <>
-          <MissingKeywords resumeId={resumeId} jobId={jobId} keywords={match.missing} />
-          <MatchedKeywords resume={resume} jobId={jobId} keywords={match.matched} />
-          <TailorCard resumeId={resumeId} jobId={jobId} keywords={active} />
+          <MissingKeywords resumeId={resume.id} jobId={job.id} keywords={match.missing} />
+          <MatchedKeywords resume={resume} jobId={job.id} keywords={match.matched} />
+          {isTailoredCopy(resume, job) ? (
+            <TailoredCopyCard resumeId={resume.id} />
+          ) : (
+            <TailorCard resumeId={resume.id} jobId={job.id} keywords={active} />
+          )}
         </>
       )}
-      {dismissed.length > 0 && <DismissedKeywords jobId={jobId} keywords={dismissed} />}
+      {dismissed.length > 0 && <DismissedKeywords jobId={job.id} keywords={dismissed} />}
     </View>
   );
 }

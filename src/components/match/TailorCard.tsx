@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { AppText, Button, Card } from '@/components/common';
@@ -14,7 +15,7 @@ export interface TailorCardProps {
 }
 
 export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): ReactElement {
-  const { createTailoredCopy } = useStoreActions('matchStore');
+  const { createTailoredCopy, discardTailoredCopy } = useStoreActions('matchStore');
   const [copy, setCopy] = useState<TailoredCopy | null>(null);
 
   return (
@@ -30,7 +31,18 @@ export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): Reac
         onPress={() => setCopy(copy ?? createTailoredCopy(resumeId, jobId))}
       />
       {copy && (
-        <TailoredCopySheet copy={copy} keywords={keywords} onDismiss={() => setCopy(null)} />
+        <TailoredCopySheet
+          copy={copy}
+          keywords={keywords}
+          onKeep={() => {
+            setCopy(null);
+            router.setParams({ id: copy.resumeId });
+          }}
+          onDiscard={() => {
+            setCopy(null);
+            discardTailoredCopy(copy);
+          }}
+        />
       )}
     </Card>
   );

@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Notice, Sheet } from '@/components/common';
-import { useStoreActions } from '@/hooks/useStores';
 import type { TailoredCopy } from '@/store/matchStore';
 import type { JobKeyword } from '@/types/keyword.types';
 
@@ -12,34 +10,25 @@ import { TailoringChangeList } from './TailoringChangeList';
 export interface TailoredCopySheetProps {
   copy: TailoredCopy;
   keywords: readonly JobKeyword[];
-  onDismiss: () => void;
+  /** Also called when the sheet is dismissed. */
+  onKeep: () => void;
+  onDiscard: () => void;
 }
 
 export function TailoredCopySheet({
   copy,
   keywords,
-  onDismiss,
+  onKeep,
+  onDiscard,
 }: TailoredCopySheetProps): ReactElement {
-  const { discardTailoredCopy } = useStoreActions('matchStore');
-
-  function discardCopy(): void {
-    onDismiss();
-    discardTailoredCopy(copy);
-  }
-
-  function openCopy(): void {
-    onDismiss();
-    router.push(`/resumes/${copy.resumeId}`);
-  }
-
   return (
     <Sheet
       title="What changed"
-      onDismiss={onDismiss}
+      onDismiss={onKeep}
       footer={
         <>
-          <Button variant="text" label="Discard copy" onPress={discardCopy} />
-          <Button label="Open copy" onPress={openCopy} style={styles.mainButton} />
+          <Button variant="text" label="Discard copy" onPress={onDiscard} />
+          <Button label="Use copy" onPress={onKeep} style={styles.mainButton} />
         </>
       }
     >

@@ -2,15 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/components/common';
-import { SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
 
 export function Disclaimer(): ReactElement {
-  const { screenMargin } = useLayout();
+  const { screenMargin, isNarrow } = useLayout();
   return (
     <View style={[styles.row, { paddingHorizontal: screenMargin }]}>
-      <Icon name="information-outline" size={16} />
-      <AppText variant="caption" tone="neutral" maxFontSizeMultiplier={1.5} style={styles.text}>
+      {!isNarrow && <Icon name="information-outline" size={16} />}
+      <AppText
+        variant="caption"
+        tone="neutral"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
         This score is a rules-based readiness estimate, not a promise of an interview or a job.
       </AppText>
     </View>

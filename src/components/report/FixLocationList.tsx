@@ -19,6 +19,7 @@ export function FixLocationList({ locations, onOpenField }: FixLocationListProps
       {locations.map(({ target, label, text, replacement }) => (
         <Touchable
           key={formatFieldPath(target)}
+          aria-label={replacement ? `${label}: change “${text}” to “${replacement}”` : undefined}
           onPress={() => onOpenField(target)}
           style={[styles.row, { borderColor: colors.outlineVariant }]}
         >

@@ -8,13 +8,14 @@ import { getJobTitle } from '@/domain/tracking/jobLabels';
 import { useJobs } from '@/hooks/useRecords';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
 
 import { JobListSheet } from './JobListSheet';
+import { useJobSelection } from './useJobSelection';
 
 interface JobPickerProps {
-  resumeId: string;
+  resume: Resume;
   job: Job | undefined;
-  onChange: (jobId: string | undefined) => void;
 }
 
 function getPickerTexts(
@@ -28,9 +29,10 @@ function getPickerTexts(
   ];
 }
 
-export function JobPicker({ resumeId, job, onChange }: JobPickerProps): ReactElement {
+export function JobPicker({ resume, job }: JobPickerProps): ReactElement {
   const { colors } = useVitaeTheme();
   const jobs = useJobs();
+  const { originalResumeId, selectJob } = useJobSelection(resume);
   const [openSheet, setOpenSheet] = useState<'list' | 'paste' | null>(null);
   const [title, detail] = getPickerTexts(job, jobs.length > 0);
   const tone = job ? 'primary' : undefined;
@@ -39,9 +41,9 @@ export function JobPicker({ resumeId, job, onChange }: JobPickerProps): ReactEle
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   const textStyle = job && { color: colors.onPrimaryContainer };
 
-  function selectJob(jobId: string | undefined): void {
+  function handleSelect(jobId: string | undefined): void {
     setOpenSheet(null);
-    onChange(jobId);
+    selectJob(jobId);
   }
 
   return (
@@ -66,7 +68,7 @@ export function JobPicker({ resumeId, job, onChange }: JobPickerProps): ReactEle
         <JobListSheet
           jobs={jobs}
           selectedJobId={job?.id}
-          onSelect={selectJob}
+          onSelect={handleSelect}
           onAddJob={() => setOpenSheet('paste')}
           onDismiss={() => setOpenSheet(null)}
         />
@@ -74,8 +76,8 @@ export function JobPicker({ resumeId, job, onChange }: JobPickerProps): ReactEle
       {openSheet === 'paste' && (
         <AddJobSheet
           visible
-          resumeId={resumeId}
-          onAdded={selectJob}
+          resumeId={originalResumeId}
+          onAdded={handleSelect}
           onDismiss={() => setOpenSheet(null)}
         />
       )}

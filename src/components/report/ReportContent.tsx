@@ -48,7 +48,7 @@ export function ReportContent({
       {hasTwoPanes && (
         <View style={styles.scorePane}>
           <ScreenScroll>
-            <ScoreOverview resumeId={resume.id} job={job} report={report} />
+            <ScoreOverview resume={resume} job={job} report={report} />
           </ScreenScroll>
         </View>
       )}
@@ -63,7 +63,7 @@ export function ReportContent({
         <ScreenScroll key={tab} contentContainerStyle={styles.tabContent}>
           {tab === 'score' && (
             <ScoreOverview
-              resumeId={resume.id}
+              resume={resume}
               job={job}
               report={report}
               onShowFixes={() => setSelectedTab('fixes')}

@@ -52,6 +52,18 @@ test('the report of an original offers the copy that the job uses', async () => 
   expect(screen.queryByText(/This report is for your original/)).toBeNull();
 });
 
+test('selecting another job moves the report from a tailored copy to the original', async () => {
+  const copy = { ...resume, id: 'copy', parentId: resume.id, title: 'Tailored' };
+  await renderApp(`/resumes/copy/report?jobId=${job.id}`, {
+    resumes: [resume, copy],
+    jobs: [{ ...job, resumeId: copy.id }, buildJob({ role: 'Planner' })],
+  });
+  await press('button', /Change job/);
+  await press('button', /Planner/);
+  expect(screen.getByText(/Showing your original/)).toBeOnTheScreen();
+  expect(screen.queryByText('Tailored')).toBeNull();
+});
+
 test('the Parser view copies the plain text', async () => {
   const { services } = await renderApp(reportUrl, { resumes: [resume] });
   await press('tab', 'Parser view');

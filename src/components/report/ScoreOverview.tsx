@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MatchPanel } from '@/components/match/MatchPanel';
 import type { ScoreReport } from '@/domain/scoring/scoring.types';
 import type { Job } from '@/types/job.types';
+import type { Resume } from '@/types/resume.types';
 
 import { BreakdownCard } from './BreakdownCard';
 import { JobPicker } from './JobPicker';
@@ -12,19 +12,18 @@ import { TailoredCopyNotice } from './TailoredCopyNotice';
 import { TotalCard } from './TotalCard';
 
 interface ScoreOverviewProps {
-  resumeId: string;
+  resume: Resume;
   job: Job | undefined;
   report: ScoreReport;
   onShowFixes?: () => void;
 }
 
 export function ScoreOverview({
-  resumeId,
+  resume,
   job,
   report,
   onShowFixes,
 }: ScoreOverviewProps): ReactElement {
-  const router = useRouter();
   return (
     <>
       {report.jobMatch ? (
@@ -32,9 +31,9 @@ export function ScoreOverview({
       ) : (
         <TotalCard report={report} onShowFixes={onShowFixes} />
       )}
-      <JobPicker resumeId={resumeId} job={job} onChange={(jobId) => router.setParams({ jobId })} />
-      {job && <TailoredCopyNotice resumeId={resumeId} job={job} />}
-      {job && <MatchPanel resumeId={resumeId} jobId={job.id} />}
+      <JobPicker resume={resume} job={job} />
+      {job && <TailoredCopyNotice resumeId={resume.id} job={job} />}
+      {job && <MatchPanel resume={resume} job={job} match={report.jobMatch} />}
       <BreakdownCard report={report} hasJob={job !== undefined} />
     </>
   );

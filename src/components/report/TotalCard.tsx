@@ -10,9 +10,6 @@ import { formatCount } from '@/utils/formatCount';
 
 import { RingCard } from './RingCard';
 
-/** On a narrower screen the button's icon would make its label wrap. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 interface TotalCardProps {
   report: ScoreReport;
   /** Absent when the fixes are already on screen. */
@@ -21,7 +18,7 @@ interface TotalCardProps {
 
 export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement {
   const { total, fixes } = report;
-  const { contentWidth } = useLayout();
+  const { isNarrow } = useLayout();
   return (
     <RingCard
       ring={
@@ -41,7 +38,7 @@ export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement
         <Button
           isCompact
           label={`See ${formatCount(fixes.length, 'fix', 'fixes')}`}
-          trailingIcon={contentWidth >= MIN_WIDTH_FOR_ICON ? 'arrow-right' : undefined}
+          trailingIcon={isNarrow ? undefined : 'arrow-right'}
           onPress={onShowFixes}
           style={styles.button}
         />

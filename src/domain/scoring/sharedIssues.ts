@@ -1,3 +1,4 @@
+import type { ScoreCategory } from '@/types/report.types';
 import { formatCount } from '@/utils/formatCount';
 
 import { WORK_SECTION_TYPES, type ResumeFacts, type SectionEntry } from './collectResumeFacts';
@@ -68,11 +69,12 @@ export function createTooShortIssue(facts: ResumeFacts): Issue {
   };
 }
 
-export function createUndatedIssue(entries: SectionEntry[]): Issue {
+/** `category` is the one that loses the points. */
+export function createUndatedIssue(entries: SectionEntry[], category: ScoreCategory): Issue {
   return {
     id: 'undated',
     createAdvice: () => ({
-      category: 'dates',
+      category,
       message: `Add dates to ${formatCount(entries.length, 'entry', 'entries')}`,
       detail: 'A parser works out your years of experience from them',
       locations: entries.map(createUndatedLocation),

@@ -108,7 +108,7 @@ function findMixedFormatEntries(ranges: SectionEntry[]): {
 
 function createNoDatesIssue({ entries, jobs }: ResumeFacts): Issue {
   if (entries.length === 0) return NO_EXPERIENCE_ISSUE;
-  return createUndatedIssue(jobs.length > 0 ? jobs : entries);
+  return createUndatedIssue(jobs.length > 0 ? jobs : entries, 'dates');
 }
 
 export function findDateDeductions({ facts }: ScoringInput): Deduction[] {

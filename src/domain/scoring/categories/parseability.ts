@@ -52,9 +52,8 @@ function findUnnamedJobDeductions({ jobs }: ResumeFacts): Deduction[] {
 function findUndatedJobDeductions({ jobs }: ResumeFacts): Deduction[] {
   const undatedJobs = jobs.filter(({ entry }) => !hasDate(entry));
   if (undatedJobs.length === 0) return [];
-  return [
-    { issue: createUndatedIssue(undatedJobs), points: undatedJobs.length * UNDATED_JOB_PENALTY },
-  ];
+  const issue = createUndatedIssue(undatedJobs, 'parseability');
+  return [{ issue, points: undatedJobs.length * UNDATED_JOB_PENALTY }];
 }
 
 function findSymbolDeductions({ proseFields }: ResumeFacts): Deduction[] {
