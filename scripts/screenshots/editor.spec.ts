@@ -104,6 +104,10 @@ function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<vo
   };
 }
 
+function waitForPreview(page: Page): Promise<void> {
+  return page.getByText(/^Laying out/).waitFor({ state: 'hidden' });
+}
+
 function focusSecondBullet(page: Page): Promise<void> {
   return page.getByRole('textbox', { name: 'Bullet 2' }).click();
 }
@@ -112,8 +116,8 @@ captureScreen('editor', {
   ...createEditorState(resume),
   prepare: async (page) => (page.viewportSize()?.width ?? 0) > 720 && focusSecondBullet(page),
 });
-captureScreen('editor-empty', createEditorState(blankResume));
-captureScreen('editor-long', createEditorState(longResume));
+captureScreen('editor-empty', { ...createEditorState(blankResume), prepare: waitForPreview });
+captureScreen('editor-long', { ...createEditorState(longResume), prepare: waitForPreview });
 captureScreen('editor-contact', {
   ...createEditorState(resume),
   prepare: pressButtons(/^Summary,/, 'Missing: Phone number'),

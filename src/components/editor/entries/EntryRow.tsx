@@ -17,6 +17,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { useEditor, useResumeValue } from '../scope/useEditor';
 import { DragHandle } from '../sorting/DragHandle';
+import { useMaxTitleScale } from '../useMaxTitleScale';
 import { EntryMenu } from './EntryMenu';
 
 interface EntryRowProps {
@@ -34,6 +35,7 @@ function makeUnbreakable(range: string): string {
 export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): ReactElement {
   const { colors } = useVitaeTheme();
   const { isWide, isNarrow, hasLargeText } = useLayout();
+  const maxTitleScale = useMaxTitleScale();
   const { resumeId, updateView } = useEditor();
   const { title, org, dates, years, error, hintCount, isHidden, isBlank } = useResumeValue(
     (resume) => {
@@ -89,13 +91,19 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
         <View style={styles.text}>
           <AppText
             variant="label"
+            maxFontSizeMultiplier={maxTitleScale}
             tone={isHidden ? 'neutral' : 'default'}
             numberOfLines={maxLineCount}
           >
             {title}
           </AppText>
           {details !== '' && (
-            <AppText variant="caption" tone="neutral" numberOfLines={maxLineCount}>
+            <AppText
+              variant="caption"
+              tone="neutral"
+              maxFontSizeMultiplier={maxTitleScale}
+              numberOfLines={maxLineCount}
+            >
               {details}
             </AppText>
           )}

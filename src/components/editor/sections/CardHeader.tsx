@@ -3,13 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/common';
-import {
-  DURATIONS_MS,
-  MAX_BAR_FONT_SCALE,
-  RADII,
-  SPACING,
-  TOUCH_TARGET_SIZE,
-} from '@/constants/designTokens';
+import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import type { CardStatus } from '@/domain/editing/cardStatus';
 import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -17,10 +11,9 @@ import type { Resume } from '@/types/resume.types';
 
 import { useResumeValue } from '../scope/useEditor';
 import { DragHandle } from '../sorting/DragHandle';
+import { useMaxTitleScale } from '../useMaxTitleScale';
 
 const CHEVRON_WIDTH = 36;
-/** Below this width, "Certifications" at 200% is wider than the title's column. */
-const MIN_FULL_SCALE_WIDTH = 360;
 
 interface CardHeaderProps {
   title: string;
@@ -42,8 +35,8 @@ export function CardHeader({
   menu,
 }: CardHeaderProps): ReactElement {
   const status = useResumeValue(selectStatus);
-  const { contentWidth, isNarrow, hasLargeText } = useLayout();
-  const maxFontScale = contentWidth < MIN_FULL_SCALE_WIDTH ? MAX_BAR_FONT_SCALE : undefined;
+  const { isNarrow, hasLargeText } = useLayout();
+  const maxTitleScale = useMaxTitleScale();
   // A large title needs the chevron's width, or it would break inside a word.
   const hasChevron = !(menu && isNarrow && hasLargeText);
   return (
@@ -64,14 +57,14 @@ export function CardHeader({
           <AppText
             variant="title"
             numberOfLines={2}
-            maxFontSizeMultiplier={maxFontScale}
+            maxFontSizeMultiplier={maxTitleScale}
             style={styles.title}
           >
             {title}
           </AppText>
           <AppText
             variant="chip"
-            maxFontSizeMultiplier={maxFontScale}
+            maxFontSizeMultiplier={maxTitleScale}
             weight={status.needsAttention ? 'medium' : 'regular'}
             tone={status.needsAttention ? 'orange' : 'neutral'}
           >
