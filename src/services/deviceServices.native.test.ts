@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
@@ -12,6 +13,7 @@ import { createKeyValueStore } from './storage/keyValueStore';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.unmock('expo-file-system');
@@ -70,6 +72,11 @@ test('shareFile passes the MIME type for Android and the UTI for iOS', async () 
     UTI: 'com.adobe.pdf',
     dialogTitle: 'cv.pdf',
   });
+});
+
+test('copyText rejects when the clipboard refuses the text', async () => {
+  setStringAsync.mockResolvedValue(false);
+  await expect(createDeviceService().copyText('Summary')).rejects.toThrow('returned false');
 });
 
 test('the inactive state of iOS counts as the background', () => {

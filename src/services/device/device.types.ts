@@ -6,6 +6,7 @@ export interface DeviceService {
   /** Returns the function that unsubscribes. */
   subscribeToActivity: (listener: (activity: AppActivity) => void) => () => void;
   playHaptic: (kind: 'lift' | 'drop') => void;
+  /** Rejects when the clipboard refuses `text`. */
   copyText: (text: string) => Promise<void>;
   /** Resolves to an empty string when the clipboard is empty or access is refused. */
   readClipboardText: () => Promise<string>;

@@ -22,7 +22,7 @@ export function createDeviceService(): DeviceService {
       );
     },
     async copyText(text) {
-      await setStringAsync(text);
+      if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
     },
     readClipboardText: () => getStringAsync().catch(() => ''),
     async openUrl(url) {
