@@ -6,6 +6,11 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta name="theme-color" content="#F7F6FA" />
+    <meta
+      name="description"
+      content="Build a resume, see how a tracking system reads it, and track your applications."
+    />
     <title>ClearVitae</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { MANIFEST_KEY } from '@/services/storage/storageKeys';
+import { writeStorageEntries } from '@test/e2e/support/appDriver';
+import { refuseStorageWrites } from '@test/e2e/support/editorDriver';
 import { buildResume } from '@test/fixtures/builders';
 import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 
@@ -68,6 +71,42 @@ captureScreen('home-deleted', {
 captureScreen('home-damaged-record', {
   path: '/',
   seed: { resumes: [...resumes, buildResume({ createdAt: 'damaged' })] },
+});
+captureScreen('home-save-failed', {
+  path: '/',
+  seed,
+  async prepare(page) {
+    await refuseStorageWrites(page);
+    await openMenu(page);
+    await page.getByRole('button', { name: 'Duplicate' }).click();
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+});
+captureScreen('load-failed', {
+  path: '/',
+  async prepare(page) {
+    await page.addInitScript(`IDBFactory.prototype.open = () => {
+      throw new DOMException('Access is denied.', 'SecurityError');
+    }`);
+    await page.reload();
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+  },
+});
+captureScreen('load-newer-format', {
+  path: '/',
+  async prepare(page) {
+    await writeStorageEntries(page, [[MANIFEST_KEY, '{"formatVersion":99,"generation":0}']]);
+    await page.goto('/');
+    await page.getByRole('heading', { name: 'Update ClearVitae' }).waitFor();
+  },
+});
+captureScreen('crash', {
+  path: '/',
+  async prepare(page) {
+    await page.route('**/featureScreens-*.js', (route) => route.abort());
+    await page.goto('/settings');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+  },
 });
 captureScreen('not-found', { path: '/unknown' });
 captureScreen('resume-not-found', { path: '/resumes/unknown' });

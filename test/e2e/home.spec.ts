@@ -2,7 +2,14 @@ import { expect, test } from '@playwright/test';
 
 import { buildResume } from '@test/fixtures/builders';
 
-import { DESKTOP, openApp, PHONE } from './support/appDriver';
+import {
+  DESKTOP,
+  getCenter,
+  openApp,
+  PHONE,
+  pressBrowserBack,
+  startTouch,
+} from './support/appDriver';
 import { renameResume } from './support/homeDriver';
 
 const resume = buildResume({ title: 'Analyst' });
@@ -48,6 +55,29 @@ test('a tap outside a sheet closes it', async ({ page }) => {
   await expect(page).toHaveURL('/');
 });
 
+test('the browser’s back button closes a sheet and stays on the screen', async ({ page }) => {
+  await openApp(page, '/', { resumes: [resume] });
+  await page.getByRole('button', { name: /^Analyst/ }).tap();
+  await page.getByRole('button', { name: 'Add section' }).tap();
+  await page.getByRole('dialog').waitFor();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(`/resumes/${resume.id}`);
+});
+
+test('a sheet follows a downward drag and closes on release', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, '/', { resumes: [resume] });
+  await page.getByRole('button', { name: 'More options for Analyst' }).tap();
+  const title = page.getByRole('heading', { name: 'Analyst' });
+  const { x, y } = await getCenter(title);
+  const touch = await startTouch(page, { x, y });
+  await touch.moveTo({ x, y: y + 80 }, 4);
+  await expect.poll(async () => (await getCenter(title)).y).toBeCloseTo(y + 80, -1);
+  await touch.release();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test.describe('on a wide screen', () => {
   test.use(DESKTOP);
 
@@ -83,5 +113,22 @@ test.describe('on a wide screen', () => {
     await expect(page.getByRole('button', { name: 'ATS report' })).toBeFocused();
     await page.keyboard.press('Escape');
     await expect(menuButton).toBeFocused();
+  });
+
+  test('a dialog with a text field returns the focus to the menu button', async ({ page }) => {
+    await openApp(page, '/', { resumes: [resume] });
+    const menuButton = page.getByRole('button', { name: 'More options for Analyst' });
+    await menuButton.press('Enter');
+    await page.getByRole('button', { name: 'Rename' }).press('Enter');
+    await page.getByRole('textbox', { name: 'Title' }).press('Escape');
+    await expect(menuButton).toBeFocused();
+  });
+
+  test('the Tab key skips the controls of a hidden tab', async ({ page }) => {
+    await openApp(page);
+    await page.getByRole('link', { name: 'Jobs' }).click();
+    const addButton = page.getByRole('button', { name: 'Add job' });
+    await addButton.press('Shift+Tab');
+    await expect(page.getByRole('button', { name: 'Switch to dark theme' })).toBeFocused();
   });
 });

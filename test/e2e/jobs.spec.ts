@@ -4,7 +4,7 @@ import { addCalendarDays, toCalendarDate } from '@/domain/dates/calendarDates';
 import { buildJob, buildResume } from '@test/fixtures/builders';
 import { buildTrackedJob, listTrackedRecords, SAMPLE_POSTING } from '@test/fixtures/sampleJobs';
 
-import { DESKTOP, getCenter, openApp, startTouch } from './support/appDriver';
+import { DESKTOP, getCenter, openApp, pressBrowserBack, startTouch } from './support/appDriver';
 
 function getCard(page: Page, role: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${role}`) });
@@ -77,12 +77,7 @@ test('the browser’s back button asks before it discards a typed job', async ({
   await openApp(page, '/jobs');
   await page.getByRole('button', { name: 'Add job' }).tap();
   await page.getByLabel('Role').pressSequentially('Nurse');
-  // `page.goBack` would wait for a navigation that the app cancels.
-  const session = await page.context().newCDPSession(page);
-  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', {
-    entryId: entries[currentIndex - 1]?.id ?? 0,
-  });
+  await pressBrowserBack(page);
   await expect(page.getByLabel('Role')).toHaveValue('Nurse');
   await page.getByRole('button', { name: 'Discard' }).tap();
   await expect(page).toHaveURL('/jobs');

@@ -6,6 +6,7 @@ import { SheetExit } from '@/components/common/SheetExit';
 import { FileDropTarget } from '@/components/import/FileDropTarget';
 import { useFollowUpSchedule } from '@/components/jobs/useFollowUpSchedule';
 import { useLayout } from '@/hooks/useLayout';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useStoreValue } from '@/hooks/useStores';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
@@ -15,6 +16,7 @@ import { SnackbarHost } from './SnackbarHost';
 /** The navigator, with the parts that stay on screen beside every route. */
 export function AppFrame(): ReactElement {
   const { isWide } = useLayout();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.overlayIds.length > 0);
   useFollowUpSchedule();
   useUnloadWarning(useStoreValue('recordStore', (state) => state.saveStatus === 'failed'));
@@ -26,7 +28,7 @@ export function AppFrame(): ReactElement {
     >
       {isWide && <Sidebar />}
       <View role="main" style={styles.content}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false, animation }} />
         <SnackbarHost />
       </View>
       <SheetExit />

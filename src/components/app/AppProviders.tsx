@@ -34,13 +34,14 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeSetting = useStoreValue('recordStore', (state) => selectSettings(state).theme);
   const accent = useStoreValue('recordStore', (state) => selectSettings(state).accent);
-  const themeName = themeSetting === 'system' ? systemThemeName : themeSetting;
+  const followsDevice = themeSetting === 'system';
+  const themeName = followsDevice ? systemThemeName : themeSetting;
   const theme = useMemo(() => createTheme(themeName, accent), [themeName, accent]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   useEffect(() => {
-    applySystemTheme(theme);
-  }, [theme]);
+    applySystemTheme(theme, followsDevice);
+  }, [theme, followsDevice]);
 
   return (
     <GestureRoot style={styles.root}>

@@ -1,11 +1,12 @@
 import { router, SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { AppText, Button, EmptyState } from '@/components/common';
+import { AppText, Button } from '@/components/common';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
 
 import { AppProviders } from './AppProviders';
 import { resetFeatureScreens } from './createLazyScreen';
+import { FailureScreen } from './FailureScreen';
 
 /** Replaces the app after a rendering error. The stores are intact, and their edits are saved. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -25,7 +26,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   return (
     <AppProviders>
-      <EmptyState
+      <FailureScreen
         icon="alert-circle-outline"
         title="Something went wrong"
         message={
@@ -39,7 +40,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         <AppText variant="monospace" tone="neutral" numberOfLines={4} selectable>
           {error.message}
         </AppText>
-      </EmptyState>
+      </FailureScreen>
     </AppProviders>
   );
 }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState } from '@/components/common';
+import { Button } from '@/components/common';
 import { useStoreActions } from '@/hooks/useStores';
+
+import { FailureScreen } from './FailureScreen';
 
 export function LoadFailureScreen({ isNewerFormat }: { isNewerFormat: boolean }): ReactElement {
   const { loadRecords } = useStoreActions('recordStore');
   if (isNewerFormat) {
     return (
-      <EmptyState
+      <FailureScreen
         icon="update"
         title="Update ClearVitae"
         message="Your data was saved by a newer version of the app. It’s safe, and opens once you update."
@@ -15,12 +17,12 @@ export function LoadFailureScreen({ isNewerFormat }: { isNewerFormat: boolean })
     );
   }
   return (
-    <EmptyState
+    <FailureScreen
       icon="database-alert-outline"
       title="Couldn’t open your data"
       message="This device’s storage isn’t available. Nothing was changed. Free up some space or allow site data in your browser, then try again."
     >
       <Button label="Try again" icon="refresh" onPress={() => void loadRecords()} />
-    </EmptyState>
+    </FailureScreen>
   );
 }

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable } from '@/components/common';
-import { RADII, SPACING } from '@/constants/designTokens';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { DESTINATIONS } from './destinations';
+
+/** The width in which the five labels just fit at a font scale of 1. */
+const MIN_BAR_WIDTH = 320;
 
 export interface TabBarProps {
   activeName: string | undefined;
@@ -16,6 +20,8 @@ export interface TabBarProps {
 export function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
   const { colors } = useVitaeTheme();
   const insets = useSafeAreaInsets();
+  const { contentWidth } = useLayout();
+  const maxFontScale = Math.min(MAX_BAR_FONT_SCALE, Math.max(1, contentWidth / MIN_BAR_WIDTH));
   return (
     <View
       role="tablist"
@@ -24,6 +30,8 @@ export function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
         styles.bar,
         {
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
           backgroundColor: colors.surface,
           borderColor: colors.outlineVariant,
         },
@@ -51,7 +59,7 @@ export function TabBar({ activeName, onSelect }: TabBarProps): ReactElement {
               weight={isActive ? 'semibold' : 'medium'}
               tone={isActive ? 'default' : 'neutral'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {label}
             </AppText>

@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { DESTINATIONS, getDestinationName } from './destinations';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 export function TabsLayout(): ReactElement {
   const { isWide } = useLayout();
@@ -15,6 +16,7 @@ export function TabsLayout(): ReactElement {
     <Tabs
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <TabBar

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII } from '@/constants/designTokens';
 import { ACCENT_PRESETS, BRAND_COLORS } from '@/constants/palettes';
@@ -13,15 +13,17 @@ export interface AccentPickerProps {
   onChange: (accent: string) => void;
   /** Which of a preset's two colours is drawn. `onChange` always receives the light one. */
   shade?: 'light' | 'dark';
+  style?: StyleProp<ViewStyle>;
 }
 
 export function AccentPicker({
   value,
   onChange,
   shade = 'light',
+  style,
 }: AccentPickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Accent colour" style={styles.group}>
+    <View role="radiogroup" aria-label="Accent colour" style={[styles.group, style]}>
       {ACCENT_PRESETS.map((preset) => {
         const isSelected = preset.light === value.toUpperCase();
         return (

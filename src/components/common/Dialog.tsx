@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
@@ -38,15 +39,20 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement | null {
   const { colors } = useVitaeTheme();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
+  const insets = useSafeAreaInsets();
   if (!visible) return null;
 
   return (
-    <Overlay label={title} onDismiss={() => isBusy || onDismiss()} style={styles.overlay}>
+    <Overlay
+      label={title}
+      onDismiss={() => isBusy || onDismiss()}
+      style={[styles.overlay, { paddingBottom: insets.bottom + SPACING.xl }]}
+    >
       <Entrance
         style={[
           styles.dialog,
-          isWide && styles.wideDialog,
+          (isWide || hasLargeText) && styles.wideDialog,
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
@@ -85,7 +91,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
   dialog: {
     width: '100%',
     maxWidth: 312,

@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 
 import { useBrowserBack } from '@/hooks/useBrowserBack';
+import { useStoreValue } from '@/hooks/useStores';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Dialog } from './Dialog';
@@ -22,8 +23,9 @@ export function DiscardChangesGuard({
 }: DiscardChangesGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const hasOpenOverlay = useStoreValue('overlayStore', (state) => state.overlayIds.length > 0);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-  useBrowserBack(hasChanges, router.back);
+  useBrowserBack(hasChanges && !hasOpenOverlay, router.back);
   useUnloadWarning(hasChanges);
 
   function discardChanges(): void {

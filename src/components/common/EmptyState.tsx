@@ -1,18 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+/** In a shorter window the drawing is smaller, so that the buttons show without scrolling. */
+export const MIN_TALL_WINDOW_HEIGHT = 740;
+
+/** The headline is already large, and at 200% one long word would not fit a phone. */
+const MAX_HEADLINE_FONT_SCALE = 1.5;
+
 export interface EmptyStateProps {
   title: string;
   message: string;
-  /** A drawing of about 260 × 220. Without it, `icon` is drawn in a circle. */
+  /** A drawing of about 260 × 220. Without it, `icon` is drawn in a circle. Large text hides both. */
   illustration?: ReactNode;
   icon?: IconName;
+  headingLevel?: 1 | 2;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
@@ -23,20 +31,27 @@ export function EmptyState({
   message,
   illustration,
   icon = 'file-document-outline',
+  headingLevel = 2,
   children,
 }: EmptyStateProps): ReactElement {
-  const { colors } = useVitaeTheme();
+  const { hasLargeText, isNarrow } = useLayout();
   return (
-    <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.scrollContent, isNarrow && styles.narrowScrollContent]}
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={styles.content}>
-        <View aria-hidden style={styles.illustration}>
-          {illustration ?? (
-            <View style={[styles.iconCircle, { backgroundColor: colors.primaryContainer }]}>
-              <Icon name={icon} size={44} tone="primary" />
-            </View>
-          )}
-        </View>
-        <AppText variant="headline" headingLevel={2} style={styles.text}>
+        {!hasLargeText && (
+          <View aria-hidden style={styles.illustration}>
+            {illustration ?? <IconCircle icon={icon} />}
+          </View>
+        )}
+        <AppText
+          variant="headline"
+          headingLevel={headingLevel}
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          style={styles.text}
+        >
           {title}
         </AppText>
         <AppText variant="bodyLarge" tone="neutral" style={styles.text}>
@@ -48,6 +63,21 @@ export function EmptyState({
   );
 }
 
+function IconCircle({ icon }: { icon: IconName }): ReactElement {
+  const { colors } = useVitaeTheme();
+  const size = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 64 : 104;
+  return (
+    <View
+      style={[
+        styles.iconCircle,
+        { width: size, height: size, backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.42)} tone="primary" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   scrollContent: {
     flexGrow: 1,
@@ -56,11 +86,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.lg,
   },
+  narrowScrollContent: { paddingHorizontal: SPACING.xl },
   content: { width: '100%', maxWidth: 360, gap: SPACING.sm },
   illustration: { alignItems: 'center', marginBottom: SPACING.sm },
   iconCircle: {
-    width: 104,
-    height: 104,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.sm,

@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: 0,
+    rowGap: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   content: {
     flexGrow: 1,
@@ -103,11 +105,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1 },
+  // The touch target extends over the notice's padding.
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    marginVertical: -SPACING.md,
     marginRight: -BANNER_SHAPE.paddingHorizontal,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,

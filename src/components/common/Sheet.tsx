@@ -12,7 +12,7 @@ import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SHEET_SHAPE } from './shapes';
-import { SheetDragArea } from './SheetDragArea';
+import { useSheetDrag } from './useSheetDrag';
 import { useSheetExit } from './useSheetExit';
 
 export interface SheetProps {
@@ -23,6 +23,7 @@ export interface SheetProps {
   accessory?: ReactNode;
   /** Buttons pinned below the content. */
   footer?: ReactNode;
+  /** Without a scrim, a bottom sheet leaves the top of the screen visible. */
   hasScrim?: boolean;
   /** False when `children` is a virtualised list that scrolls by itself. */
   isScrollable?: boolean;
@@ -34,13 +35,16 @@ export interface SheetProps {
 /** A bottom sheet on a phone and a centred panel on a wide screen. */
 export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
   const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Overlay
       label={props.title}
       onDismiss={props.onDismiss}
       hasScrim={props.hasScrim}
-      style={isWide ? styles.centered : styles.bottom}
+      style={
+        isWide ? [styles.centered, { paddingBottom: insets.bottom + SPACING.xl }] : styles.bottom
+      }
     >
       <SheetPanel {...props} />
     </Overlay>
@@ -60,7 +64,8 @@ function SheetPanel({
   const { colors } = useVitaeTheme();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const handleLayout = useSheetExit(hasScrim);
+  const { dragOffset, dragHandlers, getDragDistance } = useSheetDrag(onDismiss);
+  const handleLayout = useSheetExit(hasScrim, getDragDistance);
   const contentStyle = [styles.content, isFlush && styles.flushContent];
   const panelStyle = {
     backgroundColor: colors.surface,
@@ -71,10 +76,16 @@ function SheetPanel({
   return (
     <Entrance
       effect={isWide ? 'fade' : 'slideUp'}
+      offsetY={dragOffset}
       onLayout={handleLayout}
-      style={[styles.panel, isWide && styles.widePanel, panelStyle]}
+      style={[
+        styles.panel,
+        isWide && styles.widePanel,
+        !isWide && !hasScrim && styles.partialPanel,
+        panelStyle,
+      ]}
     >
-      <SheetDragArea onDismiss={onDismiss}>
+      <View {...(isWide ? undefined : dragHandlers)}>
         {!isWide && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
         <View style={styles.titleRow}>
           <AppText
@@ -89,7 +100,7 @@ function SheetPanel({
           {accessory}
           <IconButton icon="close" label="Close" onPress={onDismiss} />
         </View>
-      </SheetDragArea>
+      </View>
       {isScrollable ? (
         <ScrollView
           tabIndex={0}
@@ -109,13 +120,14 @@ function SheetPanel({
 
 const styles = StyleSheet.create({
   bottom: { justifyContent: 'flex-end' },
-  centered: { justifyContent: 'center', paddingBottom: SPACING.xl },
+  centered: { justifyContent: 'center' },
   panel: {
     ...SHEET_SHAPE,
     flexShrink: 1,
     borderTopWidth: 1,
     boxShadow: SHADOWS.sheet,
   },
+  partialPanel: { maxHeight: '65%' },
   widePanel: {
     padding: SPACING.sm,
     borderWidth: 1,

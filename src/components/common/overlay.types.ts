@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 export interface OverlayHostProps {
   /** What a screen reader calls the dialog. */
   label: string;
-  /** Called for Android's back button, the Escape key and VoiceOver's escape gesture. */
+  /** Called for the back button of Android or a browser, the Escape key and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
 }

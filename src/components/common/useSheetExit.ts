@@ -6,7 +6,10 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useStoreActions } from '@/hooks/useStores';
 
 /** Starts `SheetExit` when the calling sheet unmounts. Returns the panel's `onLayout` handler. */
-export function useSheetExit(hasScrim: boolean): (event: LayoutChangeEvent) => void {
+export function useSheetExit(
+  hasScrim: boolean,
+  getDragDistance: () => number,
+): (event: LayoutChangeEvent) => void {
   const id = useId();
   const height = useRef(0);
   const { isWide } = useLayout();
@@ -14,8 +17,9 @@ export function useSheetExit(hasScrim: boolean): (event: LayoutChangeEvent) => v
   const { setClosedSheet } = useStoreActions('overlayStore');
 
   const startExit = useEffectEvent(() => {
-    if (height.current > 0 && !isWide && !isMotionReduced)
-      setClosedSheet({ id, height: height.current, hasScrim });
+    const visibleHeight = height.current - getDragDistance();
+    if (visibleHeight > 0 && !isWide && !isMotionReduced)
+      setClosedSheet({ id, height: visibleHeight, hasScrim });
   });
   // A layout effect, so that no frame is drawn between the sheet and its exit.
   useLayoutEffect(() => () => startExit(), []);

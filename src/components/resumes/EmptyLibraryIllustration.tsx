@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { MIN_TALL_WINDOW_HEIGHT } from '@/components/common';
 import { BRAND_COLORS, NEUTRAL_COLORS } from '@/constants/palettes';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
-
-/** Below this window height the drawing is halved, so that both buttons show without scrolling. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 740;
 
 /** The y and width of each line of text on the page. */
 const TEXT_LINES = [
@@ -19,7 +17,7 @@ const TEXT_LINES = [
 
 export function EmptyLibraryIllustration(): ReactElement {
   const { colors } = useVitaeTheme();
-  const scale = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 0.5 : 1;
+  const scale = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 0.5 : 1;
   const lineColor = NEUTRAL_COLORS.light.outlineVariant;
   return (
     <Svg width={260 * scale} height={220 * scale} viewBox="0 0 260 220">

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 
 import { SNACKBAR_DURATION_MS } from '@/components/app/SnackbarHost';
 import { MAX_RESUME_COUNT } from '@/constants/limits';
@@ -39,6 +39,13 @@ test('search hides the resumes that do not match', async () => {
   fireEvent.changeText(screen.getByLabelText('Search resumes'), 'nur');
   expect(screen.getByText('Nurse')).toBeOnTheScreen();
   expect(screen.queryByText('Analyst')).toBeNull();
+});
+
+test('a search without results hides the floating button, which would cover its action', async () => {
+  await renderApp('/', seed);
+  fireEvent.changeText(screen.getByLabelText('Search resumes'), 'plumber');
+  expect(screen.getByRole('button', { name: 'Show all resumes' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New resume' })).toBeNull();
 });
 
 test('rename changes the title', async () => {
@@ -90,12 +97,15 @@ test('the back button closes a dialog without confirming it', async () => {
   expect(screen.getByText('Analyst')).toBeOnTheScreen();
 });
 
-test('a failed save is shown', async () => {
+test('a failed save is shown and announced', async () => {
   const { services } = await renderApp('/', seed);
   services.keyValueStore.onBeforeWrite = throwDiskFullError;
   chooseMenuAction('Duplicate');
   await advanceTime(500);
   expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('aren’t saved yet'),
+  );
 });
 
 test('a rendering error shows the recovery screen and saves the pending edit', async () => {
@@ -107,6 +117,14 @@ test('a rendering error shows the recovery screen and saves the pending edit', a
   chooseMenuAction('Duplicate');
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   expect(selectResumes((await relaunchStores(stores)).recordStore.getState())).toHaveLength(3);
+});
+
+test('the system appearance follows the chosen theme', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp('/');
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+  pressButton('Switch to dark theme');
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('Settings stores the chosen theme and accent', async () => {

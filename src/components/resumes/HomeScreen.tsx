@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStatusButton } from '@/components/account/AccountLinks';
-import { Button, FloatingButton, IconButton, Logo, Screen } from '@/components/common';
+import { Button, IconButton, Logo, Screen } from '@/components/common';
 import { useResumeImport } from '@/components/import/useResumeImport';
 import { ThemeButton } from '@/components/settings/ThemeButton';
 import { SPACING } from '@/constants/designTokens';
@@ -53,12 +53,9 @@ export function HomeScreen(): ReactElement {
       actions={isWide ? wideActions : phoneActions}
     >
       {hasResumes ? (
-        <ResumeList resumes={resumes} />
+        <ResumeList resumes={resumes} onCreate={openNewResume} />
       ) : (
-        <EmptyLibrary onImport={pickAndImportResume} />
-      )}
-      {hasResumes && !isWide && (
-        <FloatingButton label="New resume" icon="plus" onPress={openNewResume} />
+        <EmptyLibrary onCreate={openNewResume} onImport={pickAndImportResume} />
       )}
     </Screen>
   );

@@ -12,25 +12,26 @@ import type { Resume } from '@/types/resume.types';
 
 import { ResumeMenu } from './ResumeMenu';
 
-const NARROW_CONTENT_WIDTH = 360;
+/** Below this content width a smaller thumbnail keeps the badges on one line. */
+const MIN_FULL_THUMBNAIL_CONTENT_WIDTH = 384;
 
 export const ResumeCard = memo(function ResumeCard({ resume }: { resume: Resume }): ReactElement {
   const { getNow } = useServices();
-  const { contentWidth, hasLargeText } = useLayout();
+  const { contentWidth, hasLargeText, isNarrow } = useLayout();
   const template = getTemplate(resume.templateId);
   const { lastScore } = resume;
 
   return (
     <Card isFlush style={styles.card}>
       <Touchable onPress={() => router.navigate(`/resumes/${resume.id}`)} style={styles.content}>
-        {!hasLargeText && (
+        {!isNarrow && (
           <TemplateThumbnail
             templateId={template.id}
-            width={contentWidth < NARROW_CONTENT_WIDTH ? 44 : 60}
+            width={contentWidth < MIN_FULL_THUMBNAIL_CONTENT_WIDTH ? 44 : 60}
           />
         )}
         <View style={styles.details}>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={hasLargeText ? 4 : 2}>
             {getResumeTitle(resume)}
           </AppText>
           <AppText variant="chip" weight="regular" tone="neutral">

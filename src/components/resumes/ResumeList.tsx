@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
   Icon,
   SearchField,
   Touchable,
@@ -21,19 +22,28 @@ import { formatCount } from '@/utils/formatCount';
 import { ResumeCard } from './ResumeCard';
 
 const MIN_CARD_WIDTH = 360;
-const CARD_HEIGHT = 119;
+const ROW_HEIGHT = 119;
 const SORT_LABELS: Record<ResumeSortOrder, string> = {
   updated: 'Last updated',
   title: 'Title',
   score: 'Highest score',
 };
 
-export function ResumeList({ resumes }: { resumes: Resume[] }): ReactElement {
+export function ResumeList({
+  resumes,
+  onCreate,
+}: {
+  resumes: Resume[];
+  onCreate: () => void;
+}): ReactElement {
   const [query, setQuery] = useState('');
   const sortOrder = useStoreValue('resumeLibraryStore', (state) => state.sortOrder);
-  const { contentWidth, screenMargin } = useLayout();
-  const windowHeight = useWindowDimensions().height;
-  const columnCount = Math.max(1, Math.floor((contentWidth - 2 * screenMargin) / MIN_CARD_WIDTH));
+  const { contentWidth, screenMargin, isWide } = useLayout();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(
+    1,
+    Math.floor((contentWidth - 2 * screenMargin) / (MIN_CARD_WIDTH * fontScale)),
+  );
   const shownResumes = sortResumes(searchResumes(resumes, query), sortOrder);
 
   return (
@@ -60,7 +70,7 @@ export function ResumeList({ resumes }: { resumes: Resume[] }): ReactElement {
           key={columnCount}
           data={shownResumes}
           numColumns={columnCount}
-          initialNumToRender={Math.ceil(windowHeight / CARD_HEIGHT) - 1}
+          initialNumToRender={Math.ceil(windowHeight / ROW_HEIGHT) - 1}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -71,6 +81,9 @@ export function ResumeList({ resumes }: { resumes: Resume[] }): ReactElement {
             </View>
           )}
         />
+      )}
+      {shownResumes.length > 0 && !isWide && (
+        <FloatingButton label="New resume" icon="plus" onPress={onCreate} />
       )}
     </>
   );

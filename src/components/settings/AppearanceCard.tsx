@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccentPicker, AppText, Card, Icon, SwitchRow, Touchable } from '@/components/common';
 import { createTheme } from '@/config/theme';
-import { RADII, SPACING } from '@/constants/designTokens';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
+import { useLayout } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import { THEME_NAMES, type ThemeName } from '@/types/settings.types';
+
+/** Below this content width the accents do not fit one row, so they form two beside the label. */
+const MIN_ACCENT_ROW_CONTENT_WIDTH = 390;
 
 const THEME_LABELS: Record<ThemeName, string> = { light: 'Light', dark: 'Dark', black: 'Black' };
 
@@ -15,6 +19,7 @@ export function AppearanceCard(): ReactElement {
   const settings = useSettings();
   const activeTheme = useVitaeTheme();
   const { setAppearance } = useStoreActions('settingsStore');
+  const hasAccentGrid = useLayout().contentWidth < MIN_ACCENT_ROW_CONTENT_WIDTH;
 
   return (
     <Card title="Appearance" style={styles.card}>
@@ -33,12 +38,13 @@ export function AppearanceCard(): ReactElement {
         isOn={settings.theme === 'system'}
         onChange={(isOn) => setAppearance({ theme: isOn ? 'system' : activeTheme.name })}
       />
-      <View>
+      <View style={hasAccentGrid && styles.accentRow}>
         <AppText weight="medium">Accent</AppText>
         <AccentPicker
           value={settings.accent}
           shade={activeTheme.dark ? 'dark' : 'light'}
           onChange={(accent) => setAppearance({ accent })}
+          style={hasAccentGrid && styles.accentGrid}
         />
       </View>
     </Card>
@@ -98,6 +104,13 @@ function ThemeTile({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm },
+  accentRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  accentGrid: { width: 4 * TOUCH_TARGET_SIZE, justifyContent: 'center' },
   themes: { flexDirection: 'row', gap: SPACING.sm },
   tile: { flex: 1, gap: SPACING.xs, borderRadius: RADII.control },
   tileLabel: {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, Screen, ScreenScroll, type IconName } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
 
 const TOPICS: readonly { icon: IconName; title: string; text: string }[] = [
   {
@@ -35,7 +37,13 @@ export function PrivacyScreen(): ReactElement {
     <Screen title="Privacy" fallbackHref="/settings">
       <ScreenScroll>
         {TOPICS.map(({ icon, title, text }) => (
-          <Card key={title} title={title} accessory={<Icon name={icon} size={20} tone="primary" />}>
+          <Card key={title}>
+            <View style={styles.titleRow}>
+              <Icon name={icon} size={20} tone="primary" />
+              <AppText variant="title" headingLevel={2} style={styles.title}>
+                {title}
+              </AppText>
+            </View>
             <AppText tone="neutral">{text}</AppText>
           </Card>
         ))}
@@ -43,3 +51,8 @@ export function PrivacyScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+});

@@ -6,9 +6,8 @@ import type { BackupParseResult } from '@/domain/backup/parseBackup';
 import { useSettings } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
 import type { Backup } from '@/types/backup.types';
-import { formatCount } from '@/utils/formatCount';
 
-import { describeRejection } from './backupMessages';
+import { describeContents, describeRejection } from './backupMessages';
 
 export function RestoreRow(): ReactElement {
   const { pickBackup } = useStoreActions('backupStore');
@@ -43,17 +42,6 @@ export function RestoreRow(): ReactElement {
         ))}
     </>
   );
-}
-
-function describeContents({ resumes, jobs, reports, documents }: Backup): string {
-  const countActive = (records: { deleted?: boolean }[]): number =>
-    records.filter(({ deleted }) => !deleted).length;
-  return [
-    formatCount(countActive(resumes), 'resume'),
-    formatCount(countActive(jobs), 'job'),
-    formatCount(countActive(reports), 'ATS report'),
-    formatCount(countActive(documents), 'saved document'),
-  ].join('\n');
 }
 
 function RestoreDialog({

@@ -1,4 +1,6 @@
 import type { BackupProblem, BackupRejection } from '@/domain/backup/parseBackup';
+import type { Backup } from '@/types/backup.types';
+import { formatCount } from '@/utils/formatCount';
 
 const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   tooLarge: 'This file is over 100 MB, which is more than a backup can be.',
@@ -13,4 +15,15 @@ const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
 export function describeRejection({ problem, invalidPath }: BackupRejection): string {
   const location = invalidPath ? ` The first problem is at “${invalidPath}”.` : '';
   return `${BACKUP_PROBLEM_MESSAGES[problem]}${location} Nothing was changed.`;
+}
+
+export function describeContents({ resumes, jobs, reports, documents }: Backup): string {
+  const countActive = (records: { deleted?: boolean }[]): number =>
+    records.filter(({ deleted }) => !deleted).length;
+  return [
+    formatCount(countActive(resumes), 'resume'),
+    formatCount(countActive(jobs), 'job'),
+    formatCount(countActive(reports), 'ATS report'),
+    formatCount(countActive(documents), 'saved document'),
+  ].join('\n');
 }

@@ -37,6 +37,15 @@ export async function openApp(page: Page, path = '/', seed?: SeedData) {
   await page.getByRole('heading', { level: 1 }).first().waitFor();
 }
 
+/** Unlike `page.goBack`, does not wait for a navigation, which the app may cancel. */
+export async function pressBrowserBack(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', {
+    entryId: entries[currentIndex - 1]?.id ?? 0,
+  });
+}
+
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box.`);
