@@ -85,6 +85,16 @@ describe('moveJob', () => {
     expect(listEvents()).toEqual([]);
   });
 
+  test('undo keeps a follow-up set after the move', async () => {
+    const { moveJob, setFollowUpDate, jobId, getJob, pressUndo } = await setUpTracker({
+      stage: 'applied',
+    });
+    moveJob(jobId, 'interview');
+    await setFollowUpDate(jobId, '2027-03-01');
+    pressUndo();
+    expect(getJob()).toMatchObject({ stage: 'applied', followUpDate: '2027-03-01' });
+  });
+
   test('undo keeps an edit made after the move', async () => {
     const { moveJob, updateJob, jobId, getJob, pressUndo } = await setUpTracker();
     moveJob(jobId, 'applied');

@@ -14,6 +14,7 @@ import {
   createJob,
   createJobEvent,
   linkJobResume,
+  restoreTrackingFields,
 } from '@/domain/tracking/jobRecords';
 import { STAGE_LABELS } from '@/domain/tracking/jobStages';
 import type { Job, JobEvent, JobStage } from '@/types/job.types';
@@ -69,12 +70,10 @@ export function createJobTrackerStore(dependencies: BaseDependencies): JobTracke
     saveRecords({ jobEvents: [{ ...event, note, at: replaceCalendarDate(event.at, date) }] });
   }
 
-  /** Undo restores only the tracking fields, so that it keeps an edit made in the meantime. */
   function saveWithUndo(job: Job, changedJob: Job, event: JobEvent, message: string): () => void {
-    const { stage, followUpDate, sentResume } = job;
     function undoChange(): void {
       dismissSnackbar();
-      editJob(job.id, (currentJob) => ({ ...currentJob, stage, followUpDate, sentResume }));
+      editJob(job.id, (currentJob) => restoreTrackingFields(currentJob, job));
       deleteRecords({ jobEvents: [event] });
     }
     saveRecords({ jobs: [changedJob], jobEvents: [event] });

@@ -44,3 +44,10 @@ export function linkJobResume(job: Job, resume: Resume | undefined): Job {
     ...(needsSentCopy && resume && { sentResume: resume }),
   };
 }
+
+/** Undoes a move or a completed follow-up. It keeps later edits to `job`, a new follow-up included. */
+export function restoreTrackingFields(job: Job, previousJob: Job): Job {
+  const { stage, sentResume } = previousJob;
+  const followUpDate = isClosedStage(stage) ? null : (job.followUpDate ?? previousJob.followUpDate);
+  return { ...job, stage, sentResume, followUpDate };
+}
