@@ -7,7 +7,7 @@ import { hasActiveFollowUp } from './followUps';
 import { formatJobName, getShortJobName } from './jobLabels';
 
 /** iOS keeps only the 64 soonest pending notifications of an app. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 const REMINDER_HOUR = 9;
 const MAX_LISTED_JOB_COUNT = 3;
 

@@ -141,6 +141,7 @@ test.each([
   ['a name before its team', "Join Plume's security team.", { company: 'Plume' }],
   ['an apposition', 'Tessel, a growing software company, needs you.', { company: 'Tessel' }],
   ['a salary with a bonus', 'We pay $90k-$110k plus bonus.', { salary: '$90k-$110k' }],
+  ['one hourly rate', 'Picker\n£12.60 an hour - Full-time', { salary: '£12.60 an hour' }],
 ])('reads %s', (_format, description, expected) => {
   expect(proposeJobFields(description)).toMatchObject(expected);
 });
@@ -186,6 +187,7 @@ test.each([
   'You will own a budget of $10-$20 million.',
   'Sign-on bonus of $5,000 - $10,000',
   '$500 - $1,000 learning budget',
+  '£50 a month gym allowance',
 ])('does not propose a salary from "%s"', (description) => {
   expect(proposeJobFields(description).salary).toBe('');
 });

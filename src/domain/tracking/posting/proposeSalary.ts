@@ -1,11 +1,14 @@
-import { findFirstValue, findLabeledValue } from './postingLines';
+import { findFirstValue, findLabeledValue, getHeaderLines, splitSegments } from './postingLines';
 
 const SALARY_LABEL = /^(?:base )?(?:salary|pay|compensation|wage|rate)(?: range| rate)?$/i;
 const AMOUNT = String.raw`\d[\d,]{0,9}(?:\.\d\d?)?k?(?:/(?:yr|hr))?`;
+const PAY_PERIOD = ' (?:an?|per) (?:year|annum|month|day|hour)';
 const SALARY_RANGE = new RegExp(
-  `[$£€]${AMOUNT} ?(?:-|–|to) ?[$£€]?${AMOUNT}(?![\\dmb]| [mb]illion)(?: (?:an?|per) (?:year|annum|month|day|hour))?`,
+  `[$£€]${AMOUNT} ?(?:-|–|to) ?[$£€]?${AMOUNT}(?![\\dmb]| [mb]illion)(?:${PAY_PERIOD})?`,
   'i',
 );
+/** Job boards show one amount as a header segment of its own. */
+const SINGLE_AMOUNT = new RegExp(`^(?:from |up to )?[$£€]${AMOUNT}${PAY_PERIOD}$`, 'i');
 const OTHER_PAYMENT = /\b(?:bonus|budget|stipend|allowance|relocation|revenue|deals?|quota)\b/i;
 
 /** The first range of `line`, unless its clause is about another payment. "Plus bonus" is not. */
@@ -22,6 +25,9 @@ function findSalaryRange(line: string): string | undefined {
 export function proposeSalary(lines: readonly string[]): string | undefined {
   return (
     findLabeledValue(lines, SALARY_LABEL, (value) => /\d/.test(value)) ??
-    findFirstValue(lines, findSalaryRange)
+    findFirstValue(lines, findSalaryRange) ??
+    getHeaderLines(lines)
+      .flatMap(splitSegments)
+      .find((segment) => SINGLE_AMOUNT.test(segment))
   );
 }
