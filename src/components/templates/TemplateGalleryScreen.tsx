@@ -9,6 +9,7 @@ import {
   SearchField,
   type ScreenProps,
 } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
 import { DEFAULT_TEMPLATE_ID, TEMPLATES } from '@/data/templates';
 import {
   EMPTY_TEMPLATE_FILTER,
@@ -51,6 +52,8 @@ export function TemplateGalleryScreen({
     updateFilter({ query: '' });
   }
 
+  // With a form or large text, fixed filters would leave little room for the grid.
+  const hasFixedFilters = !children && !hasLargeText;
   const isSearchShown = isSearchOpen || filter.query !== '';
   const searchField = (
     <SearchField
@@ -58,7 +61,7 @@ export function TemplateGalleryScreen({
       value={filter.query}
       autoFocus={!isWide}
       onChangeText={(query) => updateFilter({ query })}
-      style={isWide && styles.wideSearch}
+      style={isWide ? styles.wideSearch : !hasFixedFilters && styles.searchAboveGrid}
     />
   );
   const searchButton = (
@@ -75,8 +78,6 @@ export function TemplateGalleryScreen({
       <TemplateFilters filter={filter} matchCount={templates.length} onChange={updateFilter} />
     </>
   );
-  // With a form or large text, fixed filters would leave little room for the grid.
-  const hasFixedFilters = !children && !hasLargeText;
 
   return (
     <Screen {...screenProps} actions={isWide ? searchField : searchButton}>
@@ -109,4 +110,5 @@ export function TemplateGalleryScreen({
 
 const styles = StyleSheet.create({
   wideSearch: { width: 280 },
+  searchAboveGrid: { marginBottom: SPACING.xs },
 });
