@@ -29,10 +29,16 @@ export function listUnprovenKeywords(
   keywords: readonly JobKeyword[],
 ): JobKeyword[] {
   const mentions = getVisibleSections(resume).flatMap(listMentions);
-  const isMentioned = (keyword: JobKeyword, isProven: boolean): boolean =>
-    mentions.some(
-      (mention) =>
-        mention.isProven === isProven && findKeywordRanges(mention.text, [keyword]).length > 0,
+  const collectKeywords = (isProven: boolean): Set<JobKeyword> =>
+    new Set(
+      mentions
+        .filter((mention) => mention.isProven === isProven)
+        .flatMap(({ text }) => findKeywordRanges(text, keywords).map(({ keyword }) => keyword)),
     );
-  return keywords.filter((keyword) => isMentioned(keyword, false) && !isMentioned(keyword, true));
+  const unprovenKeywords = collectKeywords(false);
+  if (unprovenKeywords.size === 0) return [];
+  const provenKeywords = collectKeywords(true);
+  return keywords.filter(
+    (keyword) => unprovenKeywords.has(keyword) && !provenKeywords.has(keyword),
+  );
 }
