@@ -33,6 +33,10 @@ export const IMPORT_FAILURES = {
     'Save your resume as PDF, Word (.docx) or plain text.',
   ],
   backup: ['This is a ClearVitae backup', 'To load it, use Restore in Settings.'],
+  invalidJson: [
+    'This file isn’t valid JSON',
+    'Look for a missing bracket or an extra comma, or export it again.',
+  ],
   unknownJson: [
     'This JSON file isn’t a resume',
     'Import a ClearVitae export or a JSON Resume file.',

@@ -41,7 +41,8 @@ function findOrAddSection(
         (section.title ?? '') === (isDefaultTitle ? '' : title)),
   );
   if (existing) return existing;
-  const section = { ...createSection(createId(), type), ...(!isDefaultTitle && { title }) };
+  const section = createSection(createId(), type);
+  if (!isDefaultTitle) section.title = title;
   content.sections.push(section);
   content.sectionOrder.push(section.id);
   return section;

@@ -44,12 +44,18 @@ export interface Paragraph extends Pick<
   isListItem: boolean;
 }
 
-export function getLineText(line: Pick<DocumentLine, 'cells'>): string {
-  const [first, second] = line.cells;
-  return first && !second ? first.text : line.cells.map((cell) => cell.text).join('\t');
+export function getLineText({ cells }: Pick<DocumentLine, 'cells'>): string {
+  return cells.length === 1 ? (cells[0]?.text ?? '') : cells.map((cell) => cell.text).join('\t');
 }
 
-/** Equal for text that looks alike. */
-export function getStyleKey({ size, face }: Pick<DocumentLine, 'size' | 'face'>): string {
+export type TextStyle = Pick<DocumentLine, 'size' | 'face'>;
+
+/** Compares the face, and the size to half a point. */
+export function hasSameStyle(first: TextStyle, second: TextStyle): boolean {
+  return first.face === second.face && Math.round(first.size * 2) === Math.round(second.size * 2);
+}
+
+/** Equal for the styles that `hasSameStyle` accepts. */
+export function getStyleKey({ size, face }: TextStyle): string {
   return `${Math.round(size * 2)} ${face}`;
 }

@@ -29,6 +29,8 @@ const BOUNDARY = '(^|[^\\w$€£#@./+-]|\\.(?=[a-z]))';
 
 /** A year of four digits, or of two after a month. Most lines have none and need no further search. */
 const YEAR_PATTERN = /(?:19|20)\d\d|['’‘/-]\d\d\b|[a-z.] \d\d ?(?:[–—-]|to )/i;
+/** Every range has one of these. The test is far cheaper than a failed search for a range. */
+const RANGE_SIGN_PATTERN = new RegExp(`${TO}|summer`, 'i');
 const MAX_LENGTH_BEFORE_YEAR = 48;
 const MAX_DATE_LENGTH = 80;
 const RANGE_PATTERN = new RegExp(
@@ -45,6 +47,7 @@ const SINGLE_PATTERN = new RegExp(
 );
 
 const DURATION_PATTERN = new RegExp(`^\\(?${DURATION_UNIT}(?:,? ${DURATION_UNIT})?\\)?$`, 'i');
+const NEXT_WORD_PATTERN = /^ [\p{L}\d]/u;
 
 type Dates = Pick<DateRangeMatch, 'startDate' | 'endDate'>;
 
@@ -53,7 +56,9 @@ type Dates = Pick<DateRangeMatch, 'startDate' | 'endDate'>;
  * else the 1 of its start, since jobs and courses start on the first of a month.
  */
 function removeDays(startText: string, endText: string): [startText: string, endText: string] {
-  const [start, end] = [NUMERIC_DATE_PATTERN.exec(startText), NUMERIC_DATE_PATTERN.exec(endText)];
+  const start = NUMERIC_DATE_PATTERN.exec(startText);
+  const end = NUMERIC_DATE_PATTERN.exec(endText);
+  if (!start && !end) return [startText, endText];
   const dayGroup =
     [1, 2].find((group) => Number(start?.[group]) > 12 || Number(end?.[group]) > 12) ??
     [1, 2].find((group) => Number(start?.[group]) === 1);
@@ -101,7 +106,7 @@ function createMatch(
 /** A year inside a phrase, as in "Office 2019 Specialist", is part of a name and not its date. */
 function isSetApart(text: string, { start, end }: DateRangeMatch): boolean {
   const isBareYear = end - start === 4;
-  return !isBareYear || !/^ [\p{L}\d]/u.test(text.slice(end, end + 2)) || start === 0;
+  return !isBareYear || !NEXT_WORD_PATTERN.test(text.slice(end, end + 2)) || start === 0;
 }
 
 /** Finds the first date range in `text`, or else its last single date, which becomes `endDate`. */
@@ -112,7 +117,10 @@ export const findDateRange = memoizeByText((text): DateRangeMatch | null => {
   const rangePattern = /summers? \d{4}(?:,| and| &) \d{4}\b/i.test(text)
     ? SUMMERS_PATTERN
     : RANGE_PATTERN;
-  for (const match of listMatches(text, rangePattern, startIndex)) {
+  const rangeMatches = RANGE_SIGN_PATTERN.test(text)
+    ? listMatches(text, rangePattern, startIndex)
+    : [];
+  for (const match of rangeMatches) {
     const dates = parseRange(...removeDays(match[2] ?? '', match[3] ?? ''));
     if (dates) return createMatch(text, match, dates);
   }
@@ -128,19 +136,18 @@ export const findDateRange = memoizeByText((text): DateRangeMatch | null => {
 });
 
 /** True when `text` is a date or a date range and nothing else. */
-export function isDateText(text: string): boolean {
+export const isDateText = memoizeByText((text): boolean => {
   if (text.length > MAX_DATE_LENGTH) return false;
   const match = findDateRange(text);
   if (!match) return isPresent(text);
   return trimSeparators(text.slice(0, match.start) + text.slice(match.end)) === '';
-}
+});
 
 /** True when a line that ends in `text` broke inside a date or a date range that `nextText` finishes. */
 export function completesDate(text: string, nextText: string): boolean {
+  if (!/^.{0,12}(?:\d|present|current|now)/i.test(nextText)) return false;
   const tail = text.slice(-40);
-  const match = /^.{0,12}(?:\d|present|current|now)/i.test(nextText)
-    ? findDateRange(`${tail} ${nextText.slice(0, 40)}`)
-    : null;
+  const match = findDateRange(`${tail} ${nextText.slice(0, 40)}`);
   return match !== null && match.start < tail.length && match.end > tail.length + 1;
 }
 

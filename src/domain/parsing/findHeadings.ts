@@ -21,6 +21,7 @@ const MIN_SPACE_ABOVE = 1.4;
 const HEADER_LINE_COUNT = 3;
 /** Labels that entries and skill lists use, although they can also be headings. */
 const LABEL_PATTERN = /^(?:languages?|tools|technologies|software|tech stack|programming)\b/i;
+const SENTENCE_CASE_PATTERN = /^\S+ \p{Ll}{4}.* /u;
 
 function isLargerThanBody({ size }: DocumentLine, styles: HeadingStyles): boolean {
   return size > styles.bodySize + SIZE_TOLERANCE;
@@ -83,7 +84,7 @@ function isInexactHeading(
   if (!styles.exclusive.has(styleKey)) {
     const namesSection =
       /^(?:\S+ ){1,3}(?:experience|skills|projects)\W?$/i.test(text) &&
-      !/^\S+ \p{Ll}{4}.* /u.test(text);
+      !SENTENCE_CASE_PATTERN.test(text);
     return styles.main.has(styleKey) && hasSpaceAbove && namesSection;
   }
   if (endsWithHeadingNoun(candidate)) return true;
@@ -106,7 +107,7 @@ function isInexactHeading(
  * other lines are headings, so "Languages" under Skills stays a label and an unknown heading is seen.
  */
 export function findHeadings(lines: readonly DocumentLine[]): Map<DocumentLine, string> {
-  const candidates = lines.flatMap((line, index) => createHeadingCandidate(line, index) ?? []);
+  const candidates = lines.map(createHeadingCandidate).filter((candidate) => candidate !== null);
   const styles = findHeadingStyles(lines, candidates);
   const textCounts = new Map<string, number>();
   for (const { text } of candidates) textCounts.set(text, (textCounts.get(text) ?? 0) + 1);

@@ -2,7 +2,7 @@ import type { HeadingType } from '@/data/parsing/headingWords';
 
 import { type HeadingMatch, MAX_HEADING_LENGTH, classifyHeading } from './classifyHeading';
 import { type DocumentLine, getLineText, getStyleKey } from './documentLine';
-import { findMostCommon, isUpperCase } from './textShape';
+import { containsLetter, findMostCommon, isUpperCase } from './textShape';
 
 /** A line that is short enough to be a heading. */
 export interface HeadingCandidate {
@@ -45,7 +45,7 @@ export function createHeadingCandidate(line: DocumentLine, index: number): Headi
   const cellText = line.cells[0]?.text ?? '';
   const label = cellText.includes(': ') ? /^[^:]{3,40}(?=: \S)/.exec(cellText)?.[0] : undefined;
   const text = label ?? cellText;
-  if (text.length > MAX_HEADING_LENGTH || /[.,;]$/.test(text) || !/\p{L}/u.test(text)) return null;
+  if (text.length > MAX_HEADING_LENGTH || /[.,;]$/.test(text) || !containsLetter(text)) return null;
   const isInline = text !== cellText || line.cells.length > 1;
   return {
     line,
@@ -107,17 +107,23 @@ function listContentStyleKeys(
     .map(({ style, text }) => getHeadingStyleKey(style, text));
 }
 
+function getTextLength(line: DocumentLine): number {
+  return getLineText(line).length;
+}
+
 /** Learns how this document styles its headings from the well-known ones. */
 export function findHeadingStyles(
   lines: readonly DocumentLine[],
   candidates: readonly HeadingCandidate[],
 ): HeadingStyles {
   const mainHeadings = listMainHeadings(candidates);
-  const weightedLines = lines.map((line) => ({ line, text: getLineText(line) }));
+  const bodySize = findMostCommon(lines, ({ size }) => size, getTextLength);
   const bodyStyleKey = findMostCommon(
-    weightedLines.map(({ line, text }) => [getHeadingStyleKey(line, text), text.length]),
+    lines,
+    (line) => getHeadingStyleKey(line, getLineText(line)),
+    getTextLength,
   );
-  const usualStyleKey = findMostCommon(mainHeadings.map(({ styleKey }) => [styleKey, 1]));
+  const usualStyleKey = findMostCommon(mainHeadings, ({ styleKey }) => styleKey);
   const main = new Set(
     mainHeadings
       .map(({ styleKey }) => styleKey)
@@ -130,7 +136,7 @@ export function findHeadingStyles(
   return {
     main,
     exclusive: new Set([...main].filter((styleKey) => !contentStyleKeys.includes(styleKey))),
-    bodySize: findMostCommon(weightedLines.map(({ line, text }) => [line.size, text.length])) ?? 0,
+    bodySize: bodySize ?? 0,
     mainSize: Math.min(...mainHeadings.map(({ line }) => line.size)),
   };
 }

@@ -11,6 +11,9 @@ const MAX_CITY_WORD_COUNT = 4;
 const WORK_MODE_PATTERN = /^(?:fully )?(?:remote|hybrid|on-?site|online|virtual|worldwide)$/i;
 const WORK_MODE_SUFFIX_PATTERN = / ?[(/](?: ?remote|hybrid|on-?site)\)?$/i;
 const POSTCODE_PATTERN = /(?:^| )(?:\d{4,6}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d]?)$/;
+const TOWN_NAME_PATTERN = /^\p{Lu}[\p{L} .,'’-]*$/u;
+const STREET_PATTERN =
+  /^\d{1,5}[a-z]?,? \p{Lu}|\b(?:street|road|avenue|lane|apt|flat|suite)\b|(?:straße|strasse|str\.) \d/iu;
 
 function createNameSet(names: string): ReadonlySet<string> {
   return new Set(names.split(',').map((name) => listWords(name).join(' ')));
@@ -39,14 +42,14 @@ function isKnownCity(text: string): boolean {
 
 /** A quick test that spares most text the full one: every location ends in a known word or a postcode. */
 function mayEndLocation(text: string): boolean {
-  const lastWord = listWords(text).slice(-1).join('');
-  return LAST_WORDS.has(lastWord) || /[\d.)]$|\d[A-Z]{2}$|\.[A-Z]$/.test(text);
+  const words = listWords(text);
+  return LAST_WORDS.has(words[words.length - 1] ?? '') || /[\d.)]$|\d[A-Z]{2}$|\.[A-Z]$/.test(text);
 }
 
 /** True for a few capitalised words that name neither a job nor an organisation. */
 export function hasTownNameShape(text: string): boolean {
   return (
-    /^\p{Lu}[\p{L} .,'’-]*$/u.test(text) &&
+    TOWN_NAME_PATTERN.test(text) &&
     !text.includes(' - ') &&
     splitAtWhitespace(text).length <= MAX_CITY_WORD_COUNT &&
     getTitleScore(text) <= 0 &&
@@ -104,12 +107,7 @@ export function isAddress(text: string): boolean {
   const locationPartCount = countLocationParts(parts);
   if (locationPartCount === parts.length) return true;
   if (splitAtWhitespace(text).length > 12) return false;
-  const hasStreet =
-    /^\d{1,5}[a-z]?,? \p{Lu}|\b(?:street|road|avenue|lane|apt|flat|suite)\b|(?:straße|strasse|str\.) \d/iu.test(
-      text,
-    ) &&
-    /\d/.test(text) &&
-    !/\byears?\b/i.test(text);
+  const hasStreet = STREET_PATTERN.test(text) && /\d/.test(text) && !/\byears?\b/i.test(text);
   const hasPostcodeAndCity = parts.some((part) => /^\d{4,5} /.test(part) && isKnownCity(part));
   return (
     hasStreet ||

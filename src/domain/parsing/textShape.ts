@@ -5,16 +5,22 @@ import { memoizeByText } from './memoizeByText';
 
 const CONNECTORS = createWordSet(CONNECTOR_WORDS);
 const EDGE_SEPARATORS = ' \t,;:|•·∙⋅◦▪■◆♦–—-/';
+const LETTER_PATTERN = /\p{L}/u;
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
+const LOWER_CASE_LETTER_PATTERN = /^\p{Ll}/u;
+const WORD_PATTERN = /[\p{L}\d]+/gu;
+const LOWER_CASE_START_PATTERN = /^\p{Ll}[\p{Ll}'’-]*(?:[\s,;:)]|\.(?:\s|$)|$)/u;
+const TITLE_WORD_PATTERN = /\p{L}+(?:['’](?:s|ve)\b)?/gu;
 
 /** The words of `text` in lower case, without accents or punctuation. */
 export const listWords = memoizeByText((text): readonly string[] => {
-  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  if (/^[\t -&(-~–—·•]*$/.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   return (
     text
       .normalize('NFD')
       .replace(/[\u0300-\u036f'’]/g, '')
       .toLowerCase()
-      .match(/[\p{L}\d]+/gu) ?? []
+      .match(WORD_PATTERN) ?? []
   );
 });
 
@@ -27,6 +33,18 @@ export function splitAtWhitespace(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
 
+export function containsLetter(text: string): boolean {
+  return LETTER_PATTERN.test(text);
+}
+
+export function containsLetterOrDigit(text: string): boolean {
+  return LETTER_OR_DIGIT_PATTERN.test(text);
+}
+
+export function startsWithLowerCaseLetter(text: string): boolean {
+  return LOWER_CASE_LETTER_PATTERN.test(text);
+}
+
 export function isConnector(word: string): boolean {
   return CONNECTORS.has(word);
 }
@@ -36,8 +54,8 @@ export function isUpperCase(text: string): boolean {
 }
 
 /** False for names such as "iOS" and for addresses, which start in lower case anywhere. */
-export function startsInLowerCase(text: string): boolean {
-  return /^\p{Ll}[\p{Ll}'’-]*(?:[\s,;:)]|\.(?:\s|$)|$)/u.test(text);
+export function startsWithLowerCaseWord(text: string): boolean {
+  return LOWER_CASE_START_PATTERN.test(text);
 }
 
 export function collapseSpaces(text: string): string {
@@ -83,26 +101,31 @@ export function convertCapitalsToTitleCase(text: string): string {
   if (!isUpperCase(text)) return text;
   return text
     .toLowerCase()
-    .replace(/\p{L}+(?:['’](?:s|ve)\b)?/gu, (word, index: number) =>
+    .replace(TITLE_WORD_PATTERN, (word, index: number) =>
       index > 0 && word.length > 1 && /^(?:and|of|the|in)$/.test(word)
         ? word
         : word.charAt(0).toUpperCase() + word.slice(1),
     );
 }
 
-/** The key with the highest total weight. */
-export function findMostCommon<Key>(
-  weightedKeys: Iterable<readonly [Key, number]>,
+/** The key whose items have the highest total weight. An item weighs 1 without `getWeight`. */
+export function findMostCommon<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+  getWeight?: (item: Item) => number,
 ): Key | undefined {
   const totals = new Map<Key, number>();
-  for (const [key, weight] of weightedKeys) totals.set(key, (totals.get(key) ?? 0) + weight);
+  for (const item of items) {
+    const key = getKey(item);
+    totals.set(key, (totals.get(key) ?? 0) + (getWeight?.(item) ?? 1));
+  }
   return [...totals].sort((left, right) => right[1] - left[1])[0]?.[0];
 }
 
 /** Splits `items` into runs. A run starts at the first item and wherever `startsRun` is true. */
 export function splitIntoRuns<Item>(
   items: readonly Item[],
-  startsRun: (item: Item, previous: Item, run: readonly Item[]) => boolean,
+  startsRun: (item: Item, previous: Item, run: readonly [Item, ...Item[]]) => boolean,
 ): [Item, ...Item[]][] {
   const runs: [Item, ...Item[]][] = [];
   for (const item of items) {

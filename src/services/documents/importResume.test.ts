@@ -183,7 +183,7 @@ test.each<[string, string, () => Uint8Array]>([
   ['a .doc file', 'This is an old .doc file', () => createCompoundFile('WordDocument')],
   ['a truncated PDF', 'This file is damaged', () => createPdf([[]]).slice(0, 40)],
   ['a truncated DOCX', 'This file is damaged', () => createDocx('').slice(0, 80)],
-  ['truncated JSON', 'This file is damaged', () => strToU8('{"basics": {')],
+  ['truncated JSON', 'This file isn’t valid JSON', () => strToU8('{"basics": {')],
   ['a large file', 'This file is over 10 MB', () => new Uint8Array(MAX_IMPORT_FILE_SIZE + 1)],
   ['a PDF of 31 pages', 'This document is over 30 pages', () => createPdf(Array(31).fill([]))],
   [

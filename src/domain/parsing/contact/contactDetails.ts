@@ -1,7 +1,7 @@
 import type { Contact } from '@/types/resume.types';
 
 import { containsContactDetail, findEmail, findPhone, findUrl } from '../contactPatterns';
-import { trimSeparators } from '../textShape';
+import { containsLetterOrDigit, trimSeparators } from '../textShape';
 
 const LABEL_WORDS =
   'e-?mail(?: address| id)?|mail|(?:tele)?phone(?: number| no)?|ph|tel|mobile(?: number| no)?|mob|cell|home|contact(?: number| no)?|address|location|linkedin|github|gitlab|twitter|web(?:site)?|portfolio|blog|url|[emptwahc]';
@@ -10,6 +10,8 @@ const LABEL_PATTERN = new RegExp(`^\\(?(?:${LABEL_WORDS})\\.?\\)?$`, 'i');
 const REGISTRATION_PATTERN =
   /^(?:gmc|nmc|hcpc|gdc|npi|ahpra|pin|licen[cs]e|registration|passport|bar|student|id)\b[^\d:]{0,20}:? ?#?[\w -]+$/i;
 const MAX_ITEM_LENGTH = 600;
+const ADDRESS_PART_PATTERN = /^[\p{Ll}\d@./_-]\S*(?: \(\w+\))?$/u;
+const DOMAIN_END_PATTERN = /^(?:\p{Ll}{1,2}|\.\p{Ll}[\p{Ll}.]*)$/u;
 
 /** Equal for two spellings of one address, such as with and without the scheme or percent-encoding. */
 export function getLinkKey(url: string): string {
@@ -24,7 +26,7 @@ export function takeContactDetails(item: string, contact: Contact): string[] {
   const detail = email ?? url ?? (REGISTRATION_PATTERN.test(item) ? undefined : findPhone(item));
   if (!detail) {
     const text = trimSeparators(item);
-    return /[\p{L}\d]/u.test(text) && !LABEL_PATTERN.test(text) ? [text] : [];
+    return containsLetterOrDigit(text) && !LABEL_PATTERN.test(text) ? [text] : [];
   }
   const start = item.indexOf(detail);
   const textsBefore = takeContactDetails(item.slice(0, start).replace(/mailto:$/, ''), contact);
@@ -50,12 +52,9 @@ export function addLinkTargets(contact: Contact, targets: readonly string[]): vo
 }
 
 function continuesAddress(lastWord: string, text: string): boolean {
-  if (!/^[\p{Ll}\d@./_-]\S*(?: \(\w+\))?$/u.test(text)) return false;
+  if (!ADDRESS_PART_PATTERN.test(text)) return false;
   if (findEmail(lastWord))
-    return (
-      /^(?:\p{Ll}{1,2}|\.\p{Ll}[\p{Ll}.]*)$/u.test(text) ||
-      (/[.-]$/.test(lastWord) && !findEmail(text))
-    );
+    return DOMAIN_END_PATTERN.test(text) || (/[.-]$/.test(lastWord) && !findEmail(text));
   if (findEmail(lastWord + text) === lastWord + text)
     return /@|[._-]$/.test(lastWord) || text.startsWith('@');
   return (

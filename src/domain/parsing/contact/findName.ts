@@ -10,6 +10,7 @@ import {
   listWords,
   splitAtWhitespace,
   splitIntoRuns,
+  startsWithLowerCaseLetter,
   trimSeparators,
 } from '../textShape';
 
@@ -40,10 +41,13 @@ const NAME_END_PATTERN = / ?[|•·,]| [–—-] | (?=\S+@|[+(]?\d)/;
 const POST_NOMINALS_PATTERN =
   /^(\S+ .*?\S) (?:RN|MD|CPA|CFA|PMP|MBA|PhD|Ph\.D\.|MBBS|MBChB|MSc|BSc|BSN|MSN|LPN|ACCA|CEng)(?: .*)?$/;
 const MONOGRAM_PATTERN = /^\p{Lu}(?: ?\p{Lu})?$/u;
+const NAME_PATTERN = /^\p{L}[\p{L}\p{M} .'’"“”()-]{1,70}$/u;
+const NAME_WORD_PATTERN = /^\p{L}+\.?$/u;
+const SINGLE_CASED_WORD_PATTERN = /^[\p{Lu}\p{Ll}]+$/u;
 
 function hasNameShape(text: string): boolean {
   return (
-    /^\p{L}[\p{L}\p{M} .'’"“”()-]{1,70}$/u.test(text) &&
+    NAME_PATTERN.test(text) &&
     splitAtWhitespace(text).length <= MAX_NAME_WORD_COUNT &&
     !MONOGRAM_PATTERN.test(text)
   );
@@ -52,7 +56,9 @@ function hasNameShape(text: string): boolean {
 function scoreWords(text: string, emailLetters: string): number {
   const words = splitAtWhitespace(text);
   const hasFullName = words.length > 1 || text.toLowerCase() === text.toUpperCase();
-  const isCapitalized = words.every((word) => !/^\p{Ll}/u.test(word) || isConnector(word));
+  const isCapitalized = words.every(
+    (word) => !startsWithLowerCaseLetter(word) || isConnector(word),
+  );
   const isInEmail = listWords(text).some((word) => word.length > 2 && emailLetters.includes(word));
   return (
     (hasFullName ? 1 : -1) +
@@ -68,7 +74,7 @@ function scoreWords(text: string, emailLetters: string): number {
 function listDisplayNameCells(line: DocumentLine, laterLines: readonly DocumentLine[]): TextCell[] {
   const isNamePiece = ({ text }: TextCell): boolean =>
     hasNameShape(text) && getTitleScore(text) === 0;
-  const isSpacedOut = line.cells.every(({ text }) => /^\p{L}+\.?$/u.test(text));
+  const isSpacedOut = line.cells.every(({ text }) => NAME_WORD_PATTERN.test(text));
   const firstCells = isSpacedOut ? line.cells : line.cells.slice(0, 1);
   const wrappedCells = laterLines
     .filter((other) => line.size >= MIN_DISPLAY_SIZE && Math.abs(other.size - line.size) < 0.5)
@@ -171,7 +177,7 @@ export function findName(headerLines: readonly DocumentLine[]): NameMatch {
   if (!best || best.score < 0) return { text: '', isDoubtful: true, remainingLines: lines };
   return {
     text: convertNameCapitals(best.text),
-    isDoubtful: best.score < MIN_CONFIDENT_SCORE || /^[\p{Lu}\p{Ll}]+$/u.test(best.text),
+    isDoubtful: best.score < MIN_CONFIDENT_SCORE || SINGLE_CASED_WORD_PATTERN.test(best.text),
     remainingLines: removeName(lines, best),
   };
 }

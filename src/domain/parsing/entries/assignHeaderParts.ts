@@ -49,9 +49,13 @@ function holdsBothNames(part: HeaderPart, type: DetailSectionType): boolean {
 }
 
 /** Splits the part that holds both names, unless another part names the organisation. */
-export function listNameParts(parts: readonly HeaderPart[], type: DetailSectionType): HeaderPart[] {
+export function listNameParts(
+  parts: readonly HeaderPart[],
+  type: DetailSectionType,
+): readonly HeaderPart[] {
   const combinedPart =
     parts.length === 1 ? parts[0] : parts.find((part) => holdsBothNames(part, type));
+  if (!combinedPart) return parts;
   const hasOtherOrganization = parts.some(
     (part) => part !== combinedPart && getTitleEvidence(part.text, type) < 0,
   );
@@ -79,7 +83,9 @@ function chooseNames(
   });
   if (!secondPart) {
     const isOrganization = (evidences[0] ?? 0) + Math.sign(orderBias) / 4 < 0;
-    return { [isOrganization ? 'orgPart' : 'titlePart']: firstPart, orderEvidence: 0 };
+    return isOrganization
+      ? { orgPart: firstPart, orderEvidence: 0 }
+      : { titlePart: firstPart, orderEvidence: 0 };
   }
   let bestChoice: NameChoice = { orderEvidence: 0 };
   let bestScore = -Infinity;

@@ -55,7 +55,9 @@ function expandEarlierJobs(block: EntryBlock): ExpandedBlock[] {
 
 /** Makes an entry of each job, degree, licence or award that `block` lists on one line. */
 export function expandListedEntries(block: EntryBlock, type: DetailSectionType): ExpandedBlock[] {
-  return (hasPositions(type) ? expandEarlierJobs(block) : [block]).flatMap((part) =>
-    expandHeader(part, type),
-  );
+  const hasEarlierJobs =
+    hasPositions(type) && block.body.some(({ text }) => splitEarlierJobs(text));
+  return hasEarlierJobs
+    ? expandEarlierJobs(block).flatMap((part) => expandHeader(part, type))
+    : expandHeader(block, type);
 }

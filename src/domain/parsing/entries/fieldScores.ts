@@ -63,6 +63,6 @@ export const getDegreeScore = memoizeByText((text): number => {
 });
 
 /** Evidence, from 0 to 2, that `text` names a school. */
-export function getSchoolScore(text: string): number {
-  return listWords(text).some((word) => SCHOOLS.has(word)) ? 2 : 0;
-}
+export const getSchoolScore = memoizeByText((text): number =>
+  listWords(text).some((word) => SCHOOLS.has(word)) ? 2 : 0,
+);

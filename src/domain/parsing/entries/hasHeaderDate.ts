@@ -6,7 +6,8 @@ import { MAX_HEADER_LENGTH, isProse } from './isProse';
 export const hasHeaderDate = memoizeByText((text): boolean => {
   const date = text.length > MAX_HEADER_LENGTH ? null : findDateRange(text);
   if (!date) return false;
-  const [before, after] = [text.slice(0, date.start), text.slice(date.end)];
+  const before = text.slice(0, date.start);
+  const after = text.slice(date.end);
   if (/\t$/.test(before) || /^\t/.test(after)) return true;
   // Several years, as in "Award 2012, 2013 and 2014", belong to a sentence.
   if (/\d{4}(?:,| and) $/.test(before) && !date.isRange && /^\d{4}/.test(text.slice(date.start)))

@@ -15,6 +15,12 @@ const LEADING_EMPLOYER_PATTERN = /^\S+(?: \S+)? [|–—-] /;
 const MIN_SENTENCE_WORD_COUNT = 3;
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_LOWER_CASE_RATIO = 0.3;
+const LOWER_CASE_WORD_PATTERN = /^\p{Ll}[\p{Ll}'’-]*[,.;:]?$/u;
+const SENTENCE_CASE_PATTERN = /^\S+ [\p{Ll}\d]/u;
+
+function isLowerCaseWord(word: string): boolean {
+  return LOWER_CASE_WORD_PATTERN.test(word) && !isConnector(word);
+}
 
 /** "Senior customer service adviser, Acme" is a title in sentence case. */
 function startsWithTitle(text: string): boolean {
@@ -31,9 +37,7 @@ export const isProse = memoizeByText((text): boolean => {
   const words = splitAtWhitespace(text);
   const [firstWord = ''] = words;
   if (words.length < MIN_SENTENCE_WORD_COUNT) return false;
-  const lowerCaseCount = words.filter(
-    (word) => /^\p{Ll}[\p{Ll}'’-]*[,.;:]?$/u.test(word) && !isConnector(word),
-  ).length;
+  const lowerCaseCount = words.filter(isLowerCaseWord).length;
   const isAdjective = ADJECTIVE_PATTERN.test(firstWord);
   if (PAST_TENSE_PATTERN.test(firstWord) && !isAdjective) {
     return lowerCaseCount > 0 || words.slice(1).some(isConnector) || text.endsWith('.');
@@ -46,6 +50,6 @@ export const isProse = memoizeByText((text): boolean => {
   if (startsWithTitle(text) || (afterEmployer !== text && startsWithTitle(afterEmployer)))
     return isLowerCase && lowerCaseCount > MAX_TITLE_WORD_COUNT;
   const startsWithVerb =
-    !isAdjective && /^\S+ [\p{Ll}\d]/u.test(text) && startsWithActionVerb(text);
+    !isAdjective && SENTENCE_CASE_PATTERN.test(text) && startsWithActionVerb(text);
   return startsWithVerb || (isLowerCase && lowerCaseCount >= MIN_SENTENCE_WORD_COUNT);
 });

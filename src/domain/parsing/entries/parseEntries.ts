@@ -28,6 +28,7 @@ const DEFAULT_ORDER_BIAS = 0.25;
 /** Lower than the evidence of one clear word, so that an entry in the other order is still read right. */
 const MAX_ORDER_BIAS = 1.25;
 const WITHOUT_EMPLOYER_PATTERN = /freelanc|self-employed|independent|career break/i;
+const FULL_STOP_PATTERN = /(\p{L}{3})\.$/u;
 
 /** Merges a role into the line above it that names only its organisation. */
 function mergeWithParent(parent: Entry, entry: Entry): Entry {
@@ -92,7 +93,11 @@ function splitOrganizationLocation(text: string): [org: string, location: string
 
 /** "Lund, Sweden." ends a sentence; "Washington, D.C." does not. */
 function removeFullStop(location: string): string {
-  return location.replace(/(\p{L}{3})\.$/u, '$1');
+  return location.endsWith('.') ? location.replace(FULL_STOP_PATTERN, '$1') : location;
+}
+
+function findWebLink(header: readonly Paragraph[]): string | undefined {
+  return header.flatMap(({ links }) => links).find((link) => /^https?:/i.test(link));
 }
 
 /** Reads the entries of one section. */
@@ -109,10 +114,12 @@ export function parseEntries(
     type,
   );
   const allNameParts = allFields.map(({ parts }) => listNameParts(parts, type));
-  const sectionEvidence = allNameParts.reduce(
-    (sum, parts) => sum + getOrderEvidence(parts, type, DEFAULT_ORDER_BIAS),
-    0,
-  );
+  const sectionEvidence = hasReversibleNames(type)
+    ? allNameParts.reduce(
+        (sum, parts) => sum + getOrderEvidence(parts, type, DEFAULT_ORDER_BIAS),
+        0,
+      )
+    : 0;
   const orderBias =
     Math.max(-MAX_ORDER_BIAS, Math.min(MAX_ORDER_BIAS, sectionEvidence)) || DEFAULT_ORDER_BIAS;
 
@@ -123,7 +130,7 @@ export function parseEntries(
       const { title, org: orgText, texts } = readEntryBody(body, names, type);
       const [org, orgLocation] =
         location || names.location ? [orgText, ''] : splitOrganizationLocation(orgText);
-      const url = header.flatMap(({ links }) => links).find((link) => /^https?:/i.test(link));
+      const url = EXTRA_FIELD_KEYS[type].includes('url') ? findWebLink(header) : undefined;
       const bulletTexts = [location && names.location, ...names.remarks, ...remarks, ...texts];
       return {
         entry: {
@@ -133,7 +140,7 @@ export function parseEntries(
           title,
           org,
           location: removeFullStop(location || names.location || orgLocation),
-          extra: url && EXTRA_FIELD_KEYS[type].includes('url') ? { url, ...extra } : extra,
+          extra: url ? { url, ...extra } : extra,
           bullets: bulletTexts.filter(Boolean).map((text) => ({ id: createId(), text })),
         },
         isOrderDoubtful: names.org !== '' && Math.abs(names.orderEvidence + sectionEvidence) < 1,

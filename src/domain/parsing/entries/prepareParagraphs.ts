@@ -66,12 +66,10 @@ export function prepareParagraphs(
   const [first] = paragraphs;
   const isTopLevel = ({ isListItem, left }: Paragraph): boolean =>
     isListItem === first?.isListItem && left <= first.left + 1;
-  return paragraphs
-    .filter((paragraph) => !isTableHeaderRow(paragraph))
-    .map((paragraph) =>
-      type === 'experience' && isTopLevel(paragraph) ? convertJobSentence(paragraph) : paragraph,
-    )
-    .flatMap((paragraph) =>
-      type === 'projects' && isTopLevel(paragraph) ? splitNamedDescription(paragraph) : [paragraph],
-    );
+  const rows = paragraphs.filter((paragraph) => !isTableHeaderRow(paragraph));
+  if (type === 'experience')
+    return rows.map((row) => (isTopLevel(row) ? convertJobSentence(row) : row));
+  if (type === 'projects')
+    return rows.flatMap((row) => (isTopLevel(row) ? splitNamedDescription(row) : [row]));
+  return rows;
 }

@@ -1,6 +1,6 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
-import { type Paragraph, getStyleKey } from '../documentLine';
+import { type Paragraph, type TextStyle, hasSameStyle } from '../documentLine';
 import { hasHeaderDate } from './hasHeaderDate';
 import { isProse } from './isProse';
 
@@ -8,7 +8,7 @@ import { isProse } from './isProse';
 export interface SectionShape {
   type: DetailSectionType;
   /** The style of the first paragraph, when descriptions have another. */
-  leadStyle: string | null;
+  leadStyle: TextStyle | null;
   /** The section is a list, whose top-level items name the entries. */
   isList: boolean;
   headerLeft: number;
@@ -33,17 +33,16 @@ export function describeSection(
   first: Paragraph,
   type: DetailSectionType,
 ): SectionShape {
-  const firstStyle = getStyleKey(first);
   const isDescription = ({ isListItem, text }: Paragraph): boolean =>
     isListItem ? !first.isListItem : isProse(text) && (hasPositions(type) || text.endsWith('.'));
   const others = paragraphs.slice(1);
-  const sameStyled = others.filter((paragraph) => getStyleKey(paragraph) === firstStyle);
+  const sameStyled = others.filter((paragraph) => hasSameStyle(paragraph, first));
   const isDistinct =
     sameStyled.length < others.length &&
     !sameStyled.some((paragraph) => paragraph.leadLength === 0 && isDescription(paragraph));
   return {
     type,
-    leadStyle: isDistinct ? firstStyle : null,
+    leadStyle: isDistinct ? first : null,
     isList: first.isListItem,
     headerLeft: first.left,
     dateIndex: paragraphs
@@ -53,5 +52,5 @@ export function describeSection(
 }
 
 export function hasLeadStyle(paragraph: Paragraph, shape: SectionShape): boolean {
-  return getStyleKey(paragraph) === shape.leadStyle;
+  return shape.leadStyle !== null && hasSameStyle(paragraph, shape.leadStyle);
 }

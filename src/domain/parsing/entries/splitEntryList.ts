@@ -24,6 +24,8 @@ const CREDENTIAL_PATTERN = new RegExp(
 const COURT_PATTERN = /\bcourts?\b|\bcircuit\b|\bbar\b|^district of |^(?:[A-Z]\.){3,4}$/i;
 const EARLIER_LABEL_PATTERN =
   /^(?:earl(?:y|ier)|previous(?:ly)?|prior|past|formerly|additional|other)(?: (?:work|career|employment|experience|roles?|positions?|jobs?)){0,2}(?::| [–—-])\s/i;
+const CAPITALIZED_PATTERN = /^\p{Lu}/u;
+const SEPARATE_DATE_PATTERN = /(?:\)|[,:–—-] (?:\p{L}+\.? )?[\d/]{4,7})$/u;
 
 function removeDate(text: string): string {
   const date = findDateRange(text);
@@ -37,7 +39,7 @@ function isJob(name: string): boolean {
 function namesEntry(name: string, type: DetailSectionType): boolean {
   if (hasPositions(type)) return isJob(name);
   if (type === 'education') return getDegreeScore(name) > 2 && !/^(?:major|minor)/i.test(name);
-  return /^\p{Lu}/u.test(name) && !VALIDITY_PATTERN.test(name) && !isProse(name);
+  return CAPITALIZED_PATTERN.test(name) && !VALIDITY_PATTERN.test(name) && !isProse(name);
 }
 
 function splitAfterDates(text: string): string[] {
@@ -49,7 +51,7 @@ function splitAfterDates(text: string): string[] {
 
 /** True unless a year could be part of a name, as in "Innovation Award 2019 | Acme | 2020". */
 function endsWithSeparateDate(text: string): boolean {
-  return /(?:\)|[,:–—-] (?:\p{L}+\.? )?[\d/]{4,7})$/u.test(text);
+  return SEPARATE_DATE_PATTERN.test(text);
 }
 
 /** Splits "Lead (2019–2022); Analyst (2016–2019), Acme". Text after the last date is added to each item. */

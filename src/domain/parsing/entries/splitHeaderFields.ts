@@ -22,8 +22,10 @@ export interface HeaderFields extends LocatedParts, Pick<Entry, 'startDate' | 'e
   remarks: string[];
 }
 
-interface HeaderDate extends DateRangeMatch {
+interface HeaderDate {
+  match: DateRangeMatch;
   lineIndex: number;
+  lineText: string;
 }
 
 const FIELD_SEPARATOR_PATTERN =
@@ -44,23 +46,29 @@ function findLineDate(text: string): DateRangeMatch | null {
     : findDateRange(text);
 }
 
+function isMainRange({ match, lineText }: HeaderDate): boolean {
+  return match.isRange && !/dean|honou?r roll/i.test(lineText);
+}
+
+function isOwnField({ match: { start }, lineText }: HeaderDate): boolean {
+  return /(?:^|[\t|·•] ?)$/.test(lineText.slice(Math.max(0, start - 3), start));
+}
+
 /** The header's first date range, or else the first date that is a field of its own, or else any but an expiry date. */
 function findHeaderDate(texts: readonly string[]): HeaderDate | undefined {
-  const dates = texts.flatMap((text, lineIndex) => {
-    const date = findLineDate(text);
-    const isExpiry = date && !date.isRange && EXPIRY_PATTERN.test(text.slice(0, date.end));
-    return date && !isExpiry ? [{ ...date, lineIndex }] : [];
+  const dates: HeaderDate[] = [];
+  texts.forEach((lineText, lineIndex) => {
+    const match = findLineDate(lineText);
+    const isExpiry = match && !match.isRange && EXPIRY_PATTERN.test(lineText.slice(0, match.end));
+    if (match && !isExpiry) dates.push({ match, lineIndex, lineText });
   });
-  const standsAlone = ({ lineIndex, start }: HeaderDate): boolean =>
-    /(?:^|[\t|·•] ?)$/.test(texts[lineIndex]?.slice(Math.max(0, start - 3), start) ?? '');
-  const isMainRange = ({ isRange, lineIndex }: HeaderDate): boolean =>
-    isRange && !/dean|honou?r roll/i.test(texts[lineIndex] ?? '');
-  return dates.find(isMainRange) ?? dates.find(standsAlone) ?? dates[0];
+  return dates.find(isMainRange) ?? dates.find(isOwnField) ?? dates[0];
 }
 
 /** Replaces a range of `text` by a cell break. Inside brackets, it joins what is left instead. */
 function removeRange(text: string, start: number, end: number): string {
-  const [before, after] = [text.slice(0, start), text.slice(end)];
+  const before = text.slice(0, start);
+  const after = text.slice(end);
   if (before.lastIndexOf('(') <= before.lastIndexOf(')'))
     return `${before}\t${after.replace(/^\./, '')}`;
   const separator = /\($/.test(before) || /^\)/.test(after) ? '' : ', ';
@@ -74,7 +82,7 @@ function takeDetails(
   extra: Entry['extra'],
   isFirstLine: boolean,
 ): string {
-  return [...EXTRA_FIELD_KEYS[type]].reverse().reduce((remainingText, key) => {
+  return EXTRA_FIELD_KEYS[type].reduceRight((remainingText, key) => {
     const detail = extra[key] ? null : findEntryDetail(remainingText, key);
     const start = remainingText.indexOf(detail?.source ?? '');
     // A project may be named after its domain.
@@ -92,7 +100,9 @@ function isRemark({ text }: HeaderPart): boolean {
 function createPart(text: string, paragraph: Paragraph | undefined, lineIndex: number): HeaderPart {
   // A client stands for the employer only when no employer is named above it.
   const clientLabel = lineIndex === 0 ? /^client ?: /i.exec(text) : null;
-  const label = (clientLabel ?? FIELD_LABEL_PATTERN.exec(`${text} `))?.[0] ?? '';
+  const label = text.includes(':')
+    ? ((clientLabel ?? FIELD_LABEL_PATTERN.exec(`${text} `))?.[0] ?? '')
+    : '';
   const isMainCell = paragraph?.text.startsWith(text, paragraph.mainCellIndex);
   const labeledField = TITLE_LABEL_PATTERN.test(label) ? 'title' : 'org';
   return {
@@ -111,7 +121,7 @@ export function splitHeaderFields(
   const extra: Entry['extra'] = {};
   const texts = header.map(({ text }, index) => takeDetails(text, type, extra, index === 0));
   const date = findHeaderDate(texts);
-  if (date) texts[date.lineIndex] = removeRange(texts[date.lineIndex] ?? '', date.start, date.end);
+  if (date) texts[date.lineIndex] = removeRange(date.lineText, date.match.start, date.match.end);
   const parts = texts
     .flatMap((text, index) =>
       splitOutsideBrackets(text, FIELD_SEPARATOR_PATTERN).map((partText) =>
@@ -135,8 +145,8 @@ export function splitHeaderFields(
   return {
     location: located.location,
     parts: located.parts,
-    startDate: date?.startDate ?? null,
-    endDate: date?.endDate ?? null,
+    startDate: date?.match.startDate ?? null,
+    endDate: date?.match.endDate ?? null,
     extra,
     remarks: remarkParts.map(({ text }) => text),
   };

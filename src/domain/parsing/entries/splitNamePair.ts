@@ -1,6 +1,6 @@
 import type { DetailSectionType } from '@/types/resume.types';
 
-import { listMatches, maskBrackets, trimSeparators } from '../textShape';
+import { listMatches, maskBrackets, startsWithLowerCaseLetter, trimSeparators } from '../textShape';
 import {
   getDegreeScore,
   getOrganizationScore,
@@ -77,7 +77,7 @@ function isInsideName(text: string, { start, end, weight }: Cut, type: DetailSec
   const allowsComma = type === 'certifications' || type === 'awards';
   return (
     /[:/]/.test(text.slice(start, end)) ||
-    /^\p{Ll}/u.test(right) ||
+    startsWithLowerCaseLetter(right) ||
     (weight <= COMMA_WEIGHT && !allowsComma)
   );
 }

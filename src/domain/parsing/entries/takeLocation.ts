@@ -12,6 +12,7 @@ export interface LocatedParts {
 
 const PIECE_SEPARATOR_PATTERN = /(, | [–—-] )/;
 const STATE_CODE_PATTERN = /^(?!U[KS]A?$)[A-Z]{2,3}\b/;
+const EMPLOYER_AND_TOWN_PATTERN = /^([^-]+)-(\p{Lu}[^-]+)$/u;
 
 /** Splits "Acme, Austin, TX", "Acme – Austin, TX" and "Acme (Remote)" into name and location. */
 export function splitTrailingLocation(text: string): [name: string, location: string] {
@@ -55,7 +56,7 @@ function recoverOrganization(
     first && countNames(parts, type) === 1 && getTitleEvidence(first.text, type) > 0;
   if (!lacksOrganization) return { location, parts };
   // Indeed writes "Globex-Austin, TX".
-  const [, employer, town] = isLocation(name) ? [] : (/^([^-]+)-(\p{Lu}[^-]+)$/u.exec(name) ?? []);
+  const [, employer, town] = isLocation(name) ? [] : (EMPLOYER_AND_TOWN_PATTERN.exec(name) ?? []);
   const isUnknownTown =
     regions.length > 0 && !isLocation(name) && !STATE_CODE_PATTERN.test(regions[0] ?? '');
   if (!isUnknownTown && !town) return { location, parts };

@@ -36,7 +36,7 @@ function hasKey(value: unknown, key: string): boolean {
 /** Reads the app's own JSON export or a JSON Resume. Throws `ImportError` for other text. */
 export function parseResumeJson(text: string, createId: () => string): ResumeDraft {
   const value = parseJson(unwrapJson(text));
-  if (value === undefined) throw new ImportError('damaged');
+  if (value === undefined) throw new ImportError('invalidJson');
 
   const exportedResume = exportedResumeSchema.safeParse(value);
   if (exportedResume.success) {

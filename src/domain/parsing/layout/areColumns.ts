@@ -12,9 +12,12 @@ const MAX_SIDEBAR_OFFSET = 6;
 const BASELINE_TOLERANCE = 0.3;
 const MAX_ALIGNED_RATIO = 0.7;
 
+function isHeadingRow(row?: Row): boolean {
+  return row?.length === 1 && isHeadingSegment(row[0]);
+}
+
 /** Headings that stand alone in their row and have other text below them. */
 function listColumnHeadings(rows: readonly Row[]): Segment[] {
-  const isHeadingRow = (row?: Row): boolean => row?.length === 1 && isHeadingSegment(row[0]);
   return rows
     .filter((row, index) => isHeadingRow(row) && rows[index + 1] && !isHeadingRow(rows[index + 1]))
     .map(([heading]) => heading);
@@ -28,15 +31,19 @@ function isSameLevel(left: Segment, right: Segment): boolean {
   );
 }
 
-/** The fraction of rows that are neither headings nor the dates and locations of entries. */
-function getContentRatio(rows: readonly Row[]): number {
-  return rows.filter(([first]) => getSegmentKind(first) === 'content').length / rows.length;
+function isContentRow(row: Row): boolean {
+  return getSegmentKind(row[0]) === 'content';
+}
+
+/** True when enough rows are neither headings nor the dates and locations of entries. */
+function hasEnoughContent(rows: readonly Row[]): boolean {
+  return rows.filter(isContentRow).length / rows.length >= MIN_CONTENT_RATIO;
 }
 
 /** The fraction of `rows` that are on the baseline of one of `otherRows`. */
 function getAlignedRatio(rows: readonly Row[], otherRows: readonly Row[]): number {
   const alignedRows = rows.filter(([{ baseline, size }]) =>
-    otherRows.some(([other]) => Math.abs(other.baseline - baseline) < size * BASELINE_TOLERANCE),
+    otherRows.some((other) => Math.abs(other[0].baseline - baseline) < size * BASELINE_TOLERANCE),
   );
   return alignedRows.length / rows.length;
 }
@@ -58,6 +65,22 @@ function isUntitledSidebar(sidebarRows: readonly Row[], mainRows: readonly Row[]
   );
 }
 
+function hasIndependentSides(
+  leftRows: readonly Row[],
+  rightRows: readonly Row[],
+  isHeadedOnBothSides: boolean,
+): boolean {
+  // A gutter label such as "Other" has the words of a heading, but is on the baseline of its text.
+  if (isHeadedOnBothSides) {
+    const rightTop = rightRows[0]?.[0].baseline ?? 0;
+    const rowsBeside = leftRows.filter(([first]) => first.baseline >= rightTop);
+    return getAlignedRatio(rowsBeside, rightRows) !== 1;
+  }
+  return leftRows.length < rightRows.length
+    ? isUntitledSidebar(leftRows, rightRows)
+    : isUntitledSidebar(rightRows, leftRows);
+}
+
 /**
  * Whether two sides of a vertical gap are read one after the other. The gap alone is not enough,
  * because gutters of dates and headings leave one too: each side needs content of its own.
@@ -75,19 +98,11 @@ export function areColumns(
     Math.max(leftRows.length, rightRows.length) >= MIN_MAIN_ROW_COUNT &&
     Math.max(...headingCounts) > 0;
   if (!continuesColumns && !mayHaveSidebar && Math.min(...headingCounts) === 0) return false;
-  const contentRatio = Math.min(getContentRatio(leftRows), getContentRatio(rightRows));
-  if (!(contentRatio > 0)) return false;
+  if (leftRows.length === 0 || rightRows.length === 0) return false;
   if (leftHeadings.some((left) => rightHeadings.some((right) => isSameLevel(left, right))))
-    return true;
-  if (contentRatio < MIN_CONTENT_RATIO) return false;
-  if (continuesColumns) return true;
-  // A gutter label such as "Other" has the words of a heading, but is on the baseline of its text.
-  if (Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1) {
-    const rightTop = rightRows[0]?.[0].baseline ?? 0;
-    const rowsBeside = leftRows.filter(([first]) => first.baseline >= rightTop);
-    return getAlignedRatio(rowsBeside, rightRows) !== 1;
-  }
-  return leftRows.length < rightRows.length
-    ? isUntitledSidebar(leftRows, rightRows)
-    : isUntitledSidebar(rightRows, leftRows);
+    return leftRows.some(isContentRow) && rightRows.some(isContentRow);
+  const isHeadedOnBothSides = Math.min(...headingCounts) > 0 && Math.max(...headingCounts) > 1;
+  if (!continuesColumns && !hasIndependentSides(leftRows, rightRows, isHeadedOnBothSides))
+    return false;
+  return hasEnoughContent(leftRows) && hasEnoughContent(rightRows);
 }

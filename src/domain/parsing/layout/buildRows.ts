@@ -20,9 +20,10 @@ export function groupIntoRows<Item extends Pick<TextFragment, 'baseline' | 'size
 ): [Item, ...Item[]][] {
   return splitIntoRuns(
     [...items].sort((first, second) => first.baseline - second.baseline),
-    (item, previous, [first = previous]) =>
+    (item, previous, row) =>
       item.baseline - previous.baseline > BASELINE_PRECISION &&
-      item.baseline - first.baseline > MAX_BASELINE_OFFSET * Math.min(item.size, first.size * 1.6),
+      item.baseline - row[0].baseline >
+        MAX_BASELINE_OFFSET * Math.min(item.size, row[0].size * 1.6),
   ).map((row) => row.sort((first, second) => first.left - second.left));
 }
 
@@ -81,10 +82,13 @@ function cleanFragment(fragment: TextFragment): TextFragment {
 /** Joins the fragments of a page into segments, without icons, and groups them by baseline. */
 export function buildRows(page: PositionedPage, getFace: GetFace): Row[] {
   const fragments = page.fragments.map(cleanFragment).filter((fragment) => fragment.text.trim());
-  const segments = groupIntoRows(removeIcons(fragments, getFace))
-    .map((row) => row.filter((fragment, index) => !isOverprint(fragment, row[index - 1])))
-    .flatMap((row) => splitIntoRuns(row, startsSegment))
-    .map((run) => joinFragments(run, getFace));
-  for (const segment of segments) segment.links = findLinks(page.links, segment);
+  const segments: Segment[] = [];
+  for (const row of groupIntoRows(removeIcons(fragments, getFace))) {
+    const printedRow = row.filter((fragment, index) => !isOverprint(fragment, row[index - 1]));
+    for (const run of splitIntoRuns(printedRow, startsSegment))
+      segments.push(joinFragments(run, getFace));
+  }
+  if (page.links.length > 0)
+    for (const segment of segments) segment.links = findLinks(page.links, segment);
   return groupIntoRows(segments);
 }

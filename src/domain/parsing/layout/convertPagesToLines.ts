@@ -1,6 +1,6 @@
 import type { DocumentLine, TextCell } from '../documentLine';
 import { isDateText } from '../findDateRange';
-import { startsInLowerCase } from '../textShape';
+import { startsWithLowerCaseWord } from '../textShape';
 import { buildRows } from './buildRows';
 import { groupFontsIntoFaces } from './groupFontsIntoFaces';
 import { mergeLeftGutter } from './mergeLeftGutter';
@@ -25,7 +25,7 @@ function mayOverflow({ text }: Segment): boolean {
 }
 
 function showsWrap([{ text }]: Row): boolean {
-  return text.includes(' ') && (startsInLowerCase(text) || / (?:of|in|and)$/.test(text));
+  return text.includes(' ') && (startsWithLowerCaseWord(text) || / (?:of|in|and)$/.test(text));
 }
 
 function findRightEdge({ rows, rightLimit }: TextBlock): number {
@@ -75,7 +75,7 @@ function convertRow(row: Row, previousRow: Row | undefined, rightEdge: number): 
     spaceBefore:
       previousBaseline === undefined ? null : (main.baseline - previousBaseline) / main.size,
     secondCellStyle: row.slice(1).find((segment) => !isDateText(segment.text)) ?? row[1],
-    links: row.length === 1 ? row[0].links : row.flatMap((segment) => segment.links),
+    links: row.some(({ links }) => links.length > 0) ? row.flatMap(({ links }) => links) : [],
     rightEdge,
     isListItem: false,
     startsColumn: false,

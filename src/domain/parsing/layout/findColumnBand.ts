@@ -1,6 +1,6 @@
 import { splitIntoRuns } from '../textShape';
 import { areColumns } from './areColumns';
-import type { Row, Segment } from './pageLayout';
+import type { Row } from './pageLayout';
 import { getSegmentKind, isHeadingSegment } from './segmentKind';
 
 /** Consecutive rows that a vertical gap divides into two independent columns. */
@@ -38,8 +38,10 @@ export function crossesBoundary(row: Row, boundary: number): boolean {
 
 /** The part of each row on one side of `boundary`. */
 export function takeSide(rows: readonly Row[], boundary: number, side: Side): Row[] {
-  const isOnSide = ({ left }: Segment): boolean => left < boundary === (side === 'left');
-  return rows.map((row) => row.filter(isOnSide)).filter((row): row is Row => row.length > 0);
+  const isLeft = side === 'left';
+  return rows
+    .map((row) => row.filter(({ left }) => left < boundary === isLeft))
+    .filter((row): row is Row => row.length > 0);
 }
 
 function hasOnlyEntryDetails(rows: readonly Row[]): boolean {

@@ -2,13 +2,15 @@ import type { TextFragment } from './pageLayout';
 
 /** One word with a bold prefix proves nothing; a split typeface alternates in many words. */
 const MIN_SHARED_WORD_COUNT = 2;
+const TRAILING_LETTER_PATTERN = /\p{L}$/u;
+const LEADING_LETTER_PATTERN = /^\p{L}/u;
 
 function continuesWord(previous: TextFragment, fragment: TextFragment): boolean {
   return (
     Math.abs(fragment.left - previous.right) < fragment.size * 0.08 &&
     Math.abs(fragment.baseline - previous.baseline) < 1 &&
-    /\p{L}$/u.test(previous.text.slice(-2)) &&
-    /^\p{L}/u.test(fragment.text)
+    TRAILING_LETTER_PATTERN.test(previous.text.slice(-2)) &&
+    LEADING_LETTER_PATTERN.test(fragment.text)
   );
 }
 

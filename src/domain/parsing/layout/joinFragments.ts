@@ -1,5 +1,6 @@
 import { isListMarker } from '../lines/listMarkers';
 import { isLetterSpaced, removeLetterSpacing } from '../lines/removeLetterSpacing';
+import { containsLetter, containsLetterOrDigit } from '../textShape';
 import type { Segment, TextFragment } from './pageLayout';
 
 /** A gap wider than this many font sizes is a space. */
@@ -25,7 +26,7 @@ function combineAccents(text: string): string {
 }
 
 function isWord({ text }: TextFragment): boolean {
-  return /[\p{L}\d]/u.test(text) && !isListMarker(text.trim());
+  return containsLetterOrDigit(text) && !isListMarker(text.trim());
 }
 
 /** Joins fragments that follow each other. The style is that of the first word. */
@@ -49,7 +50,7 @@ export function joinFragments(
         fragment.text.startsWith(' '));
     const changesFace =
       !leadLength && fragment.left > firstWord.left && getFace(fragment.font) !== face;
-    if (changesFace && (hasSpace || /^[,:] /.test(fragment.text)) && /\p{L}/u.test(fragment.text))
+    if (changesFace && (hasSpace || /^[,:] /.test(fragment.text)) && containsLetter(fragment.text))
       leadLength = text.length;
     // Alone, "o f" is too short to show that it is letter-spaced.
     const words = isSpacedRun

@@ -74,7 +74,9 @@ function isBelowLabel({ bodyLeft, lastLine }: GutterLabel, segment: Segment): bo
 export function mergeLeftGutter(rows: readonly Row[], rightEdge: number): Row[] {
   const mergedRows: Row[] = [];
   let label: GutterLabel | null = null;
-  for (const [index, [first, second, ...rest]] of rows.entries()) {
+  for (const [index, sourceRow] of rows.entries()) {
+    const first = sourceRow[0];
+    const second = sourceRow[1];
     if (label && isBelowLabel(label, first)) {
       const isWrapped = isWrappedLabel(label.row[0], first);
       if (
@@ -85,11 +87,11 @@ export function mergeLeftGutter(rows: readonly Row[], rightEdge: number): Row[] 
           label.row[0] = { ...label.row[0], text: `${label.row[0].text} ${first.text}` };
         else label.row.push(first);
         label.lastLine = first;
-        if (second) mergedRows.push([second, ...rest]);
+        if (second) mergedRows.push([second, ...sourceRow.slice(2)]);
         continue;
       }
     }
-    const row: Row = second ? [first, second, ...rest] : [first];
+    const row: Row = [...sourceRow];
     if (second && second.left - first.left < MAX_GUTTER_RATIO * (rightEdge - first.left)) {
       label = { row, bodyLeft: second.left, lastLine: first };
     }

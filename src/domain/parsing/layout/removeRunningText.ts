@@ -1,6 +1,6 @@
 import { containsContactDetail } from '../contactPatterns';
 import { isPageLabel } from '../lines/isPageLabel';
-import type { PageRows, Row } from './pageLayout';
+import type { PageRows, Row, Segment } from './pageLayout';
 
 /** The fraction of the page height that a header and a footer can occupy. */
 const HEADER_RATIO = 0.12;
@@ -36,7 +36,12 @@ function isRunningLabel(text: string, name: string): boolean {
 /** Removes page numbers, and running headers and footers. Page 1 keeps its name and contact details. */
 export function removeRunningText(pages: readonly PageRows[]): PageRows[] {
   const firstRows = pages[0]?.rows ?? [];
-  const nameSegment = firstRows.flat().sort((first, second) => second.size - first.size)[0];
+  const nameSegment = firstRows
+    .flat()
+    .reduce<Segment | undefined>(
+      (largest, segment) => (segment.size > (largest?.size ?? 0) ? segment : largest),
+      undefined,
+    );
   const name = nameSegment?.text.toLowerCase() ?? '';
   const keyCounts = new Map<string, number>();
   for (const key of pages.flatMap((page) => [...new Set(listMarginRows(page).map(getRowKey))])) {

@@ -6,6 +6,7 @@ import { isDateText } from '../findDateRange';
 import { isLocation } from '../locations';
 import { memoizeByText } from '../memoizeByText';
 import { MONTH_SOURCE } from '../parseResumeDate';
+import { containsLetter } from '../textShape';
 import type { Segment } from './pageLayout';
 
 export type SegmentKind = 'heading' | 'headingPart' | 'entryDetail' | 'content';
@@ -22,7 +23,7 @@ const classifyText = memoizeByText((text): SegmentKind => {
     return classifyHeading(text) ? 'heading' : 'headingPart';
   }
   const isPartOfDate =
-    /\d/.test(text) && !/\p{L}/u.test(text.replace(DATE_WORD_PATTERN, '')) && !findPhone(text);
+    /\d/.test(text) && !containsLetter(text.replace(DATE_WORD_PATTERN, '')) && !findPhone(text);
   return isPartOfDate || isDateText(text) || isLocation(text) ? 'entryDetail' : 'content';
 });
 
@@ -31,6 +32,10 @@ export function getSegmentKind(segment: Segment): SegmentKind {
   return segment.text.length > MAX_DETAIL_LENGTH ? 'content' : classifyText(segment.text);
 }
 
+const isCompleteHeading = memoizeByText(
+  (text): boolean => isHeadingText(text) && classifyHeading(text) !== null,
+);
+
 export function isHeadingSegment({ text }: Segment): boolean {
-  return isHeadingText(text) && classifyHeading(text) !== null;
+  return text.length <= MAX_DETAIL_LENGTH && isCompleteHeading(text);
 }

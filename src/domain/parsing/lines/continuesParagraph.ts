@@ -6,7 +6,7 @@ import { getDegreeScore, getSchoolScore } from '../entries/fieldScores';
 import { isProse } from '../entries/isProse';
 import { findDateRange, isDateText } from '../findDateRange';
 import { countLocationParts, isLocation } from '../locations';
-import { isConnector, startsInLowerCase } from '../textShape';
+import { isConnector, startsWithLowerCaseWord } from '../textShape';
 import { type WrapStyle, getMaxLineDistance } from './wrapStyle';
 
 /** The end of a paragraph, which the next line may continue. */
@@ -27,6 +27,9 @@ const MAX_HANGING_INDENT = 3;
 const INDENT_TOLERANCE = 2;
 /** Allows for a first word whose letters are wider than the line's average. */
 const WORD_WIDTH_MARGIN = 1.15;
+const LABEL_PATTERN = /^[\p{L} &/-]{2,30}: /u;
+const CAPITALIZED_PHRASE_PATTERN = /^\p{Lu}\S* \S/u;
+const SENTENCE_START_PATTERN = /^\p{Lu}\S+ [\p{Ll}\d]/u;
 
 /** An upper estimate of the width of the first word of `cell` and a space. */
 function estimateFirstWordWidth({ text, left, right }: TextCell): number {
@@ -64,10 +67,10 @@ export function endsMidPhrase(text: string): boolean {
 
 /** True for text that starts a field of its own, such as a label, a date range or an address. */
 function startsField(text: string, previousText: string): boolean {
-  if (/^[\p{L} &/-]{2,30}: /u.test(text) || findDateRange(text)?.isRange) return true;
+  if (LABEL_PATTERN.test(text) || findDateRange(text)?.isRange) return true;
   if (isProse(previousText)) return false;
   const endsWithField =
-    (/\([A-Z]{2,6}\)$/.test(previousText) && /^\p{Lu}\S* \S/u.test(text)) ||
+    (/\([A-Z]{2,6}\)$/.test(previousText) && CAPITALIZED_PHRASE_PATTERN.test(text)) ||
     findDateRange(previousText)?.end === previousText.length ||
     countLocationParts(previousText.split(', ')) > 1;
   const isSchoolBelowDegree =
@@ -125,7 +128,7 @@ function continuesPlainText(
   const isSentenceEnd = /[.!?]$/.test(lastCell.text);
   if (isSentenceEnd && (line.spaceBefore === null || style.lineDistance === null)) return false;
   // Where list markers are graphics, a capitalised verb is the only sign of the next item.
-  return !(/^\p{Lu}\S+ [\p{Ll}\d]/u.test(cell.text) && startsWithActionVerb(cell.text));
+  return !(SENTENCE_START_PATTERN.test(cell.text) && startsWithActionVerb(cell.text));
 }
 
 /** Whether `line` is the result of a line wrap, rather than the start of a paragraph. */
@@ -144,7 +147,7 @@ export function continuesParagraph(
   if (Math.abs(line.size - lastLine.size) > SIZE_TOLERANCE && lastLine.leadLength === 0)
     return false;
 
-  if (startsInLowerCase(cell.text) && !/^[^ ]+:/.test(cell.text)) {
+  if (startsWithLowerCaseWord(cell.text) && !/^[^ ]+:/.test(cell.text)) {
     const isOpen =
       (firstLine.isListItem || lastCell.text.length > MIN_WRAPPED_LENGTH) &&
       !/[.!?]$/.test(lastCell.text) &&

@@ -1,5 +1,5 @@
 import type { DocumentLine, TextCell } from '../documentLine';
-import { findMostCommon, startsInLowerCase } from '../textShape';
+import { findMostCommon, startsWithLowerCaseWord } from '../textShape';
 import { cleanText } from './cleanText';
 import { removeLetterSpacing } from './removeLetterSpacing';
 
@@ -33,7 +33,7 @@ export function splitIntoCells(text: string, indent = 0): TextCell[] {
 /** The line length at which the text was hard-wrapped, or null when nothing shows that it was. */
 function findWrapLength(rows: readonly string[]): number | null {
   const wrappedLengths = rows.flatMap((row, index) =>
-    row.length >= MIN_WRAP_LENGTH && startsInLowerCase(rows[index + 1]?.trim() ?? '')
+    row.length >= MIN_WRAP_LENGTH && startsWithLowerCaseWord(rows[index + 1]?.trim() ?? '')
       ? [row.length]
       : [],
   );
@@ -66,9 +66,7 @@ export function convertTextToLines(text: string): DocumentLine[] {
   const distances = rows.map(({ index }, order) => index - (rows[order - 1]?.index ?? index));
   // Text with an empty line after every line has a usual distance of 2.
   const isDoubleSpaced = !distances.includes(1);
-  const usualDistance = isDoubleSpaced
-    ? findMostCommon(distances.map((value) => [value, 1])) || 1
-    : 1;
+  const usualDistance = isDoubleSpaced ? findMostCommon(distances, (distance) => distance) || 1 : 1;
   const wrapLength = findWrapLength(rows.map(({ row }) => row));
 
   return rows

@@ -1,4 +1,5 @@
 import { findUrl } from '../contactPatterns';
+import { startsWithLowerCaseLetter } from '../textShape';
 
 /** First halves that keep their hyphen when a line breaks after them. */
 const COMPOUND_PREFIX_PATTERN =
@@ -6,6 +7,8 @@ const COMPOUND_PREFIX_PATTERN =
 /** Second halves that are words of their own in compounds. */
 const COMPOUND_SUFFIX_PATTERN =
   /^(?:based|driven|facing|focused|oriented|level|time|term|scale|wide|up|to|end|led|free|friendly|making|solving|specific|related|critical|functional|winning|paced|year|person|bed|quality|party|site|house)\b/;
+const WORD_PATTERN = /^\W?\p{L}+$/u;
+const TRAILING_HYPHEN_PATTERN = /\p{L}-$/u;
 
 /**
  * What joins `nextText` to a line that ends in `text`. A hyphen that only breaks a word is removed
@@ -27,8 +30,8 @@ export function joinLineText(
   const prefix = lastWord.slice(0, -1);
   const isBrokenWord =
     isHyphenated &&
-    /^\W?\p{L}+$/u.test(prefix) &&
-    /^\p{Ll}/u.test(nextText) &&
+    WORD_PATTERN.test(prefix) &&
+    startsWithLowerCaseLetter(nextText) &&
     !COMPOUND_PREFIX_PATTERN.test(prefix) &&
     !COMPOUND_SUFFIX_PATTERN.test(nextText);
   return { removedLength: isBrokenWord ? 1 : 0, separator: '' };
@@ -43,7 +46,8 @@ export function usesHyphenation(texts: readonly string[]): boolean {
   return texts.some((text, index) => {
     const nextText = texts[index + 1] ?? '';
     return (
-      /\p{L}-$/u.test(text.slice(-3)) &&
+      text.endsWith('-') &&
+      TRAILING_HYPHEN_PATTERN.test(text.slice(-3)) &&
       WORD_ENDING_PATTERN.test(nextText) &&
       !COMPOUND_SUFFIX_PATTERN.test(nextText)
     );

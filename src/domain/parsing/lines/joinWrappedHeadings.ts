@@ -1,5 +1,5 @@
-import { classifyHeading } from '../classifyHeading';
-import { type DocumentLine, getLineText, getStyleKey } from '../documentLine';
+import { MAX_HEADING_LENGTH, classifyHeading } from '../classifyHeading';
+import { type DocumentLine, getLineText, hasSameStyle } from '../documentLine';
 import { splitIntoRuns } from '../textShape';
 
 const MAX_HEADING_LINE_DISTANCE = 1.7;
@@ -7,9 +7,11 @@ const MAX_HEADING_LINE_DISTANCE = 1.7;
 function continuesHeading(line: DocumentLine, previous: DocumentLine): boolean {
   if (line.rightEdge === null || (line.spaceBefore ?? Infinity) > MAX_HEADING_LINE_DISTANCE)
     return false;
-  if (getStyleKey(line) !== getStyleKey(previous) || line.isListItem || previous.isListItem)
-    return false;
-  const [previousText, text] = [getLineText(previous), getLineText(line)];
+  if (line.isListItem || previous.isListItem) return false;
+  const previousText = getLineText(previous);
+  const text = getLineText(line);
+  if (previousText.length + text.length >= MAX_HEADING_LENGTH) return false;
+  if (!hasSameStyle(line, previous)) return false;
   const isOpen =
     /(?:&| and)$/i.test(previousText) ||
     /^(?:&|and )/i.test(text) ||

@@ -26,7 +26,8 @@ function findWrappedSeparator(
 export function moveWrappedSeparators(lines: readonly DocumentLine[]): DocumentLine[] {
   const separators = lines.map((line, index) => findWrappedSeparator(lines[index - 1], line));
   return lines.map((line, index) => {
-    const [leading, trailing] = [separators[index], separators[index + 1]];
+    const leading = separators[index];
+    const trailing = separators[index + 1];
     if (!leading && !trailing) return line;
     const cells = line.cells.map((cell, cellIndex) => {
       const text = leading && cellIndex === 0 ? cell.text.slice(2) : cell.text;

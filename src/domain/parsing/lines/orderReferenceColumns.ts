@@ -4,12 +4,13 @@ import { isLocation } from '../locations';
 
 /** A `spaceBefore` that is larger than the line distance of any entry. */
 const ENTRY_SPACE = 3;
+const FULL_NAME_PATTERN = /^\p{Lu}[\p{L}.'’-]*(?: [\p{L}.'’-]+){1,4}$/u;
 
 /** Letters after a comma, as in "Ana Ruiz, RN", are not part of the name. */
 function isPersonName({ text }: TextCell): boolean {
   const [name = ''] = text.split(',');
   return (
-    /^\p{Lu}[\p{L}.'’-]*(?: [\p{L}.'’-]+){1,4}$/u.test(name) &&
+    FULL_NAME_PATTERN.test(name) &&
     getTitleScore(name) < 2 &&
     getOrganizationScore(name) < 2 &&
     !isLocation(text)

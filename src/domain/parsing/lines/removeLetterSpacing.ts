@@ -4,11 +4,13 @@ import { MAX_HEADING_LENGTH, splitIntoHeadingWords } from '../classifyHeading';
 const MIN_SINGLE_CHARACTER_RATIO = 0.6;
 
 const MIN_LETTER_COUNT = 3;
+const SINGLE_CHARACTER_PATTERN = /^[\p{L}\d]$/u;
+const WORD_END_PATTERN = /([\p{Ll}\d,])(?=\p{Lu})/gu;
 
 export function isLetterSpaced(text: string): boolean {
   if (text.length < 2 * MIN_LETTER_COUNT - 1 || /\S{5}/.test(text)) return false;
   const tokens = text.trim().split(' ');
-  const singleCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
+  const singleCount = tokens.filter((token) => SINGLE_CHARACTER_PATTERN.test(token)).length;
   return (
     singleCount >= MIN_LETTER_COUNT && singleCount >= tokens.length * MIN_SINGLE_CHARACTER_RATIO
   );
@@ -25,5 +27,5 @@ export function removeLetterSpacing(text: string): string {
   const letters = text.replace(/ /g, '');
   if (/[@/]/.test(letters)) return letters;
   const headingWords = letters.length <= MAX_HEADING_LENGTH ? splitIntoHeadingWords(letters) : null;
-  return headingWords?.join(' ') ?? letters.replace(/([\p{Ll}\d,])(?=\p{Lu})/gu, '$1 ');
+  return headingWords?.join(' ') ?? letters.replace(WORD_END_PATTERN, '$1 ');
 }

@@ -1,5 +1,5 @@
 import { type DocumentLine, getLineText } from '../documentLine';
-import { findMostCommon, startsInLowerCase } from '../textShape';
+import { findMostCommon, startsWithLowerCaseWord } from '../textShape';
 import { usesHyphenation } from './joinLineText';
 
 /** How a document wraps its text. */
@@ -27,15 +27,16 @@ export function findWrapStyle(lines: readonly DocumentLine[]): WrapStyle {
     ({ spaceBefore, isListItem }, index) =>
       spaceBefore &&
       !isListItem &&
-      startsInLowerCase(texts[index] ?? '') &&
+      startsWithLowerCaseWord(texts[index] ?? '') &&
       (texts[index - 1]?.length ?? 0) > MIN_WRAPPED_LENGTH,
   );
   return {
     lineDistance:
       findMostCommon(
-        continuations.map(({ spaceBefore }) => [Math.round((spaceBefore ?? 0) * 50) / 50, 1]),
+        continuations,
+        ({ spaceBefore }) => Math.round((spaceBefore ?? 0) * 50) / 50,
       ) ?? null,
-    size: findMostCommon(continuations.map(({ size }) => [size, 1])) ?? 0,
+    size: findMostCommon(continuations, ({ size }) => size) ?? 0,
     isHyphenated: usesHyphenation(texts),
   };
 }
@@ -46,12 +47,13 @@ export function getSectionWrapStyle(
   type: string,
   lines: readonly DocumentLine[],
 ): WrapStyle {
-  if (type !== 'skills' && type !== 'languages')
-    return { ...style, isRunningText: type === 'summary' };
-  const distances = lines
-    .slice(1)
-    .map(({ spaceBefore }) => [Math.round((spaceBefore ?? 0) * 10) / 10, 1] as const);
-  return { ...style, itemDistance: (findMostCommon(distances) ?? 0) - LINE_DISTANCE_TOLERANCE };
+  if (type === 'summary') return { ...style, isRunningText: true };
+  if (type !== 'skills' && type !== 'languages') return style;
+  const distance = findMostCommon(
+    lines.slice(1),
+    ({ spaceBefore }) => Math.round((spaceBefore ?? 0) * 10) / 10,
+  );
+  return { ...style, itemDistance: (distance ?? 0) - LINE_DISTANCE_TOLERANCE };
 }
 
 /** The greatest `spaceBefore` of a wrapped line. Smaller text often keeps the body's line height. */

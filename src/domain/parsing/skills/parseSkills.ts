@@ -1,7 +1,7 @@
 import type { SkillSectionType } from '@/types/resume.types';
 
 import { classifyHeading } from '../classifyHeading';
-import { type Paragraph, getStyleKey } from '../documentLine';
+import { type Paragraph, hasSameStyle } from '../documentLine';
 import { splitAtWhitespace, splitIntoRuns, trimSeparators } from '../textShape';
 import { flattenLanguageGrid } from './flattenLanguageGrid';
 import {
@@ -57,11 +57,7 @@ function getGroupType(
 /** Plain text does not show where it wrapped, but a lone item below a long list is the end of that list. */
 function isListRemainder(paragraph: Paragraph, previous: Paragraph, isLast: boolean): boolean {
   const { text } = previous;
-  if (
-    paragraph.isListItem ||
-    /[:\t]/.test(paragraph.text) ||
-    getStyleKey(paragraph) !== getStyleKey(previous)
-  )
+  if (paragraph.isListItem || /[:\t]/.test(paragraph.text) || !hasSameStyle(paragraph, previous))
     return false;
   if (text.lastIndexOf('(') > text.lastIndexOf(')')) return true;
   const isLongList =
@@ -108,7 +104,7 @@ function isGroupHeading(
     return next.isListItem && next.left > left + 3 && next.left < left + size * 5;
   const isAboveList = LIST_SEPARATOR_PATTERN.test(next.text) && !next.text.includes(':');
   if (next.isListItem || (isAboveList && classifyHeading(text))) return true;
-  const hasOwnStyle = getStyleKey(paragraph) !== getStyleKey(next);
+  const hasOwnStyle = !hasSameStyle(paragraph, next);
   return hasOwnStyle && (expectsHeadings || isAboveList) && !isSkillSentence(next.text);
 }
 
@@ -154,7 +150,7 @@ export function parseSkills(
   for (const [index, paragraph] of paragraphs.entries()) {
     if (assignLevels(paragraph.text, groups[groups.length - 1]?.skills ?? [])) continue;
     const matchesHeading =
-      !heading || (heading.isUsed && getStyleKey(heading.paragraph) === getStyleKey(paragraph));
+      !heading || (heading.isUsed && hasSameStyle(heading.paragraph, paragraph));
     const next = paragraphs[index + 1];
     if (
       matchesHeading &&

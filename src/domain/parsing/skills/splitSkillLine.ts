@@ -13,6 +13,7 @@ const SENTENCE_START_PATTERN =
   /^(?:also|i|able|ability|proficient|experienced?|familiar|skilled|knowledge|strong|excellent|good|solid|comfortable|capable|proven|extensive)\b/i;
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MAX_ITEM_LENGTH = 300;
+const RATED_LIST_PATTERN = /^([\p{L} ]{4,30}?) (?:in|with) (.+)$/u;
 
 /** A sentence is one skill; its commas do not separate a list. */
 export function isSkillSentence(text: string): boolean {
@@ -56,8 +57,7 @@ export function splitSkillLine(paragraph: Paragraph, isTable: boolean): SkillLin
     return { label: '', items: splitSkillList(paragraph.text.replace(/:\t/g, ': ')) };
   if (label && listText && (isLevel(listText) || isSpokenLanguage(label)))
     return { label: '', items: [collapseSpaces(`${label}: ${listText}`)] };
-  const [, level = '', ratedList = ''] =
-    /^([\p{L} ]{4,30}?) (?:in|with) (.+)$/u.exec(listText) ?? [];
+  const [, level = '', ratedList = ''] = RATED_LIST_PATTERN.exec(listText) ?? [];
   if (
     isLevel(level) &&
     (label || isSpokenLanguage(ratedList)) &&

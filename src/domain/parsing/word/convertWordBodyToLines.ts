@@ -5,6 +5,7 @@ import { cleanText } from '../lines/cleanText';
 import { splitIntoCells } from '../lines/convertTextToLines';
 import { isPageLabel } from '../lines/isPageLabel';
 import { isListMarker } from '../lines/listMarkers';
+import { containsLetterOrDigit } from '../textShape';
 
 /** An element of a Word document: a paragraph, run, text, hyperlink, table, row or cell. */
 export interface WordElement {
@@ -68,7 +69,7 @@ function convertParagraph(paragraph: WordElement): DocumentLine[] {
   const left = isListItem ? (Number(numbering?.level ?? 0) + 1) * LIST_LEVEL_INDENT : indentWidth;
 
   return spansByLine.map((spans, index) => {
-    const wordSpans = spans.filter(({ text }) => /[\p{L}\d]/u.test(text));
+    const wordSpans = spans.filter(({ text }) => containsLetterOrDigit(text));
     const [first] = wordSpans;
     const otherFaceSpan = wordSpans.find(({ face }) => face !== first?.face);
     const joinSpans = (items: Span[]): string =>
