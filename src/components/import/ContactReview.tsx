@@ -23,22 +23,26 @@ const CONTACT_FIELDS: readonly {
   { field: 'location', label: 'Location', inputProps: { autoCapitalize: 'words' } },
 ];
 
+/** A longer address would break in the middle beside its label on a phone. */
+const MAX_INLINE_EMAIL_LENGTH = 24;
+
 interface ContactRowProps {
   label: string;
   value: string;
+  /** Puts the label above the value. */
+  isStacked: boolean;
   onPress: () => void;
 }
 
-function ContactRow({ label, value, onPress }: ContactRowProps): ReactElement {
-  const { isNarrow } = useLayout();
+function ContactRow({ label, value, isStacked, onPress }: ContactRowProps): ReactElement {
   return (
     <Touchable
       aria-label={`${label} ${value || 'Not found'}, edit`}
       style={styles.row}
       onPress={onPress}
     >
-      <View style={[styles.texts, !isNarrow && styles.inlineTexts]}>
-        <AppText variant={isNarrow ? 'caption' : 'body'} tone="neutral" style={styles.label}>
+      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+        <AppText variant={isStacked ? 'caption' : 'body'} tone="neutral" style={styles.label}>
           {label}
         </AppText>
         <AppText weight="medium" tone={value ? 'default' : 'neutral'} style={styles.value}>
@@ -59,6 +63,8 @@ export interface ContactReviewProps {
 export function ContactReview({ contact, doubtfulPaths }: ContactReviewProps): ReactElement {
   const [importedContact] = useState(contact);
   const [openedFields, setOpenedFields] = useState<readonly ContactField[]>([]);
+  const { isWide, isNarrow } = useLayout();
+  const isStacked = isNarrow || (!isWide && importedContact.email.length > MAX_INLINE_EMAIL_LENGTH);
   const isDoubtful = (field: ContactField): boolean =>
     doubtfulPaths.includes(formatFieldPath({ kind: 'contact', field }));
   const isOpen = (field?: ContactField): boolean =>
@@ -93,6 +99,7 @@ export function ContactReview({ contact, doubtfulPaths }: ContactReviewProps): R
             <ContactRow
               label={label}
               value={contact[field]}
+              isStacked={isStacked}
               onPress={() => setOpenedFields([...openedFields, field])}
             />
             {!isOpen(CONTACT_FIELDS[index + 1]?.field) && <Divider />}
