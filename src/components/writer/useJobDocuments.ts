@@ -6,5 +6,5 @@ import type { DocumentKind, JobDocument } from '@/types/document.types';
 export function useJobDocuments(jobId: string | null, kind: DocumentKind): JobDocument[] {
   return useStoreValue('recordStore', ({ records }) => listActiveRecords(records.documents))
     .filter((document) => document.jobId === jobId && document.kind === kind)
-    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+    .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
 }

@@ -54,7 +54,7 @@ function replaceWordyPhrase(text: string, { phrase, start, end, rule }: WeakPhra
 }
 
 /** Replaces phrases such as "in order to", whose replacement fits any sentence. */
-export function replaceWordyPhrases(text: string): string {
+function replaceWordyPhrases(text: string): string {
   return findWeakPhrases(text).reduceRight(replaceWordyPhrase, text);
 }
 

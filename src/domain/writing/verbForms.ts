@@ -32,7 +32,7 @@ function createConjugation(base: string, doublesConsonant: boolean): Conjugation
   };
 }
 
-export function conjugateVerb(base: string): Conjugation {
+function conjugateVerb(base: string): Conjugation {
   const conjugation = createConjugation(base, DOUBLING_VERBS.has(base));
   return { ...conjugation, past: IRREGULAR_PAST_FORMS.get(base) ?? conjugation.past };
 }
