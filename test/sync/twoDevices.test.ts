@@ -81,13 +81,16 @@ describe('concurrent changes', () => {
     ]);
   });
 
-  test('the newer edit of a job wins', async () => {
+  test('the newer edit of a job wins and the older notes go to its history', async () => {
     const { laptop, phone } = await createDevicePair(seed);
     laptop.network.clockOffsetMs = 1000;
     laptop.jobTrackerStore.getState().updateJob(job.id, { notes: 'Newer' });
     phone.jobTrackerStore.getState().updateJob(job.id, { notes: 'Older' });
-    await syncInOrder(laptop, phone);
+    await syncInOrder(laptop, phone, laptop);
     expect(phone.listJobs()).toMatchObject([{ notes: 'Newer' }]);
+    expect(getRecordLists(laptop).jobEvents).toMatchObject([
+      { note: expect.stringMatching(/Older$/) },
+    ]);
   });
 
   test.each([
