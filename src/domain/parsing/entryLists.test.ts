@@ -71,6 +71,18 @@ describe('earlier jobs', () => {
     ]);
   });
 
+  test('keeps a label on its own line out of the bullets', () => {
+    expect(
+      describeEntries(
+        ...JOB_LINES,
+        '- Built the forecast',
+        'Prior roles:',
+        'Initech LLC',
+        'Clerk\t2015',
+      )[0],
+    ).toBe('Analyst / Globex Corp / 2019 / 2022 / Built the forecast');
+  });
+
   test('keeps a labelled sentence as a bullet', () => {
     expect(describeEntries(...JOB_LINES, '- Other: trained every new analyst')).toHaveLength(1);
   });

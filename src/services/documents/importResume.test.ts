@@ -77,6 +77,21 @@ describe('Word files', () => {
     ]);
   });
 
+  test('reads each cell of a table of references as one entry', async () => {
+    const cells = ['Ada Byrne', 'Sam Okoro'].map((name) =>
+      [name, 'Site Manager', 'Oakfield', '0161 496 0000']
+        .map((text) => renderWordParagraph(text))
+        .join(''),
+    );
+    const bytes = createDocx(
+      contactXml + skillsXml + renderWordParagraph('References', true) + renderWordTable([cells]),
+    );
+    expect((await describeFile(bytes)).filter((field) => field.startsWith('title'))).toEqual([
+      'title: Ada Byrne',
+      'title: Sam Okoro',
+    ]);
+  });
+
   test('takes bold text for a heading', async () => {
     const bytes = createDocx(
       contactXml +

@@ -11,6 +11,8 @@ const COLUMN_LABEL_PATTERN =
 const NAMED_DESCRIPTION_PATTERN = /^([\p{Lu}\d][^:\t]{1,60}?)(?::| [–—-]) (.+)$/u;
 const JOB_SENTENCE_PATTERN =
   /^(?:(?:currently|presently) )?work(?:ed|ing) as (?:an? )?(.{2,60}?) (?:at|in|with|for) (.{2,80}?),? ((?:from|since) .{4,50}?)\.?$/i;
+const SUBHEADING_PATTERN =
+  /^(?:earl(?:y|ier)|previous|prior) (?:career|employment|experience|roles|positions):$/i;
 const MIN_COLUMN_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 7;
 
@@ -58,7 +60,7 @@ function convertJobSentence(paragraph: Paragraph): Paragraph {
     : paragraph;
 }
 
-/** Removes the header row of a table, and gives one-line jobs and projects a header. */
+/** Removes the header row of a table and a bare "Earlier roles:", and gives one-line jobs and projects a header. */
 export function prepareParagraphs(
   paragraphs: readonly Paragraph[],
   type: DetailSectionType,
@@ -66,7 +68,9 @@ export function prepareParagraphs(
   const [first] = paragraphs;
   const isTopLevel = ({ isListItem, left }: Paragraph): boolean =>
     isListItem === first?.isListItem && left <= first.left + 1;
-  const rows = paragraphs.filter((paragraph) => !isTableHeaderRow(paragraph));
+  const rows = paragraphs.filter(
+    (paragraph) => !isTableHeaderRow(paragraph) && !SUBHEADING_PATTERN.test(paragraph.text),
+  );
   if (type === 'experience')
     return rows.map((row) => (isTopLevel(row) ? convertJobSentence(row) : row));
   if (type === 'projects')

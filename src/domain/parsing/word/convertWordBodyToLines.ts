@@ -33,6 +33,8 @@ const DEFAULT_FONT_SIZE = 11;
 const TITLE_FONT_SIZE = 24;
 const TWIPS_PER_POINT = 20;
 const LIST_LEVEL_INDENT = 18;
+/** The `spaceBefore` after an empty paragraph, and of a cell that stands beside another block of text. */
+const EMPTY_LINE_SPACE = 2;
 /** Keeps the cells of a table row in order from left to right. */
 const TABLE_COLUMN_WIDTH = 600;
 const CONTROL_TEXTS: Record<string, string> = { tab: '\t', break: '\n' };
@@ -141,10 +143,20 @@ function convertTableRow(row: WordElement, isFirstRow: boolean): DocumentLine[] 
     return [joinSideBySide(entryStart, dateColumn), ...entryLines];
   }
   const isPageColumns =
-    isFirstRow && columns.length > 1 && columns.every((column) => !isShortLabel(column));
+    isFirstRow &&
+    columns.length > 1 &&
+    columns.every((column) => !isShortLabel(column)) &&
+    columns.some((column) => column.some((line) => classifyHeading(getLineText(line))?.isExact));
+  const areBlocks = columns.length > 1 && columns.every((column) => column.length > 1);
   return columns.flatMap((column) =>
     column.map((line, index) =>
-      index === 0 && isPageColumns ? { ...line, startsColumn: true } : line,
+      index === 0
+        ? {
+            ...line,
+            startsColumn: isPageColumns || line.startsColumn,
+            spaceBefore: areBlocks ? EMPTY_LINE_SPACE : line.spaceBefore,
+          }
+        : line,
     ),
   );
 }
@@ -165,6 +177,8 @@ export function convertWordBodyToLines(elements: readonly WordElement[]): Docume
       /^[_=–—-]+$/.test(getLineText(line)));
   return elements
     .flatMap(convertElement)
-    .map((line, index, lines) => (isBlank(lines[index - 1]) ? { ...line, spaceBefore: 2 } : line))
+    .map((line, index, lines) =>
+      isBlank(lines[index - 1]) ? { ...line, spaceBefore: EMPTY_LINE_SPACE } : line,
+    )
     .filter((line) => !isBlank(line));
 }
