@@ -40,9 +40,12 @@ export function listEntries(sections: Section[]): SectionEntry[] {
 }
 
 export function listSkillNames(sections: Section[]): string[] {
-  return sections.flatMap((section) =>
-    section.type === 'skills' ? section.entries.map((skill) => skill.name.trim()) : [],
-  );
+  const names: string[] = [];
+  for (const section of sections) {
+    if (section.type !== 'skills') continue;
+    for (const { name } of section.entries) names.push(name.trim());
+  }
+  return names;
 }
 
 export function countDistinctSkills(skillNames: string[]): number {

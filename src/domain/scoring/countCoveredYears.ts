@@ -14,19 +14,20 @@ function getMonthIndex(date: string): number {
   return parseInt(date, 10) * MONTHS_PER_YEAR + month - 1;
 }
 
-function getMonthRange({ startDate, endDate }: Entry, currentMonthEnd: number): MonthRange[] {
-  if (!startDate || !endDate) return [];
+/** An entry without both dates covers no months. */
+function getMonthRange({ startDate, endDate }: Entry, currentMonthEnd: number): MonthRange {
+  if (!startDate || !endDate) return { start: 0, end: 0 };
   const start = getMonthIndex(startDate);
-  if (endDate === 'present') return [{ start, end: currentMonthEnd }];
+  if (endDate === 'present') return { start, end: currentMonthEnd };
   const end = getMonthIndex(endDate) + (endDate.includes('-') ? 1 : 0);
-  return [{ start, end: Math.min(end, currentMonthEnd) }];
+  return { start, end: Math.min(end, currentMonthEnd) };
 }
 
 /** Whole years that `jobs` cover up to `today`. Overlapping jobs count once. */
 export function countCoveredYears(jobs: Entry[], today: Date): number {
   const currentMonthEnd = today.getFullYear() * MONTHS_PER_YEAR + today.getMonth() + 1;
   const ranges = jobs
-    .flatMap((entry) => getMonthRange(entry, currentMonthEnd))
+    .map((entry) => getMonthRange(entry, currentMonthEnd))
     .filter(({ start, end }) => start < end)
     .sort((left, right) => left.start - right.start);
 

@@ -1,10 +1,14 @@
 import { getSectionTitle, isSkillSection } from '@/domain/editing/resumeSections';
 import type { Entry, ResumeContent, Section, SkillSection } from '@/types/resume.types';
+import { memoizeShortText } from '@/utils/memoizeShortText';
 
 import { analyzeWords } from './analyzeWords';
 
+/** Titles, employers and skills are counted again after each edit and for each automatic fix. */
+const analyzeShortField = memoizeShortText(analyzeWords);
+
 function countTextWords(text: string | undefined): number {
-  return text ? analyzeWords(text).wordCount : 0;
+  return text ? analyzeShortField(text).wordCount : 0;
 }
 
 function sumCounts<Item>(items: readonly Item[], getCount: (item: Item) => number): number {

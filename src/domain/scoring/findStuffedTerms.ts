@@ -1,4 +1,5 @@
 import { STOP_WORDS } from '@/data/stopWords';
+import { memoizeShortText } from '@/utils/memoizeShortText';
 
 import { isMeaningfulTerm, listLowerCaseWords } from './analyzeWords';
 
@@ -25,13 +26,13 @@ export function getMaxTermCount(wordCount: number): number {
  * A skill is one term, so that adding "Data quality" is no further use of "data", unless its name
  * itself repeats a word.
  */
-function listSkillTerms(name: string): string[] {
+const listSkillTerms = memoizeShortText((name): string[] => {
   const words = listLowerCaseWords(name);
   const repeatsWord = words.some(
     (word, index) => !STOP_WORDS.has(word) && word === words[index - 1],
   );
   return repeatsWord || words.length === 0 ? words : [words.join(' ')];
-}
+});
 
 /** Finds the overused terms of `termLists` and `skillNames`, most frequent first. */
 export function findStuffedTerms(
@@ -40,13 +41,13 @@ export function findStuffedTerms(
   wordCount: number,
 ): StuffedTerm[] {
   const maxCount = getMaxTermCount(wordCount);
-  const tallies = new Map<string, StuffedTerm>();
+  const occurrencesByTerm = new Map<string, StuffedTerm>();
   const frequentTerms: StuffedTerm[] = [];
-  for (const terms of termLists.concat(skillNames.map(listSkillTerms))) {
+  for (const terms of termLists.concat(skillNames.map((name) => listSkillTerms(name)))) {
     for (const term of terms) {
-      const tally = tallies.get(term);
-      if (!tally) tallies.set(term, { term, count: 1 });
-      else if (++tally.count === maxCount + 1) frequentTerms.push(tally);
+      const occurrences = occurrencesByTerm.get(term);
+      if (!occurrences) occurrencesByTerm.set(term, { term, count: 1 });
+      else if (++occurrences.count === maxCount + 1) frequentTerms.push(occurrences);
     }
   }
   return frequentTerms
