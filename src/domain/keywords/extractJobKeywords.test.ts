@@ -49,6 +49,12 @@ describe('dictionary terms', () => {
     ]);
   });
 
+  test('lists a tool that is named only by its use', () => {
+    expect(listTerms('Required\n- Two years, including ventilator management')).toEqual([
+      'Ventilators',
+    ]);
+  });
+
   test('prefers the longest phrase', () => {
     expect(listTerms('Experience with React Native')).toEqual(['React Native']);
   });

@@ -9,7 +9,7 @@ const WORDS_BEFORE_NAME = createWordSet(`
 const WORDS_BEFORE_LIST = createWordSet('of as like including');
 const WORDS_AFTER_NAME = createWordSet(`
   skill experience proficiency knowledge expertise developer engineer programming spreadsheet
-  certification certified certificate license required preferred
+  certification certified certificate license required preferred super superuser administrator
 `);
 /** "Class C" and "Series C" are not the programming language. */
 const WORDS_BEFORE_LABEL = createWordSet(`
@@ -17,6 +17,7 @@ const WORDS_BEFORE_LABEL = createWordSet(`
   appendix building shift a b
 `);
 const ENDS_WITH_ACRONYM = /[A-Z]{2}$/;
+const ACRONYM = /^[A-Z]{3,4}$/;
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 
 function isDelimited(token: Token | undefined): boolean {
@@ -56,6 +57,16 @@ function isUncapitalizedName(tokens: readonly Token[], span: TokenSpan): boolean
   );
 }
 
+/** The kind of product after its name: "Epic EHR", "Excel VBA". */
+function precedesFinalAcronym(tokens: readonly Token[], span: TokenSpan): boolean {
+  const next = tokens[span.endIndex];
+  return (
+    next?.separator === 'space' &&
+    ACRONYM.test(next.text) &&
+    endsListItem(tokens, { ...span, endIndex: span.endIndex + 1 })
+  );
+}
+
 /** A capital says nothing at the start of a sentence or inside a longer name: "Data Access Plan". */
 function isCapitalizedName(tokens: readonly Token[], span: TokenSpan, first: Token): boolean {
   const next = tokens[span.endIndex];
@@ -67,7 +78,9 @@ function isCapitalizedName(tokens: readonly Token[], span: TokenSpan, first: Tok
     const startsList = next !== undefined && next.separator !== 'stop';
     return endsItem && (startsList || startsListItem(tokens, span));
   }
-  if (first.separator === 'stop' || first.separator === 'colon') return endsItem;
+  if (first.separator === 'stop' || first.separator === 'colon') {
+    return endsItem || precedesFinalAcronym(tokens, span);
+  }
 
   const previous = getPreviousWord(tokens, span);
   const followsName = previous?.separator !== 'stop' && CAPITALIZED_WORD.test(previous?.text ?? '');

@@ -85,7 +85,7 @@ function formatSpelling(text: string, type: MentionType): string {
   return text.replace(/\b[A-Z][a-z]+\b/g, (word) => word.toLowerCase());
 }
 
-function createMention(
+function createContextMention(
   sentence: PostingSentence,
   span: TokenSpan,
   type: MentionType,
@@ -137,12 +137,12 @@ function findMention(
     const acronym = { startIndex, endIndex: startIndex + 1 };
     return overlapsSkill(acronym, skillMentions)
       ? undefined
-      : createMention(sentence, acronym, 'acronym');
+      : createContextMention(sentence, acronym, 'acronym');
   }
   // One unknown word is a candidate only where skills are listed.
   if (type === 'word' && !hasCue(sentence.cues, 'skillList')) return undefined;
   const isProduct = type === 'name' && sentence.tokens[span.endIndex]?.text === 'software';
-  return type && createMention(sentence, span, isProduct ? 'productName' : type);
+  return type && createContextMention(sentence, span, isProduct ? 'productName' : type);
 }
 
 /** The acronyms, names and noun phrases of `sentence` that the dictionary lacks. */

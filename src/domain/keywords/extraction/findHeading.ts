@@ -55,7 +55,9 @@ export function findHeading(
   tokens: readonly Token[],
   standsAlone: boolean,
 ): Heading | undefined {
-  const labelLength = tokens.findIndex((token) => token.separator === 'colon');
+  const labelLength = text.includes(':')
+    ? tokens.findIndex((token) => token.separator === 'colon')
+    : 0;
   if (labelLength > 0 && labelLength <= MAX_LABEL_LENGTH) {
     // "Offer negotiation: lead the…" is a duty with a label of its own.
     const label = tokens.slice(0, labelLength);

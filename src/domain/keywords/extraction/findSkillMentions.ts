@@ -9,6 +9,7 @@ import type { Token } from '../tokenizeText';
 import { adoptRegionalSpelling } from './adoptRegionalSpelling';
 import { getSpanText, type Mention } from './mention';
 import type { PostingSentence } from './splitPosting';
+import { isUsageNoun } from './wordClasses';
 
 const WORD_AFTER_LANGUAGE =
   /^(?:speak|langu|fluen|proficien|bilingual|skill|prefer|requir|desir|essential|help|strongly|highly|written|translat|teach)/;
@@ -22,7 +23,7 @@ export function getFieldSize({ field }: Skill, skillsByField: SkillsByField): nu
 }
 
 /** "GCP" is a cloud platform among software skills, and Good Clinical Practice in a laboratory. */
-function chooseSpelling(
+function chooseMeaning(
   spellings: SkillSpelling[],
   text: string,
   skillsByField: SkillsByField,
@@ -47,12 +48,12 @@ function namesLanguage(tokens: readonly Token[], span: TokenSpan): boolean {
 }
 
 /** A general word, a name without its capitals, or a modifier: "injection" in "injection molded". */
-function isWeakEvidence(spelling: SkillSpelling, text: string, endsItem: boolean): boolean {
+function isWeakEvidence(spelling: SkillSpelling, text: string, isModifier: boolean): boolean {
   if (spelling.isAmbiguous) return !text.startsWith(spelling.text.slice(0, 2));
-  return spelling.isGeneral || (!endsItem && PLURAL_WORD.test(spelling.text) && !/s$/i.test(text));
+  return spelling.isGeneral || (isModifier && PLURAL_WORD.test(spelling.text) && !/s$/i.test(text));
 }
 
-function createMention(
+function createSkillMention(
   match: PhraseMatch<SkillSpelling>,
   sentence: PostingSentence,
   skillsByField: SkillsByField,
@@ -61,20 +62,20 @@ function createMention(
   const spellings = match.phrases
     .filter((phrase) => meansSpelling(sentence.tokens, match, phrase))
     .map(({ value }) => value);
-  const spelling = chooseSpelling(spellings, text, skillsByField);
+  const spelling = chooseMeaning(spellings, text, skillsByField);
   if (!spelling)
-    return match.shorterMatch && createMention(match.shorterMatch, sentence, skillsByField);
+    return match.shorterMatch && createSkillMention(match.shorterMatch, sentence, skillsByField);
 
   const { skill } = spelling;
   if (skill.kind === 'language' && !namesLanguage(sentence.tokens, match)) return undefined;
+  const isUsedTool = skill.kind === 'tool' && isUsageNoun(sentence.tokens[match.endIndex]);
+  const isModifier = !isUsedTool && !endsListItem(sentence.tokens, match);
   const shownSpelling = spelling.isInformal ? skill.spellings[0] : spelling;
   return {
     startIndex: match.startIndex,
     endIndex: match.endIndex,
     sentence,
-    type: isWeakEvidence(spelling, text, endsListItem(sentence.tokens, match))
-      ? 'generalSkill'
-      : 'skill',
+    type: isWeakEvidence(spelling, text, isModifier) ? 'generalSkill' : 'skill',
     spelling: adoptRegionalSpelling(shownSpelling?.text ?? text, text),
     kind: skill.kind,
     skill,
@@ -101,9 +102,9 @@ export function findSkillMentions(
   const mentions: Mention[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const match = findPhraseAt(dictionary, tokens, index);
-    const mention = match && createMention(match, sentence, skillsByField);
+    const mention = match && createSkillMention(match, sentence, skillsByField);
     const rewordedMatch = findRewordedPhrase(dictionary, tokens, index);
-    const reworded = rewordedMatch && createMention(rewordedMatch, sentence, skillsByField);
+    const reworded = rewordedMatch && createSkillMention(rewordedMatch, sentence, skillsByField);
     if (
       reworded?.type === 'skill' &&
       (mention?.type !== 'skill' || reworded.startIndex >= mention.endIndex)

@@ -1,12 +1,10 @@
-import { createWordSet } from '@/utils/createWordSet';
-
 import type { Skill } from '../skillDictionary';
 
 import { getMentionKeys, type Mention } from './mention';
 import type { ScoredMention } from './scoreMentions';
+import { isUsageNoun } from './wordClasses';
 
 const SHORT_FORM = /^[A-Z][A-Za-z&]?[A-Z]+s?$/;
-const USAGE_NOUNS = createWordSet('handling management operation usage');
 
 type TermKey = Skill | string;
 
@@ -24,13 +22,13 @@ function definesAcronym(first: Mention | undefined, second: Mention): boolean {
   );
 }
 
-function getKey(mention: Mention): TermKey {
+function getTermKey(mention: Mention): TermKey {
   return mention.skill ?? getMentionKeys(mention).join('');
 }
 
 /** The mention of the tool whose use `mention` names: "ventilators" for "ventilator management". */
 function findUsedTool(mention: Mention, toolsByName: Map<string, Mention>): Mention | undefined {
-  if (!USAGE_NOUNS.has(mention.sentence.tokens[mention.endIndex - 1]?.key ?? '')) return undefined;
+  if (!isUsageNoun(mention.sentence.tokens[mention.endIndex - 1])) return undefined;
   return toolsByName.get(getMentionKeys(mention).slice(0, -1).join(''));
 }
 
@@ -48,7 +46,7 @@ function findMergedKeys(mentions: readonly Mention[]): Map<TermKey, TermKey> {
     const original = definesAcronym(previous, mention)
       ? previous
       : findUsedTool(mention, toolsByName);
-    if (original) mergedKeys.set(getKey(mention), getKey(original));
+    if (original) mergedKeys.set(getTermKey(mention), getTermKey(original));
   });
   return mergedKeys;
 }
@@ -58,7 +56,7 @@ export function groupMentions(scoredMentions: readonly ScoredMention[]): ScoredM
   const mergedKeys = findMergedKeys(scoredMentions.map(({ mention }) => mention));
   const groups = new Map<TermKey, ScoredMention[]>();
   for (const scored of scoredMentions) {
-    const ownKey = getKey(scored.mention);
+    const ownKey = getTermKey(scored.mention);
     const key = mergedKeys.get(ownKey) ?? ownKey;
     const group = groups.get(key);
     if (group) group.push(scored);

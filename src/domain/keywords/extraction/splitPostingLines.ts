@@ -24,7 +24,7 @@ const CONTEXT_LENGTH = 20;
 
 const MIN_WRAPPED_LINE_LENGTH = 55;
 
-function removeMarkup(text: string): string {
+export function removeMarkup(text: string): string {
   const untagged = text.includes('<')
     ? text.replace(BLOCK_TAG, '\n').replace(INLINE_TAG, '')
     : text;
@@ -53,10 +53,8 @@ export function splitPostingLines(description: string): string[] {
   const text = restoreLineBreaks(removeLinks(removeMarkup(description)));
   const lines: string[] = [];
   let previousLine = '';
-  for (const line of text
-    .replace(/\r\n?/g, '\n')
-    .split('\n')
-    .map((rawLine) => rawLine.trim())) {
+  for (const rawLine of text.replace(/\r\n?/g, '\n').split('\n')) {
+    const line = rawLine.trim();
     const isWrapped = previousLine.length >= MIN_WRAPPED_LINE_LENGTH && /^[a-z]\S/.test(line);
     if (isWrapped) lines.push(`${lines.pop()} ${line}`);
     else if (line !== '') lines.push(line);

@@ -25,6 +25,8 @@ interface WordLists {
   departmentKeys: ReadonlySet<string>;
 }
 
+const USAGE_NOUNS = createWordSet('handling management operation usage');
+
 let wordLists: WordLists | undefined;
 
 function listKeys(words: string): string[] {
@@ -71,6 +73,11 @@ export function getWordClass({ key }: Token): WordClass {
 export function isSkillNoun({ key }: Token): boolean {
   wordLists ??= buildWordLists();
   return wordLists.skillNouns.has(key);
+}
+
+/** The noun that names the use of the tool before it: "ventilator management". */
+export function isUsageNoun(token: Token | undefined): boolean {
+  return USAGE_NOUNS.has(token?.key ?? '');
 }
 
 export function isDepartmentName(phraseKey: string): boolean {
