@@ -42,6 +42,7 @@ const otherResumes = [
 const job = buildJob({
   description: DATA_ANALYST_POSTING,
   resumeId: resume.id,
+  createdAt: '2020-01-01T00:00:00.000Z',
   dismissedKeywords: ['Claims data'],
 });
 const jobWithoutKeywords = buildJob({ description: 'Come and work with us.' });

@@ -5,7 +5,10 @@ import { buildJob, buildResume, buildSkillSection } from '@test/fixtures/builder
 import { openApp } from './support/appDriver';
 
 const resume = buildResume({ sections: [buildSkillSection(['yoga', 'python'])] });
-const job = buildJob({ description: 'You will write python and run it on kubernetes.' });
+const job = buildJob({
+  description: 'You will write python and run it on kubernetes.',
+  createdAt: '2020-01-01T00:00:00.000Z',
+});
 const seed = { resumes: [resume], jobs: [job] };
 const reportPath = `/resumes/${resume.id}/report?jobId=${job.id}`;
 

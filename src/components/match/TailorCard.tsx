@@ -16,6 +16,7 @@ export interface TailorCardProps {
 
 export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): ReactElement {
   const { createTailoredCopy, discardTailoredCopy } = useStoreActions('matchStore');
+  const { showSnackbar } = useStoreActions('snackbarStore');
   const [copy, setCopy] = useState<TailoredCopy | null>(null);
 
   return (
@@ -37,6 +38,7 @@ export function TailorCard({ resumeId, jobId, keywords }: TailorCardProps): Reac
           onKeep={() => {
             setCopy(null);
             router.setParams({ id: copy.resumeId });
+            showSnackbar('Showing this job’s copy');
           }}
           onDiscard={() => {
             setCopy(null);

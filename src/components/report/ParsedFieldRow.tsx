@@ -55,7 +55,7 @@ export function ParsedFieldRow({ field, onOpenField }: ParsedFieldRowProps): Rea
   }
 
   const valueText = (
-    <AppText weight="medium" numberOfLines={3} style={!isNarrow && styles.fill}>
+    <AppText weight="medium" numberOfLines={3}>
       {/* An email address that is too long for one line breaks before its "@". */}
       {value.replace('@', `${ZERO_WIDTH_SPACE}@`) || '—'}
     </AppText>
@@ -64,7 +64,7 @@ export function ParsedFieldRow({ field, onOpenField }: ParsedFieldRowProps): Rea
     <View style={styles.padded}>
       <View style={styles.row}>
         {labelText}
-        {!isNarrow && valueText}
+        {!isNarrow && <View style={styles.fill}>{valueText}</View>}
         <ParsedStatus status={status} />
       </View>
       {isNarrow && value !== '' && valueText}

@@ -7,29 +7,29 @@ const resume = buildResumeWithBullets(['Responsible for training 12 analysts']);
 const job = buildJob({ description: 'Requirements\n- SQL\n- Kubernetes' });
 const reportUrl = `/resumes/${resume.id}/report`;
 
-async function press(role: string, name: string | RegExp) {
+async function pressByRole(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
 
 test('an automatic fix applies in one tap and can be undone', async () => {
   await renderApp(reportUrl, { resumes: [resume] });
-  await press('tab', /Fixes/);
-  await press('button', 'Fix: Replace 1 weak phrase');
+  await pressByRole('tab', /Fixes/);
+  await pressByRole('button', 'Fix: Replace 1 weak phrase');
   expect(screen.getByText('Nothing to fix')).toBeOnTheScreen();
 
-  await press('button', 'Undo');
+  await pressByRole('button', 'Undo');
   expect(screen.getByText('Replace 1 weak phrase')).toBeOnTheScreen();
 });
 
 test('picking a job shows the match, and No job returns to the score', async () => {
   await renderApp(reportUrl, { resumes: [resume], jobs: [job] });
-  await press('button', /Match to a job/);
-  await press('button', /Senior Data Analyst/);
+  await pressByRole('button', /Match to a job/);
+  await pressByRole('button', /Senior Data Analyst/);
   expect(screen.getByLabelText('Job match: 50%')).toBeOnTheScreen();
 
-  await press('button', /Change job/);
-  await press('button', 'No job');
+  await pressByRole('button', /Change job/);
+  await pressByRole('button', 'No job');
   expect(screen.getByLabelText('ATS score: 89 out of 100')).toBeOnTheScreen();
 });
 
@@ -47,7 +47,7 @@ test('the report of an original offers the copy that the job uses', async () => 
     resumes: [resume, copy],
     jobs: [{ ...job, resumeId: copy.id }],
   });
-  await press('button', 'Show copy');
+  await pressByRole('button', 'Show copy');
   expect(screen.getByText('Tailored')).toBeOnTheScreen();
   expect(screen.queryByText(/This report is for your original/)).toBeNull();
 });
@@ -58,15 +58,15 @@ test('selecting another job moves the report from a tailored copy to the origina
     resumes: [resume, copy],
     jobs: [{ ...job, resumeId: copy.id }, buildJob({ role: 'Planner' })],
   });
-  await press('button', /Change job/);
-  await press('button', /Planner/);
+  await pressByRole('button', /Change job/);
+  await pressByRole('button', /Planner/);
   expect(screen.getByText(/Showing your original/)).toBeOnTheScreen();
   expect(screen.queryByText('Tailored')).toBeNull();
 });
 
 test('the Parser view copies the plain text', async () => {
   const { services } = await renderApp(reportUrl, { resumes: [resume] });
-  await press('tab', 'Parser view');
-  await press('button', 'Copy text');
+  await pressByRole('tab', 'Parser view');
+  await pressByRole('button', 'Copy text');
   expect(await services.device.readClipboardText()).toContain('Data Analyst | Fernhill Markets');
 });
