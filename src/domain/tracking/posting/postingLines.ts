@@ -1,3 +1,5 @@
+import { removeMarkup } from '@/domain/keywords/extraction/splitPostingLines';
+
 /** Longer lines are cut, which bounds the cost of every pattern that reads a line. */
 const MAX_LINE_LENGTH = 400;
 
@@ -22,15 +24,15 @@ const LIST_HEADING =
   /^(?:(?:key |main |minimum )?(?:requirements|responsibilities|qualifications|duties|skills)|what you\b.{0,25}):?$/i;
 const NAME_CONNECTORS = new Set(['&', 'and', 'of', 'for', 'de', 'la', 'van', 'von', '+']);
 
-/** The lines of a posting, without Markdown marks, emoji and page controls. */
-export function splitPostingLines(description: string): string[] {
-  return description
+/** The lines of a posting, without markup, emoji and page controls. */
+export function listContentLines(description: string): string[] {
+  return removeMarkup(description)
     .replace(JOINED_HEADING, '\n$&\n')
     .split(/[\r\n]+/)
     .map((line) =>
       line
         .slice(0, MAX_LINE_LENGTH)
-        .replace(/[*_]{2}|&nbsp;|[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f/g, '')
+        .replace(/_{2}|[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|\ufe0f/g, '')
         .replace(/^[\s#>*•-]+/, '')
         .trim()
         .replace(/\t+/g, ' | ')

@@ -84,7 +84,7 @@ export function proposeCompany(
   if (statedName) return statedName;
 
   const nearbyNames = findNamesNearRole(lines, role);
-  const sentences = lines.flatMap((line) => line.split(/(?<=[a-z]{3}[.!?]) /));
+  const sentences = lines.flatMap((line) => line.split(/(?<=[A-Za-z]{3}[.!?]) /));
   const sentenceName = findFirstValue(sentences, findNameInSentence);
   // The header often has the full form of a name that the text shortens.
   const fullName = sentenceName && nearbyNames.find((name) => name.includes(sentenceName));

@@ -142,6 +142,16 @@ test.each([
   ['an apposition', 'Tessel, a growing software company, needs you.', { company: 'Tessel' }],
   ['a salary with a bonus', 'We pay $90k-$110k plus bonus.', { salary: '$90k-$110k' }],
   ['one hourly rate', 'Picker\n£12.60 an hour - Full-time', { salary: '£12.60 an hour' }],
+  [
+    'HTML',
+    '<h2>Backend Engineer</h2><p>Hale &amp; Moss is hiring.</p>',
+    { role: 'Backend Engineer', company: 'Hale & Moss' },
+  ],
+  [
+    'a sentence after an acronym',
+    'You will practise TDD. Tessel is hiring.',
+    { company: 'Tessel' },
+  ],
 ])('reads %s', (_format, description, expected) => {
   expect(proposeJobFields(description)).toMatchObject(expected);
 });

@@ -1,5 +1,5 @@
 import type { JobFormValues } from '../jobFormSchema';
-import { splitPostingLines } from './postingLines';
+import { listContentLines } from './postingLines';
 import { proposeCompany } from './proposeCompany';
 import { proposeLocation } from './proposeLocation';
 import { proposeRole } from './proposeRole';
@@ -33,7 +33,7 @@ function keepIfShort(text = ''): string {
 /** Reads the form's fields from a pasted posting. A field that is not found is the empty string. */
 export function proposeJobFields(description: string): ProposedJobFields {
   const text = description.slice(0, MAX_READ_LENGTH).trim();
-  const lines = splitPostingLines(text);
+  const lines = listContentLines(text);
   const url = proposeUrl(text);
   const role = keepIfShort(proposeRole(lines));
   const company = keepIfShort(proposeCompany(lines, role || undefined, url));
