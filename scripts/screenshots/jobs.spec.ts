@@ -74,6 +74,15 @@ function scrollToButton(name: RegExp): (page: Page) => Promise<void> {
     page.getByRole('button', { name }).evaluate((button) => button.scrollIntoView(false));
 }
 
+/** Matches are calculated after the first render. */
+function waitForMatches(matchCount: number): (page: Page) => Promise<void> {
+  return (page) =>
+    page
+      .getByText(/^\d+%$/)
+      .nth(matchCount - 1)
+      .waitFor({ state: 'attached' });
+}
+
 function fillDescription(text: string): (page: Page) => Promise<void> {
   return (page) => page.getByLabel('Job description').fill(text);
 }
@@ -86,7 +95,7 @@ async function holdCard(page: Page): Promise<void> {
 }
 
 captureScreen('jobs-empty', { path: '/jobs' });
-captureScreen('jobs-board', { path: '/jobs', seed });
+captureScreen('jobs-board', { path: '/jobs', seed, prepare: waitForMatches(jobs.length) });
 captureScreen('jobs-long-text', { path: '/jobs', seed: longSeed });
 captureScreen('jobs-drag', { path: '/jobs', seed, prepare: holdCard });
 captureScreen('jobs-filter', { path: '/jobs', seed, prepare: clickButtons('Filter') });
@@ -115,7 +124,7 @@ captureScreen('job-new-limits', {
   seed: { jobs: Array.from({ length: MAX_JOB_COUNT }, () => buildJob()) },
   prepare: fillDescription('word '.repeat(MAX_JOB_DESCRIPTION_LENGTH / 4)),
 });
-captureScreen('job-detail', { path: jobPath, seed });
+captureScreen('job-detail', { path: jobPath, seed, prepare: waitForMatches(1) });
 captureScreen('job-detail-facts', {
   path: jobPath,
   seed,

@@ -39,7 +39,9 @@ test('acceptance 8: dragging a job to Rejected clears its follow-up and logs the
   await expect(page.getByText('1 follow-up due')).toBeHidden();
   await page.getByRole('tab', { name: 'Rejected, 1 job' }).tap();
   await getCard(page, 'Senior Data Analyst').tap();
-  await expect(page.getByRole('button', { name: /Moved to Rejected From Applied/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Moved to Rejected .+ From Applied/ }),
+  ).toBeVisible();
 });
 
 test('a swipe that starts on a card scrolls to the next stage', async ({ page }) => {

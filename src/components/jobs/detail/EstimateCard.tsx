@@ -6,7 +6,6 @@ import { AppText, Card } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { LIKELIHOOD_LABELS, type Likelihood } from '@/domain/tracking/interviewLikelihood';
 import { isClosedStage } from '@/domain/tracking/jobStages';
-import { useLayout } from '@/hooks/useLayout';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -32,19 +31,22 @@ export function EstimateCard({
   job: Job;
   resume: Resume | undefined;
 }): ReactElement {
-  const { hasLargeText } = useLayout();
   const assessment = useJobAssessment(job, resume);
   const likelihood = isClosedStage(job.stage) ? undefined : assessment?.likelihood;
   return (
     <Card style={styles.card}>
-      <View style={[styles.figures, hasLargeText && styles.wrappingFigures]}>
-        <Figure
-          label="Interview likelihood"
-          value={likelihood && LIKELIHOOD_LABELS[likelihood]}
-          likelihood={likelihood}
-        />
-        <Figure label="Job match" value={assessment && `${assessment.matchPercentage}%`} />
-        <Figure label="ATS score" value={assessment && String(assessment.atsTotal)} />
+      <View style={styles.row}>
+        <View style={styles.figures}>
+          <Figure
+            label="Interview likelihood"
+            value={likelihood && LIKELIHOOD_LABELS[likelihood]}
+            likelihood={likelihood}
+          />
+        </View>
+        <View style={styles.figures}>
+          <Figure label="Job match" value={assessment && `${assessment.matchPercentage}%`} />
+          <Figure label="ATS score" value={assessment && String(assessment.atsTotal)} />
+        </View>
       </View>
       <Divider />
       <AppText variant="caption" tone="neutral">
@@ -62,12 +64,7 @@ interface FigureProps {
 
 function Figure({ label, value, likelihood }: FigureProps): ReactElement {
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value ?? 'not available'}`}
-      style={styles.figure}
-    >
+    <View accessible role="group" aria-label={`${label}: ${value ?? 'not available'}`}>
       <View style={styles.value}>
         <AppText variant="headline" tone={likelihood ? LIKELIHOOD_TONES[likelihood] : 'default'}>
           {value ?? '—'}
@@ -83,12 +80,15 @@ function Figure({ label, value, likelihood }: FigureProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  /** A group of figures wraps to the next row together. */
   figures: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  wrappingFigures: { flexWrap: 'wrap' },
-  figure: { flexShrink: 1 },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -8,6 +8,7 @@ import { formatCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates
 import { listActiveRecords } from '@/domain/records/recordSets';
 import { useFocusedRecords } from '@/hooks/useRecords';
 import { useStoreActions } from '@/hooks/useStores';
+import { sortNewestFirst } from '@/utils/sortNewestFirst';
 
 import { openJobDocument } from '../jobRoutes';
 import { useToday } from '../useToday';
@@ -16,9 +17,11 @@ import { DOCUMENT_ICONS } from './documentIcons';
 export function SavedDocumentsCard({ jobId }: { jobId: string }): ReactElement | null {
   const today = useToday();
   const { deleteWithUndo } = useStoreActions('jobTrackerStore');
-  const documents = useFocusedRecords(({ records }) => listActiveRecords(records.documents))
-    .filter((document) => document.jobId === jobId)
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+  const allDocuments = useFocusedRecords(({ records }) => listActiveRecords(records.documents));
+  const documents = sortNewestFirst(
+    allDocuments.filter((document) => document.jobId === jobId),
+    (document) => document.createdAt,
+  );
   if (documents.length === 0) return null;
 
   return (
