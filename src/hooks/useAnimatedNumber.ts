@@ -5,25 +5,36 @@ import { DURATIONS_MS } from '@/constants/designTokens';
 
 import { useReducedMotion } from './useReducedMotion';
 
-/** Counts from 0 to `target` on mount, and from the shown value to `target` when it changes. */
-export function useAnimatedNumber(target: number, isEnabled = true): number {
+interface AnimationOptions {
+  initialValue?: number;
+  /** By default a count from 0 takes longer than a change. */
+  durationMs?: number;
+  isEnabled?: boolean;
+}
+
+/** Counts from `initialValue` to `target` on mount, and from the shown value when `target` changes. */
+export function useAnimatedNumber(
+  target: number,
+  { initialValue = 0, durationMs, isEnabled = true }: AnimationOptions,
+): number {
   const isAnimated = !useReducedMotion() && isEnabled;
-  const [value, setValue] = useState(0);
-  const shownValue = useRef(0);
+  const [value, setValue] = useState(initialValue);
+  const shownValue = useRef(initialValue);
 
   useEffect(() => {
-    if (!isAnimated) return;
     const startValue = shownValue.current;
-    const durationMs = startValue === 0 ? DURATIONS_MS.countUp : DURATIONS_MS.change;
+    if (!isAnimated || startValue === target) return;
+    const totalMs = durationMs ?? (startValue === 0 ? DURATIONS_MS.countUp : DURATIONS_MS.change);
     const startTime = performance.now();
     let frameId = requestAnimationFrame(function drawFrame() {
-      const progress = Math.min(1, (performance.now() - startTime) / durationMs);
-      shownValue.current = startValue + (target - startValue) * applyStandardEasing(progress);
+      const progress = (performance.now() - startTime) / totalMs;
+      shownValue.current =
+        progress < 1 ? startValue + (target - startValue) * applyStandardEasing(progress) : target;
       setValue(shownValue.current);
       if (progress < 1) frameId = requestAnimationFrame(drawFrame);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [target, isAnimated]);
+  }, [target, isAnimated, durationMs]);
 
   return isAnimated ? value : target;
 }

@@ -36,7 +36,7 @@ export function ScoreRing({
 }: ScoreRingProps): ReactElement {
   const { colors, tones } = useVitaeTheme();
   const isLarge = size === 'large';
-  const shownValue = useAnimatedNumber(value, isLarge);
+  const shownValue = useAnimatedNumber(value, { isEnabled: isLarge });
   const { diameter, strokeWidth } = RING_SIZES[size];
   const center = diameter / 2;
   const radius = center - strokeWidth / 2;

@@ -5,6 +5,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './Collapsible';
 export * from './Dialog';
 export * from './DiscardChangesGuard';
 export * from './EmptyState';

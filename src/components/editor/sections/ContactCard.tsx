@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card, type TextFieldProps } from '@/components/common';
+import { Card, Collapsible, type TextFieldProps } from '@/components/common';
 import { getContactStatus } from '@/domain/editing/cardStatus';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
 import { isValidEmail, isValidPhone } from '@/domain/scoring/contactValidation';
@@ -52,7 +52,7 @@ export function ContactCard(): ReactElement {
         isExpanded={isExpanded}
         onToggle={() => updateView({ isContactExpanded: !isExpanded })}
       />
-      {isExpanded && (
+      <Collapsible isExpanded={isExpanded}>
         <CardBody>
           <FieldRow>
             <ContactField field="name" />
@@ -74,7 +74,7 @@ export function ContactCard(): ReactElement {
           </FieldRow>
           <LinkFields />
         </CardBody>
-      )}
+      </Collapsible>
     </Card>
   );
 }

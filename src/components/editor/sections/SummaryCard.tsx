@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card } from '@/components/common';
+import { Button, Card, Collapsible } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { getSummaryStatus } from '@/domain/editing/cardStatus';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
@@ -24,7 +24,7 @@ export function SummaryCard(): ReactElement {
         isExpanded={isExpanded}
         onToggle={() => updateView({ isSummaryExpanded: !isExpanded })}
       />
-      {isExpanded && (
+      <Collapsible isExpanded={isExpanded}>
         <CardBody>
           <ResumeTextField
             path={formatFieldPath({ kind: 'summary' })}
@@ -46,7 +46,7 @@ export function SummaryCard(): ReactElement {
             onPress={() => router.push(`/resumes/${resumeId}/summary`)}
           />
         </CardBody>
-      )}
+      </Collapsible>
     </Card>
   );
 }
