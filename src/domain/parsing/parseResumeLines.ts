@@ -56,6 +56,16 @@ function listDoubtfulContactPaths({ contact, isNameDoubtful }: ParsedHeader): st
     .map((field) => formatFieldPath({ kind: 'contact', field }));
 }
 
+/** Columns are read one after the other, so References or Interests at the end of the first would precede the second. */
+function listBodySections(sections: readonly LineSection[], hasColumns: boolean): LineSection[] {
+  const bodySections = sections.filter(({ type }) => type !== 'header' && type !== 'contact');
+  if (!hasColumns) return bodySections;
+  return [
+    ...bodySections.filter(({ type }) => type !== 'custom'),
+    ...bodySections.filter(({ type }) => type === 'custom'),
+  ];
+}
+
 /** Parses the lines of any reader. Yields between stages and sections, so that a caller can pause. */
 export function* parseLinesInSteps(
   documentLines: readonly DocumentLine[],
@@ -71,7 +81,10 @@ export function* parseLinesInSteps(
   const getLines = (type: LineSection['type']): DocumentLine[] =>
     sections.filter((section) => section.type === type).flatMap((section) => section.lines);
   const [headerLines, untitledLines] = splitHeader(getLines('header'));
-  const bodySections = sections.filter(({ type }) => type !== 'header' && type !== 'contact');
+  const bodySections = listBodySections(
+    sections,
+    lines.some((line) => line.startsColumn),
+  );
   const contactLines = getLines('contact');
   const hasEmail = [...headerLines, ...contactLines].some((line) => findEmail(getLineText(line)));
   const header = parseContact(

@@ -261,6 +261,16 @@ describe('in a narrow sidebar that an email address overflows', () => {
     expect(content.sections.find(({ type }) => type === 'languages')?.entries).toHaveLength(2);
   });
 
+  test('puts the references of the main column after the sections of the sidebar', async () => {
+    const { content } = await importSidebar([
+      [220, 170, 'References', HEADING],
+      [220, 190, 'Available on request'],
+      [30, 160, 'Skills', HEADING],
+      [30, 180, 'Triage'],
+    ]);
+    expect(content.sections.map(({ type }) => type)).toEqual(['experience', 'skills', 'custom']);
+  });
+
   test('keeps the letters that wrapped below the name with the others', async () => {
     const { content, notes } = await importSidebar([]);
     expect([content.headline, notes]).toEqual(['Critical Care Nurse | BSN, RN', []]);
