@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Collapsible, Notice, TextPromptDialog } from '@/components/common';
+import { Card, Notice, TextPromptDialog } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import { getSectionStatus } from '@/domain/editing/cardStatus';
 import { formatFieldPath } from '@/domain/editing/fieldPath';
@@ -73,25 +73,24 @@ export const SectionCard = memo(function SectionCard({
       ) : (
         <FieldAnchor path={formatFieldPath({ kind: 'section', sectionId })}>{header}</FieldAnchor>
       )}
-      <Collapsible isExpanded={isExpanded}>
-        {isHidden && (
-          <Notice
-            tone="neutral"
-            action={{
-              label: 'Show',
-              onPress: () => editResume((draft) => setSectionHidden(draft, sectionId, false)),
-            }}
-            style={styles.notice}
-          >
-            This section isn’t printed or scored.
-          </Notice>
-        )}
-        {hasSkills ? (
+      {isExpanded && isHidden && (
+        <Notice
+          tone="neutral"
+          action={{
+            label: 'Show',
+            onPress: () => editResume((draft) => setSectionHidden(draft, sectionId, false)),
+          }}
+          style={styles.notice}
+        >
+          This section isn’t printed or scored.
+        </Notice>
+      )}
+      {isExpanded &&
+        (hasSkills ? (
           <SkillEditor sectionId={sectionId} sectionType={type} />
         ) : (
           <EntryList sectionId={sectionId} sectionType={type} />
-        )}
-      </Collapsible>
+        ))}
       {isRenaming && (
         <TextPromptDialog
           title="Rename section"

@@ -9,6 +9,8 @@ interface SortableListProps {
   /** The item must contain a `DragHandle`. */
   renderItem: (id: string, index: number) => ReactElement;
   onMove: MoveHandler;
+  /** Slides the items when one changes its height, as well as when they are reordered. */
+  isResizeAnimated?: boolean;
 }
 
 function getKey(id: string): string {
@@ -20,12 +22,14 @@ export function SortableList({
   gap,
   renderItem,
   onMove,
+  isResizeAnimated = false,
 }: SortableListProps): ReactElement | null {
   const dragProps = useDragProps(ids, onMove);
   if (ids.length === 0) return null;
   return (
     <Sortable.Grid
       {...dragProps}
+      itemsLayoutTransitionMode={isResizeAnimated ? 'all' : 'reorder'}
       data={ids}
       keyExtractor={getKey}
       rowGap={gap}
