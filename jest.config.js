@@ -7,7 +7,6 @@ const moduleNameMapper = {
 };
 
 const ES_MODULE_PACKAGES = [
-  'color',
   'firebase',
   '@firebase',
   'standard-navigation',
