@@ -12,6 +12,9 @@ describe('typing', () => {
   test.each([
     ['-', '-5'],
     ['o', 'o '],
+    ['>', '> '],
+    ['+', '+ '],
+    ['§', '§ '],
     ['3.', '3.5'],
   ])('keeps the start of text that changes from "%s" to "%s"', (previousText, text) => {
     expect(splitBulletText(previousText, text).texts).toEqual([text]);

@@ -14,6 +14,8 @@ interface BulletSplit {
 
 /** Word processors also break lines with a vertical tab or a Unicode separator. */
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\u2028\u2029]/;
+/** Markers that also start a typed phrase: "> 99% uptime", "+ 20% sales", "§ 1983 claims", "3. ". */
+const AMBIGUOUS_MARKER_PATTERN = /[\w+>§]/;
 
 function cleanLine(line: string): string {
   return cleanText(line).replace(/\t+/g, ' ').trim();
@@ -48,7 +50,9 @@ export function splitBulletText(previousText: string, text: string): BulletSplit
   }
   // Templates print their own marker, so a typed one would be printed twice.
   const isTypedMarker =
-    text === `${previousText} ` && isListMarker(previousText) && !/\w/.test(text);
+    text === `${previousText} ` &&
+    isListMarker(previousText) &&
+    !AMBIGUOUS_MARKER_PATTERN.test(text);
   if (isTypedMarker) return { texts: [''], caretIndex: 0 };
   const isPastedListItem =
     previousText === '' && text.length > 1 && startsWithListMarker(cleanLine(text));
