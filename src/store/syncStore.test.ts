@@ -255,7 +255,7 @@ describe.each(['laptop', 'phone'])('when the %s syncs a concurrent edit first', 
     ).toMatchObject({ jobEvents: [] });
   });
 
-  test('the older cover letter is kept as another draft', async () => {
+  test('the older cover letter is kept as an earlier draft', async () => {
     const letter = { ...backupV1.documents[0], kind: 'coverLetter', ...revision };
     const { documents } = await editOnBothDevices(
       'documents',
@@ -264,6 +264,7 @@ describe.each(['laptop', 'phone'])('when the %s syncs a concurrent edit first', 
       { text: 'Newer' },
     );
     expect(documents).toMatchObject([{ id: letter.id, text: 'Newer' }, { text: 'Older' }]);
+    expect(Date.parse(documents[1].createdAt)).toBeLessThan(Date.parse(letter.createdAt));
   });
 });
 

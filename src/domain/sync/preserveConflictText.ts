@@ -18,10 +18,14 @@ function getTypedText(record: AnyRecord): string {
 export function preserveConflictText(loser: AnyRecord, winner: AnyRecord): RecordChanges {
   const text = getTypedText(loser).trim();
   if (!('id' in loser) || winner.deleted || getTypedText(winner).includes(text)) return {};
-  const updatedAt = new Date(getUpdatedTime(loser)).toISOString();
   const id = `${loser.id}-conflict-${getUpdatedTime(loser)}`;
-  if ('text' in loser) return { documents: { [id]: { ...loser, id, createdAt: updatedAt } } };
+  if ('text' in loser) {
+    // The writer opens the draft with the latest `createdAt`, which must stay `winner`.
+    const createdAt = new Date(Date.parse(loser.createdAt) - 1).toISOString();
+    return { documents: { [id]: { ...loser, id, createdAt } } };
+  }
 
+  const updatedAt = new Date(getUpdatedTime(loser)).toISOString();
   const event: JobEvent = {
     id,
     jobId: 'at' in loser ? loser.jobId : loser.id,
