@@ -6,7 +6,8 @@ import { openJobEditor } from '@/components/jobs/jobRoutes';
 import { SPACING } from '@/constants/designTokens';
 import { getJobKeywords } from '@/domain/keywords/matchJob';
 import type { KeywordMatch } from '@/domain/keywords/matchKeywords';
-import { isTailoredCopy } from '@/domain/tailoring/tailoredCopies';
+import { isExclusiveTailoredCopy } from '@/domain/tailoring/tailoredCopies';
+import { useJobs } from '@/hooks/useRecords';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
 
@@ -25,6 +26,7 @@ export interface MatchPanelProps {
 
 /** The keywords of a job that a resume lacks and has, with the actions on them. */
 export function MatchPanel({ resume, job, match }: MatchPanelProps): ReactElement {
+  const jobs = useJobs();
   const { active, dismissed } = getJobKeywords(job);
   if (!match && dismissed.length === 0) {
     return (
@@ -40,7 +42,7 @@ export function MatchPanel({ resume, job, match }: MatchPanelProps): ReactElemen
         <>
           <MissingKeywords resumeId={resume.id} jobId={job.id} keywords={match.missing} />
           <MatchedKeywords resume={resume} jobId={job.id} keywords={match.matched} />
-          {isTailoredCopy(resume, job) ? (
+          {isExclusiveTailoredCopy(resume, job, jobs) ? (
             <TailoredCopyCard resumeId={resume.id} />
           ) : (
             <TailorCard resumeId={resume.id} jobId={job.id} keywords={active} />

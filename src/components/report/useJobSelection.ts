@@ -28,7 +28,7 @@ export function useJobSelection(resume: Resume): JobSelection {
   function selectJob(jobId: string | undefined): void {
     const job = jobs.find(({ id }) => id === jobId);
     const keepsResume = jobId === undefined || job?.resumeId === resume.id;
-    const copy = job && findTailoredCopy(original, job, resumes);
+    const copy = job && findTailoredCopy(original, job, resumes, jobs);
     const nextResume = keepsResume ? resume : (copy ?? original);
     router.setParams({ id: nextResume.id, jobId });
     if (nextResume.id === resume.id) return;

@@ -1,4 +1,4 @@
-import { isTailoredCopy } from '@/domain/tracking/findDefaultResume';
+import { isSingleJobCopy } from '@/domain/tailoring/tailoredCopies';
 import type { Job } from '@/types/job.types';
 
 import {
@@ -30,7 +30,7 @@ export function groupResumeOutcomes(
   /** `descendants` ends the recursion when restored records have a `parentId` cycle. */
   function findSource(outcome: ResumeOutcome, descendants: ResumeOutcome[] = []): ResumeOutcome {
     const parent = outcomesById.get(outcome.resume.parentId ?? '');
-    if (!parent || descendants.includes(outcome) || !isTailoredCopy(outcome.resume, jobs))
+    if (!parent || descendants.includes(outcome) || !isSingleJobCopy(outcome.resume, jobs))
       return outcome;
     return findSource(parent, [...descendants, outcome]);
   }
