@@ -8,6 +8,12 @@ const currentRole = { ...pastRole, endDate: 'present' };
 test.each([
   ['Cut costs 5%. Won an award.', 'cut costs 5%'],
   ['Served patients at St. Mary’s', 'served patients at St. Mary’s'],
+  ['Raised over $2M. Hired a team.', 'raised over $2M'],
+  ['Advised the U.K. Treasury on tax', 'advised the U.K. Treasury on tax'],
+  ['Managed budgets of $50K - $200K', 'managed budgets of $50K - $200K'],
+  ['Cut waste by 10% - 15%', 'cut waste by 10% - 15%'],
+  ['Supervised 12 staff Monday - Friday', 'supervised 12 staff Monday - Friday'],
+  ['Trained 9 cooks - all passed', 'trained 9 cooks'],
   ['Promoted to head of year', 'was promoted to head of year'],
   ['Install conduit in offices', 'installed conduit in offices'],
   ['Processing invoices and resolving queries', 'processed invoices and resolved queries'],

@@ -35,10 +35,12 @@ const DESCRIPTIVE_OPENING =
 /** These read well after "I was", so they need no rewrite. */
 const ROLE_OPENING = /^(?:responsible for|accountable for|in charge of) /;
 /** A full stop ends a sentence only after a whole word, so "St. Mary" and "U.S. sites" stay intact. */
-const SENTENCE_END = /[a-z]{4}\. [A-Z]|[\d%)KM]\. [A-Z]|; |\D [-–—] | [-–—] \D/;
+const SENTENCE_END = /[a-z]{4}\. [A-Z]|(?:[\d%)]|\d[KM])\. [A-Z]|; | [-–—] /;
+/** A spaced dash between two amounts, times or weekdays, which ends no sentence: "$2M - $5M". */
+const RANGE_DASH = /(?<=\d[%a-z]{0,2}) [-–—] (?=[$£€]?\d)|(?<=day) [-–—] (?=[a-z]{3,6}day\b)/gi;
 
 function getFirstSentence(text: string): string {
-  const match = SENTENCE_END.exec(text);
+  const match = SENTENCE_END.exec(text.replace(RANGE_DASH, (dash) => '_'.repeat(dash.length)));
   return match ? text.slice(0, match.index + match[0].search(/[.;]| [-–—] /)) : text;
 }
 

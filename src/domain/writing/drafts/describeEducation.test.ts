@@ -11,6 +11,7 @@ test.each([
   ['B.Sc. (Honours), Biochemistry', 'a B.Sc. (Honours) in Biochemistry'],
   ['MSc Finance (Distinction)', 'an MSc in Finance'],
   ['MBA', 'an MBA'],
+  ['MA TESOL', 'an MA in TESOL'],
 ])('describes "%s" as "%s"', (title, expected) => {
   const resume = buildResume({ sections: [buildSection('education', [buildEntry({ title })])] });
   expect(describeEducation(resume, new Date(2027, 0, 11))?.qualification).toBe(expected);

@@ -1,6 +1,8 @@
 import { addIndefiniteArticle, capitalizeFirstLetter } from '../formatText';
 
 const MAX_ACRONYM_LENGTH = 4;
+/** With no other word beside it, a longer word in capitals may be an acronym too: "TESOL". */
+const MAX_LONE_ACRONYM_LENGTH = 6;
 const MINOR_WORD = /^(?:and|at|for|in|of|the)$/i;
 /** Short words of titles and names that would otherwise be read as acronyms. */
 const SHORT_WORD =
@@ -14,6 +16,9 @@ const PERSON_NOUN =
   /(?:[eo]r|ist|ian|[^m]ent|ant|ee|man|person|ive|eur|yst)$|^(?:advocate|aide|apprentice|architect|associate|attorney|barista|captain|chef|clerk|coach|cook|counsel|dean|fellow|guard|guide|hand|head|host|hostess|intern|lead|lifeguard|mechanic|medic|midwife|nanny|nurse|paralegal|paramedic|pilot|principal|rep|secretary|steward|surgeon|tech|temp|waitress)$/i;
 const PERSON_INITIALS = /^(?!HR$|IT$|PR$|QA$)[A-Z]{2,4}$/;
 const WORKPLACE_NOUN = /^(?:center|counter|floor|plant|restaurant)$/i;
+/** A pay grade or a number of vacancies. After a label such as "Band", a numeral is part of the name. */
+const TRAILING_NUMERAL =
+  /(?<!\b(?:band|class|grade|level|stage|tier|year)) (?:I{1,3}|IV|(?:x ?)?\d)$/i;
 const UNTITLED_POSITION = /^(?:work experience|(?:work )?placement|internship|various(?: \w+)?)$/i;
 
 function capitalizeName(word: string): string {
@@ -31,7 +36,9 @@ function restoreCapitals(name: string): string {
 
 /** Gives a phrase that is typed in capitals its usual case. Acronyms keep theirs: "ICU Nurse". */
 export function normalizeCapitals(text: string): string {
-  if (/[a-z]/.test(text)) return text;
+  const isLoneAcronym =
+    !text.includes(' ') && text.length <= MAX_LONE_ACRONYM_LENGTH && !PERSON_NOUN.test(text);
+  if (/[a-z]/.test(text) || isLoneAcronym) return text;
   return text.replace(/[A-ZÀ-Þ][A-ZÀ-Þ'’]*/g, (word, offset: number) => {
     if (offset > 0 && MINOR_WORD.test(word)) return word.toLowerCase();
     const isAcronym =
@@ -60,7 +67,7 @@ export function formatTitle(title: string): string {
     .replace(UNTITLED_POSITION, '')
     .replace(/^((?:Senior )?(?:Director|Head|Manager|S?VP|Vice President)), /i, '$1 of ')
     .replace(/,.*|\.$/, '')
-    .replace(/ (?:I{1,3}|IV|(?:x ?)?\d)$| \/ .*/, '')
+    .replace(TRAILING_NUMERAL, '')
     .replace(/(Intern|Apprentice)ship$/, '$1');
   return removeTrailingInitials(normalizeCapitals(name));
 }
