@@ -11,12 +11,15 @@ const ABBREVIATIONS: ReadonlyMap<string, string> = new Map([
   ['yrs', 'years'],
 ]);
 
+/** A dash directly before an amount is its sign. */
+const LIST_MARKER = /^(?:[•·▪●*]|[–—-](?![\d$£€])) ?/;
+
 /** Removes the list marker, final punctuation and repeated spaces of `bulletText`. */
 export function trimBulletText(bulletText: string): string {
   return bulletText
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^[•·▪●*–—-] ?(?=\D)|^[•·▪●*–—-] /, '')
+    .replace(LIST_MARKER, '')
     .replace(/ ?[.,;!…]{1,5}$/, '');
 }
 

@@ -35,13 +35,13 @@ const DESCRIPTIVE_OPENING =
 /** These read well after "I was", so they need no rewrite. */
 const ROLE_OPENING = /^(?:responsible for|accountable for|in charge of) /;
 /** A full stop ends a sentence only after a whole word, so "St. Mary" and "U.S. sites" stay intact. */
-const SENTENCE_END = /[a-z]{4}\. [A-Z]|(?:[\d%)]|\d[KM])\. [A-Z]|; | [-–—] /;
-/** A spaced dash between two amounts, times or weekdays, which ends no sentence: "$2M - $5M". */
-const RANGE_DASH = /(?<=\d[%a-z]{0,2}) [-–—] (?=[$£€]?\d)|(?<=day) [-–—] (?=[a-z]{3,6}day\b)/gi;
+const SENTENCE_END = /[a-z]{4}\. [A-Z]|(?:[\d%)]|\d[KM])\. [A-Z]|; /;
+/** It may end a clause or join a range or a name ("Year 7 - Year 9"), so no cut at it is safe. */
+const SPACED_DASH = /\D [-–—] | [-–—] \D/;
 
 function getFirstSentence(text: string): string {
-  const match = SENTENCE_END.exec(text.replace(RANGE_DASH, (dash) => '_'.repeat(dash.length)));
-  return match ? text.slice(0, match.index + match[0].search(/[.;]| [-–—] /)) : text;
+  const match = SENTENCE_END.exec(text);
+  return match ? text.slice(0, match.index + match[0].search(/[.;]/)) : text;
 }
 
 function isTitleCase(text: string): boolean {
@@ -91,7 +91,7 @@ function extractPredicate(plainText: string, isCurrentRole: boolean): string | u
   const sentence = getFirstSentence(rewriteWeakPhrases(plainText, { isCurrentRole }));
   if (sentence.split(' ').length < MIN_WORD_COUNT || UNQUOTABLE_TEXT.test(sentence))
     return undefined;
-  if (isTitleCase(sentence)) return undefined;
+  if (SPACED_DASH.test(sentence) || isTitleCase(sentence)) return undefined;
   // The bullet was ranked for its number, which is in a later sentence.
   if (/\d/.test(plainText) && !/\d/.test(sentence)) return undefined;
   return repairCommaSplice(lowercaseFirstLetter(sentence));

@@ -26,6 +26,7 @@ test.each([
   ['Front Desk', 'in a Front Desk role'],
   ['Chef de Partie', 'as a Chef de Partie'],
   ['RN', 'as an RN'],
+  ['Digital Content', 'in a Digital Content role'],
   ['Warehouse', 'in a Warehouse role'],
   ['Director of Marketing', 'as Director of Marketing'],
   ['Head of Sales', 'as Head of Sales'],
@@ -44,6 +45,7 @@ test.each([
   ['Confidential', ''],
   ['werner enterprises', 'Werner Enterprises'],
   ['hsbc', 'HSBC'],
+  ['at&t', 'AT&T'],
   ['monday.com', 'monday.com'],
 ])('formats the organization "%s" as "%s"', (name, expected) => {
   expect(formatOrganization(name)).toBe(expected);

@@ -15,7 +15,8 @@ const UNIQUE_TITLE =
 const PERSON_NOUN =
   /(?:[eo]r|ist|ian|[^m]ent|ant|ee|man|person|ive|eur|yst)$|^(?:advocate|aide|apprentice|architect|associate|attorney|barista|captain|chef|clerk|coach|cook|counsel|dean|fellow|guard|guide|hand|head|host|hostess|intern|lead|lifeguard|mechanic|medic|midwife|nanny|nurse|paralegal|paramedic|pilot|principal|rep|secretary|steward|surgeon|tech|temp|waitress)$/i;
 const PERSON_INITIALS = /^(?!HR$|IT$|PR$|QA$)[A-Z]{2,4}$/;
-const WORKPLACE_NOUN = /^(?:center|counter|floor|plant|restaurant)$/i;
+/** Workplaces and fields that have an ending of `PERSON_NOUN`. */
+const FIELD_NOUN = /^(?:automotive|center|content|counter|floor|plant|restaurant|talent)$/i;
 /** A pay grade or a number of vacancies. After a label such as "Band", a numeral is part of the name. */
 const TRAILING_NUMERAL =
   /(?<!\b(?:band|class|grade|level|stage|tier|year)) (?:I{1,3}|IV|(?:x ?)?\d)$/i;
@@ -28,7 +29,7 @@ function capitalizeName(word: string): string {
 /** Capitalizes a name that is typed in lower case. "monday.com" and "eBay" keep their form. */
 function restoreCapitals(name: string): string {
   if (!/^[a-z'’& -]+$/.test(name)) return name;
-  if (name.length < MAX_ACRONYM_LENGTH) return name.toUpperCase();
+  if (name.replace('&', '').length < MAX_ACRONYM_LENGTH) return name.toUpperCase();
   return name.replace(/[a-z][a-z'’]*/g, (word, offset: number) =>
     offset > 0 && MINOR_WORD.test(word) ? word : capitalizeName(word),
   );
@@ -84,7 +85,7 @@ export function isFieldTitle(title: string): boolean {
       .split(/[ /-]/)
       .pop() ?? '';
   const namesPerson =
-    (PERSON_NOUN.test(noun) && !WORKPLACE_NOUN.test(noun)) || PERSON_INITIALS.test(noun);
+    (PERSON_NOUN.test(noun) && !FIELD_NOUN.test(noun)) || PERSON_INITIALS.test(noun);
   return !namesPerson && !isUniqueTitle(title);
 }
 
