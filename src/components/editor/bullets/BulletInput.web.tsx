@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/designTokens';
@@ -6,6 +6,9 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import type { BulletInputProps } from './bulletInput.types';
 import { WeakPhraseText } from './WeakPhraseText';
+
+/** `contain` confines the layout of a typed character to the textarea. */
+const FORM_STYLE: CSSProperties = { position: 'absolute', inset: 0, contain: 'strict' };
 
 /** A textarea neither grows nor marks text, so it covers a transparent copy of its text that does both. */
 export function BulletInput({ text, markedRanges, ...props }: BulletInputProps): ReactElement {
@@ -16,7 +19,7 @@ export function BulletInput({ text, markedRanges, ...props }: BulletInputProps):
         <WeakPhraseText text={text || (props.placeholder ?? '')} ranges={markedRanges} />
       </Text>
       {/* At each keystroke Chrome's autofill reads every field of the same form, or all that have none. */}
-      <form>
+      <form style={FORM_STYLE}>
         <TextInput
           {...props}
           value={text}
@@ -36,8 +39,6 @@ const styles = StyleSheet.create({
   copy: { color: 'transparent' },
   // The bullet's border shows the focus.
   input: {
-    position: 'absolute',
-    top: 0,
     width: '100%',
     height: '100%',
     overflow: 'hidden',
