@@ -5,6 +5,7 @@ import baseConfig from '../../test/e2e/playwright.config';
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
+  workers: process.env.APP_URL ? 1 : '100%',
   outputDir: '../../test-results/screenshots',
   use: {
     ...baseConfig.use,
