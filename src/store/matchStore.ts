@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { addKeywordToSkills, withdrawSkill } from '@/domain/keywords/addKeywordToSkills';
-import { getJobKeywords } from '@/domain/keywords/matchJob';
+import { getJobKeywords, isSameTerm } from '@/domain/keywords/matchJob';
 import { createTailoredTitle } from '@/domain/tailoring/createTailoredTitle';
 import { tailorResume, type TailoringChange } from '@/domain/tailoring/tailorResume';
 import { linkJobResume } from '@/domain/tracking/jobRecords';
@@ -46,9 +46,7 @@ export function createMatchStore(dependencies: StoreDependencies): MatchStore {
 
   function setKeywordDismissed(jobId: string, term: string, isDismissed: boolean): void {
     editJob(jobId, (job) => {
-      const otherTerms = (job.dismissedKeywords ?? []).filter(
-        (other) => other.toLowerCase() !== term.toLowerCase(),
-      );
+      const otherTerms = (job.dismissedKeywords ?? []).filter((other) => !isSameTerm(other, term));
       return { ...job, dismissedKeywords: isDismissed ? [...otherTerms, term] : otherTerms };
     });
   }

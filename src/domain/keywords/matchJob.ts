@@ -4,6 +4,7 @@ import type { ResumeContent } from '@/types/resume.types';
 
 import { extractJobKeywords } from './extractJobKeywords';
 import { matchKeywords, type KeywordMatch } from './matchKeywords';
+import { getTokenKeys } from './phraseIndex';
 
 export interface JobKeywords {
   /** The keywords that count toward the match, best first. */
@@ -15,10 +16,14 @@ export interface JobKeywords {
 /** Records are immutable, so an edited job is a new key and the old entry is collected. */
 const keywordsByJob = new WeakMap<JobPosting, JobKeywords>();
 
+/** True when the terms differ at most in capitals, plural or regional spelling. */
+export function isSameTerm(left: string, right: string): boolean {
+  return getTokenKeys(left).join(' ') === getTokenKeys(right).join(' ');
+}
+
 function partitionKeywords(job: JobPosting): JobKeywords {
-  const dismissedTerms = new Set(job.dismissedKeywords?.map((term) => term.toLowerCase()));
   const isDismissed = (keyword: JobKeyword): boolean =>
-    dismissedTerms.has(keyword.term.toLowerCase());
+    job.dismissedKeywords?.some((term) => isSameTerm(term, keyword.term)) ?? false;
   const keywords = extractJobKeywords(job.description, job);
   return {
     active: keywords.filter((keyword) => !isDismissed(keyword)),

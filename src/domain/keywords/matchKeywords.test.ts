@@ -107,6 +107,14 @@ test('leaves a dismissed keyword out of the percentage', () => {
   expect(matchJob(buildResumeWithBullet('Tuned SQL'), job).percentage).toBe(100);
 });
 
+test('keeps a keyword dismissed that was stored in another regional spelling', () => {
+  const job = buildJob({
+    description: 'Experience with SQL and data modelling',
+    dismissedKeywords: ['Data modeling'],
+  });
+  expect(matchJob(buildResumeWithBullet('Tuned SQL'), job).percentage).toBe(100);
+});
+
 test('gives 0% for a posting without keywords', () => {
   expect(matchJob(buildResume(), { description: '' })).toEqual({
     matched: [],
