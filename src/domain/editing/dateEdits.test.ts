@@ -53,6 +53,24 @@ test.each([
   ]);
 });
 
+test.each([
+  ['startDate', 'Feb 2021 -', '2021-02', '2023-03'],
+  ['startDate', 'from 2021 –', '2021', '2023-03'],
+  ['startDate', 'Feb 2021 - ', '2021-02', '2023-03'],
+  ['startDate', '(2021-)', '2021', '2023-03'],
+  ['endDate', 'Jun 2024 -', '2022-01', '2024-06'],
+] as const)(
+  'an incomplete range in %s, "%s", keeps the other date',
+  (field, text, startDate, endDate) => {
+    const entry = typeDate(field, text);
+    expect([entry.startDate, entry.endDate, entry.dateDrafts]).toEqual([
+      startDate,
+      endDate,
+      undefined,
+    ]);
+  },
+);
+
 test('keeps a range that is followed by other text as a draft', () => {
   expect(typeDate('startDate', '2019 - 2020 and 2022')).toMatchObject({
     endDate: '2023-03',

@@ -10,6 +10,7 @@ export type DateField = 'startDate' | 'endDate';
 
 /** Students write this before or after a graduation date. */
 const EXPECTED_NOTE_PATTERN = /\(?\b(?:expected|anticipated)\b[:)]?/i;
+const TRAILING_DASH_PATTERN = /[-–—−~→]\W*$/;
 
 /** The text of a date field: its date, or else what was typed that is not a date. */
 export function getDateText(entry: Entry, field: DateField): string {
@@ -34,16 +35,23 @@ export function setDateText(
   else delete entry.dateDrafts;
 }
 
-/** Sets both dates when the draft of `field` is a whole range, such as "Jun 2025 - Sep 2025". */
+/**
+ * Sets both dates when the draft of `field` is a whole range, such as "Jun 2025 - Sep 2025".
+ * An incomplete range, such as "Jun 2025 -", sets only `field`.
+ */
 export function applyDateRangeDraft(
   draft: Resume,
   location: EntryLocation,
   field: DateField,
 ): void {
   const entry = findEntry(draft, location);
-  const text = entry?.dateDrafts?.[field] ?? '';
+  const text = entry?.dateDrafts?.[field]?.trim() ?? '';
   const range = isDateText(text) ? findDateRange(text) : null;
   if (!entry || !range?.isRange) return;
+  if (TRAILING_DASH_PATTERN.test(text)) {
+    setDateText(draft, location, field, range.startDate ?? text);
+    return;
+  }
   entry.startDate = range.startDate;
   entry.endDate = range.endDate;
   delete entry.dateDrafts;
