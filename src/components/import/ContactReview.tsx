@@ -84,7 +84,7 @@ export function ContactReview({ contact, doubtfulPaths }: ContactReviewProps): R
           <ReviewField
             key={field}
             label={label}
-            initialText={contact[field]}
+            storedText={contact[field]}
             isDoubtful={isDoubtful(field)}
             autoFocus={!isDoubtful(field)}
             autoCorrect={false}

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/designTokens';
 import { ENTRY_FORMS, EXTRA_FIELD_LABELS } from '@/data/entryForms';
 import { EXTRA_FIELD_KEYS } from '@/data/sectionTypes';
 import {
+  applyDateRangeDraft,
   type DateField,
   findDateError,
   getDateText,
@@ -44,7 +45,7 @@ export function EntryReviewFields({
   const { showSnackbar } = useStoreActions('snackbarStore');
   const location = { sectionId, entryId: entry.id };
   const form = ENTRY_FORMS[type];
-  const hasStartDate = !form.singleDateLabel || entry.startDate !== null;
+  const hasStartDate = !form.singleDateLabel || getDateText(entry, 'startDate') !== '';
 
   function removeEntry(): void {
     editReview((draft) => deleteEntry(draft, location));
@@ -58,7 +59,7 @@ export function EntryReviewFields({
     <ReviewField
       key={field}
       label={label}
-      initialText={getEntryText(entry, field)}
+      storedText={getEntryText(entry, field)}
       isDoubtful={doubtfulFields.some((doubtfulField) => doubtfulField === field)}
       applyText={(draft, text) => setEntryText(draft, location, field, text.trim())}
     />
@@ -66,11 +67,12 @@ export function EntryReviewFields({
   const renderDateField = (field: DateField, label: string): ReactElement => (
     <ReviewField
       label={label}
-      initialText={getDateText(entry, field)}
+      storedText={getDateText(entry, field)}
       isDoubtful={field === 'endDate' && doubtfulFields.includes(field)}
       errorMessage={findDateError(entry, field)}
       containerStyle={styles.date}
       applyText={(draft, text) => setDateText(draft, location, field, text)}
+      applyOnBlur={(draft) => applyDateRangeDraft(draft, location, field)}
     />
   );
 
@@ -86,7 +88,7 @@ export function EntryReviewFields({
       {EXTRA_FIELD_KEYS[type].map((key) => renderTextField(key, EXTRA_FIELD_LABELS[key]))}
       <ReviewField
         label="Bullets, one on each line"
-        initialText={entry.bullets.map(({ text }) => text).join('\n')}
+        storedText={entry.bullets.map(({ text }) => text).join('\n')}
         multiline
         contentStyle={styles.bullets}
         applyText={(draft, text) => setBulletLines(draft, location, text, createId)}

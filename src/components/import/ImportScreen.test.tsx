@@ -46,6 +46,16 @@ test('restores an entry that was left out', async () => {
   });
 });
 
+test('fills both date fields from a range typed in Start', async () => {
+  await importFile(RESUME_TEXT);
+  await pressButton('Review');
+  await pressButton(/^Dispatcher/);
+  fireEvent.changeText(screen.getByLabelText('Start'), 'May 2017 - Jan 2020');
+  fireEvent(screen.getByLabelText('Start'), 'blur');
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('May 2017');
+  expect(screen.getByLabelText('End')).toHaveDisplayValue('Jan 2020');
+});
+
 test('marks a doubtful field until it is corrected', async () => {
   await importFile(RESUME_TEXT.replace('50 01', '5O 01'));
   expect(screen.getByText('1 to check')).toBeOnTheScreen();

@@ -7,35 +7,48 @@ import { useStoreActions } from '@/hooks/useStores';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import type { Resume } from '@/types/resume.types';
 
-export interface ReviewFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
-  /** The text at the first render. The field then keeps what is typed, spaces and all. */
-  initialText: string;
+export interface ReviewFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur'
+> {
+  /** Shown until the user types. The field then shows the typed text, untrimmed. */
+  storedText: string;
   isDoubtful?: boolean;
   applyText: (draft: Resume, text: string) => void;
+  /** Runs when the field loses focus after an edit. The field then shows `storedText` again. */
+  applyOnBlur?: (draft: Resume) => void;
 }
 
 /** A field that edits the resume under review, marked when the parser was unsure of it. */
 export function ReviewField({
-  initialText,
+  storedText,
   isDoubtful,
   applyText,
+  applyOnBlur,
   containerStyle,
   contentStyle,
   ...props
 }: ReviewFieldProps): ReactElement {
   const { editReview } = useStoreActions('importStore');
   const { tones } = useVitaeTheme();
-  const [text, setText] = useState(initialText);
+  const [typedText, setTypedText] = useState<string>();
   const [isEdited, setIsEdited] = useState(false);
+  const text = typedText ?? storedText;
   const isMarked = isDoubtful && !isEdited && !props.errorMessage;
   const warning = text
     ? 'We’re not sure we read this right. Please check it.'
     : 'We didn’t find this. Add it if you have it.';
 
   function changeText(value: string): void {
-    setText(value);
+    setTypedText(value);
     setIsEdited(true);
     editReview((draft) => applyText(draft, value));
+  }
+
+  function handleBlur(): void {
+    if (!applyOnBlur || typedText === undefined) return;
+    editReview(applyOnBlur);
+    setTypedText(undefined);
   }
 
   return (
@@ -44,6 +57,7 @@ export function ReviewField({
         {...props}
         value={text}
         onChangeText={changeText}
+        onBlur={handleBlur}
         contentStyle={[contentStyle, isMarked && styles.markedInput]}
         {...(isMarked && {
           outlineColor: tones.orange.text,

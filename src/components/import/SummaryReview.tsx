@@ -12,14 +12,14 @@ export function SummaryReview({ resume }: { resume: Resume }): ReactElement {
     <Card title="Introduction">
       <ReviewField
         label="Headline"
-        initialText={resume.headline ?? ''}
+        storedText={resume.headline ?? ''}
         applyText={(draft, text) => {
           draft.headline = text.trim();
         }}
       />
       <ReviewField
         label="Links, one on each line"
-        initialText={resume.contact.links.join('\n')}
+        storedText={resume.contact.links.join('\n')}
         multiline
         autoCapitalize="none"
         autoCorrect={false}
@@ -29,7 +29,7 @@ export function SummaryReview({ resume }: { resume: Resume }): ReactElement {
       />
       <ReviewField
         label="Summary"
-        initialText={resume.summary}
+        storedText={resume.summary}
         multiline
         contentStyle={styles.summary}
         applyText={(draft, text) => {
