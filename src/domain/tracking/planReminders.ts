@@ -1,6 +1,6 @@
 import { setHours } from 'date-fns/setHours';
 
-import { parseCalendarDate } from '@/domain/dates/calendarDates';
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDates';
 import type { Job } from '@/types/job.types';
 
 import { hasActiveFollowUp } from './followUps';
@@ -45,15 +45,19 @@ function createReminder(date: string, jobs: readonly Job[]): Reminder {
   };
 }
 
-/** One reminder per follow-up date, at 09:00 local time: the soonest 64 after `now`. */
+/**
+ * One reminder per follow-up date, at 09:00 local time: the soonest 64 from the date of `now`.
+ * That date's reminder is included after 09:00 too, since its delivery may be delayed.
+ */
 export function planReminders(jobs: readonly Job[], now: Date): Reminder[] {
+  const today = toCalendarDate(now);
   const jobsByDate = new Map<string, Job[]>();
   for (const job of jobs.filter(hasActiveFollowUp)) {
     jobsByDate.set(job.followUpDate, [...(jobsByDate.get(job.followUpDate) ?? []), job]);
   }
   return [...jobsByDate]
+    .filter(([date]) => date >= today)
     .map(([date, dateJobs]) => createReminder(date, dateJobs))
-    .filter((reminder) => reminder.time > now.getTime())
     .sort((left, right) => left.time - right.time)
     .slice(0, MAX_REMINDER_COUNT);
 }

@@ -36,6 +36,7 @@ function buildResponse(data: object): object {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ now: reminder.time - 60_000 });
   scheduledRequests.clear();
   mockModule.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
   mockModule.getAllScheduledNotificationsAsync.mockImplementation(async () => [
@@ -48,6 +49,7 @@ beforeEach(() => {
     scheduledRequests.delete(identifier),
   );
 });
+afterEach(() => jest.useRealTimers());
 
 test('creates the Android channel before the permission prompt', async () => {
   mockModule.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
@@ -84,6 +86,14 @@ test('reschedules after a relaunch, since a force stop cancels the alarms', asyn
   await createNotificationService().replaceReminders([reminder]);
   await createNotificationService().replaceReminders([reminder]);
   expect(mockModule.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  expect(scheduledRequests.size).toBe(1);
+});
+
+test('neither cancels nor reschedules a delayed reminder after a relaunch', async () => {
+  await createNotificationService().replaceReminders([reminder]);
+  jest.setSystemTime(reminder.time + 60_000);
+  await createNotificationService().replaceReminders([reminder]);
+  expect(mockModule.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   expect(scheduledRequests.size).toBe(1);
 });
 

@@ -65,7 +65,9 @@ export function createNotificationService(): NotificationService {
       }
       for (const id of scheduledIds) if (!expectedIds.has(id)) scheduledIds.delete(id);
 
-      const unscheduled = reminders.filter((item) => !scheduledIds.has(createIdentifier(item)));
+      const unscheduled = reminders.filter(
+        (reminder) => reminder.time > Date.now() && !scheduledIds.has(createIdentifier(reminder)),
+      );
       if (unscheduled.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
       await createChannel();
       for (const reminder of unscheduled) {

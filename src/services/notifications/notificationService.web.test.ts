@@ -36,6 +36,15 @@ test('shows a reminder once, at its time', async () => {
   ]);
 });
 
+test('shows a delayed reminder once when it is planned again', async () => {
+  const service = createNotificationService();
+  await service.replaceReminders([reminder]);
+  jest.setSystemTime(reminder.time + 1);
+  await service.replaceReminders([reminder]);
+  await service.replaceReminders([reminder]);
+  expect(notificationConstructor).toHaveBeenCalledTimes(1);
+});
+
 test('does not show a replaced reminder', async () => {
   const service = createNotificationService();
   await service.replaceReminders([reminder]);

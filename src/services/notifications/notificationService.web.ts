@@ -42,7 +42,10 @@ export function createNotificationService(): NotificationService {
     async replaceReminders(reminders) {
       if (!isSupported) return;
       clearTimeout(pollTimer);
-      pendingReminders = reminders;
+      const pendingIds = new Set(pendingReminders.map(({ id }) => id));
+      pendingReminders = reminders.filter(
+        ({ id, time }) => time > Date.now() || pendingIds.has(id),
+      );
       showDueReminders();
     },
 
