@@ -21,7 +21,7 @@ function getDescriptionHint(description: string): string {
 /** The posting, and the two fields that name the job. */
 export function PostingFields({ form }: { form: JobForm }): ReactElement {
   const { control, changeDescription, pasteDescription } = form;
-  const description = useWatch({ control, name: 'description' });
+  const [description, company] = useWatch({ control, name: ['description', 'company'] });
   return (
     <>
       {description === '' && (
@@ -42,7 +42,17 @@ export function PostingFields({ form }: { form: JobForm }): ReactElement {
         contentStyle={textAreaStyles.description}
       />
       <FormTextField control={control} name="role" label="Role" autoCapitalize="words" />
-      <FormTextField control={control} name="company" label="Company" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="company"
+        label="Company"
+        hint={
+          description && !company
+            ? 'Add the company, so that your cover letter names it.'
+            : undefined
+        }
+        autoCapitalize="words"
+      />
     </>
   );
 }

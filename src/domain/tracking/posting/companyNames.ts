@@ -6,12 +6,14 @@ import { isRoleTitle } from './proposeRole';
 
 /** A name that consists only of these words is a heading, a department or a pronoun. */
 const GENERIC_WORDS = createWordSet(
-  `a about and at benefits candidate casual client company contract day department description
-  design details duties employer engineering finance full he here hours ideal internship it job key
-  location marketing me mission night now of operations opportunity organisation organization our
-  overview part pay permanent position posting product purpose qualifications requirements
-  responsibilities role salary sales she shift skills summary team temporary that the there they this
-  time today type us we what who work you your`,
+  `a about analytics and at backend benefits billing candidate casual client cloud commercial
+  company compliance contract core customer data day department description design details
+  development duties employer engineering finance frontend full growth he here hours hr ideal
+  infrastructure internship it job key legal location marketing me mission mobile night now of
+  operations opportunity organisation organization our overview part pay payments people permanent
+  platform position posting product purpose qualifications requirements research responsibilities
+  role salary sales security she shift skills success summary support team temporary that the
+  there they this time today type us we web what who work you your`,
 );
 
 export const ORGANIZATION_WORD =

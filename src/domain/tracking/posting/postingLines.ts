@@ -50,7 +50,7 @@ export function getHeaderLines(lines: readonly string[]): string[] {
 
 /** Splits "Analyst | Larkspur Health · Remote" at its separators. */
 export function splitSegments(line: string): string[] {
-  return line.split(/ [|·•–—-] /).map((segment) => segment.trim());
+  return line.split(/ [|·•–-] |—/).map((segment) => segment.trim());
 }
 
 /** The first valid value of a "Label: value" field, or of the line under a label. */

@@ -22,6 +22,10 @@ const EMPLOYER_URL_PATTERNS = [
   /(?:greenhouse\.io|lever\.co|ashbyhq\.com|smartrecruiters\.com|apply\.workable\.com)\/(?!embed\b)([a-z][\w-]+)/i,
   /\/\/([a-z][\w-]+)\.(?:wd\d+\.myworkdayjobs|bamboohr|recruitee|teamtailor)\.com/i,
 ];
+const EMPLOYER_PREFIX = /(?:^|[.!?] |\b(?:at|join|joining|why) )$/i;
+/** Words that make the name before them a department, a site or a skill. */
+const NON_EMPLOYER_SUFFIX =
+  /^(?:\w| (?:team|department|division|unit|office|site|branch|store|experience|knowledge|skills|is (?:required|essential|a (?:must|plus)))\b)/i;
 
 /** Reads "Larkspur Health logo" and "Data Analyst at Larkspur Health". */
 function findNameInHeader(line: string, role: string | undefined): string | undefined {
@@ -30,6 +34,16 @@ function findNameInHeader(line: string, role: string | undefined): string | unde
   const [title = '', employer = ''] = line.split(/ (?:at|@) /);
   const name = role && title.endsWith(role) ? readLeadingName(employer) : '';
   return isCompanyName(name) ? name : undefined;
+}
+
+/** True for "Acme moves money" and "at Acme", false for "our Payments team" and "in Leeds". */
+function isMentionedAsEmployer(name: string, line: string): boolean {
+  const nameIndex = line.indexOf(name);
+  if (nameIndex < 0) return false;
+  const prefix = line.slice(0, nameIndex);
+  const suffix = line.slice(nameIndex + name.length);
+  if (NON_EMPLOYER_SUFFIX.test(suffix)) return false;
+  return EMPLOYER_PREFIX.test(prefix) || /^['’]s\b/.test(suffix);
 }
 
 /** A name beside the title may be a town or a shift, so it needs a second sign of being a company. */
@@ -42,7 +56,7 @@ function hasCompanyEvidence(name: string, lines: readonly string[], lineIndex: n
     );
   const isRepeated = lines
     .slice(lineIndex + 1)
-    .some((laterLine) => laterLine.includes(name) && !laterLine.includes(`in ${name}`));
+    .some((laterLine) => isMentionedAsEmployer(name, laterLine));
   return (
     ORGANIZATION_WORD.test(name) || isBeforeLocation || (isRepeated && name !== name.toUpperCase())
   );

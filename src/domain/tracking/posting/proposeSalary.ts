@@ -4,7 +4,7 @@ const SALARY_LABEL = /^(?:base )?(?:salary|pay|compensation|wage|rate)(?: range|
 const AMOUNT = String.raw`\d[\d,]{0,9}(?:\.\d\d?)?k?(?:/(?:yr|hr))?`;
 const PAY_PERIOD = ' (?:an?|per) (?:year|annum|month|day|hour)';
 const SALARY_RANGE = new RegExp(
-  `[$£€]${AMOUNT} ?(?:-|–|to) ?[$£€]?${AMOUNT}(?![\\dmb]| [mb]illion)(?:${PAY_PERIOD})?`,
+  `[$£€]${AMOUNT} ?(?:[–—-]|to) ?[$£€]?${AMOUNT}(?![\\dmb]| [mb]illion)(?:${PAY_PERIOD})?`,
   'i',
 );
 /** Job boards show one amount as a header segment of its own. */
