@@ -7,6 +7,12 @@ describe('formatJobPreview', () => {
     );
   });
 
+  test('omits list markers', () => {
+    expect(formatJobPreview({ notes: '', description: 'Skills\n- SQL\n• dbt' })).toBe(
+      'Skills · SQL · dbt',
+    );
+  });
+
   test('cuts long text after a whole word', () => {
     const description =
       'Join our health team to turn clinical records, including referrals, into decisions.';

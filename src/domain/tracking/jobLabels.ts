@@ -24,6 +24,7 @@ export function formatJobPreview({
   description,
 }: Pick<Job, 'notes' | 'description'>): string {
   const text = (notes || description)
+    .replace(/^[ \t]*[-*•] /gm, '')
     .trim()
     .replace(/\s+/g, (space) => (space.includes('\n') ? ' · ' : ' '));
   if (text.length <= MAX_PREVIEW_LENGTH) return text;
