@@ -102,10 +102,35 @@ captureScreen('load-newer-format', {
 });
 captureScreen('crash', {
   path: '/',
+  seed: { resumes },
+  async prepare(page) {
+    await page.getByRole('button', { name: /^Sort by/ }).click();
+    await page.evaluate(`{
+      const { localeCompare } = String.prototype;
+      String.prototype.localeCompare = function (other) {
+        if (/Analyst/.test(other)) throw new Error('Sorting failed.');
+        return localeCompare.call(this, other);
+      };
+    }`);
+    await page.getByText('Title', { exact: true }).click();
+    await page.getByText('Something went wrong').waitFor();
+  },
+});
+captureScreen('route-failed', {
+  path: '/',
   async prepare(page) {
     await page.route('**/featureScreens-*.js', (route) => route.abort());
     await page.goto('/settings');
     await page.getByRole('button', { name: 'Try again' }).waitFor();
+  },
+});
+captureScreen('route-loading', {
+  path: '/',
+  async prepare(page) {
+    // The handler never responds, so the request stays pending.
+    await page.route('**/featureScreens-*.js', () => {});
+    await page.goto('/settings', { waitUntil: 'commit' });
+    await page.getByText('Opening…').waitFor();
   },
 });
 captureScreen('not-found', { path: '/unknown' });

@@ -132,3 +132,24 @@ test.describe('on a wide screen', () => {
     await expect(page.getByRole('button', { name: 'Switch to dark theme' })).toBeFocused();
   });
 });
+
+test('"Try again" opens the requested route after its chunk failed to download', async ({
+  page,
+}) => {
+  const chunkUrlPattern = '**/featureScreens-*.js';
+  const path = `/resumes/${resume.id}/report?tab=fixes`;
+  await page.route(chunkUrlPattern, (route) => route.abort());
+  await openApp(page, path, { resumes: [resume] });
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await page.unroute(chunkUrlPattern);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'ATS Report' })).toBeVisible();
+  await expect(page).toHaveURL(path);
+});
+
+test('a screen whose download failed opens on retry', async ({ page }) => {
+  await page.route('**/featureScreens-*.js', (route) => route.abort(), { times: 1 });
+  await openApp(page, '/settings');
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Settings');
+});

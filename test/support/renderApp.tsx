@@ -1,7 +1,7 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
-import { loadFeatureScreens } from '@/components/app/createLazyScreen';
+import { featureScreensModule } from '@/components/app/createLazyScreen';
 // Imported here, so that transforming every screen does not count toward the first test's timeout.
 import '@/components/app/featureScreens';
 import { StoresContext } from '@/hooks/useStores';
@@ -19,7 +19,7 @@ export async function renderApp(
   serviceOverrides: Partial<FakeServices> = {},
 ) {
   const stores = await createTestStores(seed, serviceOverrides);
-  await loadFeatureScreens();
+  await featureScreensModule.load();
   const view = renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => <StoresContext value={stores}>{children}</StoresContext>,

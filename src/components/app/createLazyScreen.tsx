@@ -1,29 +1,23 @@
-import { use, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
+import { LazyContent, LoadingState } from '@/components/common';
 import { useStoreValue } from '@/hooks/useStores';
+import { LazyModule } from '@/utils/LazyModule';
 
-import { RouteFallback } from './RouteFallback';
+const LOADING_MESSAGE = 'Opening…';
 
-type FeatureScreens = typeof import('./featureScreens');
-
-let loadedScreens: FeatureScreens | undefined;
-let screensPromise: Promise<FeatureScreens> | undefined;
-
-export function loadFeatureScreens(): Promise<FeatureScreens> {
-  screensPromise ??= import('./featureScreens').then((screens) => (loadedScreens = screens));
-  return screensPromise;
-}
-
-/** Lets the next render request the screens again, after a download that failed. */
-export function resetFeatureScreens(): void {
-  screensPromise = undefined;
-}
+export const featureScreensModule = new LazyModule(() => import('./featureScreens'));
 
 /** A route component that waits until these screens, and every record, have loaded. */
-export function createLazyScreen(name: keyof FeatureScreens): ComponentType {
+export function createLazyScreen(name: keyof typeof import('./featureScreens')): ComponentType {
   return function LazyScreen(): ReactElement {
     const isDataLoaded = useStoreValue('recordStore', (state) => state.loadStatus === 'ready');
-    const FeatureScreen = (loadedScreens ?? use(loadFeatureScreens()))[name];
-    return isDataLoaded ? <FeatureScreen /> : <RouteFallback />;
+    return (
+      <LazyContent module={featureScreensModule} loadingMessage={LOADING_MESSAGE} headingLevel={1}>
+        {({ [name]: FeatureScreen }) =>
+          isDataLoaded ? <FeatureScreen /> : <LoadingState message={LOADING_MESSAGE} />
+        }
+      </LazyContent>
+    );
   };
 }

@@ -14,6 +14,7 @@ export * from './FloatingButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './keyboardViews';
+export * from './LazyContent';
 export * from './ListRow';
 export * from './LoadingState';
 export * from './Logo';

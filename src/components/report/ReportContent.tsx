@@ -1,7 +1,7 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadingState, ScreenScroll, TabStrip } from '@/components/common';
+import { LazyContent, ScreenScroll, TabStrip } from '@/components/common';
 import { CONTENT_WIDTHS, SPACING } from '@/constants/designTokens';
 import type { FieldTarget } from '@/domain/editing/fieldPath';
 import { useLayout } from '@/hooks/useLayout';
@@ -9,13 +9,14 @@ import { useOpenResumeField } from '@/hooks/useOpenResumeField';
 import { useStoreActions } from '@/hooks/useStores';
 import type { Job } from '@/types/job.types';
 import type { Resume } from '@/types/resume.types';
+import { LazyModule } from '@/utils/LazyModule';
 
 import { FixList } from './FixList';
 import { ScoreOverview } from './ScoreOverview';
 import { useAtsReport } from './useAtsReport';
 
 /** Loaded on first use, because it brings in the whole resume parser. */
-const ParserView = lazy(async () => ({ default: (await import('./ParserView')).ParserView }));
+const parserViewModule = new LazyModule(() => import('./ParserView'));
 
 /** From this content width the score stays beside the other two tabs. */
 const MIN_TWO_PANE_WIDTH = 860;
@@ -78,9 +79,11 @@ export function ReportContent({
             />
           )}
           {tab === 'parser' && (
-            <Suspense fallback={<LoadingState message="Reading your resume…" />}>
-              <ParserView resume={resume} wordCount={report.wordCount} onOpenField={openField} />
-            </Suspense>
+            <LazyContent module={parserViewModule} loadingMessage="Reading your resume…">
+              {({ ParserView }) => (
+                <ParserView resume={resume} wordCount={report.wordCount} onOpenField={openField} />
+              )}
+            </LazyContent>
           )}
         </ScreenScroll>
       </View>
