@@ -59,6 +59,10 @@ export const NOUN_CATEGORIES = {
     `aircraft boiler car computer device engine equipment fleet forklift hardware instrument laptop
     machine machinery panel printer pump truck vehicle`,
   ),
+  food: defineCategory(
+    ['handle', 'prepare', 'serve'],
+    'beverage breakfast burger cocktail coffee dinner drink food lunch meal pizza salad sandwich',
+  ),
   money: defineCategory(
     ['manage', 'control', 'oversee', 'track'],
     `account asset budget cash contract expense finance fund inventory payable payroll portfolio
@@ -181,3 +185,15 @@ export const ACTIVITY_NOUNS = createWordSet(
 export const GENERAL_DUTY_VERBS = createWordSet(
   'complete conduct coordinate deliver direct handle lead manage oversee perform provide run supervise',
 );
+
+/** Verbs for repeated tasks. Whoever helps with one also does it: "helped serve food". */
+export const ROUTINE_TASK_VERBS = createWordSet(`
+  answer bake clean cook feed file greet pack restock serve sort stock tidy train tutor unload
+  wash`);
+
+/** Common nouns of everyday skills that name no product: "Shelf stacking", "Telephone manner". */
+export const EVERYDAY_SKILL_NOUNS = createWordSet(`
+  allergen arithmetic barista bed behavior behaviour cake carpentry childcare classroom cookery
+  crowd etiquette face floristry garden grammar hair joinery kitchen knife laundry lawn literacy
+  makeup manner masonry math maths money nail numeracy pallet pastry playground reception shelf
+  stockroom telephone till upholstery warehouse window wine wound`);

@@ -57,7 +57,7 @@ export const STRONGER_VERBS: ReadonlyMap<string, VerbReplacements> = new Map(
     },
     get: { any: ['secure', 'earn', 'obtain'] },
     give: {
-      events: ['deliver', 'present'],
+      events: ['deliver', 'lead'],
       documents: ['deliver', 'present'],
       any: ['provide', 'deliver'],
     },
@@ -85,6 +85,7 @@ export const STRONGER_VERBS: ReadonlyMap<string, VerbReplacements> = new Map(
     },
     make: {
       ...CREATION_VERBS,
+      food: ['prepare'],
       results: ['deliver', 'achieve'],
     },
     manage: MANAGEMENT_VERBS,

@@ -2,6 +2,7 @@ import { CLAUSE_OPENERS, NOUN_GERUNDS, PREPOSITIONS } from '@/data/writing/funct
 import {
   ACTIVITY_NOUNS,
   GENERAL_DUTY_VERBS,
+  ROUTINE_TASK_VERBS,
   VERBS_BY_NOMINALIZATION,
 } from '@/data/writing/nounCategories';
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
@@ -98,6 +99,16 @@ function omitRepeatedVerbs(verbs: string[], words: readonly Word[]): string[] {
   return verbs.filter((verb) => !usedVerbs.has(verb.split(' ')[0]));
 }
 
+/** Whether `sourceClause` has only routine tasks among the verbs that `conjugatedClause` changes. */
+function listsOnlyRoutineTasks(sourceClause: string, conjugatedClause: string): boolean {
+  const conjugatedWords = splitWords(conjugatedClause);
+  return splitWords(sourceClause).every(
+    ({ text }, index) =>
+      text === conjugatedWords[index]?.text ||
+      ROUTINE_TASK_VERBS.has(findVerb(text)?.conjugation.base ?? ''),
+  );
+}
+
 function rewriteVerbComplement(
   claim: OpenerClaim,
   clause: string,
@@ -108,15 +119,18 @@ function rewriteVerbComplement(
   const conjugated = conjugateClause(clause, sourceForm, isShared ? 'gerund' : targetForm);
   if (conjugated === undefined) return [];
   if (!isShared) return [splitClause(conjugated)];
+  const sharedChoices = createChoices(['contribute to', 'collaborate on'], conjugated, targetForm);
+  const infinitive = claim === 'assistance' && conjugateClause(clause, sourceForm, 'base');
+  if (!infinitive) return sharedChoices;
   // "Helped with training staff" gives "Helped train staff".
-  const infinitive =
-    claim === 'assistance' && sourceForm === 'gerund'
-      ? conjugateClause(clause, 'gerund', 'base')
-      : undefined;
-  return [
-    ...(infinitive ? createChoices(['help'], infinitive, targetForm) : []),
-    ...createChoices(['contribute to', 'collaborate on'], conjugated, targetForm),
-  ];
+  const helpChoices =
+    sourceForm === 'gerund' ? createChoices(['help'], infinitive, targetForm) : [];
+  const directClause =
+    listsOnlyRoutineTasks(infinitive, conjugated) &&
+    conjugateClause(clause, sourceForm, targetForm);
+  return directClause
+    ? [splitClause(directClause), ...helpChoices]
+    : [...helpChoices, ...sharedChoices];
 }
 
 /** Lists the clauses that can replace a weak `opener` together with the `complement` after it. */

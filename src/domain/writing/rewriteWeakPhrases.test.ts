@@ -76,6 +76,8 @@ test.each([
   'Duties included cleaning rooms, building maintenance and laundry',
   'Looked after the elderly',
   'Helped with the dishes',
+  'Helped with cleaning',
+  'Helped with training new staff',
   'Helped to lead a charity run and raise funds',
   'Responsible for sales and managing staff',
   'Responsible for the budget and managed the release process',

@@ -1,12 +1,14 @@
-import { WORKPLACE_NOUNS } from '@/data/writing/functionWords';
+import { DETERMINERS, NOUN_GERUNDS, WORKPLACE_NOUNS } from '@/data/writing/functionWords';
 import {
   GENERAL_VERBS,
   NOUN_CATEGORIES,
+  ROUTINE_TASK_VERBS,
   type NounCategoryName,
 } from '@/data/writing/nounCategories';
 import type { OpenerClaim } from '@/data/writing/weakPhrases';
 
 import { isPeopleCategory, type NounPhrase } from './findObject';
+import { findVerb } from './verbForms';
 
 export interface VerbSelection {
   /** Base forms, best first. */
@@ -29,9 +31,21 @@ export function listObjectVerbs(category: NounCategoryName | undefined): string[
   return category ? NOUN_CATEGORIES[category].verbs : GENERAL_VERBS;
 }
 
+/** True for "cleaning" and "the filing", but not for "data cleaning". */
+function isRoutineTask({ words, head }: NounPhrase): boolean {
+  const verb = findVerb(head.text);
+  return (
+    verb?.form === 'gerund' &&
+    ROUTINE_TASK_VERBS.has(verb.conjugation.base) &&
+    !NOUN_GERUNDS.has(head.text) &&
+    words.every((word) => word === head || DETERMINERS.has(word.text))
+  );
+}
+
 /** Whether one can "support" or "contribute to" `object`: a launch, but not the dishes. */
-export function isPieceOfWork({ category, head }: NounPhrase): boolean {
-  if (WORKPLACE_NOUNS.has(head.text.replace(/s$/, ''))) return false;
+export function isPieceOfWork(object: NounPhrase): boolean {
+  const { category, head } = object;
+  if (WORKPLACE_NOUNS.has(head.text.replace(/s$/, '')) || isRoutineTask(object)) return false;
   return WORK_CATEGORIES.includes(category) || /(?:[st]ion|ment|ing|ance)s?$/.test(head.text);
 }
 

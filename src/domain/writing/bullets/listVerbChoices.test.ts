@@ -24,6 +24,16 @@ test('offers only supporting verbs for help', () => {
   ]);
 });
 
+test('offers the verb of a routine task that the writer helped with, without selecting it', () => {
+  expect(listVerbs('helped with training new staff')).toEqual(['Trained', 'Helped']);
+  expect(listVerbs('Helped to train new staff')).toEqual(['Trained']);
+  expect(getRewrites('helped with training new staff').defaultChoice).toBeUndefined();
+});
+
+test('does not offer to guide a manager', () => {
+  expect(listVerbs('Helped my manager with the rota')).toEqual(['Assisted', 'Supported']);
+});
+
 test('offers no synonym for a phrasal verb', () => {
   expect(listVerbs('Took over the accounts')).toEqual([]);
 });
@@ -41,7 +51,11 @@ test.each([
   ['Helped organise the summer fair', 'Contributed to organising the summer fair'],
   ['Used Excel to track inventory.', 'Tracked inventory using Excel.'],
   ['Made reports for management', 'Produced reports for management'],
-  ['helped with training 3 new starters', 'Helped train 3 new starters'],
+  ['helped with training 3 new starters', 'Trained 3 new starters'],
+  ['Helped serve food and clean tables', 'Served food and cleaned tables'],
+  ['Helped with training staff and running the store', 'Helped train staff and run the store'],
+  ['worked on the till and stocked shelves', 'Operated the till and stocked shelves'],
+  ['Made coffee', 'Prepared coffee'],
   ['Bank reconciliations', 'Conducted bank reconciliations'],
   ['A chat app for students', 'Maintained a chat app for students'],
   ['Responsible for quotes and invoicing', 'Managed quotes and invoicing'],

@@ -25,6 +25,9 @@ import { splitWords } from '../splitWords';
 import { findVerb, type VerbForm, type VerbMatch } from '../verbForms';
 
 const MAX_CHOICE_COUNT = 4;
+/** Captures the verb and the object of "Worked on the till" and "Used a cash register". */
+const CASH_REGISTER_CLAUSE =
+  /^(work(?:s|ed)?|use[sd]?) (?:on |at )?((?:an? |the )?(?:till|cash register)s?(?:$|[,.]| (?:and|at|during|in|on) ).*)/i;
 
 export interface BulletRewrites {
   /** The bullet with its wordy phrases replaced. It applies when no verb is chosen. */
@@ -48,9 +51,11 @@ function listHelpChoices(complement: string, form: VerbForm): VerbChoice[] {
   const people = complement.slice(0, object.head.end);
   const remainder = complement.slice(object.head.end).replace(/^ (?:to )?/, '');
   const activity = conjugateClause(remainder, 'base', 'gerund');
+  if (!activity) return createChoices(['assist', 'support'], complement, form);
+  const canGuide = object.category === 'customers' || object.category === 'learners';
   return createChoices(
-    ['assist', 'support', 'guide'],
-    activity ? `${people} in ${activity}` : complement,
+    ['assist', 'support', ...(canGuide ? ['guide'] : [])],
+    `${people} in ${activity}`,
     form,
   );
 }
@@ -61,6 +66,12 @@ function listPurposeChoices(complement: string, form: VerbForm): VerbChoice[] {
     /^([^,;]{1,60}?) to ([^,;]*[^,;.])(\.?)$/.exec(complement) ?? [];
   const clause = conjugateClause(purpose, 'base', form);
   return clause ? [splitClause(`${clause} using ${tool}${fullStop}`)] : [];
+}
+
+function listCashRegisterChoices(text: string): VerbChoice[] {
+  const [, verb = '', object = ''] = CASH_REGISTER_CLAUSE.exec(text) ?? [];
+  const form = findVerb(verb.toLowerCase())?.form;
+  return form ? createChoices(['operate'], object, form) : [];
 }
 
 function listSynonymChoices(clause: string): VerbChoice[] {
@@ -114,11 +125,14 @@ function hasSpecificSynonyms({ conjugation }: VerbMatch, complement: string): bo
 }
 
 function listChoices(text: string, options: TenseOptions): [VerbChoice[], boolean] {
+  const cashRegisterChoices = listCashRegisterChoices(text);
+  if (cashRegisterChoices.length > 0) return [cashRegisterChoices, true];
+
   const openerRewrites = listOpenerRewrites(text, options);
   if (openerRewrites) {
     const { choices, isSafe } = openerRewrites;
     const synonyms =
-      choices.length === 1
+      isSafe && choices.length === 1
         ? choices.flatMap(({ verb, complement }) => listSynonymChoices(verb + complement))
         : [];
     return [[...choices, ...synonyms], isSafe];

@@ -64,6 +64,12 @@ test('lowercases common nouns and keeps the capitals of names', () => {
   ]);
 });
 
+test('lowercases an everyday skill, but not an unlisted word that may name a product', () => {
+  expect(
+    listSkills(['Shelf stacking', 'Telephone Manner', 'Zorblax payments']).otherSkills,
+  ).toEqual(['shelf stacking', 'telephone manner', 'Zorblax payments']);
+});
+
 test('does not claim a beginner skill from a bullet that uses it', () => {
   expect(listSkills(['Oracle (beginner)'], ['Built reports in Oracle']).matchedSkills).toEqual([]);
 });

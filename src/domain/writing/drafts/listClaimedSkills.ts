@@ -1,5 +1,6 @@
 import { STOP_WORDS } from '@/data/stopWords';
 import { PREPOSITIONS } from '@/data/writing/functionWords';
+import { EVERYDAY_SKILL_NOUNS } from '@/data/writing/nounCategories';
 import { getVisibleSections } from '@/domain/editing/resumeSections';
 import { findKeywordRanges, type KeywordRange } from '@/domain/keywords/findKeywordRanges';
 import { formatKeywordInSentence } from '@/domain/keywords/formatKeyword';
@@ -37,6 +38,7 @@ function isCommonWord(word: string): boolean {
   if (spelling) return spelling === spelling.toLowerCase();
   return (
     STOP_WORDS.has(word) ||
+    EVERYDAY_SKILL_NOUNS.has(word) ||
     ABSTRACT_NOUN.test(word) ||
     Boolean(findNounCategory(word) ?? findVerb(word))
   );
