@@ -13,7 +13,11 @@ const FRAME_CSS = `
 :root { --highlight: rgb(98 0 238 / 12%); -webkit-text-size-adjust: none; text-size-adjust: none; }
 :root, :root > body { margin: 0; background: transparent; overflow: hidden; }
 #viewport { position: fixed; inset: 0; overflow: auto scroll; overflow-anchor: none; touch-action: pan-x pan-y;
-  overscroll-behavior: contain; scrollbar-width: thin; scrollbar-color: rgb(128 128 128 / 50%) transparent; outline-offset: -2px; }
+  overscroll-behavior: contain; scrollbar-width: thin; scrollbar-color: rgb(128 128 128 / 50%) transparent; }
+/* The frame's background follows the app's theme, so the ring has a dark and a light line. */
+#viewport:focus-visible { outline: none; }
+#viewport:focus-visible::after { content: ''; position: fixed; inset: 0; border: 2px solid #6200ee;
+  box-shadow: inset 0 0 0 2px #fff; pointer-events: none; }
 #stage { position: relative; box-sizing: content-box; margin: 0 auto; padding: 12px ${PAGE_INSET}px ${PAGE_INSET}px; }
 #pages { position: absolute; width: max-content; margin: 0; padding: 0; transform-origin: 0 0; }
 /* A touch ends when its target is removed, so the pages, which are replaced, are never the target. */
