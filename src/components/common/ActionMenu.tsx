@@ -127,7 +127,9 @@ function Popover({
   onDismiss,
   children,
 }: PopoverProps): ReactElement {
-  const { colors } = useVitaeTheme();
+  const { colors, dark: isDark } = useVitaeTheme();
+  // The shadow is not visible in a dark theme, so a lighter surface shows the elevation.
+  const backgroundColor = isDark ? colors.surfaceVariant : colors.surface;
   const windowHeight = useWindowDimensions().height;
   const opensUpward = y > windowHeight / 2;
   const position: ViewStyle = {
@@ -139,11 +141,7 @@ function Popover({
   return (
     <Overlay label={label} onDismiss={onDismiss} hasScrim={false}>
       <ScrollView
-        style={[
-          styles.popover,
-          position,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        ]}
+        style={[styles.popover, position, { backgroundColor, borderColor: colors.outlineVariant }]}
       >
         {children}
       </ScrollView>
