@@ -132,3 +132,10 @@ test.describe('on a wide screen', () => {
     await expect(page.getByRole('button', { name: 'Switch to dark theme' })).toBeFocused();
   });
 });
+
+test('a screen whose download failed opens on retry', async ({ page }) => {
+  await page.route('**/featureScreens-*.js', (route) => route.abort(), { times: 1 });
+  await openApp(page, '/settings');
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Settings');
+});

@@ -15,7 +15,11 @@ export function createLazyScreen(name: keyof typeof import('./featureScreens')):
     return (
       <LazyContent module={featureScreensModule} loadingMessage={LOADING_MESSAGE} headingLevel={1}>
         {({ [name]: FeatureScreen }) =>
-          isDataLoaded ? <FeatureScreen /> : <LoadingState message={LOADING_MESSAGE} />
+          isDataLoaded ? (
+            <FeatureScreen />
+          ) : (
+            <LoadingState message={LOADING_MESSAGE} headingLevel={1} />
+          )
         }
       </LazyContent>
     );

@@ -31,7 +31,7 @@ export function LazyContent<Exports>({
   }, [hasFailed, module, moduleExports]);
 
   if (moduleExports) return children(moduleExports);
-  if (!hasFailed) return <LoadingState message={loadingMessage} />;
+  if (!hasFailed) return <LoadingState message={loadingMessage} headingLevel={headingLevel} />;
   return (
     <EmptyState
       icon="cloud-off-outline"

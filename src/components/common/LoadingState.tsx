@@ -6,12 +6,20 @@ import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 import { AppText } from './AppText';
 
-export function LoadingState({ message }: { message: string }): ReactElement {
+interface LoadingStateProps {
+  message: string;
+  /** Set when this replaces a whole screen, so that the screen has a title. */
+  headingLevel?: 1 | 2;
+}
+
+export function LoadingState({ message, headingLevel }: LoadingStateProps): ReactElement {
   const { colors } = useVitaeTheme();
   return (
     <View role="status" style={styles.container}>
       <ActivityIndicator size="large" color={colors.primary} aria-hidden />
-      <AppText tone="neutral">{message}</AppText>
+      <AppText tone="neutral" headingLevel={headingLevel}>
+        {message}
+      </AppText>
     </View>
   );
 }

@@ -6,6 +6,9 @@ import { createStorageEntries, type SeedData } from '@test/support/storageEntrie
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESKTOP = { viewport: { width: 1440, height: 900 }, hasTouch: false, isMobile: false };
 
+/** Leaves out the title of the loading state, which a screen replaces. */
+export const SCREEN_TITLE_SELECTOR = 'h1:not([role=status] *)';
+
 export interface Point {
   x: number;
   y: number;
@@ -34,7 +37,11 @@ export async function openApp(page: Page, path = '/', seed?: SeedData) {
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   if (seed) await writeStorageEntries(page, createStorageEntries(seed));
   await page.goto(path);
-  await page.getByRole('heading', { level: 1 }).first().waitFor();
+  await page
+    .getByRole('heading', { level: 1 })
+    .and(page.locator(SCREEN_TITLE_SELECTOR))
+    .first()
+    .waitFor();
 }
 
 /** Unlike `page.goBack`, does not wait for a navigation, which the app may cancel. */
