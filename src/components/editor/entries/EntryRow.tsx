@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Icon, Touchable } from '@/components/common';
-import { RADII, SPACING } from '@/constants/designTokens';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/designTokens';
 import { ENTRY_FORMS } from '@/data/entryForms';
 import { formatDateRange } from '@/domain/dates/resumeDates';
 import { findEntryError, formatYearRange } from '@/domain/editing/cardStatus';
@@ -19,6 +19,9 @@ import { useEditor, useResumeValue } from '../scope/useEditor';
 import { DragHandle } from '../sorting/DragHandle';
 import { useMaxTitleScale } from '../useMaxTitleScale';
 import { EntryMenu } from './EntryMenu';
+
+/** Aligns the row's menu and chevron with those of the section header. */
+const CHEVRON_WIDTH = 28;
 
 interface EntryRowProps {
   location: EntryLocation;
@@ -115,9 +118,15 @@ export function EntryRow({ location, sectionType, isOpen }: EntryRowProps): Reac
           {hasLargeText && badge}
         </View>
         {!hasLargeText && badge}
-        {isWide && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />}
+        {isWide && (
+          <View style={styles.chevron}>
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />
+          </View>
+        )}
       </Touchable>
-      <EntryMenu location={location} title={title} isHidden={isHidden} />
+      <View style={isWide && styles.menuBeforeChevron}>
+        <EntryMenu location={location} title={title} isHidden={isHidden} />
+      </View>
     </View>
   );
 }
@@ -136,4 +145,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  chevron: {
+    width: CHEVRON_WIDTH,
+    marginLeft: TOUCH_TARGET_SIZE - SPACING.sm,
+    alignItems: 'flex-start',
+    paddingLeft: 2,
+  },
+  menuBeforeChevron: { position: 'absolute', right: CHEVRON_WIDTH },
 });
