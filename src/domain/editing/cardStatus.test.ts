@@ -18,6 +18,7 @@ test.each([
 });
 
 test.each<[string, Section]>([
+  ['Add 5 skills', buildSkillSection([])],
   ['Add 1 more', buildSkillSection(['SQL', 'Python', 'Excel', 'Tableau'])],
   ['1 language', buildSkillSection(['Tamil'], 'languages')],
   ['2 entries', buildSection('experience', [buildEntry(), buildEntry()])],
@@ -29,6 +30,12 @@ test.each<[string, Section]>([
   expect(getSectionStatus(buildResume({ sections: [section] }), section.id).text).toBe(
     expectedText,
   );
+});
+
+test('flags an empty section', () => {
+  const section = buildSection('education', []);
+  const status = getSectionStatus(buildResume({ sections: [section] }), section.id);
+  expect(status.needsAttention).toBe(true);
 });
 
 test('leaves blank bullets out of the share with a number', () => {

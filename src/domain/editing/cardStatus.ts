@@ -50,13 +50,13 @@ export function getSectionStatus(resume: Resume, sectionId: string): CardStatus 
   if (!section || section.hidden) return createStatus('Hidden');
   if (section.type === 'skills') {
     const skillCount = countDistinctSkills(listSkillNames(getVisibleSections(resume)));
-    if (skillCount === 0) return createWarning(`Add ${MIN_SKILL_COUNT}`);
+    if (skillCount === 0) return createWarning(`Add ${MIN_SKILL_COUNT} skills`);
     if (skillCount < MIN_SKILL_COUNT)
       return createWarning(`Add ${MIN_SKILL_COUNT - skillCount} more`);
   }
   const entryCount = section.entries.length;
   const isEmpty = isDetailSection(section) ? section.entries.every(isBlankEntry) : entryCount === 0;
-  if (isEmpty) return createStatus('Empty');
+  if (isEmpty) return createWarning('Empty');
   if (!isDetailSection(section)) {
     return createStatus(formatCount(entryCount, section.type === 'skills' ? 'skill' : 'language'));
   }
