@@ -37,6 +37,7 @@ afterEach(() => jest.restoreAllMocks());
 test('search hides the resumes that do not match', async () => {
   await renderApp('/', seed);
   fireEvent.changeText(screen.getByLabelText('Search resumes'), 'nur');
+  expect(screen.getByText('1 of 2 resumes')).toBeOnTheScreen();
   expect(screen.getByText('Nurse')).toBeOnTheScreen();
   expect(screen.queryByText('Analyst')).toBeNull();
 });

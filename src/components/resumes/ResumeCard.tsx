@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     marginRight: -SPACING.sm,
   },
-  menu: { position: 'absolute', right: -2 },
+  menu: { position: 'absolute', right: 0 },
 });

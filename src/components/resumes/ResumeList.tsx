@@ -52,7 +52,8 @@ export function ResumeList({
         <SearchField label="Search resumes" value={query} onChangeText={setQuery} />
         <View style={styles.summary}>
           <AppText variant="label" aria-live="polite">
-            {formatCount(shownResumes.length, 'resume')}
+            {shownResumes.length < resumes.length && `${shownResumes.length} of `}
+            {formatCount(resumes.length, 'resume')}
           </AppText>
           <SortMenu sortOrder={sortOrder} />
         </View>
