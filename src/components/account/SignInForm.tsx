@@ -34,7 +34,7 @@ function SyncIntroduction(): ReactElement {
       <AppText variant="headline" headingLevel={2} style={styles.centered}>
         Sync your devices
       </AppText>
-      <AppText tone="neutral" style={styles.centered}>
+      <AppText tone="neutral" style={[styles.centered, styles.description]}>
         Edit on a laptop and apply from your phone. Everything else works without an account.
       </AppText>
     </View>
@@ -146,6 +146,7 @@ export function SignInForm(): ReactElement {
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   centered: { textAlign: 'center' },
+  description: { maxWidth: 320 },
   visibilityButton: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -1,5 +1,6 @@
 import { router, SplashScreen, useUnstableGlobalHref, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Button } from '@/components/common';
 import { useStoreActions, useStoreValue } from '@/hooks/useStores';
@@ -42,10 +43,20 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
       >
         <Button label="Try again" icon="refresh" onPress={() => void reopenFailedRoute()} />
         <Button label="Go to your resumes" variant="tonal" onPress={() => void openHome()} />
-        <AppText variant="monospace" tone="neutral" numberOfLines={4} selectable>
+        <AppText
+          variant="monospace"
+          tone="neutral"
+          numberOfLines={4}
+          selectable
+          style={styles.errorMessage}
+        >
           {error.message}
         </AppText>
       </FailureScreen>
     </AppProviders>
   );
 }
+
+const styles = StyleSheet.create({
+  errorMessage: { textAlign: 'center' },
+});

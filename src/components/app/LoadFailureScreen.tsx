@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/common';
 import { useStoreActions } from '@/hooks/useStores';
 
 import { FailureScreen } from './FailureScreen';
+
+const STORAGE_ADVICE = Platform.select({
+  web: 'Free up some space or allow site data in your browser, then try again.',
+  default: 'Free up some space, then try again.',
+});
 
 export function LoadFailureScreen({ isNewerFormat }: { isNewerFormat: boolean }): ReactElement {
   const { loadRecords } = useStoreActions('recordStore');
@@ -20,7 +26,7 @@ export function LoadFailureScreen({ isNewerFormat }: { isNewerFormat: boolean })
     <FailureScreen
       icon="database-alert-outline"
       title="Couldn’t open your data"
-      message="This device’s storage isn’t available. Nothing was changed. Free up some space or allow site data in your browser, then try again."
+      message={`This device’s storage isn’t available. Nothing was changed. ${STORAGE_ADVICE}`}
     >
       <Button label="Try again" icon="refresh" onPress={() => void loadRecords()} />
     </FailureScreen>

@@ -106,7 +106,7 @@ export function EntryReviewFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  fields: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   date: { flexGrow: 1, flexBasis: 110 },
   bullets: { minHeight: 132 },

@@ -9,6 +9,7 @@ import {
   ScreenScroll,
   TextField,
 } from '@/components/common';
+import { SPACING } from '@/constants/designTokens';
 import { IMPORT_FAILURES } from '@/domain/parsing/ImportError';
 import { useServices, useStoreActions, useStoreValue } from '@/hooks/useStores';
 import { PASTED_TEXT_NAME } from '@/store/importStore';
@@ -75,6 +76,7 @@ export function ImportSource({ text, onChangeText }: ImportSourceProps): ReactEl
                 icon="content-paste"
                 variant="text"
                 isCompact
+                style={styles.pasteButton}
                 onPress={pasteText}
               />
             )
@@ -102,5 +104,6 @@ export function ImportSource({ text, onChangeText }: ImportSourceProps): ReactEl
 
 const styles = StyleSheet.create({
   mainAction: { flexGrow: 1 },
+  pasteButton: { margin: -SPACING.md },
   textArea: { minHeight: 160, maxHeight: 280 },
 });
