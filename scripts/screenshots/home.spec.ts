@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { MANIFEST_KEY } from '@/services/storage/storageKeys';
 import { writeStorageEntries } from '@test/e2e/support/appDriver';
@@ -9,7 +9,7 @@ import { ONE_PAGE_RESUME } from '@test/fixtures/sampleResumes';
 import { captureScreen } from './captureScreen';
 
 const resumes = [
-  { ...ONE_PAGE_RESUME, title: 'Data Analyst', templateId: 'meridian', lastScore: 82 },
+  { ...ONE_PAGE_RESUME, title: 'Data Analyst', templateId: 'meridian' },
   buildResume({
     title: 'Healthcare Analyst',
     templateId: 'harbor',
@@ -33,6 +33,11 @@ const seed = { resumes };
 
 async function openMenu(page: Page) {
   await page.getByRole('button', { name: 'More options for Data Analyst' }).click();
+}
+
+/** For a screen that cannot read the stored theme and follows the system's color scheme. */
+function emulateColorScheme(page: Page): Promise<void> {
+  return page.emulateMedia({ colorScheme: test.info().title.includes('light') ? 'light' : 'dark' });
 }
 
 captureScreen('home-empty', { path: '/' });
@@ -84,6 +89,7 @@ captureScreen('home-save-failed', {
 });
 captureScreen('load-failed', {
   path: '/',
+  setUp: emulateColorScheme,
   async prepare(page) {
     await page.addInitScript(`IDBFactory.prototype.open = () => {
       throw new DOMException('Access is denied.', 'SecurityError');
@@ -94,6 +100,7 @@ captureScreen('load-failed', {
 });
 captureScreen('load-newer-format', {
   path: '/',
+  setUp: emulateColorScheme,
   async prepare(page) {
     await writeStorageEntries(page, [[MANIFEST_KEY, '{"formatVersion":99,"generation":0}']]);
     await page.goto('/');
