@@ -53,7 +53,9 @@ export function Notice({
   action,
   style,
 }: NoticeProps): ReactElement {
-  const { text: color, container } = useVitaeTheme().tones[tone];
+  const { tones } = useVitaeTheme();
+  const { text: color, container } = tones[tone];
+  const actionColor = tone === 'neutral' ? tones.primary.text : color;
   const { fontScale } = useWindowDimensions();
   const liveRole = isBusy ? 'status' : 'alert';
   useAnnouncement(isAnnounced ? getPlainText([children, detail && ` ${detail}`]) : undefined);
@@ -79,7 +81,7 @@ export function Notice({
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" style={{ color }}>
+          <AppText variant="label" style={{ color: actionColor }}>
             {action.label}
           </AppText>
         </Touchable>
