@@ -58,3 +58,10 @@ test('links the first resume of the ranking, which is the best match', async () 
   if (firstButton) fireEvent.press(firstButton);
   expect(selectJob(recordStore.getState(), job.id)?.resumeId).toBe(betterResume.id);
 });
+
+test('links a resume to a job without keywords', async () => {
+  const blankJob = buildJob({ description: '' });
+  await renderApp(`/jobs/${blankJob.id}/resumes`, { resumes: [resume], jobs: [blankJob] });
+  pressButton('Use for this job');
+  expect(screen.getByText('Linked to this job')).toBeOnTheScreen();
+});

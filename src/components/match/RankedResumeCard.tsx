@@ -26,6 +26,7 @@ export function RankedResumeCard({
   const { linkResume } = useStoreActions('jobTrackerStore');
   const title = getResumeTitle(resume);
   const keywordCount = match.matched.length + match.missing.length;
+  const hasKeywords = keywordCount > 0;
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -36,16 +37,20 @@ export function RankedResumeCard({
           <AppText variant="title" headingLevel={2} numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="chip" weight="regular" tone="neutral">
-            {match.matched.length} of {formatCount(keywordCount, 'keyword')}
-          </AppText>
+          {hasKeywords && (
+            <AppText variant="chip" weight="regular" tone="neutral">
+              {match.matched.length} of {formatCount(keywordCount, 'keyword')}
+            </AppText>
+          )}
         </View>
-        <ScoreRing
-          value={match.percentage}
-          unit="%"
-          tone="primary"
-          label={`${match.percentage}% job match`}
-        />
+        {hasKeywords && (
+          <ScoreRing
+            value={match.percentage}
+            unit="%"
+            tone="primary"
+            label={`${match.percentage}% job match`}
+          />
+        )}
       </View>
       {match.missing.length > 0 && (
         <AppText variant="chip" weight="regular" tone="neutral" numberOfLines={2}>
@@ -63,14 +68,16 @@ export function RankedResumeCard({
             onPress={() => linkResume(job.id, resume.id)}
           />
         )}
-        <Button
-          variant="text"
-          isCompact
-          label="See match"
-          trailingIcon="arrow-right"
-          onPress={() => router.push(`/resumes/${resume.id}/report?jobId=${job.id}`)}
-          style={styles.matchButton}
-        />
+        {hasKeywords && (
+          <Button
+            variant="text"
+            isCompact
+            label="See match"
+            trailingIcon="arrow-right"
+            onPress={() => router.push(`/resumes/${resume.id}/report?jobId=${job.id}`)}
+            style={styles.matchButton}
+          />
+        )}
       </View>
     </Card>
   );

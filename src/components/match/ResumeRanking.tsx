@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { Button, EmptyState, ScreenScroll } from '@/components/common';
+import { Button, EmptyState, Notice, ScreenScroll } from '@/components/common';
 import { openJobEditor } from '@/components/jobs/jobRoutes';
 import { getJobKeywords } from '@/domain/keywords/matchJob';
 import { rankResumes } from '@/domain/tailoring/rankResumes';
@@ -15,17 +15,6 @@ export function ResumeRanking({ job }: { job: Job }): ReactElement {
   const resumes = useFocusedRecords(selectResumes);
   const ranking = useMemo(() => rankResumes(resumes, job), [resumes, job]);
 
-  if (getJobKeywords(job).active.length === 0) {
-    return (
-      <EmptyState
-        icon="text-search"
-        title="No keywords to match"
-        message="Paste the whole posting, with its duties and requirements, to see which resume fits best."
-      >
-        <Button label="Edit job" onPress={() => openJobEditor(job.id)} />
-      </EmptyState>
-    );
-  }
   if (ranking.length === 0) {
     return (
       <EmptyState title="No resumes yet" message="Make one to see how well it fits this job.">
@@ -35,6 +24,11 @@ export function ResumeRanking({ job }: { job: Job }): ReactElement {
   }
   return (
     <ScreenScroll>
+      {getJobKeywords(job).active.length === 0 && (
+        <Notice action={{ label: 'Edit job', onPress: () => openJobEditor(job.id) }}>
+          No keywords to match. Paste the whole posting to see which resume fits best.
+        </Notice>
+      )}
       {ranking.map(({ resume, match }, index) => (
         <RankedResumeCard
           key={resume.id}
