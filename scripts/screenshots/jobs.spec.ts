@@ -124,11 +124,19 @@ captureScreen('job-new-limits', {
   seed: { jobs: Array.from({ length: MAX_JOB_COUNT }, () => buildJob()) },
   prepare: fillDescription('word '.repeat(MAX_JOB_DESCRIPTION_LENGTH / 4)),
 });
-captureScreen('job-detail', { path: jobPath, seed, prepare: waitForMatches(1) });
-captureScreen('job-detail-facts', {
+captureScreen('job-detail', {
   path: jobPath,
   seed,
-  prepare: scrollToButton(/Description and notes/),
+  prepare: (page) => page.getByRole('group', { name: /^Job match: \d/ }).waitFor(),
+});
+captureScreen('job-detail-description', {
+  path: jobPath,
+  seed,
+  async prepare(page) {
+    const row = page.getByRole('button', { name: /Description and notes/ });
+    await row.click();
+    await row.evaluate((button) => button.scrollIntoView());
+  },
 });
 captureScreen('job-detail-history', { path: jobPath, seed, prepare: scrollToButton(/Job added/) });
 captureScreen('job-detail-blank', {
@@ -150,7 +158,10 @@ captureScreen('analytics-full', { path: '/analytics', seed });
 captureScreen('analytics-trends', {
   path: '/analytics',
   seed,
-  prepare: scrollToButton(/Export your data/),
+  async prepare(page) {
+    await page.getByText(`${jobs.length} of ${jobs.length} jobs`).first().waitFor();
+    await scrollToButton(/Export your data/)(page);
+  },
 });
 captureScreen('analytics-tailored-copies', {
   path: '/analytics',

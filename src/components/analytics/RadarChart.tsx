@@ -97,5 +97,5 @@ export function RadarChart({ axes }: { axes: readonly RadarAxis[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  chart: { width: '100%', maxWidth: 440, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },
+  chart: { width: '100%', maxWidth: 380, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },
 });

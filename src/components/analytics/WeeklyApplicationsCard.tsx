@@ -9,7 +9,8 @@ import { formatDayAndMonth } from '@/domain/dates/calendarDates';
 import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 import { formatCount } from '@/utils/formatCount';
 
-const MAX_BAR_HEIGHT = 88;
+/** Gives the card the height of `FunnelCard`, which is beside it in two columns. */
+const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 3;
 
 export function WeeklyApplicationsCard({

@@ -16,7 +16,7 @@ import { useBrowserDragInput } from './useBrowserDragInput';
 const MIN_COLUMN_CARD_WIDTH = 160;
 
 export function JobBoard(props: StagePagesProps): ReactElement {
-  const { contentWidth, hasLargeText } = useLayout();
+  const { contentWidth, screenMargin, hasLargeText } = useLayout();
   const boardRef = useRef<View>(null);
   const [dragStore] = useState(createDragStore);
   const dragOffset = useSharedValue({ x: 0, y: 0 });
@@ -25,7 +25,8 @@ export function JobBoard(props: StagePagesProps): ReactElement {
   const columnCardWidth = getColumnCardWidth(contentWidth);
   const layout: BoardLayout =
     columnCardWidth >= MIN_COLUMN_CARD_WIDTH && !hasLargeText ? 'columns' : 'pages';
-  const cardWidth = layout === 'columns' ? columnCardWidth : getPageCardWidth(contentWidth);
+  const cardWidth =
+    layout === 'columns' ? columnCardWidth : getPageCardWidth(contentWidth, screenMargin);
   const context = useMemo(
     () => ({ layout, cardWidth, hasLargeText, dragStore, dragOffset }),
     [layout, cardWidth, hasLargeText, dragStore, dragOffset],

@@ -120,7 +120,11 @@ function TrackerScreen({ jobs }: { jobs: readonly Job[] }): ReactElement {
         <EmptyState
           icon="magnify"
           title="No jobs match"
-          message="Search looks at the role, company, location and notes."
+          message={
+            filter.query
+              ? 'Search looks at the role, company, location and notes.'
+              : 'Turn off a filter to see more jobs.'
+          }
         >
           <Button
             variant="tonal"

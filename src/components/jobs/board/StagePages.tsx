@@ -7,22 +7,23 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
+import { AppText, Icon } from '@/components/common';
 import { SPACING } from '@/constants/designTokens';
 import type { Board } from '@/domain/tracking/buildBoard';
 import { STAGE_LABELS } from '@/domain/tracking/jobStages';
 import { useLayout } from '@/hooks/useLayout';
 import { JOB_STAGES, type JobStage } from '@/types/job.types';
 
+import { STAGE_APPEARANCES } from '../stageAppearance';
 import { useBoard } from './BoardContext';
 import { JobList } from './JobList';
 import { StageTabs } from './StageTabs';
 
-const PAGE_MARGIN = SPACING.lg;
 const NEXT_PAGE_PEEK = 40;
-const MAX_CARD_WIDTH = 340;
+const MAX_CARD_WIDTH = 320;
 
-export function getPageCardWidth(contentWidth: number): number {
-  return Math.min(MAX_CARD_WIDTH, contentWidth - 2 * PAGE_MARGIN - NEXT_PAGE_PEEK);
+export function getPageCardWidth(contentWidth: number, screenMargin: number): number {
+  return Math.min(MAX_CARD_WIDTH, contentWidth - 2 * screenMargin - NEXT_PAGE_PEEK);
 }
 
 export interface StagePagesProps {
@@ -39,9 +40,9 @@ export function StagePages({
   activeStage,
   onStageChange,
 }: StagePagesProps): ReactElement {
-  const { contentWidth } = useLayout();
+  const { contentWidth, screenMargin, isWide } = useLayout();
   const { cardWidth } = useBoard();
-  const pageWidth = cardWidth + PAGE_MARGIN;
+  const pageWidth = cardWidth + screenMargin;
   const scrollRef = useRef<ScrollView>(null);
   const visibleStage = useRef(activeStage);
 
@@ -88,8 +89,9 @@ export function StagePages({
             key={stage}
             role="group"
             aria-label={STAGE_LABELS[stage]}
-            style={[styles.page, { width: pageWidth }]}
+            style={[styles.page, { width: pageWidth, paddingLeft: screenMargin }]}
           >
+            {isWide && <StageHeading stage={stage} />}
             <JobList stage={stage} items={board[stage]} isFiltered={isFiltered} />
           </View>
         ))}
@@ -98,6 +100,20 @@ export function StagePages({
   );
 }
 
+/** A wide window shows more than one page, and the selected tab names only the first. */
+function StageHeading({ stage }: { stage: JobStage }): ReactElement {
+  const { icon, tone } = STAGE_APPEARANCES[stage];
+  return (
+    <View style={styles.heading}>
+      <Icon name={icon} size={20} tone={tone} />
+      <AppText variant="label" headingLevel={2}>
+        {STAGE_LABELS[stage]}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  page: { height: '100%', paddingLeft: PAGE_MARGIN, paddingTop: SPACING.md },
+  page: { height: '100%', paddingTop: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: SPACING.sm },
 });

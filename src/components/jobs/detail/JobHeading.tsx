@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   names: { flexGrow: 1, flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, marginTop: SPACING.xs },
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  factText: { flexShrink: 1 },
+  factText: { flexShrink: 1, minWidth: 0 },
 });
