@@ -43,7 +43,7 @@ export function FitToPageButton({
         style,
         pageCount,
         tone: 'orange',
-        message: `Too long for one page, even at ${MIN_TEXT_SIZE_PT} pt. Shorten or hide some entries.`,
+        message: `Too long for one page, even at ${MIN_TEXT_SIZE_PT}\u00a0pt. Shorten or hide some entries.`,
       };
     }
     const { sizePt, spacing } = fittedStyle;
@@ -92,6 +92,12 @@ export function FitToPageButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  message: { flexGrow: 1, flexBasis: 150 },
+  // The message wraps above the button, since the space below it may be scrolled out of view.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  message: { flexGrow: 1, flexBasis: 110 },
 });
