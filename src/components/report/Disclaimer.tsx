@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/common';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/designTokens';
 import { useLayout } from '@/hooks/useLayout';
+import { useVitaeTheme } from '@/hooks/useVitaeTheme';
 
 export function Disclaimer(): ReactElement {
   const { screenMargin, isNarrow } = useLayout();
+  const { colors } = useVitaeTheme();
   return (
-    <View style={[styles.row, { paddingHorizontal: screenMargin }]}>
+    <View
+      style={[styles.row, { paddingHorizontal: screenMargin, borderColor: colors.outlineVariant }]}
+    >
       {!isNarrow && <Icon name="information-outline" size={16} />}
       <AppText
         variant="caption"
@@ -28,6 +32,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
   },
   text: { flexShrink: 1 },
 });

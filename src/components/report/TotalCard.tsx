@@ -16,6 +16,11 @@ interface TotalCardProps {
   onShowFixes?: () => void;
 }
 
+/** Prevents a line break between a number and the word after it. */
+function bindNumbersToNouns(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement {
   const { total, fixes } = report;
   const { isNarrow } = useLayout();
@@ -33,7 +38,7 @@ export function TotalCard({ report, onShowFixes }: TotalCardProps): ReactElement
       <AppText variant="headline" tone={getScoreTone(total)} headingLevel={2}>
         {SCORE_BAND_LABELS[getScoreBand(total)]}
       </AppText>
-      <AppText tone="neutral">{summarizeReport(report)}</AppText>
+      <AppText tone="neutral">{bindNumbersToNouns(summarizeReport(report))}</AppText>
       {onShowFixes && fixes.length > 0 && (
         <Button
           isCompact
