@@ -72,7 +72,7 @@ export function DraftCard({
         <Divider />
         <View style={styles.footer}>
           <View style={styles.legend}>
-            {job && (
+            {keywordCount > 0 && (
               <View
                 style={[
                   styles.swatch,
@@ -81,7 +81,7 @@ export function DraftCard({
               />
             )}
             <AppText variant="caption" tone="neutral">
-              {job
+              {keywordCount > 0
                 ? `${formatCount(keywordCount, 'job keyword')} used`
                 : formatCount(countWords(text), 'word')}
             </AppText>

@@ -112,7 +112,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
         <EmptyState
           icon="text-box-edit-outline"
           title="Nothing to summarise yet"
-          message="A summary uses only facts from your resume. Add a job, your education or a few skills first."
+          message="A summary uses only facts from your resume. Add your experience, education or skills first."
         >
           <Button label="Edit resume" onPress={openResume} />
         </EmptyState>
@@ -183,7 +183,7 @@ export function DraftWriter({ kind, resume, job }: DraftWriterProps): ReactEleme
         )}
         {kind === 'coverLetter' && !isSaved && (
           <Notice icon="lightbulb-outline">
-            Read it through before you send it, and add a sentence on why you want this job.
+            Before you send it, read it through and add why you want this job.
           </Notice>
         )}
         {!hasCitableBullet && (

@@ -4,7 +4,7 @@ export const AI_FALLBACK_MESSAGE = 'AI unavailable – used offline rules';
 
 export const AI_FAILURE_MESSAGES: Record<AiFailure, string> = {
   unreachable:
-    'The endpoint is unreachable. Check the address, that the server is running and that this device is on its network.',
+    'The endpoint is unreachable. Check that the address is right, the server is running and this device is on its network.',
   blockedByCors:
     'The browser blocked the reply (CORS). Allow this site’s address in your server’s CORS settings.',
   timeout: 'The endpoint did not reply within a minute. A smaller model may be faster.',
