@@ -1,8 +1,16 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
-/** The path in `CHROMIUM_PATH`, or else that of the `chromium` on PATH. */
-export function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
+/** The path in `CHROMIUM_PATH`, or else that of the first of `commandNames` that is on PATH. */
+export function findChromium(commandNames = ['chromium']): string {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    spawnSync('which', commandNames, { encoding: 'utf8' }).stdout.split('\n')[0];
+  if (!path)
+    throw new Error(`CHROMIUM_PATH is unset and PATH has no ${commandNames.join(' or ')}.`);
+  return path;
+}
+
+/** Prefers the headless shell, because the full browser starts its own UI for every test. */
+export function findTestChromium(): string {
+  return findChromium(['chromium-headless-shell', 'chromium']);
 }

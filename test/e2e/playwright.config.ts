@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../scripts/support/findChromium';
+import { findTestChromium } from '../../scripts/support/findChromium';
 import { PHONE } from './support/appDriver';
 
 const BUILD_URL = 'http://127.0.0.1:4173';
@@ -20,7 +20,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     serviceWorkers: 'block',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findTestChromium() },
   },
   webServer: process.env.APP_URL
     ? undefined

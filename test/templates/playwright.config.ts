@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../scripts/support/findChromium';
+import { findTestChromium } from '../../scripts/support/findChromium';
 
 export default defineConfig({
   fullyParallel: true,
@@ -8,5 +8,5 @@ export default defineConfig({
   workers: 2,
   timeout: 120_000,
   reporter: 'dot',
-  use: { launchOptions: { executablePath: findChromium() } },
+  use: { launchOptions: { executablePath: findTestChromium() } },
 });
