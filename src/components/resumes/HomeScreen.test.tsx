@@ -120,6 +120,21 @@ test('a rendering error shows the recovery screen and saves the pending edit', a
   expect(selectResumes((await relaunchStores(stores)).recordStore.getState())).toHaveLength(3);
 });
 
+test('a retry after a rendering error reopens the same route', async () => {
+  const path = `/resumes/${seed.resumes[0].id}/report`;
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { getPathname, editorStore } = await renderApp(path, seed);
+  const titleSpy = jest.spyOn(resumeList, 'getResumeTitle').mockImplementation(() => {
+    throw new Error('Rendering failed');
+  });
+  act(() =>
+    editorStore.getState().editResume(seed.resumes[0].id, (draft) => (draft.title = 'New')),
+  );
+  titleSpy.mockRestore();
+  await act(async () => pressButton('Try again'));
+  expect(getPathname()).toBe(path);
+});
+
 test('the system appearance follows the chosen theme', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await renderApp('/');
